@@ -1,0 +1,72 @@
+import type { DatabaseAdapter } from '@nozbe/watermelondb';
+import type { AppSchema } from '@nozbe/watermelondb/Schema';
+import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import type { Observable } from 'rxjs';
+import type { LocationService } from './location';
+import type { TileMap } from './tile-map';
+
+export interface Clock {
+  /** Epoch milliseconds. Domain logic reads this; network timeouts and backoff use real timers. */
+  now: () => number;
+  /** The phone's current IANA time zone. */
+  getTimeZone: () => string;
+}
+
+export interface NetworkService {
+  /** The server's base URL, without a trailing slash. */
+  serverUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  /** Emits the current value on subscription. */
+  isOnline$: Observable<boolean>;
+}
+
+export interface DatabaseOptions {
+  name: string;
+  schema: AppSchema;
+  migrations: SchemaMigrations;
+}
+
+/** Keys match `[A-Za-z0-9._-]+` and values stay under 2,048 bytes. Any call can reject. */
+export interface SecureStore {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  deleteItem: (key: string) => Promise<void>;
+}
+
+export interface LocalNotification {
+  title: string;
+  body: string;
+  /** The route to open when the notification is tapped. */
+  path: string;
+}
+
+export interface NotificationService {
+  /** Prompts if the user has not yet answered. Resolves to whether notifications are allowed. */
+  requestPermission: () => Promise<boolean>;
+  showNotification: (notification: LocalNotification) => Promise<void>;
+  /** The `path` of each tapped notification, including the one that launched the app. */
+  openedPath$: Observable<string>;
+}
+
+export interface Toast {
+  message: string;
+  kind: 'success' | 'error';
+}
+
+/** Everything outside the app. Entry points pass an implementation to `startApp`. */
+export interface Services {
+  clock: Clock;
+  network: NetworkService;
+  location: LocationService;
+  notifications: NotificationService;
+  secureStore: SecureStore;
+  /** Emits the current value on subscription. */
+  isForeground$: Observable<boolean>;
+  createDatabaseAdapter: (options: DatabaseOptions) => DatabaseAdapter;
+  generateUuid: () => string;
+  /** Keeps the screen on until the returned function is called. */
+  acquireWakeLock: () => () => void;
+  showToast: (toast: Toast) => void;
+  /** Null when no tile provider is configured; the app then draws the grid chart. */
+  TileMap: TileMap | null;
+}

@@ -1,0 +1,29 @@
+import type { Coordinates } from '@boat-logging/core/geo/coordinates';
+import type { TrackSegment } from '@boat-logging/core/track/types';
+import type { ComponentType, ReactElement } from 'react';
+
+export interface MapMarker {
+  id: string;
+  position: Coordinates;
+  accessibilityLabel: string;
+  /** Rendered centred on `position`, in a square of `size` points. */
+  icon: ReactElement;
+  size: number;
+  onPress?: () => void;
+}
+
+export interface MapProps {
+  segments: TrackSegment[];
+  markers: MapMarker[];
+  /** Edges covered by other views, in points. Content and attribution stay inside them. */
+  insets: { top: number; bottom: number };
+}
+
+export interface TileMapProps extends MapProps {
+  trackColor: string;
+  /** Called when tiles cannot be loaded, so that the caller can draw the grid chart instead. */
+  onTileError: () => void;
+}
+
+/** Fills its parent, and fits the camera to its content until the user pans or zooms. */
+export type TileMap = ComponentType<TileMapProps>;

@@ -1,0 +1,12 @@
+import type { User } from '../accounts/user';
+import type { Boat } from '../boats/boat';
+import type { Trip } from '../trips/trip';
+
+/** The records that a pull replicates. A scope's id is the id of its user or its boat. */
+export interface Entities {
+  user: User;
+  boat: Boat;
+  trip: Trip;
+}
+
+export type EntityName = keyof Entities;

@@ -1,0 +1,37 @@
+import { Type, type Static, type TSchema } from '@sinclair/typebox';
+import { UserSettings } from '../accounts/user';
+import { EmptyObject } from '../api/primitives';
+import { Boat, BoatDetails } from '../boats/boat';
+import { Chunk, Trip, TripText } from '../trips/trip';
+import type { EntityName } from './entities';
+
+interface MutationDefinition {
+  /** The entity that the phone changes optimistically, or null if no replicated record changes. */
+  entity: EntityName | null;
+  operation: 'create' | 'update' | 'delete';
+  fields: TSchema;
+}
+
+/** Every write that a phone can queue offline. */
+export const mutations = {
+  'user.update': { entity: 'user', operation: 'update', fields: Type.Partial(UserSettings) },
+  'boat.create': { entity: 'boat', operation: 'create', fields: Type.Omit(Boat, ['id']) },
+  'boat.update': { entity: 'boat', operation: 'update', fields: Type.Partial(BoatDetails) },
+  'boat.delete': { entity: 'boat', operation: 'delete', fields: EmptyObject },
+  // A recording belongs to its author's scope, so losing access to a boat never rejects points.
+  'recording.appendChunk': {
+    entity: null,
+    operation: 'update',
+    fields: Type.Omit(Chunk, ['recordingId']),
+  },
+  'trip.create': { entity: 'trip', operation: 'create', fields: Type.Omit(Trip, ['id']) },
+  'trip.update': { entity: 'trip', operation: 'update', fields: Type.Partial(TripText) },
+  'trip.delete': { entity: 'trip', operation: 'delete', fields: EmptyObject },
+} as const satisfies Record<string, MutationDefinition>;
+
+export type MutationName = keyof typeof mutations;
+export type MutationFields<Name extends MutationName> = Static<(typeof mutations)[Name]['fields']>;
+
+export type Mutation<Name extends MutationName = MutationName> = {
+  [N in Name]: { name: N; scopeId: string; entityId: string; fields: MutationFields<N> };
+}[Name];

@@ -1,0 +1,63 @@
+import { Type, type Static } from '@sinclair/typebox';
+import { Nullable, StrictObject, StringEnum, Uuid } from '../api/primitives';
+import { ErrorBody, type Route } from '../api/route';
+
+export const PUSH_MAX_ENTRIES = 200;
+export const PUSH_MAX_BYTES = 1024 * 1024;
+
+const JsonObject = Type.Record(Type.String(), Type.Unknown());
+const Cursor = Type.Integer({ minimum: 0, maximum: Number.MAX_SAFE_INTEGER });
+
+/** `name` and `fields` are validated per entry, so one invalid entry does not fail its request. */
+const OutboxEntry = StrictObject({
+  id: Uuid,
+  scopeId: Uuid,
+  entityId: Uuid,
+  name: Type.String({ maxLength: 64 }),
+  fields: JsonObject,
+});
+export type OutboxEntry = Static<typeof OutboxEntry>;
+
+/**
+ * `applied` and `rejected` are final and are returned again for a repeated id.
+ * `failed` is an internal error: the entry may be retried, and later entries were not processed.
+ */
+const PushOutcome = StrictObject({
+  id: Uuid,
+  status: StringEnum(['applied', 'rejected', 'failed']),
+  error: Type.Optional(ErrorBody),
+});
+export type PushOutcome = Static<typeof PushOutcome>;
+
+/** The current value of a record in one scope. Null `data` is a tombstone. */
+const Change = StrictObject({ entity: Type.String(), id: Uuid, data: Nullable(JsonObject) });
+export type Change = Static<typeof Change>;
+
+export const syncRoutes = {
+  push: {
+    method: 'POST',
+    url: '/sync/push',
+    summary: 'Apply outbox entries in order, each at most once',
+    body: StrictObject({ entries: Type.Array(OutboxEntry, { maxItems: PUSH_MAX_ENTRIES }) }),
+    response: StrictObject({ outcomes: Type.Array(PushOutcome) }),
+  },
+  pull: {
+    method: 'POST',
+    url: '/sync/pull',
+    summary: "Get the user's scopes and a page of changes past each cursor",
+    body: StrictObject({
+      /** If it differs from the server's epoch, the cursors are treated as 0. */
+      epoch: Nullable(Uuid),
+      cursors: Type.Array(StrictObject({ scopeId: Uuid, cursor: Cursor }), { maxItems: 1000 }),
+    }),
+    response: StrictObject({
+      epoch: Uuid,
+      scopes: Type.Array(
+        StrictObject({ scopeId: Uuid, cursor: Cursor, changes: Type.Array(Change) }),
+      ),
+      /** Scopes among `cursors` that the user was explicitly removed from, or that were deleted. */
+      removedScopeIds: Type.Array(Uuid),
+      hasMore: Type.Boolean(),
+    }),
+  },
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,52 @@
+import { Type, type Static } from '@sinclair/typebox';
+import { Nullable, StrictObject, StringEnum, Timestamp, TimeZone, Uuid } from '../api/primitives';
+
+export const TRIP_TITLE_MAX_LENGTH = 80;
+export const TRIP_NOTES_MAX_LENGTH = 5000;
+export const TRIP_OUTLINE_MAX_LENGTH = 4000;
+
+/** The points of a recording with `from <= t <= to`. */
+const RecordingRange = StrictObject({ recordingId: Uuid, from: Timestamp, to: Timestamp });
+export type RecordingRange = Static<typeof RecordingRange>;
+
+export const TripText = StrictObject({
+  /** Empty until the user sets one; the displayed title is then derived from the places. */
+  title: Type.String({ maxLength: TRIP_TITLE_MAX_LENGTH }),
+  notes: Type.String({ maxLength: TRIP_NOTES_MAX_LENGTH }),
+});
+export type TripText = Static<typeof TripText>;
+
+/** Null when the gazetteer has no entry in range. */
+const PlaceName = Nullable(Type.String({ maxLength: 200 }));
+const Speed = Type.Number({ minimum: 0, maximum: 1000 });
+
+/** A finished trip. A trip in progress is recorder state, which never leaves the phone. */
+export const Trip = StrictObject({
+  id: Uuid,
+  boatId: Uuid,
+  userId: Uuid,
+  startedAt: Timestamp,
+  endedAt: Timestamp,
+  /** The phone's time zone at departure. All times of the trip are displayed in it. */
+  timezone: TimeZone,
+  endReason: StringEnum(['manual', 'autostop']),
+  startPlace: PlaceName,
+  endPlace: PlaceName,
+  distanceNm: Type.Number({ minimum: 0, maximum: 1_000_000 }),
+  movingMs: Type.Integer({ minimum: 0, maximum: Number.MAX_SAFE_INTEGER }),
+  maxSogKn: Speed,
+  avgSogKn: Speed,
+  ranges: Type.Array(RecordingRange, { minItems: 1, maxItems: 500 }),
+  /** The simplified track (see `track/outline`), so that lists and reports read no chunks. */
+  outline: Type.String({ maxLength: TRIP_OUTLINE_MAX_LENGTH }),
+  ...TripText.properties,
+});
+export type Trip = Static<typeof Trip>;
+
+/** An immutable run of a recording's points. `data` is base64 (see `track/chunk-codec`). */
+export const Chunk = StrictObject({
+  recordingId: Uuid,
+  index: Type.Integer({ minimum: 0, maximum: 1_000_000 }),
+  data: Type.String({ minLength: 1, maxLength: 64_000 }),
+});
+export type Chunk = Static<typeof Chunk>;
