@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { space, TOUCH_TARGET, useColors } from './theme';
+import { Touchable } from './touchable';
+
+interface BannerProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  isAlert?: boolean;
+  actions?: { label: string; onPress: () => void }[];
+}
+
+export function Banner({ icon, title, message, isAlert, actions }: BannerProps) {
+  const colors = useColors();
+  const color = isAlert ? 'alert' : 'accent';
+  const backgroundColor = isAlert ? colors.alertSurface : colors.accentSurface;
+  return (
+    <Row
+      role={isAlert ? 'alert' : 'status'}
+      gap="md"
+      style={[styles.banner, { backgroundColor, borderColor: colors.border }]}
+    >
+      <Icon name={icon} color={color} size={22} />
+      <Column isFlexible>
+        <Text variant="strong">{title}</Text>
+        {message !== undefined && <Text variant="caption">{message}</Text>}
+        {actions && (
+          <Row style={styles.actions}>
+            {actions.map(({ label, onPress }) => (
+              <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
+                <Text variant="strong" color={color}>
+                  {label}
+                </Text>
+              </Touchable>
+            ))}
+          </Row>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignItems: 'flex-start',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+  },
+  actions: { flexWrap: 'wrap', columnGap: space.xl, marginBottom: -space.md },
+  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+});

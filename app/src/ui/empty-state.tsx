@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from './button';
+import { Column } from './layout';
+import { Text } from './text';
+import { space, useColors } from './theme';
+
+interface EmptyStateProps {
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  return (
+    <Column gap="md" padding="xl" style={styles.container}>
+      {illustration}
+      <Text role="heading" variant="heading" isCentered>
+        {title}
+      </Text>
+      <Text color="textMuted" isCentered>
+        {message}
+      </Text>
+      {action && <Button {...action} style={styles.action} />}
+    </Column>
+  );
+}
+
+export function LoadingState({ message }: { message?: string }) {
+  const colors = useColors();
+  return (
+    <Column
+      gap="md"
+      padding="xl"
+      style={[styles.container, { backgroundColor: colors.background }]}
+    >
+      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
+      {message !== undefined && (
+        <Text color="textMuted" isCentered>
+          {message}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  action: { marginTop: space.sm, minWidth: 200 },
+});

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { space, useColors } from './theme';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row can be pressed. */
+  trailing?: ReactNode;
+  /** Rendered below the subtitle. */
+  children?: ReactNode;
+  /** What `trailing` and `children` say, for the accessible name of a row that can be pressed. */
+  accessibilityDetail?: string;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  children,
+  accessibilityDetail,
+  onPress,
+}: ListRowProps) {
+  const colors = useColors();
+  const style = [styles.row, { backgroundColor: colors.surface, borderColor: colors.border }];
+  const content = (
+    <>
+      {leading}
+      <Column isFlexible>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </Column>
+      {trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+
+  const label = [title, subtitle, accessibilityDetail].filter(Boolean).join(', ');
+  return (
+    <Touchable label={label} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.title}
+          value={value}
+          onValueChange={onChange}
+          hitSlop={space.md}
+          thumbColor={colors.onPanel}
+          trackColor={{ false: colors.controlBorder, true: colors.accent }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    borderBottomWidth: 1,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import { Overlay } from './overlay';
+import { Text } from './text';
+import { radius, space, useColors } from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={title} alignment="flex-end" onClose={onClose}>
+      <View
+        style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+      >
+        <Row style={[styles.header, { borderColor: colors.border }]}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton label="Close" icon="close" color="textMuted" onPress={onClose} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxHeight: '85%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: { padding: space.xs, paddingLeft: space.lg, borderBottomWidth: 1 },
+  title: { flex: 1 },
+});

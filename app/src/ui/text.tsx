@@ -1,0 +1,24 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { typography, useColors, type ColorName } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
