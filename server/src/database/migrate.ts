@@ -1,0 +1,25 @@
+import { Migrator, type Migration } from 'kysely';
+import type { Database } from './connect';
+import { accountsMigration } from './migrations/0001-accounts';
+import { rateLimitsMigration } from './migrations/0002-rate-limits';
+import { syncMigration } from './migrations/0003-sync';
+import { boatsMigration } from './migrations/0004-boats';
+import { trackMigration } from './migrations/0005-track';
+import { tripsMigration } from './migrations/0006-trips';
+
+// Listed statically because the server is bundled. They run in the order of their names.
+const migrations: Record<string, Migration> = {
+  '0001-accounts': accountsMigration,
+  '0002-rate-limits': rateLimitsMigration,
+  '0003-sync': syncMigration,
+  '0004-boats': boatsMigration,
+  '0005-track': trackMigration,
+  '0006-trips': tripsMigration,
+};
+
+/** Safe to call from several processes at once: Kysely holds an advisory lock while it migrates. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error !== undefined) throw new Error('Database migration failed', { cause: error });
+}

@@ -1,0 +1,96 @@
+import type { UserSettings } from '@boat-logging/core/accounts/user';
+import type { ErrorBody } from '@boat-logging/core/api/route';
+import type { Boat } from '@boat-logging/core/boats/boat';
+import type { EntityName } from '@boat-logging/core/sync/entities';
+import type { Trip } from '@boat-logging/core/trips/trip';
+
+export interface UserRow extends Omit<UserSettings, 'nightlyEmail'> {
+  id: string;
+  email: string;
+  emailConfirmedAt: number | null;
+  /** Null if the account can sign in only with a one-time code. */
+  passwordHash: string | null;
+  /** Null until the user chooses. */
+  nightlyEmail: boolean | null;
+  createdAt: number;
+}
+
+interface SessionRow {
+  id: string;
+  userId: string;
+  tokenHash: Buffer;
+  previousTokenHash: Buffer | null;
+  expiresAt: number;
+}
+
+export interface OneTimeCodeRow {
+  email: string;
+  purpose: 'signIn' | 'confirmEmail';
+  codeHash: Buffer;
+  attemptCount: number;
+  expiresAt: number;
+}
+
+interface RateLimitCounterRow {
+  keyHash: Buffer;
+  attemptCount: number;
+  expiresAt: number;
+}
+
+/** The latest change of one record in one scope. */
+export interface ChangeRow {
+  scopeId: string;
+  entity: EntityName;
+  entityId: string;
+  version: number;
+  isDeleted: boolean;
+}
+
+interface PushOutcomeRow {
+  userId: string;
+  entryId: string;
+  /** Null if the entry was applied. */
+  error: ErrorBody | null;
+}
+
+interface RecordingRow {
+  id: string;
+  userId: string;
+  /** A deleted recording keeps its row, so that a re-sent chunk cannot recreate it. */
+  isDeleted: boolean;
+}
+
+interface ChunkRow {
+  recordingId: string;
+  index: number;
+  firstPointAt: number;
+  lastPointAt: number;
+  data: Buffer;
+}
+
+interface TripRangeRow {
+  tripId: string;
+  index: number;
+  recordingId: string;
+  startsAt: number;
+  endsAt: number;
+}
+
+/** Names are snake case in PostgreSQL. Times are epoch milliseconds, taken from a `Clock`. */
+export interface Tables {
+  users: UserRow;
+  sessions: SessionRow;
+  oneTimeCodes: OneTimeCodeRow;
+  rateLimitCounters: RateLimitCounterRow;
+  syncState: { epoch: string };
+  scopes: { id: string; version: number };
+  changes: ChangeRow;
+  scopeRemovals: { userId: string; scopeId: string };
+  pushOutcomes: PushOutcomeRow;
+  boats: Omit<Boat, 'ownerId'>;
+  boatMembers: { boatId: string; userId: string; role: 'owner' | 'coowner' };
+  recordings: RecordingRow;
+  chunks: ChunkRow;
+  trips: Omit<Trip, 'ranges'>;
+  tripRanges: TripRangeRow;
+}

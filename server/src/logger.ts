@@ -1,0 +1,19 @@
+import type { FastifyRequest } from 'fastify';
+import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+
+/** Logs the route pattern instead of the URL, whose parameters can be tokens or positions. */
+function serializeRequest(request: FastifyRequest) {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
+/** Omits all other properties: a PostgreSQL error's `detail` contains the values of the row. */
+function serializeError(error: unknown) {
+  if (!(error instanceof Error)) return { message: String(error) };
+  const code = 'code' in error ? error.code : undefined;
+  return { type: error.name, code, message: error.message, stack: error.stack };
+}
+
+/** Writes JSON lines to `destination`, or to standard output. */
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { req: serializeRequest, err: serializeError } }, destination);
+}
