@@ -1,0 +1,123 @@
+import type { UnitSystem } from '../accounts/user';
+import type { Coordinates } from '../geo/coordinates';
+import type { TrackSegment } from '../track/types';
+import {
+  createPathData,
+  createSquare,
+  expandRectangle,
+  type Point,
+  type Rectangle,
+} from './geometry';
+import { layoutGraticule, type Graticule } from './graticule';
+import { layoutPlaceLabels, type ChartGazetteer, type ChartPlace } from './place-labels';
+import {
+  fitProjection,
+  getEnclosingBounds,
+  unwrapCoordinates,
+  unwrapSegments,
+  type Projection,
+} from './projection';
+import { layoutScaleBar, type ScaleBar } from './scale-bar';
+
+/** Labels stay clear of marks up to this radius at the track's ends and at `positions`. */
+export const CHART_MARK_RADIUS = 10;
+/** A viewport with a shorter side is a thumbnail, which has no text. */
+const MIN_LABELLED_SIZE = 140;
+const PADDING_FRACTION = 0.16;
+const MIN_TRACK_SPAN_NM = 0.3;
+/** Without a track, the chart is wide enough to include neighbouring places. */
+const MIN_POSITION_SPAN_NM = 4;
+const WORLD_CORNERS = [
+  { lat: -60, lon: -120 },
+  { lat: 60, lon: 120 },
+];
+
+export interface GridChartOptions {
+  segments: TrackSegment[];
+  /** Further coordinates to fit, such as the boat's position. */
+  positions?: Coordinates[];
+  width: number;
+  height: number;
+  /** Edges covered by other views. Only graticule lines extend into them. */
+  insets?: { top?: number; right?: number; bottom?: number; left?: number };
+  units: UnitSystem;
+  gazetteer?: ChartGazetteer | null;
+}
+
+/** Every `path` is SVG path data, to be stroked and not filled. */
+export interface GridChart {
+  graticule: Graticule;
+  scaleBar: ScaleBar | null;
+  trackPath: string;
+  /** Drawn dashed. */
+  gapPath: string;
+  start: Point | null;
+  end: Point | null;
+  places: ChartPlace[];
+  project: (coordinates: Coordinates) => Point;
+}
+
+function fitContent(track: Coordinates[], positions: Coordinates[], frame: Rectangle): Projection {
+  const hasTrack = track.length > 0;
+  if (!hasTrack && positions.length === 0) return fitProjection(WORLD_CORNERS, frame, 0);
+  const { west, east } = getEnclosingBounds(hasTrack ? track : positions.slice(0, 1));
+  return fitProjection(
+    track.concat(positions.map((position) => unwrapCoordinates(position, (west + east) / 2))),
+    frame,
+    hasTrack ? MIN_TRACK_SPAN_NM : MIN_POSITION_SPAN_NM,
+  );
+}
+
+/** Lays out a track on a blank Mercator grid. The caller draws the result. */
+export function layoutGridChart(options: GridChartOptions): GridChart {
+  const { positions = [], width, height, units, gazetteer } = options;
+  const { top = 0, right = 0, bottom = 0, left = 0 } = options.insets ?? {};
+  const canvas = { left: 0, top: 0, right: width, bottom: height };
+  const viewport = { left, top, right: width - right, bottom: height - bottom };
+  const shorterSide = Math.min(viewport.right - left, viewport.bottom - top);
+
+  const segments = unwrapSegments(options.segments);
+  const track = segments.flatMap((segment) => segment.coordinates);
+  const frame = expandRectangle(viewport, -shorterSide * PADDING_FRACTION);
+  const projection = fitContent(track, positions, frame);
+  const project = (coordinates: Coordinates) =>
+    projection.project(unwrapCoordinates(coordinates, projection.centre.lon));
+
+  const polylines = segments.map((segment) => segment.coordinates.map(projection.project));
+  const trackEnds = [...track.slice(0, 1), ...track.slice(-1)];
+  const endPoints = trackEnds.map(projection.project);
+  const marks = [...endPoints, ...positions.map(project)].map((point) =>
+    createSquare(point, CHART_MARK_RADIUS),
+  );
+
+  const hasText = shorterSide >= MIN_LABELLED_SIZE && marks.length > 0;
+  const scaleBar = hasText ? layoutScaleBar(projection, viewport, units) : null;
+  const scaleBarBounds = scaleBar ? [scaleBar.bounds] : [];
+  const graticule = layoutGraticule(projection, {
+    canvas,
+    viewport,
+    obstacles: [...marks, ...scaleBarBounds],
+  });
+  const places =
+    hasText && gazetteer
+      ? layoutPlaceLabels(projection, {
+          gazetteer,
+          viewport,
+          priorityPositions: [...trackEnds, ...positions.slice(0, 1)],
+          marks,
+          obstacles: [...scaleBarBounds, ...graticule.labels.map((label) => label.bounds)],
+          polylines,
+        })
+      : [];
+
+  return {
+    graticule: hasText ? graticule : { ...graticule, labels: [] },
+    scaleBar,
+    trackPath: createPathData(polylines.filter((_, index) => !segments[index]?.isGap)),
+    gapPath: createPathData(polylines.filter((_, index) => segments[index]?.isGap)),
+    start: endPoints[0] ?? null,
+    end: endPoints[1] ?? null,
+    places,
+    project,
+  };
+}
