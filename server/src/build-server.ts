@@ -1,9 +1,19 @@
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { PUSH_MAX_BYTES } from '@boat-logging/core/sync/routes';
+import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import { registerAccountRoutes } from './features/accounts/routes';
+import { authenticateUser } from './features/accounts/sessions';
+import { registerSyncRoutes } from './features/sync/routes';
+import { registerTripRoutes } from './features/trips/routes';
 import { handleError } from './http/error-handler';
+import { registerOpenApi } from './http/openapi';
+import { createRouteRegistrar } from './http/register-route';
 import { createNotFoundError } from './http/request-error';
 import { registerStatusRoutes } from './http/status-routes';
 import type { ServerServices } from './services';
+
+/** Long enough to receive the largest body over a 30 kbit/s link. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** The instance is neither ready nor listening, so an entry point can still add plugins. */
 export async function buildServer(services: ServerServices): Promise<FastifyInstance> {
@@ -11,6 +21,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   const server = fastify({
     loggerInstance,
     bodyLimit: PUSH_MAX_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: services.settings.trustedProxies,
     frameworkErrors: handleError,
   });
@@ -19,6 +30,14 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
     throw createNotFoundError('Not found');
   });
 
+  await registerOpenApi(server);
   registerStatusRoutes(server, services);
+
+  const registerRoute = createRouteRegistrar(server, (header) =>
+    authenticateUser(services, header),
+  );
+  registerAccountRoutes(registerRoute, services);
+  registerSyncRoutes(registerRoute, services);
+  registerTripRoutes(registerRoute, services);
   return server;
 }

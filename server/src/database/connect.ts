@@ -28,6 +28,6 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
 
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new CamelCasePlugin()],
   });
 }

@@ -60,7 +60,7 @@ interface RecordingRow {
   isDeleted: boolean;
 }
 
-interface ChunkRow {
+export interface ChunkRow {
   recordingId: string;
   index: number;
   firstPointAt: number;

@@ -1,0 +1,149 @@
+import type { Mutation, MutationName } from '@boat-logging/core/sync/mutations';
+import type { Trip } from '@boat-logging/core/trips/trip';
+import type { Database } from '../database/connect';
+import { getMemberRoles } from '../features/boats/queries';
+import type { MutationContext } from '../features/sync/mutation-handlers';
+
+/** The record that a mutation names, and the scope that the client claims it is in. */
+type Target = Pick<Mutation, 'scopeId' | 'entityId'>;
+
+/** A mutation without a rule does not compile. */
+type MutationRules = {
+  [Name in MutationName]: (
+    context: MutationContext,
+    mutation: Mutation<Name>,
+  ) => boolean | Promise<boolean>;
+};
+
+/** The user's own scope first, then one for each boat that the user is a member of. */
+export function getReadableScopes(database: Database, userId: string) {
+  const scopeIds = database
+    .selectFrom('boatMembers')
+    .select('boatId as id')
+    .where('userId', '=', userId)
+    .unionAll(database.selectFrom('users').select('id').where('id', '=', userId));
+  return database
+    .selectFrom('scopes')
+    .select(['id', 'version'])
+    .where('id', 'in', scopeIds)
+    .orderBy((eb) => eb('id', '=', userId), 'desc')
+    .orderBy('id')
+    .execute();
+}
+
+/** Those of `scopeIds` that the user lost through a removal or a deletion. */
+export async function getRemovedScopeIds(
+  database: Database,
+  userId: string,
+  scopeIds: string[],
+): Promise<string[]> {
+  if (scopeIds.length === 0) return [];
+  const removals = await database
+    .selectFrom('scopeRemovals')
+    .select('scopeId')
+    .where('userId', '=', userId)
+    .where('scopeId', 'in', scopeIds)
+    .execute();
+  return removals.map(({ scopeId }) => scopeId);
+}
+
+async function isBoatMember(database: Database, userId: string, boatId: string): Promise<boolean> {
+  return (await getMemberRoles(database, boatId)).has(userId);
+}
+
+/** Points outside a trip's ranges, such as the drive home, are for its author only. */
+export async function getTrackAccess(
+  database: Database,
+  userId: string,
+  trip: Trip,
+): Promise<'wholeRecordings' | 'rangesOnly' | 'none'> {
+  if (trip.userId === userId) return 'wholeRecordings';
+  return (await isBoatMember(database, userId, trip.boatId)) ? 'rangesOnly' : 'none';
+}
+
+async function isNewOrRemovedScope(
+  { transaction, userId, isNewScope }: MutationContext,
+  scopeId: string,
+): Promise<boolean> {
+  return isNewScope || (await getRemovedScopeIds(transaction, userId, [scopeId])).length > 0;
+}
+
+/** Also true for an unused id, and for the user's deleted boat, where the handlers do nothing. */
+async function canCreateOrDeleteBoat(context: MutationContext, target: Target): Promise<boolean> {
+  if (target.scopeId !== target.entityId) return false;
+  const memberRoles = await getMemberRoles(context.transaction, target.entityId);
+  if (memberRoles.size === 0) return isNewOrRemovedScope(context, target.scopeId);
+  return memberRoles.get(context.userId) === 'owner';
+}
+
+/** A trip is 'foreign' if it has another author, or is not in the scope that the client claims. */
+async function getTripOwnership(
+  { transaction, userId }: MutationContext,
+  { scopeId, entityId }: Target,
+): Promise<'own' | 'foreign' | 'absent'> {
+  const trip = await transaction
+    .selectFrom('trips')
+    .select(['userId', 'boatId'])
+    .where('id', '=', entityId)
+    .executeTakeFirst();
+  if (!trip) return 'absent';
+  return trip.userId === userId && trip.boatId === scopeId ? 'own' : 'foreign';
+}
+
+async function canWriteTrip(context: MutationContext, target: Target): Promise<boolean> {
+  return (
+    (await isBoatMember(context.transaction, context.userId, target.scopeId)) &&
+    (await getTripOwnership(context, target)) !== 'foreign'
+  );
+}
+
+async function canUseRecordings(
+  { transaction, userId }: MutationContext,
+  recordingIds: string[],
+): Promise<boolean> {
+  const foreignRecording = await transaction
+    .selectFrom('recordings')
+    .select('id')
+    .where('id', 'in', recordingIds)
+    .where('userId', '!=', userId)
+    .executeTakeFirst();
+  return foreignRecording === undefined;
+}
+
+const mutationRules: MutationRules = {
+  'user.update': ({ userId }, { scopeId, entityId }) => scopeId === userId && entityId === userId,
+
+  'boat.create': (context, mutation) =>
+    mutation.fields.ownerId === context.userId && canCreateOrDeleteBoat(context, mutation),
+
+  'boat.update': ({ transaction, userId }, { scopeId, entityId }) =>
+    scopeId === entityId && isBoatMember(transaction, userId, entityId),
+
+  'boat.delete': canCreateOrDeleteBoat,
+
+  'recording.appendChunk': (context, { scopeId, entityId }) =>
+    scopeId === context.userId && canUseRecordings(context, [entityId]),
+
+  'trip.create': async (context, mutation) => {
+    const { userId, boatId, ranges } = mutation.fields;
+    if (userId !== context.userId || boatId !== mutation.scopeId) return false;
+    const recordingIds = ranges.map((range) => range.recordingId);
+    return (await canWriteTrip(context, mutation)) && canUseRecordings(context, recordingIds);
+  },
+
+  'trip.update': canWriteTrip,
+
+  'trip.delete': async (context, target) => {
+    if (await canWriteTrip(context, target)) return true;
+    // The trip was deleted with its boat, or never accepted, so the handler does nothing.
+    const isAbsent = (await getTripOwnership(context, target)) === 'absent';
+    return isAbsent && isNewOrRemovedScope(context, target.scopeId);
+  },
+};
+
+export async function canMutate<Name extends MutationName>(
+  context: MutationContext,
+  mutation: Mutation<Name>,
+): Promise<boolean> {
+  return mutationRules[mutation.name](context, mutation);
+}

@@ -1,0 +1,22 @@
+import { Type, type Static } from '@sinclair/typebox';
+import { envSchema } from 'env-schema';
+import { StringEnum } from '@boat-logging/core/api/primitives';
+
+const LogLevel = StringEnum(['silent', 'error', 'warn', 'info', 'debug', 'trace']);
+
+const Environment = Type.Object({
+  DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://' }),
+  AUTH_SECRET: Type.String({ minLength: 32 }),
+  SMTP_URL: Type.String({ pattern: '^smtps?://' }),
+  MAIL_FROM: Type.String({ pattern: '@' }),
+  HOST: Type.String({ default: '0.0.0.0' }),
+  PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 3000 }),
+  TRUSTED_PROXIES: Type.Optional(Type.String()),
+  LOG_LEVEL: { ...LogLevel, default: 'info' },
+});
+type Environment = Static<typeof Environment>;
+
+/** Throws an error that names every missing or invalid variable, and none of their values. */
+export function readEnvironment(): Environment {
+  return envSchema<Environment>({ schema: Environment });
+}

@@ -1,0 +1,8 @@
+import type { MutationHandlers } from '../sync/mutation-handlers';
+import { updateUser } from './users';
+
+export const userMutationHandlers = {
+  async 'user.update'({ transaction }, { entityId, fields }) {
+    await updateUser(transaction, entityId, fields);
+  },
+} satisfies Partial<MutationHandlers>;

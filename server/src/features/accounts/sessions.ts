@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import type { Session } from '@boat-logging/core/accounts/routes';
+import { DAY_MS } from '@boat-logging/core/time/durations';
+import type { Database, DatabaseTransaction } from '../../database/connect';
+import type { UserRow } from '../../database/tables';
+import { RequestError } from '../../http/request-error';
+import type { ServerServices } from '../../services';
+import {
+  createRefreshToken,
+  deriveNextRefreshToken,
+  hashRefreshToken,
+  signAccessToken,
+  verifyAccessToken,
+} from './tokens';
+import { getUserRow, toUser } from './users';
+
+/** Counted from the last refresh. Over a year, so that one cruise each summer keeps a session. */
+const SESSION_LIFETIME_MS = 400 * DAY_MS;
+
+function createInvalidTokenError(): RequestError {
+  return new RequestError(
+    { statusCode: 401, code: 'invalid_token', message: 'Sign in to continue' },
+    { 'www-authenticate': 'Bearer' },
+  );
+}
+
+export async function createSession(
+  services: ServerServices,
+  transaction: DatabaseTransaction,
+  user: UserRow,
+): Promise<Session> {
+  const id = randomUUID();
+  const refreshToken = createRefreshToken();
+  await transaction
+    .insertInto('sessions')
+    .values({
+      id,
+      userId: user.id,
+      tokenHash: hashRefreshToken(refreshToken),
+      expiresAt: services.realClock.now() + SESSION_LIFETIME_MS,
+    })
+    .execute();
+  const accessToken = await signAccessToken(services, { sub: user.id, sid: id });
+  return { accessToken, refreshToken, user: toUser(user) };
+}
+
+/** Rotates `refreshToken`. It stays valid until its successor is used, as the reply can be lost. */
+export async function refreshSession(
+  services: ServerServices,
+  refreshToken: string,
+): Promise<Session> {
+  const { database, realClock } = services;
+  const tokenHash = hashRefreshToken(refreshToken);
+  const nextRefreshToken = deriveNextRefreshToken(services, refreshToken);
+  const session = await database
+    .updateTable('sessions')
+    .set({
+      tokenHash: hashRefreshToken(nextRefreshToken),
+      previousTokenHash: tokenHash,
+      expiresAt: realClock.now() + SESSION_LIFETIME_MS,
+    })
+    .where((eb) => eb.or({ tokenHash, previousTokenHash: tokenHash }))
+    .where('expiresAt', '>', realClock.now())
+    .returning(['id', 'userId'])
+    .executeTakeFirst();
+  if (!session) throw createInvalidTokenError();
+
+  return {
+    accessToken: await signAccessToken(services, { sub: session.userId, sid: session.id }),
+    refreshToken: nextRefreshToken,
+    user: toUser(await getUserRow(database, session.userId)),
+  };
+}
+
+export async function revokeSession(database: Database, refreshToken: string): Promise<void> {
+  const tokenHash = hashRefreshToken(refreshToken);
+  await database
+    .deleteFrom('sessions')
+    .where((eb) => eb.or({ tokenHash, previousTokenHash: tokenHash }))
+    .execute();
+}
+
+export async function revokeUserSessions(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+/** Returns the user's id. Reads the session on every request, so that revocation is immediate. */
+export async function authenticateUser(
+  services: ServerServices,
+  authorizationHeader = '',
+): Promise<string> {
+  const accessToken = /^Bearer (\S+)$/i.exec(authorizationHeader)?.[1];
+  const claims = accessToken ? await verifyAccessToken(services, accessToken) : null;
+  if (!claims) throw createInvalidTokenError();
+
+  const session = await services.database
+    .selectFrom('sessions')
+    .select('userId')
+    .where('id', '=', claims.sid)
+    .where('expiresAt', '>', services.realClock.now())
+    .executeTakeFirst();
+  if (!session) throw createInvalidTokenError();
+  return session.userId;
+}

@@ -1,0 +1,23 @@
+import type { Boat } from '@boat-logging/core/boats/boat';
+import type { Database } from '../../database/connect';
+
+export function loadBoats(database: Database, ids: string[]): Promise<Boat[]> {
+  return database
+    .selectFrom('boats')
+    .innerJoin('boatMembers', 'boatMembers.boatId', 'boats.id')
+    .selectAll('boats')
+    .select('boatMembers.userId as ownerId')
+    .where('boatMembers.role', '=', 'owner')
+    .where('boats.id', 'in', ids)
+    .execute();
+}
+
+/** Maps user ids to roles. Empty if there is no such boat, since every boat has an owner. */
+export async function getMemberRoles(database: Database, boatId: string) {
+  const members = await database
+    .selectFrom('boatMembers')
+    .select(['userId', 'role'])
+    .where('boatId', '=', boatId)
+    .execute();
+  return new Map(members.map(({ userId, role }) => [userId, role]));
+}

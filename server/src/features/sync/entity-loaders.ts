@@ -1,0 +1,16 @@
+import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
+import type { Database } from '../../database/connect';
+import { loadUsers } from '../accounts/users';
+import { loadBoats } from '../boats/queries';
+import { loadTrips } from '../trips/queries';
+
+type EntityLoaders = {
+  [Name in EntityName]: (database: Database, ids: string[]) => Promise<Entities[Name][]>;
+};
+
+/** A loader receives at least one id, and its result is sent to every user of the scope as is. */
+export const entityLoaders: EntityLoaders = {
+  user: loadUsers,
+  boat: loadBoats,
+  trip: loadTrips,
+};

@@ -1,0 +1,33 @@
+import type { Mutation, MutationName } from '@boat-logging/core/sync/mutations';
+import type { DatabaseTransaction } from '../../database/connect';
+import { userMutationHandlers } from '../accounts/mutations';
+import { boatMutationHandlers } from '../boats/mutations';
+import { recordingMutationHandlers } from '../track/mutations';
+import { tripMutationHandlers } from '../trips/mutations';
+
+export interface MutationContext {
+  /** Holds the lock of the mutation's scope. */
+  transaction: DatabaseTransaction;
+  userId: string;
+  /** True if nothing was ever written to the mutation's scope. */
+  isNewScope: boolean;
+}
+
+/** A handler runs after validation and the access check. It rejects by throwing a RequestError. */
+export type MutationHandlers = {
+  [Name in MutationName]: (context: MutationContext, mutation: Mutation<Name>) => Promise<void>;
+};
+
+const mutationHandlers: MutationHandlers = {
+  ...userMutationHandlers,
+  ...boatMutationHandlers,
+  ...recordingMutationHandlers,
+  ...tripMutationHandlers,
+};
+
+export function applyMutation<Name extends MutationName>(
+  context: MutationContext,
+  mutation: Mutation<Name>,
+): Promise<void> {
+  return mutationHandlers[mutation.name](context, mutation);
+}

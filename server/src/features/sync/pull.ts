@@ -1,0 +1,86 @@
+import type { RouteResponse } from '@boat-logging/core/api/route';
+import type { Change, syncRoutes } from '@boat-logging/core/sync/routes';
+import { getReadableScopes, getRemovedScopeIds } from '../../access/access';
+import type { Database } from '../../database/connect';
+import type { ChangeRow } from '../../database/tables';
+import type { RouteRequest } from '../../http/register-route';
+import { entityLoaders } from './entity-loaders';
+
+type PullRequest = RouteRequest<typeof syncRoutes.pull>;
+type PullResponse = RouteResponse<typeof syncRoutes.pull>;
+type ScopePage = PullResponse['scopes'][number];
+
+/** The most changes in one response, over all scopes. */
+export const PULL_PAGE_SIZE = 500;
+
+async function loadChanges(snapshot: Database, rows: ChangeRow[]): Promise<Change[]> {
+  const liveRows = rows.filter((row) => !row.isDeleted);
+  const records = new Map<string, Change['data']>();
+  for (const entity of new Set(liveRows.map((row) => row.entity))) {
+    const ids = liveRows.filter((row) => row.entity === entity).map((row) => row.entityId);
+    for (const record of await entityLoaders[entity](snapshot, ids)) {
+      records.set(`${entity}:${record.id}`, record);
+    }
+  }
+  return rows.map(({ entity, entityId }) => ({
+    entity,
+    id: entityId,
+    data: records.get(`${entity}:${entityId}`) ?? null,
+  }));
+}
+
+async function readScopePage(
+  snapshot: Database,
+  scope: { id: string; version: number },
+  cursor: number,
+  limit: number,
+): Promise<ScopePage> {
+  if (cursor === scope.version || limit === 0) return { scopeId: scope.id, cursor, changes: [] };
+  const rows = await snapshot
+    .selectFrom('changes')
+    .selectAll()
+    .where('scopeId', '=', scope.id)
+    .where('version', '>', cursor)
+    .orderBy('version')
+    .limit(limit)
+    .execute();
+  return {
+    scopeId: scope.id,
+    cursor: rows.at(-1)?.version ?? scope.version,
+    changes: await loadChanges(snapshot, rows),
+  };
+}
+
+async function readPage(snapshot: Database, { userId, body }: PullRequest): Promise<PullResponse> {
+  const { epoch } = await snapshot
+    .selectFrom('syncState')
+    .select('epoch')
+    .executeTakeFirstOrThrow();
+  const cursors = new Map(body.cursors.map(({ scopeId, cursor }) => [scopeId, cursor]));
+
+  const scopes: ScopePage[] = [];
+  let remainingCount = PULL_PAGE_SIZE;
+  let hasMore = false;
+  for (const scope of await getReadableScopes(snapshot, userId)) {
+    const cursor = cursors.get(scope.id) ?? 0;
+    // A cursor from another epoch, or past the counter, predates the restore of a backup.
+    const isCursorValid = body.epoch === epoch && cursor <= scope.version;
+    const page = await readScopePage(snapshot, scope, isCursorValid ? cursor : 0, remainingCount);
+    scopes.push(page);
+    remainingCount -= page.changes.length;
+    hasMore ||= page.cursor < scope.version;
+  }
+
+  const readableScopeIds = new Set(scopes.map(({ scopeId }) => scopeId));
+  const otherScopeIds = [...cursors.keys()].filter((scopeId) => !readableScopeIds.has(scopeId));
+  const removedScopeIds = await getRemovedScopeIds(snapshot, userId, otherScopeIds);
+  return { epoch, scopes, removedScopeIds, hasMore };
+}
+
+/** Reads memberships, counters and records from one snapshot, so that they agree. */
+export function pullChanges(database: Database, request: PullRequest): Promise<PullResponse> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((snapshot) => readPage(snapshot, request));
+}

@@ -1,0 +1,106 @@
+import type { ErrorBody } from '@boat-logging/core/api/route';
+import { mutations, type Mutation } from '@boat-logging/core/sync/mutations';
+import type { OutboxEntry, PushOutcome } from '@boat-logging/core/sync/routes';
+import { canMutate } from '../../access/access';
+import type { Database } from '../../database/connect';
+import {
+  createFieldError,
+  createForbiddenError,
+  INTERNAL_ERROR_BODY,
+  RequestError,
+} from '../../http/request-error';
+import { compileJsonValidator } from '../../http/validation';
+import type { ServerServices } from '../../services';
+import { applyMutation } from './mutation-handlers';
+import { lockScope } from './scopes';
+
+const fieldValidators = new Map(
+  Object.entries(mutations).map(([name, { fields }]) => [name, compileJsonValidator(fields)]),
+);
+
+function parseMutation(entry: OutboxEntry): Mutation {
+  const validateFields = fieldValidators.get(entry.name);
+  if (!validateFields) throw createFieldError('name', `Name "${entry.name}" is not a known change`);
+  const error = validateFields(entry.fields);
+  if (error) throw error;
+  return entry as Mutation;
+}
+
+function isEmptyUpdate({ name, fields }: Mutation): boolean {
+  return mutations[name].operation === 'update' && Object.keys(fields).length === 0;
+}
+
+/** Returns false if the entry already has an outcome, waiting for a concurrent one to commit. */
+async function insertOutcome(
+  database: Database,
+  outcome: { userId: string; entryId: string; error: ErrorBody | null },
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await database
+    .insertInto('pushOutcomes')
+    .values(outcome)
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  return numInsertedOrUpdatedRows === 1n;
+}
+
+async function getStoredOutcome(
+  database: Database,
+  userId: string,
+  entryId: string,
+): Promise<PushOutcome> {
+  const { error } = await database
+    .selectFrom('pushOutcomes')
+    .select('error')
+    .where((eb) => eb.and({ userId, entryId }))
+    .executeTakeFirstOrThrow();
+  return error ? { id: entryId, status: 'rejected', error } : { id: entryId, status: 'applied' };
+}
+
+/** The outcome and the change commit together, which makes a push exactly-once. */
+function applyEntry(database: Database, userId: string, entry: OutboxEntry): Promise<PushOutcome> {
+  return database.transaction().execute(async (transaction) => {
+    const { isNewScope } = await lockScope(transaction, entry.scopeId);
+    const isNewEntry = await insertOutcome(transaction, { userId, entryId: entry.id, error: null });
+    if (!isNewEntry) return getStoredOutcome(transaction, userId, entry.id);
+
+    const mutation = parseMutation(entry);
+    const context = { transaction, userId, isNewScope };
+    if (!(await canMutate(context, mutation))) throw createForbiddenError();
+    if (!isEmptyUpdate(mutation)) await applyMutation(context, mutation);
+    return { id: entry.id, status: 'applied' };
+  });
+}
+
+async function applyOrRejectEntry(
+  database: Database,
+  userId: string,
+  entry: OutboxEntry,
+): Promise<PushOutcome> {
+  try {
+    return await applyEntry(database, userId, entry);
+  } catch (error) {
+    if (!(error instanceof RequestError)) throw error;
+    // The transaction has rolled back. A concurrent repeat may have stored its outcome first.
+    await insertOutcome(database, { userId, entryId: entry.id, error: error.body });
+    return getStoredOutcome(database, userId, entry.id);
+  }
+}
+
+export async function pushEntries(
+  { database, logger }: ServerServices,
+  userId: string,
+  entries: OutboxEntry[],
+): Promise<PushOutcome[]> {
+  const outcomes: PushOutcome[] = [];
+  for (const entry of entries) {
+    try {
+      outcomes.push(await applyOrRejectEntry(database, userId, entry));
+    } catch (err) {
+      logger.error({ err, entryId: entry.id, mutationName: entry.name }, 'Outbox entry failed');
+      outcomes.push({ id: entry.id, status: 'failed', error: INTERNAL_ERROR_BODY });
+      // Later entries may depend on this one, and would be rejected for good without it.
+      break;
+    }
+  }
+  return outcomes;
+}

@@ -1,0 +1,79 @@
+import type { DatabaseTransaction } from '../../database/connect';
+import type { ChangeRow } from '../../database/tables';
+
+type ChangeKey = Pick<ChangeRow, 'scopeId' | 'entity' | 'entityId'>;
+
+/**
+ * Locks the scope until the transaction ends, creating it if needed. Writers of a scope therefore
+ * commit in version order, and a cursor never passes a change that is still uncommitted.
+ */
+export async function lockScope(
+  transaction: DatabaseTransaction,
+  scopeId: string,
+): Promise<{ isNewScope: boolean }> {
+  const { version } = await transaction
+    .insertInto('scopes')
+    .values({ id: scopeId, version: 0 })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet((eb) => ({ version: eb.ref('scopes.version') })),
+    )
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  return { isNewScope: version === 0 };
+}
+
+async function stampChange(
+  transaction: DatabaseTransaction,
+  { isDeleted, ...key }: Omit<ChangeRow, 'version'>,
+): Promise<void> {
+  const { version } = await transaction
+    .updateTable('scopes')
+    .set((eb) => ({ version: eb('version', '+', 1) }))
+    .where('id', '=', key.scopeId)
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  await transaction
+    .insertInto('changes')
+    .values({ ...key, version, isDeleted })
+    .onConflict((conflict) =>
+      conflict.columns(['scopeId', 'entity', 'entityId']).doUpdateSet({ version, isDeleted }),
+    )
+    .execute();
+}
+
+/** Makes the next pull of the scope return the record's current value. */
+export function recordChange(transaction: DatabaseTransaction, key: ChangeKey): Promise<void> {
+  return stampChange(transaction, { ...key, isDeleted: false });
+}
+
+/** Makes the next pull of the scope return a tombstone for the record. */
+export function recordDeletion(transaction: DatabaseTransaction, key: ChangeKey): Promise<void> {
+  return stampChange(transaction, { ...key, isDeleted: true });
+}
+
+/** True if the record is in the scope or was deleted from it. */
+export async function hasRecordedChange(
+  transaction: DatabaseTransaction,
+  key: ChangeKey,
+): Promise<boolean> {
+  const change = await transaction
+    .selectFrom('changes')
+    .select('version')
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
+  return change !== undefined;
+}
+
+/** Reports the scope as removed to `userIds`. Its row remains, so that its id is never reused. */
+export async function closeScope(
+  transaction: DatabaseTransaction,
+  scopeId: string,
+  userIds: string[],
+): Promise<void> {
+  await transaction.deleteFrom('changes').where('scopeId', '=', scopeId).execute();
+  await transaction
+    .insertInto('scopeRemovals')
+    .values(userIds.map((userId) => ({ userId, scopeId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

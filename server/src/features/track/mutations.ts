@@ -1,0 +1,49 @@
+import { ChunkFormatError, decodeChunk } from '@boat-logging/core/track/chunk-codec';
+import { createFieldError, createForbiddenError } from '../../http/request-error';
+import type { MutationHandlers } from '../sync/mutation-handlers';
+import { lockRecordings } from './recordings';
+
+function parseChunk(base64: string) {
+  try {
+    const times = decodeChunk(base64).map((point) => point.t);
+    return {
+      firstPointAt: Math.min(...times),
+      lastPointAt: Math.max(...times),
+      data: Buffer.from(base64, 'base64'),
+    };
+  } catch (error) {
+    if (!(error instanceof ChunkFormatError)) throw error;
+    throw createFieldError('data', 'Data is not a readable track');
+  }
+}
+
+export const recordingMutationHandlers = {
+  async 'recording.appendChunk'({ transaction, userId }, { entityId: recordingId, fields }) {
+    const chunk = parseChunk(fields.data);
+    await transaction
+      .insertInto('recordings')
+      .values({ id: recordingId, userId, isDeleted: false })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const [recording] = await lockRecordings(transaction, [recordingId]);
+    // Another user may have created the recording since the access check.
+    if (recording?.userId !== userId) throw createForbiddenError();
+    if (recording.isDeleted) return;
+
+    const key = { recordingId, index: fields.index };
+    const storedChunk = await transaction
+      .selectFrom('chunks')
+      .select('data')
+      .where((eb) => eb.and(key))
+      .executeTakeFirst();
+    if (!storedChunk) {
+      await transaction
+        .insertInto('chunks')
+        .values({ ...key, ...chunk })
+        .execute();
+    } else if (!storedChunk.data.equals(chunk.data)) {
+      const message = 'Data differs from the track that is already saved';
+      throw createFieldError('data', message, { statusCode: 409, code: 'chunk_conflict' });
+    }
+  },
+} satisfies Partial<MutationHandlers>;

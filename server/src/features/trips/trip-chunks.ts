@@ -1,0 +1,55 @@
+import { decodeChunk, encodeChunk } from '@boat-logging/core/track/chunk-codec';
+import type { Chunk, RecordingRange } from '@boat-logging/core/trips/trip';
+import { getTrackAccess } from '../../access/access';
+import type { Database } from '../../database/connect';
+import type { ChunkRow } from '../../database/tables';
+import { createNotFoundError } from '../../http/request-error';
+import { loadTrips } from './queries';
+
+type ChunkSpan = Pick<ChunkRow, 'recordingId' | 'firstPointAt' | 'lastPointAt'>;
+
+export function overlapsRange(
+  chunk: ChunkSpan,
+  { recordingId, from, to }: RecordingRange,
+): boolean {
+  return chunk.recordingId === recordingId && chunk.firstPointAt <= to && chunk.lastPointAt >= from;
+}
+
+function toChunk({ recordingId, index, data }: ChunkRow): Chunk {
+  return { recordingId, index, data: data.toString('base64') };
+}
+
+/** Returns the chunk without its points outside `tripRanges`, or null if none is left. */
+function clipChunk(row: ChunkRow, tripRanges: RecordingRange[]): Chunk | null {
+  const ranges = tripRanges.filter((range) => overlapsRange(row, range));
+  if (ranges.length === 0) return null;
+  const chunk = toChunk(row);
+  if (ranges.some(({ from, to }) => from <= row.firstPointAt && row.lastPointAt <= to))
+    return chunk;
+
+  const points = decodeChunk(chunk.data).filter(({ t }) =>
+    ranges.some(({ from, to }) => from <= t && t <= to),
+  );
+  return points.length === 0 ? null : { ...chunk, data: encodeChunk(points) };
+}
+
+export async function getTripChunks(
+  database: Database,
+  userId: string,
+  tripId: string,
+): Promise<Chunk[]> {
+  const [trip] = await loadTrips(database, [tripId]);
+  const access = trip ? await getTrackAccess(database, userId, trip) : 'none';
+  if (!trip || access === 'none') throw createNotFoundError('Trip not found');
+
+  const recordingIds = trip.ranges.map((range) => range.recordingId);
+  const rows = await database
+    .selectFrom('chunks')
+    .selectAll()
+    .where('recordingId', 'in', recordingIds)
+    .orderBy('recordingId')
+    .orderBy('index')
+    .execute();
+  if (access === 'wholeRecordings') return rows.map(toChunk);
+  return rows.map((row) => clipChunk(row, trip.ranges)).filter((chunk) => chunk !== null);
+}

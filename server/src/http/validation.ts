@@ -1,0 +1,55 @@
+import { Ajv, type DefinedError, type Options, type SchemaObject } from 'ajv';
+import { isValidEmail } from '@boat-logging/core/accounts/credentials';
+import { isValidTimeZone } from '@boat-logging/core/time/time-zone';
+import type { RequestError } from './request-error';
+import { createValidationError } from './validation-messages';
+
+/** Returns the error for the first invalid field, or null if `value` is valid. */
+type Validator = (value: unknown) => RequestError | null;
+
+/** PostgreSQL cannot store NUL, and a lone surrogate has no UTF-8 encoding. */
+const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+
+const AJV_OPTIONS: Options = {
+  formats: {
+    'email-address': isValidEmail,
+    'time-zone': isValidTimeZone,
+    'non-blank': /\S/,
+  },
+  keywords: [
+    {
+      keyword: 'storable',
+      type: 'string',
+      schema: false,
+      errors: false,
+      validate: (text: string) => !UNSTORABLE_CHARACTER.test(text),
+      error: { message: "has a character that can't be saved" },
+    },
+  ],
+};
+
+const jsonAjv = new Ajv(AJV_OPTIONS);
+const urlAjv = new Ajv({ ...AJV_OPTIONS, coerceTypes: true });
+
+/** Copies `schema` with `storable` on every string, so that no declaration can omit the check. */
+function requireStorableStrings(schema: object): SchemaObject {
+  return JSON.parse(JSON.stringify(schema), (_key, node: { type?: unknown } | null) =>
+    node?.type === 'string' ? { ...node, storable: true } : node,
+  ) as SchemaObject;
+}
+
+function compileValidator(ajv: Ajv, schema: object): Validator {
+  const validate = ajv.compile(requireStorableStrings(schema));
+  return (value) =>
+    validate(value) ? null : createValidationError(validate.errors?.[0] as DefinedError);
+}
+
+/** Never coerces: `null` or `"5"` for a number is an error. */
+export function compileJsonValidator(schema: object): Validator {
+  return compileValidator(jsonAjv, schema);
+}
+
+/** Path and query parameters arrive as strings, and are coerced in place to their declared types. */
+export function compileUrlValidator(schema: object): Validator {
+  return compileValidator(urlAjv, schema);
+}

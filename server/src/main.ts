@@ -1,0 +1,51 @@
+import closeWithGrace from 'close-with-grace';
+import { SECOND_MS } from '@boat-logging/core/time/durations';
+import { buildServer } from './build-server';
+import { connectDatabase } from './database/connect';
+import { migrateDatabase } from './database/migrate';
+import { readEnvironment } from './environment';
+import { startJobs } from './jobs/start-jobs';
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/smtp-mailer';
+import type { Clock, ServerServices } from './services';
+
+/** Under the 30 s that container platforms commonly allow before SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+
+async function startServer(): Promise<void> {
+  const environment = readEnvironment();
+  const logger = createLogger(environment.LOG_LEVEL);
+  const systemClock: Clock = { now: Date.now };
+  const services: ServerServices = {
+    database: connectDatabase(environment.DATABASE_URL, logger),
+    clock: systemClock,
+    realClock: systemClock,
+    mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    logger,
+    settings: {
+      databaseUrl: environment.DATABASE_URL,
+      authSecret: environment.AUTH_SECRET,
+      trustedProxies: environment.TRUSTED_PROXIES,
+    },
+  };
+
+  await migrateDatabase(services.database);
+  const server = await buildServer(services);
+  const jobs = await startJobs(services);
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
+    if (err) logger.error({ err }, 'Shutting down after an uncaught error');
+    else logger.info({ signal }, 'Shutting down');
+    await Promise.all([server.close(), jobs.stop()]);
+    await services.database.destroy();
+  });
+  await server.listen({ host: environment.HOST, port: environment.PORT });
+}
+
+try {
+  await startServer();
+} catch (error) {
+  console.error(`The server cannot start. ${String(error)}`);
+  if (error instanceof Error && error.cause) console.error(error.cause);
+  process.exit(1);
+}
