@@ -1,0 +1,44 @@
+import type { EntityName } from '@boat-logging/core/sync/entities';
+import {
+  mutations,
+  type Mutation,
+  type MutationFields,
+  type MutationName,
+} from '@boat-logging/core/sync/mutations';
+import { UserFacingError } from '../api/errors';
+import { parseValue } from './entity-row';
+import { queueMutations, type UuidSource } from './outbox';
+import type { Transaction } from './transaction';
+
+type UpdateName = Extract<MutationName, `${EntityName}.update`>;
+type DeleteName = Extract<MutationName, `${EntityName}.delete`>;
+
+/** Queues only the `fields` that differ, so that another phone's edits to the others survive. */
+export async function updateRecord<Name extends UpdateName>(
+  transaction: Transaction,
+  uuids: UuidSource,
+  { name, entityId, fields }: { name: Name; entityId: string; fields: MutationFields<Name> },
+) {
+  const entity: EntityName = mutations[name].entity;
+  const [row] = await transaction.getRowsBy(entity, 'id', [entityId]);
+  if (!row || row.is_deleted) throw new UserFacingError(`This ${entity} has been deleted`);
+
+  const current: Record<string, unknown> = parseValue(row);
+  const changes = Object.entries<unknown>(fields).filter(
+    ([key, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(current[key]),
+  );
+  if (changes.length === 0) return;
+  const mutation = { name, scopeId: row.scope_id, entityId, fields: Object.fromEntries(changes) };
+  await queueMutations(transaction, uuids, [mutation as Mutation]);
+}
+
+/** Does nothing if the record is already deleted. */
+export async function deleteRecord(
+  transaction: Transaction,
+  uuids: UuidSource,
+  { name, entityId }: { name: DeleteName; entityId: string },
+) {
+  const [row] = await transaction.getRowsBy(mutations[name].entity, 'id', [entityId]);
+  if (!row || row.is_deleted) return;
+  await queueMutations(transaction, uuids, [{ name, scopeId: row.scope_id, entityId, fields: {} }]);
+}

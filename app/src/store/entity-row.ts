@@ -1,0 +1,87 @@
+import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
+import { mutations } from '@boat-logging/core/sync/mutations';
+import { entityDefinitions, type EntityDefinition } from './entity-definitions';
+import type { EntityRow, OutboxRow, SyncState } from './schema';
+
+/** A record as the server last reported it. Null `value` means that the server does not have it. */
+export interface ServerRecord {
+  id: string;
+  scopeId: string;
+  value: object | null;
+  epoch: string | null;
+}
+
+export function parseValue<Name extends EntityName>(row: EntityRow) {
+  return JSON.parse(row.value) as Entities[Name];
+}
+
+export function parseServerRecord(row: EntityRow): ServerRecord {
+  const value = JSON.parse(row.server_value ?? row.value) as object | null;
+  return { id: row.id, scopeId: row.scope_id, value, epoch: row.epoch };
+}
+
+export function parseFields(entry: OutboxRow) {
+  return JSON.parse(entry.fields) as Record<string, unknown>;
+}
+
+export function getOperation(entry: OutboxRow) {
+  return mutations[entry.name].operation;
+}
+
+export function isDeletion(entry: OutboxRow): boolean {
+  return getOperation(entry) === 'delete';
+}
+
+/** A parked entry still changes the visible value, but is not pushed. */
+export function isParked(entry: OutboxRow): boolean {
+  return entry.status === 'failed' || entry.status === 'rejected';
+}
+
+/** Applies a record's outbox `entries` to the server's value. Null if neither has the record. */
+export function buildEntityRow(
+  entity: EntityName,
+  server: ServerRecord,
+  entries: OutboxRow[],
+): EntityRow | null {
+  const value = entries.reduce(applyEntry, server.value);
+  if (value === null) return null;
+
+  return {
+    id: server.id,
+    scope_id: server.scopeId,
+    value: JSON.stringify(value),
+    server_value: value === server.value ? null : JSON.stringify(server.value),
+    is_deleted: entries.some(isDeletion) ? 1 : 0,
+    sync_state: getSyncState(entries),
+    sync_error: entries.find(isParked)?.error ?? null,
+    epoch: server.epoch,
+    ...getIndexedColumns(entity, value as Entities[EntityName]),
+  };
+}
+
+function applyEntry(value: object | null, entry: OutboxRow): object | null {
+  switch (getOperation(entry)) {
+    case 'create':
+      // The record already exists if the response to its push was lost.
+      return value ?? { id: entry.entity_id, ...parseFields(entry) };
+    case 'update':
+      return value && { ...value, ...parseFields(entry) };
+    case 'delete':
+      // The row keeps its value, hidden, until the deletion is final.
+      return value;
+  }
+}
+
+function getSyncState(entries: OutboxRow[]): SyncState {
+  const statuses = new Set(entries.map((entry) => entry.status));
+  if (statuses.has('rejected')) return 'rejected';
+  if (statuses.has('failed')) return 'failed';
+  return statuses.has('queued') ? 'pending' : 'synced';
+}
+
+function getIndexedColumns<Name extends EntityName>(entity: Name, value: Entities[Name]) {
+  const { indexedColumns = {} }: EntityDefinition<Entities[Name]> = entityDefinitions[entity];
+  return Object.fromEntries(
+    Object.entries(indexedColumns).map(([name, column]) => [name, column.getValue(value)]),
+  );
+}

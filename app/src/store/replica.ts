@@ -1,0 +1,97 @@
+import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
+import { mutations } from '@boat-logging/core/sync/mutations';
+import { ENTITY_NAMES, entityDefinitions, type EntityDefinition } from './entity-definitions';
+import {
+  buildEntityRow,
+  isParked,
+  parseServerRecord,
+  parseValue,
+  type ServerRecord,
+} from './entity-row';
+import type { EntityRow, OutboxRow } from './schema';
+import type { Transaction } from './transaction';
+
+/** Replaces the server's values of records. Their outbox entries stay applied on top. */
+export async function saveServerRecords(
+  transaction: Transaction,
+  entity: EntityName,
+  records: ServerRecord[],
+) {
+  const ids = records.map((record) => record.id);
+  const rows = await transaction.getRowsBy(entity, 'id', ids);
+  const recordsById = new Map(rows.map((row) => [row.id, parseServerRecord(row)]));
+  for (const record of records) {
+    // A record that has moved leaves a tombstone in its former scope.
+    const isInScope = recordsById.get(record.id)?.scopeId === record.scopeId;
+    if (record.value !== null || isInScope) recordsById.set(record.id, record);
+  }
+  await replaceRows(transaction, entity, rows, [...recordsById.values()]);
+}
+
+/** Rebuilds the records of `entries` after those entries were added, changed or deleted. */
+export async function rebuildRecords(transaction: Transaction, entries: OutboxRow[]) {
+  for (const entity of ENTITY_NAMES) {
+    const recordsById = new Map<string, ServerRecord>();
+    for (const { name, entity_id: id, scope_id: scopeId } of entries) {
+      if (mutations[name].entity !== entity) continue;
+      recordsById.set(id, { id, scopeId, value: null, epoch: null });
+    }
+    const rows = await transaction.getRowsBy(entity, 'id', [...recordsById.keys()]);
+    for (const row of rows) recordsById.set(row.id, parseServerRecord(row));
+    await replaceRows(transaction, entity, rows, [...recordsById.values()]);
+  }
+}
+
+/** The only writer of entity tables. `oldRows` are the current rows of `records`. */
+async function replaceRows(
+  transaction: Transaction,
+  entity: EntityName,
+  oldRows: EntityRow[],
+  records: ServerRecord[],
+) {
+  const entriesById = await getEntriesByRecordId(transaction, entity, records);
+  const newRows: EntityRow[] = [];
+  for (const record of records) {
+    const entries = entriesById.get(record.id) ?? [];
+    // Rejected entries only preserve a record that the server does not have.
+    const isObsolete = (entry: OutboxRow) => entry.status === 'rejected' && record.value !== null;
+    const currentEntries = entries.filter((entry) => !isObsolete(entry));
+    transaction.deleteRows('outbox', entries.filter(isObsolete));
+
+    const row = buildEntityRow(entity, record, currentEntries);
+    if (row) newRows.push(row);
+    // Queued edits of a removed record are still pushed, so that the user sees their rejection.
+    else transaction.deleteRows('outbox', entries.filter(isParked));
+  }
+  transaction.deleteRows(entity, oldRows);
+  transaction.putRows(entity, newRows);
+  await runHooks(transaction, entity, { oldRows, newRows });
+}
+
+async function getEntriesByRecordId(
+  transaction: Transaction,
+  entity: EntityName,
+  records: ServerRecord[],
+) {
+  const entriesById = new Map<string, OutboxRow[]>(records.map((record) => [record.id, []]));
+  const entries = await transaction.getRowsBy('outbox', 'entity_id', [...entriesById.keys()]);
+  for (const entry of entries.sort((first, second) => first.sequence - second.sequence)) {
+    if (mutations[entry.name].entity === entity) entriesById.get(entry.entity_id)?.push(entry);
+  }
+  return entriesById;
+}
+
+async function runHooks<Name extends EntityName>(
+  transaction: Transaction,
+  entity: Name,
+  { oldRows, newRows }: { oldRows: EntityRow[]; newRows: EntityRow[] },
+) {
+  const { onVisibleChange, onRemove }: EntityDefinition<Entities[Name]> = entityDefinitions[entity];
+  const getVisibleValues = (rows: EntityRow[]) =>
+    rows.filter((row) => !row.is_deleted).map(parseValue<Name>);
+  const newIds = new Set(newRows.map((row) => row.id));
+  const removedRows = oldRows.filter((row) => !newIds.has(row.id));
+
+  await onVisibleChange?.(transaction, getVisibleValues(oldRows), getVisibleValues(newRows));
+  await onRemove?.(transaction, removedRows.map(parseValue<Name>));
+}

@@ -1,0 +1,124 @@
+import type { EntityName } from '@boat-logging/core/sync/entities';
+import type { MutationName } from '@boat-logging/core/sync/mutations';
+import { appSchema, tableSchema } from '@nozbe/watermelondb';
+import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import { ENTITY_NAMES, entityDefinitions } from './entity-definitions';
+
+export type SyncState = 'synced' | 'pending' | 'failed' | 'rejected';
+
+export interface EntityRow {
+  id: string;
+  scope_id: string;
+  /** JSON: the server's value with the record's outbox entries applied. */
+  value: string;
+  /** JSON: the server's value (`null` if it has none). SQL NULL when it equals `value`. */
+  server_value: string | null;
+  /** 1 while a deletion awaits the server. */
+  is_deleted: 0 | 1;
+  sync_state: SyncState;
+  sync_error: string | null;
+  /** The server epoch in which the record was last pulled. */
+  epoch: string | null;
+}
+
+export interface OutboxRow {
+  id: string;
+  sequence: number;
+  scope_id: string;
+  entity_id: string;
+  name: MutationName;
+  /** JSON. */
+  fields: string;
+  /** Only `queued` entries are pushed. An `applied` one remains until a pull returns its result. */
+  status: 'queued' | 'applied' | 'failed' | 'rejected';
+  failure_count: number;
+  error: string | null;
+}
+
+interface ChunkRow {
+  id: string;
+  recording_id: string;
+  chunk_index: number;
+  data: string;
+}
+
+/** Sums over the trips of the boat `id`. They are integers, so updates accumulate no error. */
+export interface BoatTotalsRow {
+  id: string;
+  trip_count: number;
+  distance_mm: number;
+  duration_ms: number;
+}
+
+interface LocalValueRow {
+  id: string;
+  /** JSON. */
+  value: string;
+}
+
+export interface Rows extends Record<EntityName, EntityRow> {
+  outbox: OutboxRow;
+  chunk: ChunkRow;
+  boat_totals: BoatTotalsRow;
+  local_value: LocalValueRow;
+}
+
+export type TableName = keyof Rows;
+
+function createEntityTable(entity: EntityName) {
+  const indexedColumns = Object.entries(entityDefinitions[entity].indexedColumns ?? {});
+  return tableSchema({
+    name: entity,
+    columns: [
+      { name: 'scope_id', type: 'string', isIndexed: true },
+      { name: 'value', type: 'string' },
+      { name: 'server_value', type: 'string', isOptional: true },
+      { name: 'is_deleted', type: 'number' },
+      { name: 'sync_state', type: 'string' },
+      { name: 'sync_error', type: 'string', isOptional: true },
+      { name: 'epoch', type: 'string', isOptional: true },
+      ...indexedColumns.map(([name, { type }]) => ({ name, type, isIndexed: true })),
+    ],
+  });
+}
+
+/** WatermelonDB erases a database whose version has no path in `migrations` to this one. */
+export const schema = appSchema({
+  version: 1,
+  tables: [
+    ...ENTITY_NAMES.map(createEntityTable),
+    tableSchema({
+      name: 'outbox',
+      columns: [
+        { name: 'sequence', type: 'number', isIndexed: true },
+        { name: 'scope_id', type: 'string' },
+        { name: 'entity_id', type: 'string', isIndexed: true },
+        { name: 'name', type: 'string' },
+        { name: 'status', type: 'string' },
+        { name: 'failure_count', type: 'number' },
+        { name: 'error', type: 'string', isOptional: true },
+        // Last, so that a scan of the other columns skips SQLite's overflow pages.
+        { name: 'fields', type: 'string' },
+      ],
+    }),
+    tableSchema({
+      name: 'chunk',
+      columns: [
+        { name: 'recording_id', type: 'string', isIndexed: true },
+        { name: 'chunk_index', type: 'number' },
+        { name: 'data', type: 'string' },
+      ],
+    }),
+    tableSchema({
+      name: 'boat_totals',
+      columns: [
+        { name: 'trip_count', type: 'number' },
+        { name: 'distance_mm', type: 'number' },
+        { name: 'duration_ms', type: 'number' },
+      ],
+    }),
+    tableSchema({ name: 'local_value', columns: [{ name: 'value', type: 'string' }] }),
+  ],
+});
+
+export const migrations = schemaMigrations({ migrations: [] });

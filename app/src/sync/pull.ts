@@ -1,0 +1,103 @@
+import type { RouteResponse } from '@boat-logging/core/api/route';
+import type { EntityName } from '@boat-logging/core/sync/entities';
+import { syncRoutes } from '@boat-logging/core/sync/routes';
+import { DOWNLOAD_TIMEOUT_MS } from '../api/send-request';
+import { ENTITY_NAMES } from '../store/entity-definitions';
+import { isDeletion, type ServerRecord } from '../store/entity-row';
+import { defineLocalValue } from '../store/local-value';
+import { deleteEntries, finalizeDeletions, requeueEntries } from '../store/outbox';
+import { saveServerRecords } from '../store/replica';
+import { schema } from '../store/schema';
+import type { Transaction } from '../store/transaction';
+import { resendMissingRecords } from './recovery';
+import type { SyncContext } from './sync-context';
+
+type Page = RouteResponse<typeof syncRoutes.pull>;
+
+interface PullState {
+  epoch: string | null;
+  cursors: { scopeId: string; cursor: number }[];
+  /** Cursors of an older schema have passed the changes of entities that it had no table for. */
+  schemaVersion: number;
+  /** True from an epoch change until everything has been pulled again. */
+  isRecovering: boolean;
+}
+
+const pullState = defineLocalValue<PullState>('pullState', {
+  epoch: null,
+  cursors: [],
+  schemaVersion: schema.version,
+  isRecovering: false,
+});
+
+export const hasPulled = defineLocalValue('hasPulled', false);
+
+/** Downloads the next page, and saves it together with its cursors. */
+export async function pullPage(context: SyncContext) {
+  const { store, api } = context;
+  const state = await pullState.getValue(store);
+  const cursors = state.schemaVersion === schema.version ? state.cursors : [];
+  const page = await api.sendRequest(
+    syncRoutes.pull,
+    { body: { epoch: state.epoch, cursors } },
+    { timeoutMs: DOWNLOAD_TIMEOUT_MS },
+  );
+  const hasEpochChanged = state.epoch !== null && state.epoch !== page.epoch;
+  const nextState = {
+    epoch: page.epoch,
+    cursors: advanceCursors(hasEpochChanged ? [] : cursors, page),
+    schemaVersion: schema.version,
+    isRecovering: state.isRecovering || hasEpochChanged,
+  };
+
+  await store.runTransaction(async (transaction) => {
+    // The restored backup may predate these entries.
+    if (hasEpochChanged) await requeueEntries(transaction, 'applied');
+    for (const entity of ENTITY_NAMES) await saveChanges(transaction, entity, page);
+    pullState.setValue(transaction, nextState);
+  });
+  if (page.hasMore) return { hasMore: true, isRecovering: nextState.isRecovering };
+
+  await store.runTransaction(async (transaction) => {
+    if (nextState.isRecovering) {
+      await resendMissingRecords(context, transaction, page.epoch);
+      pullState.setValue(transaction, { ...nextState, isRecovering: false });
+    }
+    await deleteAppliedEntries(transaction);
+    hasPulled.setValue(transaction, true);
+  });
+  return { hasMore: false, isRecovering: false };
+}
+
+async function saveChanges(transaction: Transaction, entity: EntityName, page: Page) {
+  const { epoch } = page;
+  const changed = page.scopes.flatMap(({ scopeId, changes }) =>
+    changes
+      .filter((change) => change.entity === entity)
+      .map(({ id, data }): ServerRecord => ({ id, scopeId, value: data, epoch })),
+  );
+  // Only the server's values are purged, so a record whose creation is unsent remains.
+  const purgedRows = await transaction.getRowsBy(entity, 'scope_id', page.removedScopeIds);
+  const purged = purgedRows.map(({ id, scope_id }) => ({
+    id,
+    scopeId: scope_id,
+    value: null,
+    epoch,
+  }));
+  await saveServerRecords(transaction, entity, [...changed, ...purged]);
+}
+
+function advanceCursors(cursors: PullState['cursors'], page: Page): PullState['cursors'] {
+  const cursorsByScopeId = new Map(
+    [...cursors, ...page.scopes].map(({ scopeId, cursor }) => [scopeId, { scopeId, cursor }]),
+  );
+  for (const scopeId of page.removedScopeIds) cursorsByScopeId.delete(scopeId);
+  return [...cursorsByScopeId.values()];
+}
+
+/** Push and pull never overlap, so a completed pull includes the result of every applied entry. */
+async function deleteAppliedEntries(transaction: Transaction) {
+  const entries = await transaction.getRowsBy('outbox', 'status', ['applied']);
+  await deleteEntries(transaction, entries);
+  await finalizeDeletions(transaction, entries.filter(isDeletion));
+}

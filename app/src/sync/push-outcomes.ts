@@ -1,0 +1,57 @@
+import { mutations } from '@boat-logging/core/sync/mutations';
+import type { PushOutcome } from '@boat-logging/core/sync/routes';
+import { entityDefinitions } from '../store/entity-definitions';
+import { rebuildRecords } from '../store/replica';
+import type { OutboxRow } from '../store/schema';
+import type { Transaction } from '../store/transaction';
+import { findBlockingEntry } from './dependencies';
+
+const MAX_FAILURE_COUNT = 5;
+
+/** Returns the entries of `outcomes` that remain in the outbox, with their new status. */
+export async function saveOutcomes(
+  transaction: Transaction,
+  outcomes: PushOutcome[],
+): Promise<OutboxRow[]> {
+  const ids = outcomes.map((outcome) => outcome.id);
+  const entries = await transaction.getRowsBy('outbox', 'id', ids);
+  const remainingEntries: OutboxRow[] = [];
+  for (const outcome of outcomes) {
+    const entry = entries.find(({ id }) => id === outcome.id);
+    const remainingEntry = entry && applyOutcome(entry, outcome, remainingEntries);
+    if (remainingEntry) remainingEntries.push(remainingEntry);
+  }
+  transaction.deleteRows('outbox', entries);
+  transaction.putRows('outbox', remainingEntries);
+  await rebuildRecords(transaction, entries);
+  return remainingEntries;
+}
+
+/** Null if `entry` leaves the outbox. */
+function applyOutcome(
+  entry: OutboxRow,
+  outcome: PushOutcome,
+  earlierEntries: OutboxRow[],
+): OutboxRow | null {
+  const error = outcome.error?.message ?? null;
+  switch (outcome.status) {
+    case 'applied':
+      return mutations[entry.name].entity ? { ...entry, status: 'applied' } : null;
+    case 'rejected': {
+      if (isKeptWhenRejected(entry)) return { ...entry, status: 'rejected', error };
+      // A dependant of a kept record stays queued, and is parked when the next batch is read.
+      const keptEntries = earlierEntries.filter(({ status }) => status === 'rejected');
+      return findBlockingEntry(entry, keptEntries) ? entry : null;
+    }
+    case 'failed': {
+      const failureCount = entry.failure_count + 1;
+      const status = failureCount < MAX_FAILURE_COUNT ? 'queued' : 'failed';
+      return { ...entry, status, failure_count: failureCount, error };
+    }
+  }
+}
+
+function isKeptWhenRejected(entry: OutboxRow): boolean {
+  const { entity, operation } = mutations[entry.name];
+  return operation === 'create' && entityDefinitions[entity].isKeptWhenRejected === true;
+}

@@ -1,0 +1,73 @@
+import { PUSH_MAX_BYTES, syncRoutes, type PushOutcome } from '@boat-logging/core/sync/routes';
+import type { ApiClient } from '../api/api-client';
+import { hasStatusCode } from '../api/errors';
+import { parseFields } from '../store/entity-row';
+import type { OutboxRow } from '../store/schema';
+import { getBatchLength, getNextBatch } from './push-batch';
+import { saveOutcomes } from './push-outcomes';
+import type { SyncContext } from './sync-context';
+
+/** A code unit takes at most 3 bytes in UTF-8. A 24 h trip fits in two batches. */
+const MAX_BATCH_LENGTH = PUSH_MAX_BYTES / 8;
+
+/** `stalled`: the first entry failed on the server and is to be retried after a delay. */
+type PushResult = 'empty' | 'pushed' | 'stalled';
+
+export function createPusher({ services, store, api }: SyncContext) {
+  let maxBatchLength = MAX_BATCH_LENGTH;
+  const shownMessages = new Set<string>();
+
+  function showRejections(outcomes: PushOutcome[]) {
+    for (const { status, error } of outcomes) {
+      if (status !== 'rejected' || !error || shownMessages.has(error.message)) continue;
+      shownMessages.add(error.message);
+      services.showToast({ kind: 'error', message: error.message });
+    }
+  }
+
+  /** Returns false if the queue is stalled. */
+  async function pushBatch(batch: OutboxRow[]): Promise<boolean> {
+    const outcomes = await sendBatch(api, batch).catch((error: unknown) => {
+      // Halving finds a size that a slow link sends within the timeout.
+      maxBatchLength = getBatchLength(batch) / 2;
+      throw error;
+    });
+    const remainingEntries = await store.runTransaction((transaction) =>
+      saveOutcomes(transaction, outcomes),
+    );
+    showRejections(outcomes);
+    const failedId = outcomes.find(({ status }) => status === 'failed')?.id;
+    return !remainingEntries.some(({ id, status }) => id === failedId && status === 'queued');
+  }
+
+  async function pushOutbox(): Promise<PushResult> {
+    let batch = await getNextBatch(store, maxBatchLength);
+    if (batch.length === 0) return 'empty';
+    while (batch.length > 0) {
+      if (!(await pushBatch(batch))) return 'stalled';
+      batch = await getNextBatch(store, maxBatchLength);
+    }
+    maxBatchLength = MAX_BATCH_LENGTH;
+    shownMessages.clear();
+    return 'pushed';
+  }
+
+  return { pushOutbox };
+}
+
+async function sendBatch(api: ApiClient, batch: OutboxRow[]): Promise<PushOutcome[]> {
+  const entries = batch.map((entry) => ({
+    id: entry.id,
+    scopeId: entry.scope_id,
+    entityId: entry.entity_id,
+    name: entry.name,
+    fields: parseFields(entry),
+  }));
+  try {
+    return (await api.sendRequest(syncRoutes.push, { body: { entries } })).outcomes;
+  } catch (error) {
+    // Halving has isolated an entry that invalidates its whole request.
+    if (!hasStatusCode(error, 400, 413) || batch.length > 1) throw error;
+    return batch.map(({ id }) => ({ id, status: 'failed', error: error.body }));
+  }
+}

@@ -1,0 +1,72 @@
+import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
+import { mutations, type Mutation } from '@boat-logging/core/sync/mutations';
+import { Q } from '@nozbe/watermelondb';
+import { getChunks, getRecordingIds, getTripChunks } from '../store/chunks';
+import { ENTITY_NAMES, entityDefinitions } from '../store/entity-definitions';
+import { parseServerRecord, parseValue, type ServerRecord } from '../store/entity-row';
+import { createChunkMutation, prependMutations, putEntries } from '../store/outbox';
+import { getRecord } from '../store/records';
+import { saveServerRecords } from '../store/replica';
+import type { OutboxRow } from '../store/schema';
+import type { Store } from '../store/store';
+import type { Transaction } from '../store/transaction';
+import type { SyncContext } from './sync-context';
+
+const MISSING_TRACK_MESSAGE = 'Open the app on the phone that recorded this trip to restore it';
+
+/**
+ * Runs once everything has been pulled in a new `epoch`. The restored server lacks the records
+ * that were last pulled in another one: the user's own are queued again, and the rest removed.
+ */
+export async function resendMissingRecords(
+  { userId, services, store }: SyncContext,
+  transaction: Transaction,
+  epoch: string,
+) {
+  // Each step prepends, so the outbox ends up with chunks first and then entities in order.
+  for (const entity of [...ENTITY_NAMES].reverse()) {
+    const rows = await store.getRows(entity, Q.where('epoch', Q.notEq(epoch)));
+    const missing = rows.map(parseServerRecord);
+    const creations = missing.flatMap((record) => getOwnCreation(entity, record, userId) ?? []);
+    const entries = await prependMutations(transaction, services, creations);
+    const tombstones = missing.map((record) => ({ ...record, value: null }));
+    await saveServerRecords(transaction, entity, tombstones);
+    if (entity === 'trip') await parkTripsWithoutChunks(transaction, entries);
+  }
+  const chunks = await getChunks(transaction, await getMissingRecordingIds(store, epoch));
+  const chunkMutations = chunks.map((chunk) => createChunkMutation(userId, chunk));
+  await prependMutations(transaction, services, chunkMutations);
+}
+
+function getOwnCreation<Name extends EntityName>(
+  entity: Name,
+  record: ServerRecord,
+  userId: string,
+): Mutation | null {
+  const name = `${entity}.create`;
+  const value = record.value as Entities[Name] | null;
+  if (!value || !(name in mutations)) return null;
+  if (entityDefinitions[entity].getAuthorId(value) !== userId) return null;
+  const { id, ...fields } = value;
+  return { name, scopeId: record.scopeId, entityId: id, fields } as Mutation;
+}
+
+/** If this phone resent such a trip, the phone that has its chunks would not see it as missing. */
+async function parkTripsWithoutChunks(transaction: Transaction, creations: OutboxRow[]) {
+  const parkedEntries: OutboxRow[] = [];
+  for (const entry of creations) {
+    const trip = await getRecord(transaction, 'trip', entry.entity_id);
+    if (trip && !(await getTripChunks(transaction, trip))) {
+      parkedEntries.push({ ...entry, status: 'rejected', error: MISSING_TRACK_MESSAGE });
+    }
+  }
+  await putEntries(transaction, parkedEntries);
+}
+
+/** Chunks precede their trip, so only those of the server's trips are certain to be there. */
+async function getMissingRecordingIds(store: Store, epoch: string): Promise<string[]> {
+  const tripRows = await store.getRows('trip', Q.where('epoch', epoch));
+  const idsOnServer = tripRows.map(parseValue<'trip'>).flatMap(getRecordingIds);
+  const chunkRows = await store.getRows('chunk', Q.where('recording_id', Q.notIn(idsOnServer)));
+  return [...new Set(chunkRows.map((row) => row.recording_id))];
+}

@@ -1,0 +1,130 @@
+import { SECOND_MS } from '@boat-logging/core/time/durations';
+import { Q } from '@nozbe/watermelondb';
+import { Mutex } from 'async-mutex';
+import {
+  BehaviorSubject,
+  combineLatest,
+  distinctUntilChanged,
+  filter,
+  firstValueFrom,
+  merge,
+  race,
+  skip,
+  Subject,
+  switchMap,
+  timer,
+  withLatestFrom,
+  type Observable,
+} from 'rxjs';
+import { UserFacingError } from '../api/errors';
+import { requeueEntries } from '../store/outbox';
+import type { OutboxRow } from '../store/schema';
+import type { Store } from '../store/store';
+import { getRetryDelayMs } from './backoff';
+import { hasPulled, pullPage } from './pull';
+import { createPusher } from './push';
+import type { SyncContext } from './sync-context';
+
+const POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+export interface SyncStatus {
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** Whether this phone has ever had everything that the server had. */
+  hasPulled: boolean;
+  pendingCount: number;
+  failedCount: number;
+}
+
+export interface Sync {
+  status$: Observable<SyncStatus>;
+  /** Resolves when an attempt that started after this call has ended. Never rejects. */
+  requestSync: () => Promise<void>;
+  /** Like `requestSync`, but resolves after `timeoutMs` at the latest. The attempt goes on. */
+  requestSyncWithin: (timeoutMs: number) => Promise<void>;
+  /** Gives each failed entry one more attempt. */
+  retryFailed: () => Promise<void>;
+  stopSync: () => void;
+}
+
+export function startSync(context: SyncContext): Sync {
+  const { services, store } = context;
+  const { pushOutbox } = createPusher(context);
+  const mutex = new Mutex();
+  const isSyncing$ = new BehaviorSubject(false);
+  const attemptEnded$ = new Subject<void>();
+  let nextAttempt: Promise<void> | null = null;
+  let failureCount = 0;
+
+  /** Returns false if entries are left to retry. */
+  async function synchronize(): Promise<boolean> {
+    for (;;) {
+      // Pulling first detects a restored server before it can reject edits of records it lacks.
+      const { hasMore, isRecovering } = await pullPage(context);
+      if (isRecovering) continue;
+      const pushResult = await pushOutbox();
+      if (pushResult === 'stalled') return false;
+      if (pushResult === 'empty' && !hasMore) return true;
+    }
+  }
+
+  async function runAttempt() {
+    nextAttempt = null;
+    isSyncing$.next(true);
+    const isComplete = await synchronize().catch((error: unknown) => {
+      if (!(error instanceof UserFacingError)) console.warn('Sync attempt failed', error);
+      return false;
+    });
+    failureCount = isComplete ? 0 : failureCount + 1;
+    isSyncing$.next(false);
+    attemptEnded$.next();
+  }
+
+  const requestSync = () => (nextAttempt ??= mutex.runExclusive(runAttempt));
+
+  const poll$ = timer(POLL_INTERVAL_MS).pipe(
+    withLatestFrom(services.isForeground$),
+    filter(([, isForeground]) => isForeground),
+  );
+  const triggers = merge(
+    observeQueuedEntry(store),
+    services.isForeground$.pipe(filter(Boolean)),
+    services.network.isOnline$.pipe(skip(1), filter(Boolean)),
+    attemptEnded$.pipe(
+      switchMap(() => (failureCount > 0 ? timer(getRetryDelayMs(failureCount)) : poll$)),
+    ),
+  ).subscribe(() => void requestSync());
+
+  return {
+    status$: combineLatest({
+      isOnline: services.network.isOnline$,
+      isSyncing: isSyncing$,
+      hasPulled: hasPulled.observeValue(store).pipe(distinctUntilChanged()),
+      pendingCount: observeEntryCount(store, 'queued'),
+      failedCount: observeEntryCount(store, 'failed'),
+    }),
+    requestSync,
+    async requestSyncWithin(timeoutMs) {
+      await firstValueFrom(race(requestSync(), timer(timeoutMs)));
+    },
+    async retryFailed() {
+      await store.runTransaction((transaction) => requeueEntries(transaction, 'failed'));
+      await requestSync();
+    },
+    stopSync: () => triggers.unsubscribe(),
+  };
+}
+
+/** Emits when an entry joins the queue, and on subscription if the queue is not empty. */
+function observeQueuedEntry(store: Store): Observable<unknown> {
+  const clauses = [Q.where('status', 'queued'), Q.sortBy('sequence', Q.desc), Q.take(1)];
+  return store
+    .observeTables(['outbox'], async () => (await store.getRows('outbox', ...clauses))[0]?.id)
+    .pipe(distinctUntilChanged(), filter(Boolean));
+}
+
+function observeEntryCount(store: Store, status: OutboxRow['status']): Observable<number> {
+  return store
+    .observeTables(['outbox'], () => store.countRows('outbox', Q.where('status', status)))
+    .pipe(distinctUntilChanged());
+}
