@@ -1,0 +1,241 @@
+import { getBearingDeg } from '../geo/coordinates';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import { foldPoints, getFigures, getStillness, type Figures, type FiguresState } from './figures';
+import { createFilterState, filterFix, flushFilter, type FilterState } from './fix-filter';
+import { isGapBetween } from './gaps';
+import { getReportedSpeedKn, STILL_SPEED_KN } from './kinematics';
+import { hasIntervalElapsed, MOVING_SAMPLE_INTERVAL_MS, selectPoints } from './sampler';
+import type { Fix, TrackPoint } from './types';
+
+/** A trip without fixes for this long, as with a dead battery, ends at its last fix. */
+const NO_FIX_TIMEOUT_MS = 3 * HOUR_MS;
+/** The time that the system gets to deliver buffered fixes after the app resumes. */
+const LATE_BATCH_GRACE_MS = MINUTE_MS;
+
+/** Plain JSON of bounded size. Save it in the same transaction as the kept points. */
+export interface RecorderState {
+  startedAt: number;
+  filter: FilterState;
+  /** The fold of every kept point. */
+  figures: FiguresState | null;
+  /** The last accepted fix, if sampling did not keep it. */
+  skippedFix: TrackPoint | null;
+  /** The time of the first tick that found `NO_FIX_TIMEOUT_MS` exceeded. */
+  timeoutDetectedAt: number | null;
+  isFinished: boolean;
+}
+
+export type RecorderEvent =
+  { type: 'fix'; fix: Fix } | { type: 'tick'; now: number } | { type: 'stop'; now: number };
+
+export interface RecorderSettings {
+  /** Null turns Auto-Stop off. */
+  autoStopMinutes: number | null;
+}
+
+export interface FinishEffect {
+  type: 'finish';
+  startedAt: number;
+  endedAt: number;
+  endReason: 'manual' | 'autostop';
+  cause: 'stop' | 'stillness' | 'noFixes';
+}
+
+export type RecorderEffect = { type: 'keepPoint'; point: TrackPoint } | FinishEffect;
+
+export interface RecorderResult {
+  state: RecorderState;
+  /** `finish` occurs once, and is the last effect of a trip. */
+  effects: RecorderEffect[];
+}
+
+export interface RecorderReadout extends Figures {
+  status: 'acquiring' | 'recording' | 'paused';
+  sogKn: number | null;
+  cogDeg: number | null;
+  lastFix: TrackPoint | null;
+  stillSince: number | null;
+}
+
+export function createRecorderState(startedAt: number): RecorderState {
+  return {
+    startedAt: Math.floor(startedAt),
+    filter: createFilterState(startedAt),
+    figures: null,
+    skippedFix: null,
+    timeoutDetectedAt: null,
+    isFinished: false,
+  };
+}
+
+/** Pure. A finished recorder ignores every event. */
+export function stepRecorder(
+  state: RecorderState,
+  event: RecorderEvent,
+  settings: RecorderSettings,
+): RecorderResult {
+  if (state.isFinished) return { state, effects: [] };
+
+  switch (event.type) {
+    case 'fix':
+      return handleFix(state, event.fix, settings);
+    case 'tick':
+      return handleTick(state, event.now, settings);
+    case 'stop':
+      return handleStop(state, event.now, settings);
+  }
+}
+
+/** Steps through one delivery of fixes, which can be in any order. */
+export function recordFixBatch(
+  state: RecorderState,
+  fixes: readonly Fix[],
+  settings: RecorderSettings,
+): RecorderResult {
+  const result: RecorderResult = { state, effects: [] };
+  for (const fix of [...fixes].sort((a, b) => a.t - b.t)) {
+    const step = stepRecorder(result.state, { type: 'fix', fix }, settings);
+    result.state = step.state;
+    result.effects.push(...step.effects);
+  }
+  return result;
+}
+
+export function getRecorderReadout(state: RecorderState, now: number): RecorderReadout {
+  const { tail, unconfirmed } = state.filter;
+  const figures = foldPoints(unconfirmed, foldSkippedFix(state));
+  const readout = {
+    ...getFigures(figures),
+    sogKn: null,
+    cogDeg: null,
+    lastFix: tail?.last ?? null,
+    stillSince: null,
+  };
+  if (!tail || !figures) return { ...readout, status: 'acquiring' };
+  if (isGapBetween(tail.last, { t: now })) return { ...readout, status: 'paused' };
+
+  const stillness = getStillness(figures);
+  const sogKn =
+    getReportedSpeedKn(tail.last) ??
+    (stillness.isStill ? 0 : (figures.speedWindow.at(-1)?.speedKn ?? null));
+  const cogDeg = tail.last.cogDeg ?? (tail.previous && getBearingDeg(tail.previous, tail.last));
+  return {
+    ...readout,
+    status: 'recording',
+    sogKn,
+    cogDeg: (sogKn ?? 0) >= STILL_SPEED_KN ? cogDeg : null,
+    stillSince: stillness.isStill ? stillness.since : null,
+  };
+}
+
+function handleFix(state: RecorderState, fix: Fix, settings: RecorderSettings): RecorderResult {
+  const filtered = filterFix(state.filter, fix);
+  const result = recordAcceptedFixes(
+    { ...state, filter: filtered.state },
+    filtered.accepted,
+    settings,
+  );
+  if (result.state.isFinished) return result;
+
+  // Two fixes prove the time, so the timeout need not wait until their position is confirmed.
+  const [first, second] = filtered.state.unconfirmed;
+  return first && second && hasTimedOut(result.state, first.t) ? finishAtLastFix(result) : result;
+}
+
+/** A tick changes nothing but the timeout, so a late batch gives the same trip as prompt fixes. */
+function handleTick(state: RecorderState, now: number, settings: RecorderSettings): RecorderResult {
+  const stopped = handleStop(state, now, settings);
+  const isTimeout = stopped.effects.some(
+    (effect) => effect.type === 'finish' && effect.cause === 'noFixes',
+  );
+  if (!isTimeout) return { state, effects: [] };
+  if (state.timeoutDetectedAt === null) {
+    return { state: { ...state, timeoutDetectedAt: now }, effects: [] };
+  }
+  return now - state.timeoutDetectedAt >= LATE_BATCH_GRACE_MS ? stopped : { state, effects: [] };
+}
+
+function handleStop(state: RecorderState, now: number, settings: RecorderSettings): RecorderResult {
+  const flushed = flushFilter(state.filter);
+  const result = recordAcceptedFixes(
+    { ...state, filter: flushed.state },
+    flushed.accepted,
+    settings,
+  );
+  if (result.state.isFinished) return result;
+  if (hasTimedOut(result.state, now)) return finishAtLastFix(result);
+  // The phone's clock can be behind the receiver's.
+  return finishTrip(result, 'stop', Math.max(Math.ceil(now), getLastFixTime(result.state)));
+}
+
+function recordAcceptedFixes(
+  initialState: RecorderState,
+  fixes: readonly TrackPoint[],
+  settings: RecorderSettings,
+): RecorderResult {
+  let state = initialState;
+  const effects: RecorderEffect[] = [];
+  for (const fix of fixes) {
+    if (hasTimedOut(state, fix.t)) return finishAtLastFix({ state, effects });
+
+    const points = selectPoints(state.figures, state.skippedFix, fix);
+    for (const point of points) effects.push({ type: 'keepPoint', point });
+    state = {
+      ...state,
+      figures: foldPoints(points, state.figures),
+      skippedFix: points.length === 0 ? fix : null,
+      timeoutDetectedAt: null,
+    };
+
+    const endedAt = getAutoStopTime(state, settings);
+    if (endedAt !== null) return finishTrip({ state, effects }, 'stillness', endedAt);
+  }
+  return { state, effects };
+}
+
+/** The time at which the stillness began if it has lasted `autoStopMinutes`, or else null. */
+function getAutoStopTime(state: RecorderState, { autoStopMinutes }: RecorderSettings) {
+  const figures = foldSkippedFix(state);
+  if (autoStopMinutes === null || !figures) return null;
+
+  const { since, durationMs } = getStillness(figures);
+  // Each fix stands for one sample interval: 60 fixes span 4:55 and cover 5 min.
+  const coveredMs = durationMs + MOVING_SAMPLE_INTERVAL_MS;
+  return hasIntervalElapsed(coveredMs, autoStopMinutes * MINUTE_MS) ? since : null;
+}
+
+function foldSkippedFix({ figures, skippedFix }: RecorderState): FiguresState | null {
+  return skippedFix ? foldPoints([skippedFix], figures) : figures;
+}
+
+function getLastFixTime({ skippedFix, figures, startedAt }: RecorderState): number {
+  return skippedFix?.t ?? figures?.lastPoint.t ?? startedAt;
+}
+
+function hasTimedOut(state: RecorderState, now: number): boolean {
+  return now - getLastFixTime(state) >= NO_FIX_TIMEOUT_MS;
+}
+
+function finishAtLastFix(result: RecorderResult): RecorderResult {
+  return finishTrip(result, 'noFixes', getLastFixTime(result.state));
+}
+
+function finishTrip(
+  { state, effects }: RecorderResult,
+  cause: FinishEffect['cause'],
+  endedAt: number,
+): RecorderResult {
+  const { startedAt, skippedFix } = state;
+  const endReason = cause === 'stop' ? 'manual' : 'autostop';
+  const lastPointEffects: RecorderEffect[] = skippedFix
+    ? [{ type: 'keepPoint', point: skippedFix }]
+    : [];
+  return {
+    state: { ...state, figures: foldSkippedFix(state), skippedFix: null, isFinished: true },
+    effects: [
+      ...effects,
+      ...lastPointEffects,
+      { type: 'finish', startedAt, endedAt, endReason, cause },
+    ],
+  };
+}
