@@ -1,3 +1,4 @@
+import type { Coordinates } from '../geo/coordinates';
 import type { Gazetteer } from '../places/gazetteer';
 import {
   createSquare,
