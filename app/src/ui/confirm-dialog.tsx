@@ -5,12 +5,15 @@ import { Overlay } from './overlay';
 import { Text } from './text';
 import { radius, space, useColors } from './theme';
 
-interface ConfirmDialogProps {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+}
+
+interface ConfirmDialogProps extends Confirmation {
   onConfirm: () => void;
   /** Called on either answer, before `onConfirm`. */
   onClose: () => void;

@@ -6,6 +6,8 @@ import { space, useColors } from './theme';
 /** Figures are already several times the body size; scaling them further would clip digits. */
 const MAX_FIGURE_SCALE = 1.2;
 
+export const NO_VALUE = '–';
+
 interface ReadoutProps {
   label: string;
   value: string;

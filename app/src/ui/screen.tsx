@@ -4,11 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, type HeaderProps } from './header';
 import { space, useColors } from './theme';
 
-export interface ScreenProps extends HeaderProps {
-  children: ReactNode;
-}
-
-export function Screen({ children, ...header }: ScreenProps) {
+export function ScreenFrame({ children }: { children: ReactNode }) {
   const colors = useColors();
   // Edge-to-edge Android does not resize for the keyboard either, so both platforms need padding.
   return (
@@ -16,22 +12,40 @@ export function Screen({ children, ...header }: ScreenProps) {
       behavior="padding"
       style={{ flex: 1, backgroundColor: colors.background }}
     >
-      <Header {...header} />
       {children}
     </KeyboardAvoidingView>
   );
 }
 
-export function ScrollScreen({ children, ...header }: ScreenProps) {
+export function ScreenScrollView({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + space.lg }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export interface ScreenProps extends HeaderProps {
+  children: ReactNode;
+}
+
+export function Screen({ children, ...header }: ScreenProps) {
+  return (
+    <ScreenFrame>
+      <Header {...header} />
+      {children}
+    </ScreenFrame>
+  );
+}
+
+export function ScrollScreen({ children, ...header }: ScreenProps) {
+  return (
     <Screen {...header}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + space.lg }}
-      >
-        {children}
-      </ScrollView>
+      <ScreenScrollView>{children}</ScreenScrollView>
     </Screen>
   );
 }

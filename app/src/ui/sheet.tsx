@@ -9,17 +9,23 @@ import { radius, space, useColors } from './theme';
 
 interface SheetProps {
   title: string;
+  /** For content whose height changes while the user types. */
+  isFullHeight?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} alignment="flex-end" onClose={onClose}>
       <View
-        style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+        style={[
+          styles.sheet,
+          isFullHeight && { flex: 1 },
+          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+        ]}
       >
         <Row style={[styles.header, { borderColor: colors.border }]}>
           <Text role="heading" variant="heading" style={styles.title}>

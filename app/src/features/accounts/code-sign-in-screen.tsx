@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRuntime } from '../../hooks/use-runtime';
+import { ScrollScreen } from '../../ui/screen';
+import { OneTimeCodeFlow } from './one-time-code-flow';
+import { completeSignIn, rethrowSignInError } from './sign-in-flow';
+
+export function CodeSignInScreen() {
+  const { auth } = useRuntime();
+  const { email = '', mode } = useLocalSearchParams<{ email?: string; mode?: 'reset' }>();
+  const setsPassword = mode === 'reset';
+
+  return (
+    <ScrollScreen
+      title={setsPassword ? 'Forgot password' : 'Sign in with a code'}
+      parentPath="/sign-in"
+    >
+      <OneTimeCodeFlow
+        introduction="If your email has an account, we'll send it a one-time code."
+        email={email}
+        setsPassword={setsPassword}
+        submitLabel={setsPassword ? 'Set password and sign in' : 'Sign in'}
+        requestCode={(recipient) =>
+          auth.requestSignInCode({ email: recipient }).catch(rethrowSignInError)
+        }
+        submitCode={(values) => completeSignIn(auth.signInWithCode(values))}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { isValidEmail, normalizeCode } from '@boat-logging/core/accounts/credentials';
+import {
+  DISPLAY_NAME_MAX_LENGTH,
+  ONE_TIME_CODE_LENGTH,
+  PASSWORD_LENGTH,
+} from '@boat-logging/core/accounts/user';
+import { object, string } from 'yup';
+import { createTextSchema } from '../../ui/form/text-schema';
+
+const email = string()
+  .trim()
+  .required('Enter your email')
+  .test(
+    'email',
+    'Email must look like name@example.com',
+    (value) => value === '' || isValidEmail(value),
+  );
+
+const newPassword = string()
+  .defined()
+  .min(PASSWORD_LENGTH.min, `Password must have at least ${PASSWORD_LENGTH.min} characters`)
+  .max(PASSWORD_LENGTH.max, `Password can have at most ${PASSWORD_LENGTH.max} characters`);
+
+const displayName = createTextSchema('Name', DISPLAY_NAME_MAX_LENGTH);
+
+const code = string()
+  .defined()
+  .transform(normalizeCode)
+  .length(ONE_TIME_CODE_LENGTH, `Code must be the ${ONE_TIME_CODE_LENGTH} digits in the email`);
+
+export const emailSchema = object({ email });
+export const signInSchema = object({ email, password: string().required('Enter your password') });
+export const signUpSchema = object({ displayName, email, password: newPassword });
+export const codeSchema = object({ code, newPassword: string().defined() });
+export const codeWithPasswordSchema = object({ code, newPassword });

@@ -1,0 +1,16 @@
+import { PASSWORD_LENGTH } from '@boat-logging/core/accounts/user';
+
+export const EMAIL_INPUT_PROPS = {
+  label: 'Email',
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+export const NEW_PASSWORD_INPUT_PROPS = {
+  hint: `At least ${PASSWORD_LENGTH.min} characters`,
+  secureTextEntry: true,
+  autoComplete: 'new-password',
+  autoCapitalize: 'none',
+} as const;

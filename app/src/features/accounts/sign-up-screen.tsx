@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRuntime } from '../../hooks/use-runtime';
+import { FormScreen } from '../../ui/form/form-screen';
+import { FormTextField } from '../../ui/form/text-field';
+import { useSubmitForm } from '../../ui/form/use-submit-form';
+import { signUpSchema } from './form-schemas';
+import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './input-props';
+import { completeSignIn } from './sign-in-flow';
+
+export function SignUpScreen() {
+  const { auth } = useRuntime();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const form = useSubmitForm({
+    schema: signUpSchema,
+    defaultValues: { displayName: '', email, password: '' },
+    onSubmit: (values) => completeSignIn(auth.signUp(values)),
+  });
+
+  return (
+    <FormScreen title="Create an account" parentPath="/sign-in" form={form} submitLabel="Sign up">
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Name (optional)"
+        hint="What other boaters see. They never see your email."
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField control={form.control} name="email" {...EMAIL_INPUT_PROPS} />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        onSubmitEditing={form.submitForm}
+        {...NEW_PASSWORD_INPUT_PROPS}
+      />
+    </FormScreen>
+  );
+}

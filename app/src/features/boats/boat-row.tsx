@@ -1,0 +1,22 @@
+import type { Boat } from '@boat-logging/core/boats/boat';
+import { describeBoat } from '@boat-logging/core/boats/boat-labels';
+import type { ReactNode } from 'react';
+import { ListRow } from '../../ui/list-row';
+import { BoatProfile } from './boat-profile';
+
+interface BoatRowProps {
+  boat: Boat;
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function BoatRow({ boat, ...row }: BoatRowProps) {
+  return (
+    <ListRow
+      title={boat.name}
+      subtitle={describeBoat(boat)}
+      leading={<BoatProfile type={boat.type} width={64} />}
+      {...row}
+    />
+  );
+}

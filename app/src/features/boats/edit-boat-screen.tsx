@@ -1,0 +1,23 @@
+import type { Boat } from '@boat-logging/core/boats/boat';
+import { useState } from 'react';
+import { useAccount } from '../../hooks/use-account';
+import { getChangedFields } from '../../ui/form/changed-fields';
+import { updateBoat } from './actions';
+import { BoatForm } from './boat-form';
+import { BoatLoader } from './boat-loader';
+
+function EditBoatForm({ boat }: { boat: Boat }) {
+  const account = useAccount();
+  const [initialBoat] = useState(boat);
+  return (
+    <BoatForm
+      title="Edit Boat"
+      initialDetails={initialBoat}
+      saveBoat={(details) => updateBoat(account, boat.id, getChangedFields(initialBoat, details))}
+    />
+  );
+}
+
+export function EditBoatScreen() {
+  return <BoatLoader render={(boat) => <EditBoatForm boat={boat} />} />;
+}

@@ -1,0 +1,68 @@
+import type { Point } from '@boat-logging/core/chart/geometry';
+import { layoutGridChart } from '@boat-logging/core/chart/grid-chart';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useUser } from '../../hooks/use-account';
+import type { MapMarker, MapProps } from '../../services/tile-map';
+import { Touchable } from '../../ui/touchable';
+import { useGazetteer } from '../places/use-gazetteer';
+import { GridChartDrawing } from './grid-chart-drawing';
+
+function ChartMarker({ marker, point }: { marker: MapMarker; point: Point }) {
+  const { accessibilityLabel, icon, size, onPress } = marker;
+  const style = {
+    position: 'absolute',
+    left: point.x - size / 2,
+    top: point.y - size / 2,
+  } as const;
+  return onPress ? (
+    <Touchable label={accessibilityLabel} onPress={onPress} style={style}>
+      {icon}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={accessibilityLabel} style={style}>
+      {icon}
+    </View>
+  );
+}
+
+function SizedChart({
+  segments,
+  markers,
+  insets,
+  width,
+  height,
+}: MapProps & { width: number; height: number }) {
+  const { units } = useUser();
+  const gazetteer = useGazetteer();
+  const chart = useMemo(() => {
+    const positions = markers.map((marker) => marker.position);
+    return layoutGridChart({ segments, positions, width, height, insets, units, gazetteer });
+  }, [segments, markers, width, height, insets, units, gazetteer]);
+
+  return (
+    <>
+      <GridChartDrawing chart={chart} width={width} height={height} trackWidth={3} />
+      {markers.map((marker) => (
+        <ChartMarker key={marker.id} marker={marker} point={chart.project(marker.position)} />
+      ))}
+    </>
+  );
+}
+
+/** The map that needs no tiles. Fills its parent. */
+export function GridChartMap(props: MapProps) {
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  return (
+    <View
+      role="group"
+      aria-label="Grid chart"
+      style={StyleSheet.absoluteFill}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+    >
+      {layout && layout.height > 0 && (
+        <SizedChart {...props} width={layout.width} height={layout.height} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Coordinates } from '@boat-logging/core/geo/coordinates';
+import type { TrackSegment } from '@boat-logging/core/track/types';
+import Svg, { Circle, Path } from 'react-native-svg';
+import type { MapMarker } from '../../services/tile-map';
+import { Icon } from '../../ui/icon';
+import { useColors } from '../../ui/theme';
+
+const ENDPOINT_SIZE = 18;
+const BOAT_SIZE = 44;
+
+function EndpointIcon({ isStart }: { isStart: boolean }) {
+  const colors = useColors();
+  return (
+    <Svg width={ENDPOINT_SIZE} height={ENDPOINT_SIZE} viewBox="-9 -9 18 18">
+      <Circle
+        r={isStart ? 6 : 7}
+        strokeWidth={3}
+        fill={isStart ? colors.surface : colors.text}
+        stroke={isStart ? colors.accent : colors.surface}
+      />
+    </Svg>
+  );
+}
+
+function BoatIcon({ cogDeg }: { cogDeg: number | null }) {
+  const colors = useColors();
+  const paint = { fill: colors.signal, stroke: colors.panel, strokeWidth: 2 };
+  return (
+    <Svg width={BOAT_SIZE} height={BOAT_SIZE} viewBox="-22 -22 44 44">
+      <Circle r={20} fill={colors.signal} opacity={0.18} />
+      {cogDeg === null ? (
+        <Circle r={7} {...paint} />
+      ) : (
+        <Path
+          d="M0-13L9 10L0 5L-9 10Z"
+          strokeLinejoin="round"
+          transform={`rotate(${cogDeg})`}
+          {...paint}
+        />
+      )}
+    </Svg>
+  );
+}
+
+/** Empty for a track without points. */
+export function createEndpointMarkers(
+  segments: TrackSegment[],
+  endpoint: 'Departure' | 'Arrival',
+): MapMarker[] {
+  const isStart = endpoint === 'Departure';
+  const index = isStart ? 0 : -1;
+  const position = segments.at(index)?.coordinates.at(index);
+  if (!position) return [];
+  const icon = <EndpointIcon isStart={isStart} />;
+  return [{ id: endpoint, accessibilityLabel: endpoint, position, icon, size: ENDPOINT_SIZE }];
+}
+
+export function createBoatMarker(position: Coordinates, cogDeg: number | null): MapMarker {
+  const icon = <BoatIcon cogDeg={cogDeg} />;
+  return { id: 'boat', accessibilityLabel: 'Your position', position, icon, size: BOAT_SIZE };
+}
+
+export function createHomePortMarker(position: Coordinates): MapMarker {
+  const icon = <Icon name="anchor" color="accent" size={ENDPOINT_SIZE} />;
+  return { id: 'homePort', accessibilityLabel: 'Home port', position, icon, size: ENDPOINT_SIZE };
+}

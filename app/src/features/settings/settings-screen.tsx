@@ -1,0 +1,83 @@
+import { AUTO_STOP_MINUTES, type UserSettings } from '@boat-logging/core/accounts/user';
+import { router } from 'expo-router';
+import { useAccount, useUser } from '../../hooks/use-account';
+import { useAction } from '../../hooks/use-action';
+import { Column } from '../../ui/layout';
+import { ListRow, SwitchRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/screen';
+import { Section, SectionBody } from '../../ui/section';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Stepper } from '../../ui/stepper';
+import { updateSettings } from '../accounts/actions';
+import { SignOutButton } from '../accounts/sign-out-button';
+import { SyncBanner } from '../sync-status/sync-banner';
+
+const AUTO_STOP_STEP_MINUTES = 5;
+const UNIT_OPTIONS = [
+  { value: 'nautical', label: 'Nautical (nm, kn)' },
+  { value: 'metric', label: 'Metric (km, km/h)' },
+] as const;
+
+export function SettingsScreen() {
+  const account = useAccount();
+  const user = useUser();
+  const [saveSettings] = useAction((fields: Partial<UserSettings>) =>
+    updateSettings(account, fields),
+  );
+
+  return (
+    <ScrollScreen title="Settings">
+      <SyncBanner />
+      <Section title="Logging">
+        <SwitchRow
+          title="Auto-Stop"
+          subtitle="Ends the trip once the boat lies still"
+          value={user.autoStop}
+          onChange={(autoStop) => saveSettings({ autoStop })}
+        />
+        {user.autoStop && (
+          <ListRow
+            title="Wait for"
+            trailing={
+              <Stepper
+                label="Auto-Stop minutes"
+                value={user.autoStopMinutes}
+                unit="min"
+                min={AUTO_STOP_MINUTES.min}
+                max={AUTO_STOP_MINUTES.max}
+                step={AUTO_STOP_STEP_MINUTES}
+                onChange={(autoStopMinutes) => saveSettings({ autoStopMinutes })}
+              />
+            }
+          />
+        )}
+      </Section>
+      <Section title="Units">
+        <SectionBody>
+          <SegmentedControl
+            label="Units"
+            options={UNIT_OPTIONS}
+            value={user.units}
+            onChange={(units) => saveSettings({ units })}
+          />
+        </SectionBody>
+      </Section>
+      <Section title="Account">
+        {user.isEmailConfirmed ? (
+          <ListRow title="Email" subtitle={user.email} />
+        ) : (
+          <ListRow
+            title="Confirm your email"
+            subtitle={user.email}
+            onPress={() => router.push('/confirm-email')}
+          />
+        )}
+        <ListRow title="Set a new password" onPress={() => router.push('/new-password')} />
+        <ListRow title="About and credits" onPress={() => router.push('/about')} />
+      </Section>
+      <Column padding="lg">
+        <SignOutButton />
+      </Column>
+    </ScrollScreen>
+  );
+}

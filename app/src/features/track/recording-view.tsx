@@ -1,0 +1,50 @@
+import { getRecorderReadout } from '@boat-logging/core/track/recorder';
+import { router } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+import { useAccount } from '../../hooks/use-account';
+import { useAction } from '../../hooks/use-action';
+import { ConfirmButton } from '../../ui/confirm-button';
+import { Column } from '../../ui/layout';
+import { createBoatMarker, createEndpointMarkers } from '../maps/markers';
+import { LiveReadouts } from './live-readouts';
+import type { ActiveTrip } from './active-trip';
+import { TrackLayout } from './track-layout';
+
+function createMarkers({ state, segments, startedAt }: ActiveTrip) {
+  const { lastFix, cogDeg } = getRecorderReadout(state, startedAt);
+  const departureMarkers = createEndpointMarkers(segments, 'Departure');
+  return lastFix ? [...departureMarkers, createBoatMarker(lastFix, cogDeg)] : departureMarkers;
+}
+
+export function RecordingView({ trip }: { trip: ActiveTrip }) {
+  const { recorder, services } = useAccount();
+  const markers = useMemo(() => createMarkers(trip), [trip]);
+  useEffect(() => services.acquireWakeLock(), [services]);
+
+  const [stopTrip, isStopping] = useAction(async () => {
+    const finishedTrip = await recorder.stopTrip();
+    if (finishedTrip) router.push(`/trips/${finishedTrip.id}`);
+    else services.showToast({ kind: 'error', message: 'No GPS, so nothing logged' });
+  });
+
+  return (
+    <TrackLayout segments={trip.segments} markers={markers}>
+      <LiveReadouts trip={trip} />
+      <Column padding="md">
+        <ConfirmButton
+          label="Stop"
+          icon="stop"
+          variant="panel"
+          isBusy={isStopping}
+          confirmation={{
+            title: 'Finish this trip?',
+            message: 'Logging stops and the trip goes into your logbook.',
+            confirmLabel: 'Finish trip',
+            cancelLabel: 'Keep logging',
+          }}
+          onPress={stopTrip}
+        />
+      </Column>
+    </TrackLayout>
+  );
+}

@@ -1,0 +1,62 @@
+import { ScrollView } from 'react-native';
+import { useAccount } from '../../hooks/use-account';
+import { useObservable, useQuery } from '../../hooks/use-observable';
+import { Banner } from '../../ui/banner';
+import { LoadingState } from '../../ui/empty-state';
+import { HeaderBar } from '../../ui/header';
+import { ScreenFrame, ScrollScreen } from '../../ui/screen';
+import { NoBoatsState } from '../boats/no-boats-state';
+import { observeBoat, observeSelectedBoat } from '../boats/queries';
+import { LocationBanner } from '../location/location-banner';
+import { useLocationAccess } from '../location/use-location-access';
+import { AutoStopBanner } from './auto-stop-banner';
+import { BoatPicker } from './boat-picker';
+import { BoatTitle } from './boat-title';
+import { IdleView } from './idle-view';
+import { RecordingView } from './recording-view';
+
+function RecordingTitle({ boatId }: { boatId: string }) {
+  const boat = useQuery(observeBoat, boatId);
+  // The boat can be deleted on another phone while this one records.
+  return boat !== undefined && <BoatTitle boat={boat ?? { name: 'Your trip', type: 'other' }} />;
+}
+
+export function TrackScreen() {
+  const trip = useObservable(useAccount().recorder.activeTrip$);
+  const boat = useQuery(observeSelectedBoat);
+  const locationAccess = useLocationAccess();
+
+  if (trip === undefined || boat === undefined) return <LoadingState />;
+  const view = trip
+    ? { title: <RecordingTitle boatId={trip.boatId} />, body: <RecordingView trip={trip} /> }
+    : boat && {
+        title: <BoatPicker selectedBoat={boat} />,
+        body: <IdleView boat={boat} locationAccess={locationAccess} />,
+      };
+  if (!view) {
+    return (
+      <ScrollScreen title="Track">
+        <NoBoatsState />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScreenFrame>
+      <HeaderBar>{view.title}</HeaderBar>
+      <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+        {trip?.hasSaveError && (
+          <Banner
+            isAlert
+            icon="harddisk-remove"
+            title="Your trip is not being saved"
+            message="Free some space on this phone and keep the app open. Saving is retried."
+          />
+        )}
+        <LocationBanner {...locationAccess} />
+        {!trip && <AutoStopBanner />}
+        {view.body}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}

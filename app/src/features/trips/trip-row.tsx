@@ -1,0 +1,46 @@
+import { formatDuration, formatTime } from '@boat-logging/core/format/time';
+import { formatDistance, joinMeasurement } from '@boat-logging/core/format/units';
+import type { Trip } from '@boat-logging/core/trips/trip';
+import { getTripTitle } from '@boat-logging/core/trips/trip-labels';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { useUser } from '../../hooks/use-account';
+import type { Synced } from '../../store/records';
+import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { TrackThumbnail } from '../maps/track-thumbnail';
+import { SYNC_STATE_LABELS, SyncStateLabel } from '../sync-status/sync-state-label';
+
+interface TripRowProps {
+  trip: Synced<Trip>;
+  /** What the surrounding list does not already say, such as the boat or the date. */
+  context: string | undefined;
+}
+
+export function TripRow({ trip, context }: TripRowProps) {
+  const distance = formatDistance(trip.distanceNm, useUser().units);
+  const details = [
+    context,
+    formatTime(trip.startedAt, trip.timezone),
+    formatDuration(trip.endedAt - trip.startedAt),
+  ];
+  return (
+    <ListRow
+      title={getTripTitle(trip)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      accessibilityDetail={`${joinMeasurement(distance)}, ${SYNC_STATE_LABELS[trip.syncState].text}`}
+      leading={<TrackThumbnail outline={trip.outline} />}
+      trailing={
+        <View style={{ alignItems: 'flex-end' }}>
+          <Text variant="figureSmall">{distance.value}</Text>
+          <Text variant="caption" color="textMuted">
+            {distance.unit}
+          </Text>
+        </View>
+      }
+      onPress={() => router.push(`/trips/${trip.id}`)}
+    >
+      {trip.syncState !== 'synced' && <SyncStateLabel syncState={trip.syncState} />}
+    </ListRow>
+  );
+}

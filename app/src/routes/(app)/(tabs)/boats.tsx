@@ -1,0 +1,1 @@
+export { BoatsScreen as default } from '../../../features/boats/boats-screen';

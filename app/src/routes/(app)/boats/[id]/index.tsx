@@ -1,0 +1,1 @@
+export { BoatDetailScreen as default } from '../../../../features/boats/boat-detail-screen';

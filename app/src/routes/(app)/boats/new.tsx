@@ -1,0 +1,1 @@
+export { AddBoatScreen as default } from '../../../features/boats/add-boat-screen';

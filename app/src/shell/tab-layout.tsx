@@ -1,0 +1,55 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Tabs } from 'expo-router/js-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { IconName } from '../ui/icon';
+import { fonts, useColors } from '../ui/theme';
+
+const TAB_BAR_HEIGHT = 58;
+
+const TABS: { name: string; title: string; icon: IconName }[] = [
+  { name: 'index', title: 'Track', icon: 'compass-outline' },
+  { name: 'logbook', title: 'Logbook', icon: 'book-open-variant-outline' },
+  { name: 'boats', title: 'Boats', icon: 'sail-boat' },
+  { name: 'settings', title: 'Settings', icon: 'cog-outline' },
+];
+
+export function TabLayout() {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.onPanel,
+        tabBarInactiveTintColor: colors.onPanelMuted,
+        tabBarActiveBackgroundColor: colors.panelBorder,
+        tabBarLabelStyle: {
+          fontFamily: fonts.bold,
+          fontWeight: 'normal',
+          fontSize: 12,
+          lineHeight: 16,
+        },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          backgroundColor: colors.panel,
+          borderTopColor: colors.panelBorder,
+          borderTopWidth: 1,
+        },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ color }) => (
+              <MaterialCommunityIcons aria-hidden name={icon} size={24} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

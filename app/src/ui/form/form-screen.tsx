@@ -1,0 +1,40 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { ConfirmDialog } from '../confirm-dialog';
+import { Column } from '../layout';
+import { ScrollScreen, type ScreenProps } from '../screen';
+import { SubmitButton } from './submit-button';
+import type { FormStatus } from './use-submit-form';
+
+interface FormScreenProps extends ScreenProps {
+  form: FormStatus;
+  submitLabel: string;
+}
+
+/** A form's fields and submit button. Leaving with unsaved changes requires confirmation. */
+export function FormScreen({ form, submitLabel, children, ...header }: FormScreenProps) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(form.hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <ScrollScreen {...header}>
+      <Column gap="xl" padding="lg">
+        {children}
+        <SubmitButton label={submitLabel} form={form} />
+      </Column>
+      {blockedAction && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          message="What you entered here has not been saved."
+          confirmLabel="Discard changes"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,4 @@
+/** "1 trip" or "2 trips". Hermes has no `Intl.PluralRules`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
