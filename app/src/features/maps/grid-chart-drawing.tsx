@@ -6,8 +6,7 @@ import { fonts, useColors } from '../../ui/theme';
 function Label({ label, color }: { label: ChartLabel; color: string }) {
   return (
     <Text
-      x={label.x}
-      y={label.y}
+      transform={`translate(${label.x} ${label.y})`}
       textAnchor={label.anchor}
       fill={color}
       fontFamily={fonts.medium}

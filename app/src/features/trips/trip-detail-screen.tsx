@@ -9,7 +9,6 @@ import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-observable';
 import type { Synced } from '../../store/records';
-import { Banner } from '../../ui/banner';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { IconButton } from '../../ui/icon-button';
 import { IconLabel } from '../../ui/icon-label';
