@@ -15,8 +15,8 @@ export class ApiError extends UserFacingError {
 
 /** No response from our server was received. The request may or may not have been applied. */
 export class NetworkError extends UserFacingError {
-  constructor(cause: unknown, message = "Can't reach the server, try again") {
-    super(message, { cause });
+  constructor(cause: unknown) {
+    super("Can't reach the server, try again", { cause });
   }
 }
 

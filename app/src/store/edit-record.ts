@@ -23,7 +23,7 @@ export async function updateRecord<Name extends UpdateName>(
   const [row] = await transaction.getRowsBy(entity, 'id', [entityId]);
   if (!row || row.is_deleted) throw new UserFacingError(`This ${entity} has been deleted`);
 
-  const current: Record<string, unknown> = parseValue(row);
+  const current = parseValue(row);
   const changes = Object.entries<unknown>(fields).filter(
     ([key, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(current[key]),
   );

@@ -3,7 +3,7 @@ import { updateBoatTotals } from './boat-totals';
 import { deleteRecordings, getRecordingIds } from './chunks';
 import type { Transaction } from './transaction';
 
-export interface EntityDefinition<Value> {
+interface EntityDefinition<Value> {
   /** Columns that queries can filter and sort by, in addition to `id` and `scope_id`. */
   indexedColumns?: Record<
     string,
@@ -22,7 +22,7 @@ export interface EntityDefinition<Value> {
 }
 
 /** Each entity follows those it depends on: records are resent in this order. */
-export const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]> } = {
+const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]> } = {
   user: { getAuthorId: (user) => user.id },
   boat: { getAuthorId: (boat) => boat.ownerId },
   trip: {
@@ -36,3 +36,8 @@ export const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entitie
 };
 
 export const ENTITY_NAMES = Object.keys(entityDefinitions) as EntityName[];
+
+/** The caller must pass the definition's functions only values of `entity`. */
+export function getEntityDefinition(entity: EntityName) {
+  return entityDefinitions[entity] as EntityDefinition<object>;
+}

@@ -1,6 +1,6 @@
-import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
+import type { EntityName } from '@boat-logging/core/sync/entities';
 import { mutations } from '@boat-logging/core/sync/mutations';
-import { entityDefinitions, type EntityDefinition } from './entity-definitions';
+import { getEntityDefinition } from './entity-definitions';
 import type { EntityRow, OutboxRow, SyncState } from './schema';
 
 /** A record as the server last reported it. Null `value` means that the server does not have it. */
@@ -11,8 +11,8 @@ export interface ServerRecord {
   epoch: string | null;
 }
 
-export function parseValue<Name extends EntityName>(row: EntityRow) {
-  return JSON.parse(row.value) as Entities[Name];
+export function parseValue(row: EntityRow) {
+  return JSON.parse(row.value) as Record<string, unknown>;
 }
 
 export function parseServerRecord(row: EntityRow): ServerRecord {
@@ -55,7 +55,7 @@ export function buildEntityRow(
     sync_state: getSyncState(entries),
     sync_error: entries.find(isParked)?.error ?? null,
     epoch: server.epoch,
-    ...getIndexedColumns(entity, value as Entities[EntityName]),
+    ...getIndexedColumns(entity, value),
   };
 }
 
@@ -79,8 +79,8 @@ function getSyncState(entries: OutboxRow[]): SyncState {
   return statuses.has('queued') ? 'pending' : 'synced';
 }
 
-function getIndexedColumns<Name extends EntityName>(entity: Name, value: Entities[Name]) {
-  const { indexedColumns = {} }: EntityDefinition<Entities[Name]> = entityDefinitions[entity];
+function getIndexedColumns(entity: EntityName, value: object) {
+  const { indexedColumns = {} } = getEntityDefinition(entity);
   return Object.fromEntries(
     Object.entries(indexedColumns).map(([name, column]) => [name, column.getValue(value)]),
   );

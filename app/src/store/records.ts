@@ -15,7 +15,7 @@ export async function getRecord<Name extends EntityName>(
   id: string,
 ): Promise<Entities[Name] | null> {
   const [row] = await reader.getRowsBy<EntityName>(entity, 'id', [id]);
-  return row && !row.is_deleted ? parseValue<Name>(row) : null;
+  return row && !row.is_deleted ? (parseValue(row) as Entities[Name]) : null;
 }
 
 export function observeRecords<Name extends EntityName>(
@@ -24,7 +24,7 @@ export function observeRecords<Name extends EntityName>(
   ...clauses: Clause[]
 ): Observable<Synced<Entities[Name]>[]> {
   const toRecord = (row: EntityRow) => ({
-    ...parseValue<Name>(row),
+    ...(parseValue(row) as Entities[Name]),
     syncState: row.sync_state,
     syncError: row.sync_error,
   });

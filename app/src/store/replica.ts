@@ -1,6 +1,6 @@
-import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
+import type { EntityName } from '@boat-logging/core/sync/entities';
 import { mutations } from '@boat-logging/core/sync/mutations';
-import { ENTITY_NAMES, entityDefinitions, type EntityDefinition } from './entity-definitions';
+import { ENTITY_NAMES, getEntityDefinition } from './entity-definitions';
 import {
   buildEntityRow,
   isParked,
@@ -81,17 +81,17 @@ async function getEntriesByRecordId(
   return entriesById;
 }
 
-async function runHooks<Name extends EntityName>(
+async function runHooks(
   transaction: Transaction,
-  entity: Name,
+  entity: EntityName,
   { oldRows, newRows }: { oldRows: EntityRow[]; newRows: EntityRow[] },
 ) {
-  const { onVisibleChange, onRemove }: EntityDefinition<Entities[Name]> = entityDefinitions[entity];
+  const { onVisibleChange, onRemove } = getEntityDefinition(entity);
   const getVisibleValues = (rows: EntityRow[]) =>
-    rows.filter((row) => !row.is_deleted).map(parseValue<Name>);
+    rows.filter((row) => !row.is_deleted).map(parseValue);
   const newIds = new Set(newRows.map((row) => row.id));
   const removedRows = oldRows.filter((row) => !newIds.has(row.id));
 
   await onVisibleChange?.(transaction, getVisibleValues(oldRows), getVisibleValues(newRows));
-  await onRemove?.(transaction, removedRows.map(parseValue<Name>));
+  await onRemove?.(transaction, removedRows.map(parseValue));
 }

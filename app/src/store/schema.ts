@@ -2,7 +2,7 @@ import type { EntityName } from '@boat-logging/core/sync/entities';
 import type { MutationName } from '@boat-logging/core/sync/mutations';
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
-import { ENTITY_NAMES, entityDefinitions } from './entity-definitions';
+import { ENTITY_NAMES, getEntityDefinition } from './entity-definitions';
 
 export type SyncState = 'synced' | 'pending' | 'failed' | 'rejected';
 
@@ -66,7 +66,7 @@ export interface Rows extends Record<EntityName, EntityRow> {
 export type TableName = keyof Rows;
 
 function createEntityTable(entity: EntityName) {
-  const indexedColumns = Object.entries(entityDefinitions[entity].indexedColumns ?? {});
+  const indexedColumns = Object.entries(getEntityDefinition(entity).indexedColumns ?? {});
   return tableSchema({
     name: entity,
     columns: [

@@ -1,6 +1,6 @@
-import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
+import type { EntityName } from '@boat-logging/core/sync/entities';
 import { mutations } from '@boat-logging/core/sync/mutations';
-import { entityDefinitions } from '../store/entity-definitions';
+import { getEntityDefinition } from '../store/entity-definitions';
 import { parseFields } from '../store/entity-row';
 import type { OutboxRow } from '../store/schema';
 
@@ -27,7 +27,7 @@ function isEdit(entry: OutboxRow): boolean {
   return entity !== null && operation === 'update';
 }
 
-function getDeclaredDependencyIds<Name extends EntityName>(entity: Name, creation: OutboxRow) {
-  const value = { id: creation.entity_id, ...parseFields(creation) } as Entities[Name];
-  return entityDefinitions[entity].getDependencyIds?.(value) ?? [];
+function getDeclaredDependencyIds(entity: EntityName, creation: OutboxRow) {
+  const value = { id: creation.entity_id, ...parseFields(creation) };
+  return getEntityDefinition(entity).getDependencyIds?.(value) ?? [];
 }

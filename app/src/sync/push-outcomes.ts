@@ -1,6 +1,6 @@
 import { mutations } from '@boat-logging/core/sync/mutations';
 import type { PushOutcome } from '@boat-logging/core/sync/routes';
-import { entityDefinitions } from '../store/entity-definitions';
+import { getEntityDefinition } from '../store/entity-definitions';
 import { rebuildRecords } from '../store/replica';
 import type { OutboxRow } from '../store/schema';
 import type { Transaction } from '../store/transaction';
@@ -53,5 +53,5 @@ function applyOutcome(
 
 function isKeptWhenRejected(entry: OutboxRow): boolean {
   const { entity, operation } = mutations[entry.name];
-  return operation === 'create' && entityDefinitions[entity].isKeptWhenRejected === true;
+  return operation === 'create' && getEntityDefinition(entity).isKeptWhenRejected === true;
 }

@@ -1,8 +1,9 @@
-import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
+import type { EntityName } from '@boat-logging/core/sync/entities';
 import { mutations, type Mutation } from '@boat-logging/core/sync/mutations';
+import type { Trip } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
 import { getChunks, getRecordingIds, getTripChunks } from '../store/chunks';
-import { ENTITY_NAMES, entityDefinitions } from '../store/entity-definitions';
+import { ENTITY_NAMES, getEntityDefinition } from '../store/entity-definitions';
 import { parseServerRecord, parseValue, type ServerRecord } from '../store/entity-row';
 import { createChunkMutation, prependMutations, putEntries } from '../store/outbox';
 import { getRecord } from '../store/records';
@@ -38,15 +39,11 @@ export async function resendMissingRecords(
   await prependMutations(transaction, services, chunkMutations);
 }
 
-function getOwnCreation<Name extends EntityName>(
-  entity: Name,
-  record: ServerRecord,
-  userId: string,
-): Mutation | null {
+function getOwnCreation(entity: EntityName, record: ServerRecord, userId: string): Mutation | null {
   const name = `${entity}.create`;
-  const value = record.value as Entities[Name] | null;
+  const value = record.value as { id: string } | null;
   if (!value || !(name in mutations)) return null;
-  if (entityDefinitions[entity].getAuthorId(value) !== userId) return null;
+  if (getEntityDefinition(entity).getAuthorId(value) !== userId) return null;
   const { id, ...fields } = value;
   return { name, scopeId: record.scopeId, entityId: id, fields } as Mutation;
 }
@@ -66,7 +63,7 @@ async function parkTripsWithoutChunks(transaction: Transaction, creations: Outbo
 /** Chunks precede their trip, so only those of the server's trips are certain to be there. */
 async function getMissingRecordingIds(store: Store, epoch: string): Promise<string[]> {
   const tripRows = await store.getRows('trip', Q.where('epoch', epoch));
-  const idsOnServer = tripRows.map(parseValue<'trip'>).flatMap(getRecordingIds);
+  const idsOnServer = tripRows.flatMap((row) => getRecordingIds(parseValue(row) as Trip));
   const chunkRows = await store.getRows('chunk', Q.where('recording_id', Q.notIn(idsOnServer)));
   return [...new Set(chunkRows.map((row) => row.recording_id))];
 }

@@ -1,0 +1,3 @@
+import { defineLocalValue } from '../../store/local-value';
+
+export const selectedBoatId = defineLocalValue<string | null>('selectedBoatId', null);

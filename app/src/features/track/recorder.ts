@@ -1,0 +1,149 @@
+import { SECOND_MS } from '@boat-logging/core/time/durations';
+import {
+  recordFixBatch,
+  stepRecorder,
+  type FinishEffect,
+  type RecorderEvent,
+  type RecorderSettings,
+} from '@boat-logging/core/track/recorder';
+import type { Fix } from '@boat-logging/core/track/types';
+import type { Trip } from '@boat-logging/core/trips/trip';
+import { Mutex } from 'async-mutex';
+import { BehaviorSubject, type Observable } from 'rxjs';
+import { logFailure } from '../../runtime/log-failure';
+import { getRecord } from '../../store/records';
+import type { Sync } from '../../sync/sync';
+import type { SyncContext } from '../../sync/sync-context';
+import { applyResult, saveRecording, type Recording } from './active-recording';
+import { observeActiveTrip, type ActiveTrip, type Progress } from './active-trip';
+import { autoStoppedTripId, createAutoStopNotification } from './auto-stop-notice';
+import { finishRecording } from './finish-recording';
+import { startRecording } from './start-recording';
+
+/** Android releases a background task after 15 s. */
+const BACKGROUND_SYNC_TIMEOUT_MS = 10 * SECOND_MS;
+
+export interface Recorder {
+  activeTrip$: Observable<ActiveTrip | null>;
+  autoStoppedTripId$: Observable<string | null>;
+  /** Does nothing while a trip is running. */
+  startTrip: (boatId: string) => Promise<void>;
+  /** Null if no trip is running or it has no point. Rejects if the trip cannot be saved yet. */
+  stopTrip: () => Promise<Trip | null>;
+  dismissAutoStop: () => Promise<void>;
+  /** Resolves when the background task can end. Never rejects: see `hasSaveError`. */
+  recordFixes: (fixes: Fix[]) => Promise<void>;
+  /** Ends a trip that has had no fix for hours, and retries a failed write. Never rejects. */
+  recordTick: () => Promise<void>;
+  /** Restarts the updates that a running trip needs, or stops them. Only for the foreground. */
+  resetLocationUpdates: () => Promise<void>;
+}
+
+export function createRecorder(
+  context: SyncContext,
+  sync: Sync,
+  resumed: Recording | null,
+): Recorder {
+  const { store, services } = context;
+  const { clock, location, notifications } = services;
+  const progress$ = new BehaviorSubject<Progress | null>(
+    resumed && { recording: resumed, hasSaveError: false },
+  );
+  const mutex = new Mutex();
+  let pendingFixes: Fix[] = [];
+
+  /** Steps through the pending fixes and then `event`, and saves the result. */
+  async function advanceRecording(event?: RecorderEvent): Promise<Trip | null> {
+    if (!progress$.value) {
+      pendingFixes = [];
+      return null;
+    }
+    let { recording } = progress$.value;
+    try {
+      const settings = await getRecorderSettings(context);
+      recording = applyResult(recording, recordFixBatch(recording.state, pendingFixes, settings));
+      pendingFixes = [];
+      if (event) recording = applyResult(recording, stepRecorder(recording.state, event, settings));
+
+      if (recording.finish) return await finishTrip(recording, recording.finish);
+      const saved = await store.runTransaction((transaction) =>
+        saveRecording(context, transaction, recording),
+      );
+      progress$.next({ recording: saved, hasSaveError: false });
+      return null;
+    } catch (error) {
+      progress$.next({ recording, hasSaveError: true });
+      throw error;
+    }
+  }
+
+  async function finishTrip(recording: Recording, finish: FinishEffect): Promise<Trip | null> {
+    const trip = await finishRecording(context, recording, finish);
+    progress$.next(null);
+    if (finish.endReason === 'autostop') {
+      const notification = createAutoStopNotification(finish, trip);
+      await notifications.showNotification(notification).catch(logFailure('showNotification'));
+    }
+    return trip;
+  }
+
+  function stopUnusedUpdates(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (progress$.value) return;
+      await location.stopBackgroundUpdates().catch(logFailure('stopBackgroundUpdates'));
+    });
+  }
+
+  const getSealedChunkCount = () => progress$.value?.recording.sealedChunkCount ?? 0;
+
+  return {
+    activeTrip$: observeActiveTrip(store, progress$),
+    autoStoppedTripId$: autoStoppedTripId.observeValue(store),
+
+    startTrip: (boatId) =>
+      mutex.runExclusive(async () => {
+        if (progress$.value) return;
+        progress$.next({ recording: await startRecording(context, boatId), hasSaveError: false });
+      }),
+
+    async stopTrip() {
+      const event = { type: 'stop', now: clock.now() } as const;
+      const trip = await mutex.runExclusive(() => advanceRecording(event));
+      await stopUnusedUpdates();
+      return trip;
+    },
+
+    dismissAutoStop: () =>
+      store.runTransaction((transaction) => autoStoppedTripId.setValue(transaction, null)),
+
+    async recordFixes(fixes) {
+      // Overlapping batches are merged, so that they are sorted together.
+      pendingFixes = pendingFixes.concat(fixes);
+      const hasQueuedEntries = await mutex.runExclusive(async () => {
+        const previousChunkCount = getSealedChunkCount();
+        const trip = await advanceRecording().catch(logFailure('recordFixes'));
+        return Boolean(trip) || getSealedChunkCount() > previousChunkCount;
+      });
+      // Syncing comes first, because iOS suspends the app soon after location updates stop.
+      if (hasQueuedEntries) await sync.requestSyncWithin(BACKGROUND_SYNC_TIMEOUT_MS);
+      await stopUnusedUpdates();
+    },
+
+    async recordTick() {
+      if (!progress$.value) return;
+      const event = { type: 'tick', now: clock.now() } as const;
+      await mutex.runExclusive(() => advanceRecording(event)).catch(logFailure('recordTick'));
+      await stopUnusedUpdates();
+    },
+
+    resetLocationUpdates: () =>
+      mutex.runExclusive(() =>
+        progress$.value ? location.startBackgroundUpdates() : location.stopBackgroundUpdates(),
+      ),
+  };
+}
+
+async function getRecorderSettings({ store, userId }: SyncContext): Promise<RecorderSettings> {
+  const user = await getRecord(store, 'user', userId);
+  return { autoStopMinutes: user?.autoStop ? user.autoStopMinutes : null };
+}

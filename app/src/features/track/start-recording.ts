@@ -1,0 +1,48 @@
+import { createRecorderState } from '@boat-logging/core/track/recorder';
+import { UserFacingError } from '../../api/errors';
+import type { LocationAccess } from '../../services/location';
+import { getRecord } from '../../store/records';
+import type { SyncContext } from '../../sync/sync-context';
+import { selectedBoatId } from '../boats/selected-boat';
+import { saveRecording, type Recording } from './active-recording';
+import { autoStoppedTripId } from './auto-stop-notice';
+
+/** Starts location updates and saves a new recording. If it rejects, it has done neither. */
+export async function startRecording(context: SyncContext, boatId: string): Promise<Recording> {
+  const { clock, location, generateUuid } = context.services;
+  assertLocationAccess(await location.getAccess());
+  const recording: Recording = {
+    recordingId: generateUuid(),
+    tripId: generateUuid(),
+    boatId,
+    timezone: clock.getTimeZone(),
+    state: createRecorderState(clock.now()),
+    sealedChunkCount: 0,
+    unsealedPoints: [],
+    hasUnsavedPoints: false,
+    finish: null,
+  };
+
+  try {
+    await location.startBackgroundUpdates();
+    return await context.store.runTransaction(async (transaction) => {
+      if (!(await getRecord(transaction, 'boat', boatId))) {
+        throw new UserFacingError('This boat has been deleted');
+      }
+      selectedBoatId.setValue(transaction, boatId);
+      autoStoppedTripId.setValue(transaction, null);
+      return saveRecording(context, transaction, recording);
+    });
+  } catch (error) {
+    await location.stopBackgroundUpdates();
+    throw error;
+  }
+}
+
+function assertLocationAccess({ permission, isEnabled, isPrecise }: LocationAccess) {
+  if (!isEnabled) throw new UserFacingError('Turn on location to start a trip');
+  if (permission === 'undetermined' || permission === 'denied') {
+    throw new UserFacingError('Allow location access to start a trip');
+  }
+  if (!isPrecise) throw new UserFacingError('Turn on precise location to start a trip');
+}

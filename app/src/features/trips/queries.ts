@@ -1,0 +1,50 @@
+import { decodeChunk } from '@boat-logging/core/track/chunk-codec';
+import type { TrackPoint } from '@boat-logging/core/track/types';
+import { tripRoutes } from '@boat-logging/core/trips/routes';
+import type { Chunk, Trip } from '@boat-logging/core/trips/trip';
+import { Q } from '@nozbe/watermelondb';
+import { map, type Observable } from 'rxjs';
+import { DOWNLOAD_TIMEOUT_MS } from '../../api/send-request';
+import type { Account } from '../../runtime/account';
+import { toBoatTotals, type BoatTotals } from '../../store/boat-totals';
+import { getTripChunks, putChunks } from '../../store/chunks';
+import { getRecord, observeRecord, observeRecords, type Synced } from '../../store/records';
+
+/** Newest first. */
+export function observeTrips(
+  { store }: Account,
+  { limit, boatId }: { limit: number; boatId?: string },
+): Observable<Synced<Trip>[]> {
+  const filters = boatId === undefined ? [] : [Q.where('scope_id', boatId)];
+  return observeRecords(store, 'trip', ...filters, Q.sortBy('started_at', Q.desc), Q.take(limit));
+}
+
+export function observeTrip({ store }: Account, id: string): Observable<Synced<Trip> | null> {
+  return observeRecord(store, 'trip', id);
+}
+
+export function observeBoatTotals({ store }: Account, boatId: string): Observable<BoatTotals> {
+  return store.observeRow('boat_totals', boatId).pipe(map((row) => toBoatTotals(row)));
+}
+
+/** Needs a connection the first time for a trip that another phone recorded. */
+export async function getTripPoints(account: Account, trip: Trip): Promise<TrackPoint[]> {
+  const chunks =
+    (await getTripChunks(account.store, trip)) ?? (await downloadChunks(account, trip));
+  return trip.ranges.flatMap(({ recordingId, from, to }) =>
+    chunks
+      .filter((chunk) => chunk.recordingId === recordingId)
+      .flatMap((chunk) => decodeChunk(chunk.data))
+      .filter((point) => from <= point.t && point.t <= to),
+  );
+}
+
+async function downloadChunks({ api, store }: Account, { id }: Trip): Promise<Chunk[]> {
+  const options = { timeoutMs: DOWNLOAD_TIMEOUT_MS };
+  const { chunks } = await api.sendRequest(tripRoutes.getTrack, { params: { id } }, options);
+  await store.runTransaction(async (transaction) => {
+    // Nothing would free the chunks of a trip that was deleted during the download.
+    if (await getRecord(transaction, 'trip', id)) putChunks(transaction, chunks);
+  });
+  return chunks;
+}
