@@ -56,7 +56,7 @@ export function createAreaLookup(): (place: SourcePlace) => Area {
   return function getArea(place) {
     const { countryCode, admin2Code = '' } = place;
     const admin1Code = getAdmin1Code(place);
-    const admin1Name = divisionNames.get(`${countryCode}.${admin1Code}`);
+    const admin1Name = place.admin1Name ?? divisionNames.get(`${countryCode}.${admin1Code}`);
     // "England" alone does not distinguish its several Newports.
     const countyName = countryCode === 'GB' && divisionNames.get(`GB.${admin1Code}.${admin2Code}`);
     const stateCode = countryCode === 'US' && admin1Code;

@@ -14,6 +14,8 @@ const MAX_NAMESAKE_DISTANCE_NM = 25;
 const MAX_NEIGHBOUR_DISTANCE_NM = 5;
 /** Excludes inland freight depots. Towns on the Great Lakes are at up to about 220 m. */
 const MAX_PORT_ELEVATION_M = 250;
+/** The list includes airports and Korean counties. */
+const NON_PORT_NAME = / Apt\b|^\w+-gun$/;
 
 interface SeaPort {
   name: string;
@@ -24,9 +26,9 @@ interface SeaPort {
 export function readPorts(): SourcePlace[] {
   const seaPorts = createRequire(import.meta.url)('sea-ports') as { JSON: Record<string, SeaPort> };
   return Object.entries(seaPorts.JSON).flatMap(([locode, { name, alias = [], coordinates }]) => {
-    if (!coordinates) return [];
+    if (!coordinates || NON_PORT_NAME.test(name)) return [];
     return {
-      name: removeParentheses(name),
+      name: removeParentheses(name).replace(/\s*[/,].*/, ''),
       kind: 'port',
       lat: coordinates[1],
       lon: coordinates[0],

@@ -10,6 +10,8 @@ export interface SourcePlace extends Coordinates {
   /** GeoNames' first- and second-level division codes, where the source has them. */
   admin1Code?: string;
   admin2Code?: string;
+  /** Takes precedence over `admin1Code`. */
+  admin1Name?: string;
   /** Known only for towns. */
   elevationM?: number;
   /** Other names, used only to recognise duplicates. */

@@ -1,9 +1,7 @@
+import { memoize } from 'es-toolkit/function';
 import type { PlaceTable } from './place-table';
 import { NAME_INDEX_RECORD } from './places-file';
 import { getSearchKey, splitWords } from './search-words';
-
-/** Bounds the cost of a short prefix. Exact matches sort first, so they are the last to be cut. */
-const MAX_MATCH_COUNT = 400;
 
 export interface NameMatch {
   row: number;
@@ -11,9 +9,19 @@ export interface NameMatch {
   isAtEnd: boolean;
 }
 
+export interface NameIndex {
+  /**
+   * Finds the names that contain `key` from the start of a word: all that end with it, and the
+   * alphabetically first `maxPartialCount` that continue after it.
+   */
+  findMatches: (key: string, maxPartialCount: number) => NameMatch[];
+}
+
 /** The first index in [start, end) where the monotonic `predicate` is true, or `end`. */
 function findFirstIndex(start: number, end: number, predicate: (index: number) => boolean): number {
-  let low = start;
+  // Most ranges of matches are empty, and then one comparison is enough.
+  if (start === end || predicate(start)) return start;
+  let low = start + 1;
   let high = end;
   while (low < high) {
     const middle = (low + high) >>> 1;
@@ -23,27 +31,32 @@ function findFirstIndex(start: number, end: number, predicate: (index: number) =
   return low;
 }
 
-/** Finds the names whose search key contains `key` from the start of a word. */
-export function findNameMatches(table: PlaceTable, nameIndex: string, key: string): NameMatch[] {
-  const getRow = (index: number) => NAME_INDEX_RECORD.readField(nameIndex, index, 'row');
-  const getWordIndex = (index: number) =>
-    NAME_INDEX_RECORD.readField(nameIndex, index, 'wordIndex');
-  const getKey = (index: number) =>
-    getSearchKey(splitWords(table.getName(getRow(index))).slice(getWordIndex(index)));
+/** Binary search over `records`. Only the names that it visits are normalised. */
+export function createNameIndex(table: PlaceTable, records: string): NameIndex {
+  const recordCount = NAME_INDEX_RECORD.countRecords(records);
+  const getRow = (index: number) => NAME_INDEX_RECORD.readField(records, index, 'row');
+  const getWordIndex = (index: number) => NAME_INDEX_RECORD.readField(records, index, 'wordIndex');
+  const getKey = memoize((index: number) =>
+    getSearchKey(splitWords(table.getName(getRow(index))).slice(getWordIndex(index))),
+  );
 
-  const recordCount = NAME_INDEX_RECORD.countRecords(nameIndex);
-  const start = findFirstIndex(0, recordCount, (index) => getKey(index) >= key);
-  const maxEnd = Math.min(recordCount, start + MAX_MATCH_COUNT);
-  const end = findFirstIndex(start, maxEnd, (index) => !getKey(index).startsWith(key));
-  const exactEnd = findFirstIndex(start, end, (index) => getKey(index) !== key);
+  function findMatches(key: string, maxPartialCount: number): NameMatch[] {
+    const start = findFirstIndex(0, recordCount, (index) => getKey(index) >= key);
+    let partialStart = start;
+    while (partialStart < recordCount && getKey(partialStart) === key) partialStart++;
+    const maxEnd = Math.min(recordCount, partialStart + maxPartialCount);
+    const end = findFirstIndex(partialStart, maxEnd, (index) => !getKey(index).startsWith(key));
 
-  const matches: NameMatch[] = [];
-  for (let index = start; index < end; index++) {
-    matches.push({
-      row: getRow(index),
-      isAtStart: getWordIndex(index) === 0,
-      isAtEnd: index < exactEnd,
-    });
+    const matches: NameMatch[] = [];
+    for (let index = start; index < end; index++) {
+      matches.push({
+        row: getRow(index),
+        isAtStart: getWordIndex(index) === 0,
+        isAtEnd: index < partialStart,
+      });
+    }
+    return matches;
   }
-  return matches;
+
+  return { findMatches };
 }

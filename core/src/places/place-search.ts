@@ -1,11 +1,13 @@
 import { memoize } from 'es-toolkit/function';
 import { getDistanceNm, type Coordinates } from '../geo/coordinates';
-import { findNameMatches, type NameMatch } from './name-index';
+import type { NameIndex, NameMatch } from './name-index';
 import type { PlaceTable } from './place-table';
 import { getCanonicalWord, getSearchKey, splitWords } from './search-words';
 
 /** Longer than any name with its region and country. */
 const QUERY_MAX_LENGTH = 200;
+/** Bounds the cost of a short prefix, per name index. */
+const MAX_PARTIAL_MATCH_COUNT = 100;
 
 // Scores are in units of prominence: 10 equals a tenfold population.
 const WHOLE_NAME_SCORE = 25;
@@ -27,16 +29,19 @@ function getQueryKeys(words: string[]): string[] {
   return [...new Set([key, incompleteKey, key.replace(/([ou])e(?=.)/g, '$1')])];
 }
 
+const isWholeName = (match: NameMatch) => match.isAtStart && match.isAtEnd;
+
 function getMatchScore({ isAtStart, isAtEnd }: NameMatch): number {
   if (isAtStart) return isAtEnd ? WHOLE_NAME_SCORE : NAME_START_SCORE;
   return isAtEnd ? NAME_END_SCORE : 0;
 }
 
 /** Returns a function from a query to the matching rows, best first. */
-export function createPlaceSearch(table: PlaceTable, nameIndexes: string[]) {
+export function createPlaceSearch(table: PlaceTable, nameIndexes: NameIndex[]) {
   const splitAreaWords = memoize(splitWords);
 
   function matchesQualifiers(row: number, qualifiers: string[]): boolean {
+    if (qualifiers.length === 0) return true;
     const words = [...splitWords(table.getName(row)), ...splitAreaWords(table.getArea(row))];
     return qualifiers.every((qualifier) =>
       words.some(
@@ -46,17 +51,25 @@ export function createPlaceSearch(table: PlaceTable, nameIndexes: string[]) {
     );
   }
 
-  /** Reads as many leading words as possible as the name, and the remainder as qualifiers. */
-  function findMatches(text: string): NameMatch[] {
-    const words = splitWords(text);
-    for (let nameWordCount = words.length; nameWordCount > 0; nameWordCount--) {
+  /** Tries each division of `query` into a name, which ends by the first comma, and qualifiers. */
+  function findMatches(query: string): NameMatch[] {
+    const words = splitWords(query);
+    const maxNameWordCount = splitWords(query.split(',')[0] ?? '').length;
+    const matches: NameMatch[] = [];
+    let unqualifiedMatches: NameMatch[] = [];
+
+    for (let nameWordCount = maxNameWordCount; nameWordCount > 0; nameWordCount--) {
       const qualifiers = words.slice(nameWordCount);
-      const matches = getQueryKeys(words.slice(0, nameWordCount))
-        .flatMap((key) => nameIndexes.flatMap((index) => findNameMatches(table, index, key)))
-        .filter(({ row }) => qualifiers.length === 0 || matchesQualifiers(row, qualifiers));
-      if (matches.length > 0) return matches;
+      // Once a longer name has matched, a shorter one competes only if it is complete ("Newport RI").
+      const maxPartialCount = matches.length > 0 ? 0 : MAX_PARTIAL_MATCH_COUNT;
+      const nameMatches = getQueryKeys(words.slice(0, nameWordCount))
+        .flatMap((key) => nameIndexes.flatMap((index) => index.findMatches(key, maxPartialCount)))
+        .filter((match) => maxPartialCount > 0 || isWholeName(match));
+      matches.push(...nameMatches.filter(({ row }) => matchesQualifiers(row, qualifiers)));
+      if (unqualifiedMatches.length === 0) unqualifiedMatches = nameMatches.filter(isWholeName);
     }
-    return [];
+    // Qualifiers that match nothing are ignored: "Sóller, Mallorca", "Cowes marina".
+    return matches.length > 0 ? matches : unqualifiedMatches;
   }
 
   function getScore(match: NameMatch, near: SearchOptions['near']): number {
@@ -67,14 +80,7 @@ export function createPlaceSearch(table: PlaceTable, nameIndexes: string[]) {
 
   return function searchRows(query: string, { limit, near }: SearchOptions): number[] {
     if (query.length > QUERY_MAX_LENGTH) return [];
-    const [name = '', ...areaNames] = query.split(',');
-    const qualifiers = areaNames.flatMap(splitWords);
-    const matches = findMatches(name);
-    const qualifiedMatches =
-      qualifiers.length > 0 ? matches.filter(({ row }) => matchesQualifiers(row, qualifiers)) : [];
-
-    // An area that the gazetteer does not know ("Sóller, Mallorca") is ignored.
-    const rows = (qualifiedMatches.length > 0 ? qualifiedMatches : matches)
+    const rows = findMatches(query)
       .map((match) => ({ row: match.row, score: getScore(match, near) }))
       .sort((first, second) => second.score - first.score)
       .map(({ row }) => row);
