@@ -1,12 +1,11 @@
 import { minBy } from 'es-toolkit/array';
 import { getDistanceNm, type Coordinates } from '../geo/coordinates';
+import { createNameIndex } from './name-index';
 import type { GeoBounds, Place } from './place';
 import { createPlaceSearch, type SearchOptions } from './place-search';
 import { createPlaceTable } from './place-table';
 import type { PlacesFile } from './places-file';
 import { createSpatialIndex } from './spatial-index';
-
-export type { Place };
 
 const DEFAULT_MAX_DISTANCE_NM = 5;
 /** A town's position is its centre, not its waterfront, so smaller distances are not significant. */
@@ -26,7 +25,8 @@ export interface Gazetteer {
 export function createGazetteer(file: PlacesFile): Gazetteer {
   const table = createPlaceTable(file);
   const spatialIndex = createSpatialIndex(table, file.bands);
-  const searchRows = createPlaceSearch(table, file.nameIndexes);
+  const nameIndexes = file.nameIndexes.map((records) => createNameIndex(table, records));
+  const searchRows = createPlaceSearch(table, nameIndexes);
 
   function getWeightedDistance(row: number, coordinates: Coordinates): number {
     const distanceNm = getDistanceNm(coordinates, table.getCoordinates(row));
