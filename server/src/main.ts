@@ -36,6 +36,8 @@ async function startServer(): Promise<void> {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.error({ err }, 'Shutting down after an uncaught error');
     else logger.info({ signal }, 'Shutting down');
+    // close() ends only idle connections. A busy one would stay open for reuse after its response.
+    server.server.keepAliveTimeout = 1;
     await Promise.all([server.close(), jobs.stop()]);
     await services.database.destroy();
   });

@@ -30,8 +30,8 @@ export async function deleteUnusedRecordings(
     .updateTable('recordings')
     .set({ isDeleted: true })
     .where('id', '=', matchAnyId(ids))
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('tripRanges').whereRef('recordingId', '=', 'recordings.id'))),
+    .where((eb) =>
+      eb.not(eb.exists(eb.selectFrom('tripRanges').whereRef('recordingId', '=', 'recordings.id'))),
     )
     .returning('id')
     .execute();

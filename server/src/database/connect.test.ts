@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { sendRequest } from '../../test/api-client';
+import { useTestServer } from '../../test/use-test-server';
+
+const server = await useTestServer();
+const { database } = server.services;
+
+async function getBackendPid(connection) {
+  return (await sql`select pg_backend_pid() as pid`.execute(connection)).rows[0].pid;
+}
+
+async function terminateBackend(connection, pid) {
+  const lineCount = server.logLines.length;
+  await sql`select pg_terminate_backend(${pid})`.execute(connection);
+  await expect
+    .poll(() => server.logLines.slice(lineCount).join(), { timeout: 10_000 })
+    .toContain('connection lost');
+}
+
+test('the server survives the loss of an idle connection', async () => {
+  await database.connection().execute(async (connection) => {
+    await terminateBackend(connection, await getBackendPid(database));
+  });
+  expect((await sendRequest(server, '/health')).status).toBe(200);
+});
+
+test('the server survives the loss of a connection in mid-transaction', async () => {
+  const commit = database.transaction().execute(async (transaction) => {
+    await terminateBackend(database, await getBackendPid(transaction));
+  });
+  await expect(commit).rejects.toThrow('not queryable');
+  expect((await sendRequest(server, '/health')).status).toBe(200);
+});

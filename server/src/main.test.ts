@@ -1,0 +1,99 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { build } from 'vite';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { createTemporaryDatabase } from '../../dev/server/databases';
+import { startMailCatcher } from '../../dev/server/mail-catcher';
+import {
+  countStatuses,
+  createClient,
+  generateEmail,
+  runConcurrently,
+  sendRequest,
+  signUp,
+} from '../test/api-client';
+
+const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const LISTENING_PATTERN = /listening at (http:[^"]+)/;
+
+beforeAll(async () => {
+  await build({ root: SERVER_DIRECTORY, logLevel: 'error' });
+});
+
+async function createEnvironment(onMail?) {
+  const database = await createTemporaryDatabase();
+  const mailCatcher = await startMailCatcher(onMail);
+  onTestFinished(database.drop);
+  onTestFinished(mailCatcher.close);
+  return {
+    DATABASE_URL: database.url,
+    PGPASSWORD: process.env.PGPASSWORD,
+    PGPORT: process.env.PGPORT,
+    AUTH_SECRET: 'x'.repeat(32),
+    SMTP_URL: mailCatcher.url,
+    MAIL_FROM: 'log@example.com',
+    HOST: '127.0.0.1',
+    PORT: '0',
+  };
+}
+
+function spawnServer(env) {
+  const child = spawn(process.execPath, ['dist/main.js'], { cwd: SERVER_DIRECTORY, env });
+  let output = '';
+  child.stdout.on('data', (data) => (output += data));
+  child.stderr.on('data', (data) => (output += data));
+  const exitCode = once(child, 'close').then(([code]) => code);
+  onTestFinished(async () => {
+    child.kill('SIGKILL');
+    await exitCode;
+  });
+  return { child, exitCode, getOutput: () => output };
+}
+
+async function startServer(env) {
+  const server = spawnServer(env);
+  await expect.poll(server.getOutput, { timeout: 50_000 }).toMatch(LISTENING_PATTERN);
+  return { ...server, url: server.getOutput().match(LISTENING_PATTERN)[1] };
+}
+
+test('the server names every missing setting and stops', async () => {
+  const server = spawnServer({});
+  expect(await server.exitCode).toBe(1);
+  for (const name of ['DATABASE_URL', 'AUTH_SECRET', 'SMTP_URL', 'MAIL_FROM']) {
+    expect(server.getOutput()).toContain(name);
+  }
+});
+
+test('an invalid setting is named without its value', async () => {
+  const server = spawnServer({ ...(await createEnvironment()), AUTH_SECRET: 'too-short' });
+  expect(await server.exitCode).toBe(1);
+  expect(server.getOutput()).toContain('AUTH_SECRET');
+  expect(server.getOutput()).not.toContain('too-short');
+});
+
+test('processes that start together on an empty database serve the same data', async () => {
+  const env = await createEnvironment();
+  const servers = await runConcurrently(3, () => startServer(env));
+  const session = await signUp(servers[0]);
+  const boat = await createClient(servers[1], session).createBoat();
+  expect(await createClient(servers[2], session).pullRecord(boat.entityId)).toMatchObject(
+    boat.fields,
+  );
+});
+
+test('a rate limit holds across processes, and ignores an untrusted X-Forwarded-For', async () => {
+  const env = await createEnvironment();
+  const servers = await runConcurrently(2, () => startServer(env));
+  const body = { email: generateEmail(), password: 'wrong' };
+  const responses = await runConcurrently(14, (index) =>
+    sendRequest(servers[index % 2], '/auth/login', body, { 'x-forwarded-for': `192.0.2.${index}` }),
+  );
+  expect(countStatuses(responses)).toEqual({ 401: 10, 429: 4 });
+});
+
+test('SIGTERM lets a request in flight finish, then exits with 0', async () => {
+  const server = await startServer(await createEnvironment(() => server.child.kill('SIGTERM')));
+  expect((await sendRequest(server, '/auth/otp', { email: generateEmail() })).status).toBe(200);
+  expect(await server.exitCode).toBe(0);
+});
