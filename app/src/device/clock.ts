@@ -1,0 +1,7 @@
+import { getCalendars } from 'expo-localization';
+import type { Clock } from '../services/services';
+
+export const clock: Clock = {
+  now: () => Date.now(),
+  getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+};

@@ -1,0 +1,44 @@
+import { Platform } from 'react-native';
+import type { Services } from '../services/services';
+import { isForeground$ } from './app-state';
+import {
+  setFixHandler,
+  startBackgroundUpdates,
+  stopBackgroundUpdates,
+} from './background-location';
+import { getBuildSettings } from './build-settings';
+import { clock } from './clock';
+import { createDatabaseAdapter } from './database';
+import { foregroundFix$ } from './foreground-location';
+import { createLocationAccessService } from './location-access';
+import { createNetworkService } from './network';
+import { createNotificationService } from './notifications';
+import { secureStore } from './secure-store';
+import { TileMap } from './tile-map';
+import { showToast } from './toast';
+import { generateUuid } from './uuid';
+import { acquireWakeLock } from './wake-lock';
+
+export function createDeviceServices(): Services {
+  const { serverUrl, hasGoogleMapsKey } = getBuildSettings();
+  return {
+    clock,
+    network: createNetworkService(serverUrl),
+    location: {
+      ...createLocationAccessService(),
+      setFixHandler,
+      startBackgroundUpdates,
+      stopBackgroundUpdates,
+      foregroundFix$,
+    },
+    notifications: createNotificationService(),
+    secureStore,
+    isForeground$,
+    createDatabaseAdapter,
+    generateUuid,
+    acquireWakeLock,
+    showToast,
+    // Mounting Google Maps without a key crashes the app. Apple Maps needs none.
+    TileMap: Platform.OS === 'android' && !hasGoogleMapsKey ? null : TileMap,
+  };
+}

@@ -1,0 +1,119 @@
+import '../../test/native/native-modules';
+import * as Notifications from 'expo-notifications';
+import { collectValues } from '../../test/native/collect-values';
+import { testOnAndroid } from '../../test/native/platform-test';
+import { createNotificationService } from './notifications';
+
+jest.mock('expo-notifications');
+
+const NOTIFICATION = { title: 'Trip ended', body: 'Auto-Stop ended your trip.', path: '/trips/1' };
+
+const responseListeners = new Set();
+let storedResponse;
+let channelIds;
+let service;
+
+function tapNotification(identifier, data) {
+  const response = { notification: { request: { identifier, content: { data } } } };
+  storedResponse = response;
+  responseListeners.forEach((listener) => listener(response));
+}
+
+beforeEach(() => {
+  responseListeners.clear();
+  storedResponse = null;
+  channelIds = [];
+  Notifications.addNotificationResponseReceivedListener.mockImplementation((listener) => {
+    responseListeners.add(listener);
+    return { remove: () => responseListeners.delete(listener) };
+  });
+  Notifications.getLastNotificationResponse.mockImplementation(() => storedResponse);
+  Notifications.clearLastNotificationResponse.mockImplementation(() => (storedResponse = null));
+  Notifications.setNotificationChannelAsync.mockImplementation(async (id) => channelIds.push(id));
+  service = createNotificationService();
+});
+
+describe('requestPermission', () => {
+  test.each([true, false])('resolves to %p when the system does', async (granted) => {
+    Notifications.requestPermissionsAsync.mockResolvedValue({ granted });
+
+    expect(await service.requestPermission()).toBe(granted);
+  });
+
+  testOnAndroid('creates a channel before the prompt', async () => {
+    Notifications.requestPermissionsAsync.mockImplementation(async () => ({
+      granted: channelIds.length > 0,
+    }));
+
+    expect(await service.requestPermission()).toBe(true);
+  });
+});
+
+describe('showNotification', () => {
+  test('posts the text and path with a sound', async () => {
+    await service.showNotification(NOTIFICATION);
+
+    const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+    expect(request.content).toEqual({
+      title: 'Trip ended',
+      body: 'Auto-Stop ended your trip.',
+      sound: true,
+      data: { path: '/trips/1' },
+    });
+  });
+
+  testOnAndroid('posts immediately to a channel that exists', async () => {
+    await service.showNotification(NOTIFICATION);
+
+    const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+    expect(request.trigger).toStrictEqual({ channelId: channelIds[0] });
+  });
+
+  test('is visible while the app is in the foreground', async () => {
+    const [handler] = Notifications.setNotificationHandler.mock.lastCall;
+
+    expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+  });
+});
+
+describe('openedPath$', () => {
+  test('emits the path of each tapped notification', () => {
+    const paths = collectValues(service.openedPath$);
+
+    tapNotification('first', { path: '/trips/1' });
+    tapNotification('second', { path: '/trips/2' });
+
+    expect(paths.values).toEqual(['/trips/1', '/trips/2']);
+  });
+
+  test('emits the tap that launched the app', () => {
+    tapNotification('launch', { path: '/trips/1' });
+
+    expect(collectValues(service.openedPath$).values).toEqual(['/trips/1']);
+  });
+
+  test('emits the launching tap once when it also arrives as an event', () => {
+    tapNotification('launch', { path: '/trips/1' });
+    const paths = collectValues(service.openedPath$);
+
+    tapNotification('launch', { path: '/trips/1' });
+
+    expect(paths.values).toEqual(['/trips/1']);
+  });
+
+  test('does not replay a handled tap to a later subscriber', () => {
+    tapNotification('launch', { path: '/trips/1' });
+    collectValues(service.openedPath$).subscription.unsubscribe();
+
+    expect(collectValues(service.openedPath$).values).toEqual([]);
+  });
+
+  test.each([undefined, {}, { path: 7 }])('ignores a notification whose data is %p', (data) => {
+    const paths = collectValues(service.openedPath$);
+
+    tapNotification('invalid', data);
+    tapNotification('valid', { path: '/trips/1' });
+
+    expect(paths.values).toEqual(['/trips/1']);
+  });
+});

@@ -1,0 +1,73 @@
+import { Fragment, useEffect, useMemo, useRef, type ComponentRef } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
+import { Marker, Polyline } from 'react-native-maps';
+import type { MapMarker, TileMapProps } from '../services/tile-map';
+import { convertToLatLng, splitAtAntimeridian } from './tile-map-geometry';
+
+const TRACK_WIDTH = 3;
+// Android measures the dash pattern in pixels, and iOS in points.
+const DASH_LENGTH = Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(6) : 6;
+const GAP_DASH_PATTERN = [DASH_LENGTH, DASH_LENGTH];
+const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+
+type TileMapOverlaysProps = Pick<TileMapProps, 'segments' | 'markers' | 'trackColor'>;
+
+export function TileMapOverlays({ segments, markers, trackColor }: TileMapOverlaysProps) {
+  const polylines = useMemo(
+    () =>
+      segments
+        .flatMap(splitAtAntimeridian)
+        .filter(({ coordinates }) => coordinates.length > 1)
+        .map(({ isGap, coordinates }) => ({
+          isGap,
+          coordinates: coordinates.map(convertToLatLng),
+        })),
+    [segments],
+  );
+
+  // On Android, inserting a child overwrites the map's reference to the child at that index
+  // (`safeAddFeature` in MapView.java). Remounting all children makes every insertion an append.
+  const childListKey = [
+    ...polylines.map(({ isGap }) => isGap),
+    ...markers.map(({ id }) => id),
+  ].join();
+
+  return (
+    <Fragment key={childListKey}>
+      {polylines.map(({ isGap, coordinates }, index) => (
+        <Polyline
+          key={index}
+          coordinates={coordinates}
+          strokeColor={trackColor}
+          strokeWidth={TRACK_WIDTH}
+          lineCap={isGap ? 'butt' : 'round'}
+          lineDashPattern={isGap ? GAP_DASH_PATTERN : undefined}
+        />
+      ))}
+      {markers.map((marker) => (
+        <IconMarker key={marker.id} {...marker} />
+      ))}
+    </Fragment>
+  );
+}
+
+function IconMarker({ id, position, accessibilityLabel, icon, size, onPress }: MapMarker) {
+  const markerRef = useRef<ComponentRef<typeof Marker>>(null);
+  // Android shows a bitmap of the children, which goes stale when only their content changes.
+  useEffect(() => markerRef.current?.redraw(), [icon]);
+
+  return (
+    <Marker
+      ref={markerRef}
+      identifier={id}
+      coordinate={convertToLatLng(position)}
+      anchor={CENTRE_ANCHOR}
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+    >
+      <View collapsable={false} style={{ width: size, height: size }}>
+        {icon}
+      </View>
+    </Marker>
+  );
+}
