@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { logFailure } from '../runtime/log-failure';
 
 let lockCount = 0;
 
@@ -6,11 +7,10 @@ export function acquireWakeLock(): () => void {
   // The screen stays on until every tag is released, so overlapping locks need distinct tags.
   lockCount += 1;
   const tag = `wake-lock-${lockCount}`;
-  // Both calls reject on Android while the app has no activity.
-  const logFailure = (error: unknown) => console.warn(`Keep-awake tag "${tag}" failed`, error);
 
-  activateKeepAwakeAsync(tag).catch(logFailure);
+  // Both calls reject on Android while the app has no activity.
+  activateKeepAwakeAsync(tag).catch(logFailure('activateKeepAwakeAsync'));
   return () => {
-    deactivateKeepAwake(tag).catch(logFailure);
+    deactivateKeepAwake(tag).catch(logFailure('deactivateKeepAwake'));
   };
 }

@@ -1,0 +1,90 @@
+import type { ExpoConfig } from 'expo/config';
+import type { BuildSettings } from './src/device/build-settings';
+
+interface AppVariant {
+  name: string;
+  scheme: string;
+  applicationId: string;
+  /** The URL protocols that SERVER_URL may use. */
+  serverProtocols: string[];
+}
+
+const WHILE_USING_LOCATION_TEXT =
+  'Boat Logging uses your location to show your boat on the map and record your trips.';
+const ALWAYS_LOCATION_TEXT =
+  'Boat Logging uses your location to keep recording a trip while the screen is off or you use other apps.';
+
+export default function createProductionConfig(): ExpoConfig {
+  return createAppConfig({
+    name: 'Boat Logging',
+    scheme: 'boatlogging',
+    applicationId: 'com.boatlogging.app',
+    // Both platforms block cleartext HTTP in release builds.
+    serverProtocols: ['https:'],
+  });
+}
+
+export function createAppConfig(variant: AppVariant): ExpoConfig {
+  const googleMapsApiKey = readEnvironmentVariable('GOOGLE_MAPS_API_KEY');
+  const buildSettings: BuildSettings = {
+    serverUrl: readServerUrl(variant.serverProtocols),
+    hasGoogleMapsKey: googleMapsApiKey !== '',
+  };
+
+  return {
+    name: variant.name,
+    slug: variant.scheme,
+    scheme: variant.scheme,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    ios: { bundleIdentifier: variant.applicationId },
+    android: {
+      package: variant.applicationId,
+      // expo-task-manager schedules persisted jobs, which need this, but does not declare it.
+      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    },
+    plugins: [
+      ['expo-router', { root: 'src/routes' }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: WHILE_USING_LOCATION_TEXT,
+          locationAlwaysAndWhenInUsePermission: ALWAYS_LOCATION_TEXT,
+          locationAlwaysPermission: ALWAYS_LOCATION_TEXT,
+          motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+        },
+      ],
+      'expo-notifications',
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    ],
+    extra: buildSettings,
+  };
+}
+
+function readEnvironmentVariable(name: string): string {
+  const environment: Partial<Record<string, string>> = process.env;
+  return environment[name]?.trim() ?? '';
+}
+
+function readServerUrl(protocols: string[]): string {
+  const value = readEnvironmentVariable('SERVER_URL');
+  if (value === '') {
+    throw new Error(
+      'SERVER_URL is not set. Set it in the environment or in a .env file beside app.config.ts, ' +
+        'for example SERVER_URL=https://boats.example.com',
+    );
+  }
+  const url = URL.parse(value);
+  if (!url || !protocols.includes(url.protocol)) {
+    throw new Error(
+      `SERVER_URL must be a URL with protocol ${protocols.join(' or ')} but is "${value}".`,
+    );
+  }
+  return `${url.origin}${url.pathname}`.replace(/\/+$/, '');
+}
