@@ -1,6 +1,7 @@
 import type { UnitSystem } from '../accounts/user';
 import type { Coordinates } from '../geo/coordinates';
 import type { TrackSegment } from '../track/types';
+import { layoutAnnotations, layoutUnlabelledGrid, type Annotations } from './annotations';
 import {
   createPathData,
   createSquare,
@@ -8,8 +9,7 @@ import {
   type Point,
   type Rectangle,
 } from './geometry';
-import { layoutGraticule, type Graticule } from './graticule';
-import { layoutPlaceLabels, type ChartGazetteer, type ChartPlace } from './place-labels';
+import type { ChartGazetteer } from './place-selection';
 import {
   fitProjection,
   getEnclosingBounds,
@@ -17,13 +17,14 @@ import {
   unwrapSegments,
   type Projection,
 } from './projection';
-import { layoutScaleBar, type ScaleBar } from './scale-bar';
 
 /** Labels stay clear of marks up to this radius at the track's ends and at `positions`. */
 export const CHART_MARK_RADIUS = 10;
 /** A viewport with a shorter side is a thumbnail, which has no text. */
 const MIN_LABELLED_SIZE = 140;
 const PADDING_FRACTION = 0.16;
+/** Keeps the marks above the scale bar. */
+const MIN_LABELLED_PADDING = 42;
 const MIN_TRACK_SPAN_NM = 0.3;
 /** Without a track, the chart is wide enough to include neighbouring places. */
 const MIN_POSITION_SPAN_NM = 4;
@@ -45,15 +46,12 @@ export interface GridChartOptions {
 }
 
 /** Every `path` is SVG path data, to be stroked and not filled. */
-export interface GridChart {
-  graticule: Graticule;
-  scaleBar: ScaleBar | null;
+export interface GridChart extends Annotations {
   trackPath: string;
   /** Drawn dashed. */
   gapPath: string;
   start: Point | null;
   end: Point | null;
-  places: ChartPlace[];
   project: (coordinates: Coordinates) => Point;
 }
 
@@ -78,8 +76,9 @@ export function layoutGridChart(options: GridChartOptions): GridChart {
 
   const segments = unwrapSegments(options.segments);
   const track = segments.flatMap((segment) => segment.coordinates);
-  const frame = expandRectangle(viewport, -shorterSide * PADDING_FRACTION);
-  const projection = fitContent(track, positions, frame);
+  const hasText = shorterSide >= MIN_LABELLED_SIZE && track.length + positions.length > 0;
+  const padding = Math.max(shorterSide * PADDING_FRACTION, hasText ? MIN_LABELLED_PADDING : 0);
+  const projection = fitContent(track, positions, expandRectangle(viewport, -padding));
   const project = (coordinates: Coordinates) =>
     projection.project(unwrapCoordinates(coordinates, projection.centre.lon));
 
@@ -90,34 +89,20 @@ export function layoutGridChart(options: GridChartOptions): GridChart {
     createSquare(point, CHART_MARK_RADIUS),
   );
 
-  const hasText = shorterSide >= MIN_LABELLED_SIZE && marks.length > 0;
-  const scaleBar = hasText ? layoutScaleBar(projection, viewport, units) : null;
-  const scaleBarBounds = scaleBar ? [scaleBar.bounds] : [];
-  const graticule = layoutGraticule(projection, {
-    canvas,
-    viewport,
-    obstacles: [...marks, ...scaleBarBounds],
-  });
-  const places =
-    hasText && gazetteer
-      ? layoutPlaceLabels(projection, {
-          gazetteer,
-          viewport,
-          priorityPositions: [...trackEnds, ...positions.slice(0, 1)],
-          marks,
-          obstacles: [...scaleBarBounds, ...graticule.labels.map((label) => label.bounds)],
-          polylines,
-        })
-      : [];
+  const content = { canvas, viewport, marks, polylines, units, gazetteer };
+  const annotations = hasText
+    ? layoutAnnotations(projection, {
+        ...content,
+        namedPositions: [...trackEnds, ...positions.slice(0, 1)],
+      })
+    : layoutUnlabelledGrid(projection, canvas);
 
   return {
-    graticule: hasText ? graticule : { ...graticule, labels: [] },
-    scaleBar,
+    ...annotations,
     trackPath: createPathData(polylines.filter((_, index) => !segments[index]?.isGap)),
     gapPath: createPathData(polylines.filter((_, index) => segments[index]?.isGap)),
     start: endPoints[0] ?? null,
     end: endPoints[1] ?? null,
-    places,
     project,
   };
 }

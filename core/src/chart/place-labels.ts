@@ -1,5 +1,4 @@
-import type { Coordinates } from '../geo/coordinates';
-import type { Gazetteer } from '../places/gazetteer';
+import type { Place } from '../places/place';
 import {
   createSquare,
   expandRectangle,
@@ -11,10 +10,7 @@ import {
 import { createLabel, isLabelClear, LABEL_HEIGHT, LABEL_MARGIN, type ChartLabel } from './label';
 import { unwrapCoordinates, type Projection } from './projection';
 
-export const PLACE_DOT_RADIUS = 2;
-/** Square points of chart per name: about 16 names on a phone screen. */
-const AREA_PER_LABEL = 14_000;
-const CANDIDATES_PER_LABEL = 4;
+const PLACE_DOT_RADIUS = 2;
 /** Distances from dot to label. The larger ones clear a mark that covers the dot. */
 const LABEL_OFFSETS = [PLACE_DOT_RADIUS + LABEL_MARGIN, 16, 24];
 /** Space around each name, which keeps a conurbation from taking all the labels. */
@@ -26,16 +22,18 @@ export interface ChartPlace {
   label: ChartLabel;
 }
 
-export type ChartGazetteer = Pick<Gazetteer, 'findNearestPlace' | 'findPlacesInBounds'>;
-
 interface PlaceLabelOptions {
-  gazetteer: ChartGazetteer;
   viewport: Rectangle;
-  /** The places that name these positions are labelled first. */
-  priorityPositions: Coordinates[];
   marks: Rectangle[];
   obstacles: Rectangle[];
   polylines: Point[][];
+  maxLabelCount?: number;
+}
+
+/** The space that later labels must leave free. */
+export function getPlaceObstacles({ dot, label }: ChartPlace): Rectangle[] {
+  const dotBounds = dot ? [createSquare(dot, PLACE_DOT_RADIUS)] : [];
+  return [label.bounds, ...dotBounds].map((bounds) => expandRectangle(bounds, NAME_SPACING));
 }
 
 function createLabelCandidates(name: string, { x, y }: Point, offset: number): ChartLabel[] {
@@ -48,24 +46,17 @@ function createLabelCandidates(name: string, { x, y }: Point, offset: number): C
   ];
 }
 
-/** Greedy placement in order of prominence. A name with no free position is omitted. */
+/** Greedy placement in the order of `candidates`. A name with no free position is omitted. */
 export function layoutPlaceLabels(
-  { centre, project, getBounds }: Projection,
-  { gazetteer, viewport, priorityPositions, marks, obstacles, polylines }: PlaceLabelOptions,
+  { centre, project }: Projection,
+  candidates: Place[],
+  { viewport, marks, obstacles, polylines, maxLabelCount }: PlaceLabelOptions,
 ): ChartPlace[] {
   const frame = expandRectangle(viewport, -LABEL_MARGIN);
-  const frameArea = (frame.right - frame.left) * (frame.bottom - frame.top);
-  const maxLabelCount = Math.ceil(frameArea / AREA_PER_LABEL);
-  const candidates = [
-    ...priorityPositions.flatMap((position) => gazetteer.findNearestPlace(position) ?? []),
-    ...gazetteer.findPlacesInBounds(getBounds(frame), maxLabelCount * CANDIDATES_PER_LABEL),
-  ];
-
   const places: ChartPlace[] = [];
   const occupied = [...marks, ...obstacles];
   for (const place of candidates) {
     if (places.length === maxLabelCount) break;
-    if (places.some(({ label }) => label.text === place.name)) continue;
 
     const point = project(unwrapCoordinates(place, centre.lon));
     const dotBounds = createSquare(point, PLACE_DOT_RADIUS);
@@ -85,10 +76,9 @@ export function layoutPlaceLabels(
       );
     if (!label) continue;
 
-    places.push({ dot: isUnderMark ? null : point, label });
-    occupied.push(
-      ...[dotBounds, label.bounds].map((bounds) => expandRectangle(bounds, NAME_SPACING)),
-    );
+    const chartPlace = { dot: isUnderMark ? null : point, label };
+    places.push(chartPlace);
+    occupied.push(...getPlaceObstacles(chartPlace));
   }
   return places;
 }
