@@ -10,7 +10,7 @@ const QUERY_MAX_LENGTH = 200;
 const MAX_PARTIAL_MATCH_COUNT = 100;
 
 // Scores are in units of prominence: 10 equals a tenfold population.
-const WHOLE_NAME_SCORE = 25;
+const WHOLE_NAME_SCORE = 35;
 const NAME_START_SCORE = 8;
 const NAME_END_SCORE = 6;
 const TENFOLD_DISTANCE_PENALTY = 15;
@@ -38,16 +38,19 @@ function getMatchScore({ isAtStart, isAtEnd }: NameMatch): number {
 
 /** Returns a function from a query to the matching rows, best first. */
 export function createPlaceSearch(table: PlaceTable, nameIndexes: NameIndex[]) {
-  const splitAreaWords = memoize(splitWords);
+  // Each keystroke of a qualifier filters the same candidates again.
+  const getQualifierText = memoize((text: string) => {
+    const words = splitWords(text);
+    return ` ${words.join(' ')} ${words.map(getCanonicalWord).join(' ')}`;
+  });
 
+  /** True if every qualifier starts a word of the row's name, region or country. */
   function matchesQualifiers(row: number, qualifiers: string[]): boolean {
     if (qualifiers.length === 0) return true;
-    const words = [...splitWords(table.getName(row)), ...splitAreaWords(table.getArea(row))];
-    return qualifiers.every((qualifier) =>
-      words.some(
-        (word) =>
-          word.startsWith(qualifier) || getCanonicalWord(word) === getCanonicalWord(qualifier),
-      ),
+    const text = getQualifierText(table.getName(row)) + getQualifierText(table.getArea(row));
+    return qualifiers.every(
+      (qualifier) =>
+        text.includes(` ${qualifier}`) || text.includes(` ${getCanonicalWord(qualifier)}`),
     );
   }
 
