@@ -1,9 +1,9 @@
 import { getDistanceM } from '../geo/coordinates';
 import {
-  DISPLACEMENT_ERROR_M,
+  getDisplacementErrorM,
   getResolutionM,
   getSpeedKn,
-  isCertainlyStill,
+  getSpeedUpperBoundKn,
   STILL_SPEED_KN,
 } from './kinematics';
 import type { TrackPoint } from './types';
@@ -11,9 +11,9 @@ import type { TrackPoint } from './types';
 /** A displacement that is too short so far to be classified as movement or as stillness. */
 export interface Displacement {
   origin: TrackPoint;
-  /** The time since `origin` for which the receiver reported less than `STILL_SPEED_KN`. */
-  reportedStillMs: number;
   followsStillness: boolean;
+  /** True if a fix from `origin` on reported less than `STILL_SPEED_KN`. */
+  hasStillReport: boolean;
 }
 
 export interface Movement {
@@ -22,44 +22,47 @@ export interface Movement {
 }
 
 export function createDisplacement(origin: TrackPoint, followsStillness: boolean): Displacement {
-  return { origin, reportedStillMs: 0, followsStillness };
+  return { origin, followsStillness, hasStillReport: isStillReport(origin) };
 }
 
 /** Extends a displacement to `point`. Once it is classified, the next one starts at `point`. */
 export function extendDisplacement(
   displacement: Displacement,
   point: TrackPoint,
-  intervalMs: number,
 ): { displacement: Displacement; movement: Movement | null } {
   const { origin, followsStillness } = displacement;
   const distanceM = getDistanceM(origin, point);
   const durationMs = point.t - origin.t;
+  const speedKn = getSpeedKn(distanceM, durationMs);
 
   // Hysteresis: position error must not interrupt a drift just above the threshold.
-  const isStill = followsStillness
-    ? getSpeedKn(distanceM, durationMs) < STILL_SPEED_KN
-    : isCertainlyStill(distanceM, durationMs);
-  if (isStill) return { displacement: createDisplacement(point, true), movement: null };
-
-  const reportedStillMs = displacement.reportedStillMs + (isReportedStill(point) ? intervalMs : 0);
-  if (!isMovement(origin, point, distanceM)) {
-    return { displacement: { origin, reportedStillMs, followsStillness }, movement: null };
+  const comparedSpeedKn = followsStillness ? speedKn : getSpeedUpperBoundKn(origin, point);
+  if (comparedSpeedKn < STILL_SPEED_KN) {
+    return { displacement: createDisplacement(point, true), movement: null };
   }
 
-  // A movement that ends on a report of stillness has disproved the reported speeds.
-  const movingMs = isReportedStill(point) ? durationMs : durationMs - reportedStillMs;
+  const hasStillReport = displacement.hasStillReport || isStillReport(point);
+  if (!isMovement(origin, point, distanceM)) {
+    return { displacement: { origin, followsStillness, hasStillReport }, movement: null };
+  }
+
+  // If the movement includes a stop, count only the time that it takes at the reported speed.
+  const movingSpeedKn = hasStillReport ? Math.max(speedKn, point.sogKn ?? 0) : speedKn;
+  const movingMs = Math.round(durationMs * (speedKn / movingSpeedKn));
   return { displacement: createDisplacement(point, false), movement: { distanceM, movingMs } };
 }
 
-function isReportedStill(point: TrackPoint): boolean {
+function isStillReport(point: TrackPoint): boolean {
   return point.sogKn !== null && point.sogKn < STILL_SPEED_KN;
 }
 
 function isMovement(origin: TrackPoint, point: TrackPoint, distanceM: number): boolean {
   const resolutionM = getResolutionM(origin, point);
-  if (!isReportedStill(point)) return distanceM >= resolutionM;
+  const isSpeedUnknown = origin.sogKn === 0 && point.sogKn === 0;
+  if (isSpeedUnknown || !isStillReport(point)) return distanceM >= resolutionM;
 
-  // Overruling the receiver takes more evidence. A 0 may mean unknown; other speeds are measured.
-  const minSpeedKn = getSpeedKn(distanceM - DISPLACEMENT_ERROR_M, point.t - origin.t);
-  return distanceM >= 2 * resolutionM && (point.sogKn === 0 || minSpeedKn >= STILL_SPEED_KN);
+  // Positions override a report of stillness only with a margin for their own error.
+  const minDistanceM = distanceM - getDisplacementErrorM(origin, point);
+  const minSpeedKn = getSpeedKn(minDistanceM, point.t - origin.t);
+  return distanceM >= 2 * resolutionM && minSpeedKn >= STILL_SPEED_KN;
 }

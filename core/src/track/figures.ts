@@ -11,7 +11,7 @@ import { getSpeedKn, isJumpBetween, MAX_SPEED_KN, STILL_SPEED_KN } from './kinem
 import {
   extendSpeedWindow,
   getSupportedSpeedKn,
-  getSustainedSpeedKn,
+  isSustainedAbove,
   type SpeedWindow,
 } from './speed-window';
 import type { TrackPoint } from './types';
@@ -88,7 +88,7 @@ function createState(point: TrackPoint, sums: Movement & { maxSogKn: number }): 
   const totals = { ...sums, lastMovedAt: point.t, stillMs: 0 };
   return {
     lastPoint: point,
-    speedWindow: [],
+    speedWindow: [point],
     displacement: createDisplacement(point, false),
     dwell: createDwell(point),
     totalsIfMoving: totals,
@@ -98,10 +98,10 @@ function createState(point: TrackPoint, sums: Movement & { maxSogKn: number }): 
 
 function addInterval(state: FiguresState, point: TrackPoint): FiguresState {
   const intervalMs = point.t - state.lastPoint.t;
-  const speedWindow = extendSpeedWindow(state.speedWindow, state.lastPoint, point);
-  const { displacement, movement } = extendDisplacement(state.displacement, point, intervalMs);
-  const isFast = movement !== null && getSustainedSpeedKn(speedWindow) > DWELL_MAX_SPEED_KN;
-  const dwell = isFast ? null : extendDwell(state.dwell, point, intervalMs);
+  const speedWindow = extendSpeedWindow(state.speedWindow, point);
+  const { displacement, movement } = extendDisplacement(state.displacement, point);
+  const isFast = movement !== null && isSustainedAbove(speedWindow, DWELL_MAX_SPEED_KN);
+  const dwell = isFast ? null : extendDwell(state.dwell, state.lastPoint, point);
 
   let totalsIfStill = addStillTime(state.totalsIfStill, intervalMs);
   let totalsIfMoving = movement
@@ -135,7 +135,7 @@ function addDiscontinuity(state: FiguresState, point: TrackPoint): FiguresState 
   // Stillness continues across a gap that ends where it began, but the gap adds no still time.
   if (getStillness(state).isStill && isInsideDwell(state.dwell, point)) {
     const displacement = createDisplacement(point, true);
-    return { ...state, lastPoint: point, speedWindow: [], displacement };
+    return { ...state, lastPoint: point, speedWindow: [point], displacement };
   }
 
   const distanceM = getDistanceM(state.lastPoint, point);

@@ -1,21 +1,14 @@
-import { getDistanceM } from '../geo/coordinates';
 import { quantiseFix } from './chunk-codec';
 import { findRejectionReason, type FixCheckReason } from './fix-checks';
-import { isGapBetween, MAX_FIX_INTERVAL_MS } from './gaps';
+import { isGapBetween } from './gaps';
 import { isJumpBetween } from './kinematics';
 import {
-  getToleranceM,
-  hasReturnedToPrediction,
+  classifySuspects,
+  isConfirmedSequence,
   isNearPrediction,
-  isReachable,
   type TrackTail,
 } from './outliers';
 import type { Fix, TrackPoint } from './types';
-
-/** Two fixes give a velocity, and the third verifies it. */
-const MIN_CONFIRMING_FIX_COUNT = 3;
-/** Bounds both buffers, and so the size of the state. */
-const MAX_BUFFER_DURATION_MS = MAX_FIX_INTERVAL_MS;
 
 type RejectionReason = FixCheckReason | 'futureTime' | 'jump' | 'outlier' | 'stale';
 
@@ -51,7 +44,7 @@ export function createFilterState(startedAt: number): FilterState {
 }
 
 export function filterFix(state: FilterState, fix: Fix): FilterResult {
-  const isLastTimeWrong = isContradictedTime(state, fix);
+  const isLastTimeWrong = isContradictedTime(state, fix.t);
   const lastTime = isLastTimeWrong ? state.previousTime : state.lastTime;
   const reason = findRejectionReason(fix, { startedAt: state.startedAt, lastTime });
   if (reason) return { state, accepted: [], rejected: [{ fix, reason }] };
@@ -63,9 +56,10 @@ export function filterFix(state: FilterState, fix: Fix): FilterResult {
 }
 
 /** Decides the buffered fixes when no more will come. */
-export function flushFilter(state: FilterState): FilterResult {
+export function flushFilter(state: FilterState, now: number): FilterResult {
   const result = createResult({ ...state });
-  while (result.state.suspects.length > 0) resolveSuspects(result, null);
+  if (isContradictedTime(state, now)) resetTail(result, 'futureTime');
+  resolveSuspects(result, null);
   acceptUnconfirmed(result);
   return result;
 }
@@ -76,9 +70,9 @@ function createResult(state: FilterState): FilterResult {
 }
 
 /** One fix dated in the future must not make every real fix after it out of order. */
-function isContradictedTime({ unconfirmed, lastTime }: FilterState, fix: Fix): boolean {
+function isContradictedTime({ unconfirmed, lastTime }: FilterState, t: number): boolean {
   const [first] = unconfirmed;
-  return first?.t === lastTime && isGapBetween(fix, first);
+  return first?.t === lastTime && isGapBetween({ t }, first);
 }
 
 function addFix(result: FilterResult, fix: TrackPoint): void {
@@ -99,55 +93,45 @@ function addFix(result: FilterResult, fix: TrackPoint): void {
   }
 }
 
-/** Accepts or rejects the suspects, or leaves them buffered if `nextFix` does not decide. */
+/** Empties the suspect buffer if `nextFix` decides it. Null means that no fix follows. */
 function resolveSuspects(result: FilterResult, nextFix: TrackPoint | null): void {
   const { tail, suspects, unconfirmed } = result.state;
-  const [first, ...remaining] = suspects;
-  if (!tail || !first) return;
+  const [firstSuspect, ...laterSuspects] = suspects;
+  if (!tail || !firstSuspect) return;
 
-  const last = remaining.at(-1) ?? first;
-  const isRefuted =
-    nextFix && (isJumpBetween(last, nextFix) || hasReturnedToPrediction(tail, last, nextFix));
+  const classification = classifySuspects(tail, suspects, nextFix, unconfirmed.length);
+  if (classification === 'undecided') return;
 
-  if (!isRefuted && isReachable(tail, first, remaining[0] ?? nextFix)) {
-    result.state.suspects = [];
-    extendTail(result, first);
-    for (const fix of remaining) addFix(result, fix);
-  } else if (
-    isRefuted ||
-    !nextFix ||
-    (isGapBetween(last, nextFix) && !isJumpBetween(tail.last, nextFix))
-  ) {
-    result.state.suspects = [];
-    for (const fix of suspects) {
-      result.rejected.push({ fix, reason: isJumpBetween(tail.last, fix) ? 'jump' : 'outlier' });
-    }
-  } else if (
-    suspects.length + 1 >= MIN_CONFIRMING_FIX_COUNT &&
-    ((unconfirmed.length > 0 && suspects.length >= unconfirmed.length) ||
-      nextFix.t - first.t >= MAX_BUFFER_DURATION_MS)
-  ) {
-    result.state.suspects = [];
-    resetTail(result, 'stale');
-    for (const fix of suspects) addFix(result, fix);
+  result.state.suspects = [];
+  switch (classification) {
+    case 'manoeuvre':
+      extendTail(result, firstSuspect);
+      for (const fix of laterSuspects) addFix(result, fix);
+      break;
+    case 'relocation':
+      resetTail(result, 'stale');
+      for (const fix of suspects) addFix(result, fix);
+      break;
+    case 'outliers':
+      for (const fix of suspects) {
+        result.rejected.push({ fix, reason: isJumpBetween(tail.last, fix) ? 'jump' : 'outlier' });
+      }
+      break;
   }
+  // Adding the suspects again can leave the last of them suspect against the new tail.
+  resolveSuspects(result, nextFix);
 }
 
 function extendTail(result: FilterResult, fix: TrackPoint): void {
   const { state } = result;
   state.tail = { previous: state.tail?.last ?? null, last: fix };
-  const [first] = state.unconfirmed;
-  if (!first) {
+  if (state.unconfirmed.length === 0) {
     result.accepted.push(fix);
     return;
   }
 
   state.unconfirmed = [...state.unconfirmed, fix];
-  // A cached position does not move, and the receiver soon replaces it.
-  const isLive =
-    getDistanceM(first, fix) > getToleranceM(first, fix) ||
-    fix.t - first.t >= MAX_BUFFER_DURATION_MS;
-  if (isLive && state.unconfirmed.length >= MIN_CONFIRMING_FIX_COUNT) acceptUnconfirmed(result);
+  if (isConfirmedSequence(state.unconfirmed)) acceptUnconfirmed(result);
 }
 
 function acceptUnconfirmed(result: FilterResult): void {

@@ -1,4 +1,4 @@
-import { getDistanceM, METRES_PER_NM } from '../geo/coordinates';
+import { getDistanceM, METRES_PER_NM, wrapLongitude, type Coordinates } from '../geo/coordinates';
 import { HOUR_MS } from '../time/durations';
 import type { TrackPoint } from './types';
 
@@ -9,10 +9,10 @@ export const STILL_SPEED_KN = 0.5;
 export const MAX_SPEED_KN = 80;
 
 /** Two fixes with independent errors of 3 m differ by 4.2 m on each axis, and rarely by 10 m. */
-export const DISPLACEMENT_ERROR_M = 10;
+const MIN_DISPLACEMENT_ERROR_M = 10;
 
-/** Five times a typical fix error. Errors inflate a sum of steps this long by about 2%. */
-const MIN_RESOLUTION_M = 15;
+/** Position error inflates a sum of displacements this many errors long by about 2%. */
+const RESOLUTION_PER_ERROR = 1.5;
 
 export function getSpeedKn(distanceM: number, durationMs: number): number {
   return distanceM / METRES_PER_NM / (durationMs / HOUR_MS);
@@ -31,16 +31,37 @@ export function getReportedSpeedKn(point: TrackPoint): number | null {
   return point.sogKn === 0 ? null : point.sogKn;
 }
 
-/** The shortest displacement between two fixes that is movement and not position error. */
+/** How much position error can lengthen or shorten the displacement between two fixes. */
+export function getDisplacementErrorM(from: TrackPoint, to: TrackPoint): number {
+  return Math.max(MIN_DISPLACEMENT_ERROR_M, Math.hypot(from.accuracyM ?? 0, to.accuracyM ?? 0));
+}
+
+/** The shortest displacement that counts as movement: 15 m, or more if the fixes are poor. */
 export function getResolutionM(from: TrackPoint, to: TrackPoint): number {
-  return Math.max(MIN_RESOLUTION_M, from.accuracyM ?? 0, to.accuracyM ?? 0);
+  return RESOLUTION_PER_ERROR * getDisplacementErrorM(from, to);
+}
+
+/** The highest speed over `durationMs` that two fixes allow, given their position error. */
+export function getSpeedUpperBoundKn(
+  from: TrackPoint,
+  to: TrackPoint,
+  durationMs = to.t - from.t,
+): number {
+  return getSpeedKn(getDistanceM(from, to) + getDisplacementErrorM(from, to), durationMs);
 }
 
 export function isJumpBetween(from: TrackPoint, to: TrackPoint): boolean {
   return getImpliedSpeedKn(from, to) > MAX_SPEED_KN;
 }
 
-/** True if a displacement implies stillness even when position error has shortened it. */
-export function isCertainlyStill(distanceM: number, durationMs: number): boolean {
-  return getSpeedKn(distanceM + DISPLACEMENT_ERROR_M, durationMs) < STILL_SPEED_KN;
+/** Linear in degrees, which suits short distances. A `fraction` above 1 extrapolates. */
+export function interpolatePosition(
+  from: Coordinates,
+  to: Coordinates,
+  fraction: number,
+): Coordinates {
+  return {
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
+  };
 }

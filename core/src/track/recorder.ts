@@ -1,26 +1,27 @@
 import { getBearingDeg } from '../geo/coordinates';
-import { HOUR_MS, MINUTE_MS } from '../time/durations';
-import { foldPoints, getFigures, getStillness, type Figures, type FiguresState } from './figures';
+import { MINUTE_MS } from '../time/durations';
+import { foldPoints, getFigures, getStillness, type Figures } from './figures';
 import { createFilterState, filterFix, flushFilter, type FilterState } from './fix-filter';
 import { isGapBetween } from './gaps';
-import { getReportedSpeedKn, STILL_SPEED_KN } from './kinematics';
-import { hasIntervalElapsed, MOVING_SAMPLE_INTERVAL_MS, selectPoints } from './sampler';
+import { STILL_SPEED_KN } from './kinematics';
+import {
+  finishAtLastFix,
+  finishByStop,
+  finishIfStill,
+  hasFixTimeoutElapsed,
+} from './recorder-finish';
+import { foldSkippedFix, selectPoints, type SamplerState } from './sampler';
+import { getCurrentSpeedKn } from './speed-window';
 import type { Fix, TrackPoint } from './types';
 
-/** A trip without fixes for this long, as with a dead battery, ends at its last fix. */
-const NO_FIX_TIMEOUT_MS = 3 * HOUR_MS;
 /** The time that the system gets to deliver buffered fixes after the app resumes. */
 const LATE_BATCH_GRACE_MS = MINUTE_MS;
 
 /** Plain JSON of bounded size. Save it in the same transaction as the kept points. */
-export interface RecorderState {
+export interface RecorderState extends SamplerState {
   startedAt: number;
   filter: FilterState;
-  /** The fold of every kept point. */
-  figures: FiguresState | null;
-  /** The last accepted fix, if sampling did not keep it. */
-  skippedFix: TrackPoint | null;
-  /** The time of the first tick that found `NO_FIX_TIMEOUT_MS` exceeded. */
+  /** The time of the first tick that found the fix timeout elapsed. */
   timeoutDetectedAt: number | null;
   isFinished: boolean;
 }
@@ -115,9 +116,7 @@ export function getRecorderReadout(state: RecorderState, now: number): RecorderR
   if (isGapBetween(tail.last, { t: now })) return { ...readout, status: 'paused' };
 
   const stillness = getStillness(figures);
-  const sogKn =
-    getReportedSpeedKn(tail.last) ??
-    (stillness.isStill ? 0 : (figures.speedWindow.at(-1)?.speedKn ?? null));
+  const sogKn = getCurrentSpeedKn(figures.speedWindow);
   const cogDeg = tail.last.cogDeg ?? (tail.previous && getBearingDeg(tail.previous, tail.last));
   return {
     ...readout,
@@ -139,7 +138,9 @@ function handleFix(state: RecorderState, fix: Fix, settings: RecorderSettings): 
 
   // Two fixes prove the time, so the timeout need not wait until their position is confirmed.
   const [first, second] = filtered.state.unconfirmed;
-  return first && second && hasTimedOut(result.state, first.t) ? finishAtLastFix(result) : result;
+  return first && second && hasFixTimeoutElapsed(result.state, first.t)
+    ? finishAtLastFix(result)
+    : result;
 }
 
 /** A tick changes nothing but the timeout, so a late batch gives the same trip as prompt fixes. */
@@ -156,16 +157,16 @@ function handleTick(state: RecorderState, now: number, settings: RecorderSetting
 }
 
 function handleStop(state: RecorderState, now: number, settings: RecorderSettings): RecorderResult {
-  const flushed = flushFilter(state.filter);
+  const flushed = flushFilter(state.filter, now);
   const result = recordAcceptedFixes(
     { ...state, filter: flushed.state },
     flushed.accepted,
     settings,
   );
   if (result.state.isFinished) return result;
-  if (hasTimedOut(result.state, now)) return finishAtLastFix(result);
-  // The phone's clock can be behind the receiver's.
-  return finishTrip(result, 'stop', Math.max(Math.ceil(now), getLastFixTime(result.state)));
+  return hasFixTimeoutElapsed(result.state, now)
+    ? finishAtLastFix(result)
+    : finishByStop(result, now);
 }
 
 function recordAcceptedFixes(
@@ -176,9 +177,9 @@ function recordAcceptedFixes(
   let state = initialState;
   const effects: RecorderEffect[] = [];
   for (const fix of fixes) {
-    if (hasTimedOut(state, fix.t)) return finishAtLastFix({ state, effects });
+    if (hasFixTimeoutElapsed(state, fix.t)) return finishAtLastFix({ state, effects });
 
-    const points = selectPoints(state.figures, state.skippedFix, fix);
+    const points = selectPoints(state, fix);
     for (const point of points) effects.push({ type: 'keepPoint', point });
     state = {
       ...state,
@@ -187,55 +188,8 @@ function recordAcceptedFixes(
       timeoutDetectedAt: null,
     };
 
-    const endedAt = getAutoStopTime(state, settings);
-    if (endedAt !== null) return finishTrip({ state, effects }, 'stillness', endedAt);
+    const finished = finishIfStill({ state, effects }, settings);
+    if (finished) return finished;
   }
   return { state, effects };
-}
-
-/** The time at which the stillness began if it has lasted `autoStopMinutes`, or else null. */
-function getAutoStopTime(state: RecorderState, { autoStopMinutes }: RecorderSettings) {
-  const figures = foldSkippedFix(state);
-  if (autoStopMinutes === null || !figures) return null;
-
-  const { since, durationMs } = getStillness(figures);
-  // Each fix stands for one sample interval: 60 fixes span 4:55 and cover 5 min.
-  const coveredMs = durationMs + MOVING_SAMPLE_INTERVAL_MS;
-  return hasIntervalElapsed(coveredMs, autoStopMinutes * MINUTE_MS) ? since : null;
-}
-
-function foldSkippedFix({ figures, skippedFix }: RecorderState): FiguresState | null {
-  return skippedFix ? foldPoints([skippedFix], figures) : figures;
-}
-
-function getLastFixTime({ skippedFix, figures, startedAt }: RecorderState): number {
-  return skippedFix?.t ?? figures?.lastPoint.t ?? startedAt;
-}
-
-function hasTimedOut(state: RecorderState, now: number): boolean {
-  return now - getLastFixTime(state) >= NO_FIX_TIMEOUT_MS;
-}
-
-function finishAtLastFix(result: RecorderResult): RecorderResult {
-  return finishTrip(result, 'noFixes', getLastFixTime(result.state));
-}
-
-function finishTrip(
-  { state, effects }: RecorderResult,
-  cause: FinishEffect['cause'],
-  endedAt: number,
-): RecorderResult {
-  const { startedAt, skippedFix } = state;
-  const endReason = cause === 'stop' ? 'manual' : 'autostop';
-  const lastPointEffects: RecorderEffect[] = skippedFix
-    ? [{ type: 'keepPoint', point: skippedFix }]
-    : [];
-  return {
-    state: { ...state, figures: foldSkippedFix(state), skippedFix: null, isFinished: true },
-    effects: [
-      ...effects,
-      ...lastPointEffects,
-      { type: 'finish', startedAt, endedAt, endReason, cause },
-    ],
-  };
 }

@@ -1,7 +1,7 @@
 import { getDistanceM } from '../geo/coordinates';
 import { SECOND_MS } from '../time/durations';
 import { DWELL_MAX_SPEED_KN } from './dwell';
-import { getStillness, type FiguresState } from './figures';
+import { foldPoints, getStillness, type FiguresState } from './figures';
 import { isGapBetween } from './gaps';
 import { getImpliedSpeedKn, getReportedSpeedKn, getResolutionM } from './kinematics';
 import type { TrackPoint } from './types';
@@ -11,19 +11,24 @@ const STILL_SAMPLE_INTERVAL_MS = 60 * SECOND_MS;
 /** Without this allowance, a receiver that reports every 4.99 s would be sampled every 10 s. */
 const TIMESTAMP_JITTER_MS = 500;
 
+export interface SamplerState {
+  /** The fold of every stored point. */
+  figures: FiguresState | null;
+  /** The last accepted fix, if it was not stored. */
+  skippedFix: TrackPoint | null;
+}
+
+/** The fold as of the last accepted fix, stored or not. */
+export function foldSkippedFix({ figures, skippedFix }: SamplerState): FiguresState | null {
+  return skippedFix ? foldPoints([skippedFix], figures) : figures;
+}
+
 export function hasIntervalElapsed(elapsedMs: number, intervalMs: number): boolean {
   return elapsedMs >= intervalMs - TIMESTAMP_JITTER_MS;
 }
 
-/**
- * Selects the points to store when the filter accepts `fix`. The filter has already applied the
- * moving rate. `skippedFix` is the accepted fix before `fix`, if that one was not stored.
- */
-export function selectPoints(
-  figures: FiguresState | null,
-  skippedFix: TrackPoint | null,
-  fix: TrackPoint,
-): TrackPoint[] {
+/** The points to store for an accepted fix. The filter has already applied the moving rate. */
+export function selectPoints({ figures, skippedFix }: SamplerState, fix: TrackPoint): TrackPoint[] {
   if (!figures || !getStillness(figures).isStill) return [fix];
 
   const { lastPoint } = figures;
