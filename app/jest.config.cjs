@@ -1,9 +1,25 @@
+// Prefixes of the packages that are published as ES modules or uncompiled source.
+const TRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  'geokdbush',
+  'kdbush',
+  'pbf',
+  'tinyqueue',
+];
+
 module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.native.test.{ts,tsx}'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
+      // Part of the transformer itself.
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
     clearMocks: true,
   })),
-  // React Native loads its modules lazily, so on a cold cache the first test also pays for Babel.
+  // Modules load lazily, so with a cold cache the first test includes transpilation.
   testTimeout: 180_000,
 };
