@@ -1,6 +1,5 @@
 import { accountRoutes } from '@boat-logging/core/accounts/routes';
 import type { Route, RouteInput, RouteResponse } from '@boat-logging/core/api/route';
-import { Mutex } from 'async-mutex';
 import { BehaviorSubject, filter } from 'rxjs';
 import type { NetworkService } from '../services/services';
 import { ApiError, hasStatusCode } from './errors';
@@ -29,7 +28,7 @@ export function createApiClient(
 ): ApiClient {
   const isClosed$ = new BehaviorSubject(false);
   const abort$ = isClosed$.pipe(filter(Boolean));
-  const refreshMutex = new Mutex();
+  let pendingRefresh: Promise<void> | null = null;
 
   function getTokens(): Tokens {
     if (tokens$.value && !isClosed$.value) return tokens$.value;
@@ -47,9 +46,7 @@ export function createApiClient(
     }
   }
 
-  /** Does nothing if another refresh, a sign-in or a sign-out has replaced `staleTokens`. */
   async function refreshTokens(staleTokens: Tokens) {
-    if (tokens$.value !== staleTokens) return;
     const tokens = await fetchTokens(staleTokens);
     if (tokens$.value === staleTokens) tokens$.next(tokens);
   }
@@ -64,7 +61,11 @@ export function createApiClient(
         return await sendWithTokens(tokens);
       } catch (error) {
         if (!hasStatusCode(error, 401)) throw error;
-        await refreshMutex.runExclusive(() => refreshTokens(tokens));
+        // A refresh or a sign-in may have replaced the tokens while the request was in flight.
+        if (tokens$.value === tokens) {
+          pendingRefresh ??= refreshTokens(tokens).finally(() => (pendingRefresh = null));
+          await pendingRefresh;
+        }
         return sendWithTokens(getTokens());
       }
     },

@@ -5,6 +5,8 @@ import {
   type MutationFields,
   type MutationName,
 } from '@boat-logging/core/sync/mutations';
+import { pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { UserFacingError } from '../api/errors';
 import { parseValue } from './entity-row';
 import { queueMutations, type UuidSource } from './outbox';
@@ -24,11 +26,12 @@ export async function updateRecord<Name extends UpdateName>(
   if (!row || row.is_deleted) throw new UserFacingError(`This ${entity} has been deleted`);
 
   const current = parseValue(row);
-  const changes = Object.entries<unknown>(fields).filter(
-    ([key, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(current[key]),
+  const changedFields = pickBy<Record<string, unknown>>(
+    fields,
+    (value, key) => value !== undefined && !isEqual(value, current[key]),
   );
-  if (changes.length === 0) return;
-  const mutation = { name, scopeId: row.scope_id, entityId, fields: Object.fromEntries(changes) };
+  if (Object.keys(changedFields).length === 0) return;
+  const mutation = { name, scopeId: row.scope_id, entityId, fields: changedFields };
   await queueMutations(transaction, uuids, [mutation as Mutation]);
 }
 

@@ -1,6 +1,7 @@
 import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
 import { Q } from '@nozbe/watermelondb';
 import type { Clause } from '@nozbe/watermelondb/QueryDescription';
+import { isEqual } from 'es-toolkit/predicate';
 import { distinctUntilChanged, map, type Observable } from 'rxjs';
 import { parseValue } from './entity-row';
 import type { EntityRow, SyncState } from './schema';
@@ -31,7 +32,7 @@ export function observeRecords<Name extends EntityName>(
   return store
     .observeTables([entity, 'boat'], () => getVisibleRows(store, entity, clauses))
     .pipe(
-      distinctUntilChanged(haveSameRecords),
+      distinctUntilChanged<EntityRow[]>(isEqual),
       map((rows) => rows.map(toRecord)),
     );
 }
@@ -52,15 +53,5 @@ async function getVisibleRows(store: Store, entity: EntityName, clauses: Clause[
     Q.where('is_deleted', 0),
     Q.where('scope_id', Q.notIn(deletedBoats.map((boat) => boat.id))),
     ...clauses,
-  );
-}
-
-function haveSameRecords(previousRows: EntityRow[], rows: EntityRow[]): boolean {
-  return (
-    previousRows.length === rows.length &&
-    rows.every((row, index) => {
-      const previous = previousRows[index];
-      return previous?.value === row.value && previous.sync_state === row.sync_state;
-    })
   );
 }

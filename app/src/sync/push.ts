@@ -42,14 +42,14 @@ export function createPusher({ services, store, api }: SyncContext) {
 
   async function pushOutbox(): Promise<PushResult> {
     let batch = await getNextBatch(store, maxBatchLength);
-    if (batch.length === 0) return 'empty';
+    const result = batch.length === 0 ? 'empty' : 'pushed';
     while (batch.length > 0) {
       if (!(await pushBatch(batch))) return 'stalled';
       batch = await getNextBatch(store, maxBatchLength);
     }
     maxBatchLength = MAX_BATCH_LENGTH;
     shownMessages.clear();
-    return 'pushed';
+    return result;
   }
 
   return { pushOutbox };

@@ -17,6 +17,7 @@ import {
   type Observable,
 } from 'rxjs';
 import { UserFacingError } from '../api/errors';
+import { logFailure } from '../runtime/log-failure';
 import { requeueEntries } from '../store/outbox';
 import type { OutboxRow } from '../store/schema';
 import type { Store } from '../store/store';
@@ -57,7 +58,7 @@ export function startSync(context: SyncContext): Sync {
   let failureCount = 0;
 
   /** Returns false if entries are left to retry. */
-  async function synchronize(): Promise<boolean> {
+  async function exchangeChanges(): Promise<boolean> {
     for (;;) {
       // Pulling first detects a restored server before it can reject edits of records it lacks.
       const { hasMore, isRecovering } = await pullPage(context);
@@ -71,8 +72,8 @@ export function startSync(context: SyncContext): Sync {
   async function runAttempt() {
     nextAttempt = null;
     isSyncing$.next(true);
-    const isComplete = await synchronize().catch((error: unknown) => {
-      if (!(error instanceof UserFacingError)) console.warn('Sync attempt failed', error);
+    const isComplete = await exchangeChanges().catch((error: unknown) => {
+      if (!(error instanceof UserFacingError)) logFailure('exchangeChanges')(error);
       return false;
     });
     failureCount = isComplete ? 0 : failureCount + 1;
@@ -82,18 +83,27 @@ export function startSync(context: SyncContext): Sync {
 
   const requestSync = () => (nextAttempt ??= mutex.runExclusive(runAttempt));
 
+  async function retryFailed() {
+    await store.runTransaction((transaction) => requeueEntries(transaction, 'failed'));
+    await requestSync();
+  }
+
   const poll$ = timer(POLL_INTERVAL_MS).pipe(
     withLatestFrom(services.isForeground$),
     filter(([, isForeground]) => isForeground),
   );
   const triggers = merge(
     observeQueuedEntry(store),
-    services.isForeground$.pipe(filter(Boolean)),
     services.network.isOnline$.pipe(skip(1), filter(Boolean)),
     attemptEnded$.pipe(
       switchMap(() => (failureCount > 0 ? timer(getRetryDelayMs(failureCount)) : poll$)),
     ),
   ).subscribe(() => void requestSync());
+  triggers.add(
+    services.isForeground$.pipe(filter(Boolean)).subscribe(() => {
+      retryFailed().catch(logFailure('retryFailed'));
+    }),
+  );
 
   return {
     status$: combineLatest({
@@ -107,10 +117,7 @@ export function startSync(context: SyncContext): Sync {
     async requestSyncWithin(timeoutMs) {
       await firstValueFrom(race(requestSync(), timer(timeoutMs)));
     },
-    async retryFailed() {
-      await store.runTransaction((transaction) => requeueEntries(transaction, 'failed'));
-      await requestSync();
-    },
+    retryFailed,
     stopSync: () => triggers.unsubscribe(),
   };
 }

@@ -5,8 +5,8 @@ import type {
   RecorderState,
 } from '@boat-logging/core/track/recorder';
 import type { TrackPoint } from '@boat-logging/core/track/types';
-import type { Chunk } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
+import { chunk } from 'es-toolkit/array';
 import { putChunks } from '../../store/chunks';
 import { defineLocalValue } from '../../store/local-value';
 import { createChunkMutation, queueMutations } from '../../store/outbox';
@@ -14,32 +14,32 @@ import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 import type { SyncContext } from '../../sync/sync-context';
 
-interface StoredRecording {
+/** The trip in progress. After a failed write, it is ahead of the database. */
+export interface Recording {
   recordingId: string;
   tripId: string;
   boatId: string;
   timezone: string;
   state: RecorderState;
-  /** Sealed chunks are full, immutable and queued. The one after them is rewritten as it grows. */
+  /** A sealed chunk is immutable and has been queued for upload. */
   sealedChunkCount: number;
+  unsealedPoints: TrackPoint[];
+  finish: FinishEffect | null;
 }
 
-/** The trip in progress as it is in memory, which is ahead of the database after a failed write. */
-export interface Recording extends StoredRecording {
-  unsealedPoints: TrackPoint[];
-  hasUnsavedPoints: boolean;
-  finish: FinishEffect | null;
+interface StoredRecording extends Omit<Recording, 'unsealedPoints' | 'finish'> {
+  /** The encoded `unsealedPoints`, or null if there are none. */
+  openChunk: string | null;
 }
 
 export const activeRecording = defineLocalValue<StoredRecording | null>('activeRecording', null);
 
-/** Reads one chunk at most: Android can relaunch the app for every batch of fixes. */
+/** Reads one row, however long the trip: Android can relaunch the app for every batch of fixes. */
 export async function loadRecording(store: Store): Promise<Recording | null> {
   const stored = await activeRecording.getValue(store);
   if (!stored) return null;
-  const { recordingId, sealedChunkCount: index } = stored;
-  const unsealedPoints = await getChunkPoints(store, recordingId, index, index + 1);
-  return { ...stored, unsealedPoints, hasUnsavedPoints: false, finish: null };
+  const { openChunk, ...fields } = stored;
+  return { ...fields, unsealedPoints: openChunk ? decodeChunk(openChunk) : [], finish: null };
 }
 
 /** The points of the chunks from `startIndex` up to but excluding `endIndex`. */
@@ -65,39 +65,43 @@ export function applyResult(recording: Recording, { state, effects }: RecorderRe
     ...recording,
     state,
     unsealedPoints: recording.unsealedPoints.concat(points),
-    hasUnsavedPoints: recording.hasUnsavedPoints || points.length > 0,
     finish: effects.find((effect) => effect.type === 'finish') ?? recording.finish,
   };
 }
 
 /** Writes the points with the recorder's state. Returns the recording as it is once committed. */
 export async function saveRecording(
-  { userId, services }: SyncContext,
+  context: SyncContext,
   transaction: Transaction,
-  { unsealedPoints, hasUnsavedPoints, finish, ...stored }: Recording,
+  recording: Recording,
 ): Promise<Recording> {
-  const chunks = hasUnsavedPoints || finish ? encodeChunks(stored, unsealedPoints) : [];
-  const fullChunkCount = Math.floor(unsealedPoints.length / CHUNK_MAX_POINTS);
-  const sealedChunks = finish ? chunks : chunks.slice(0, fullChunkCount);
-  const saved = { ...stored, sealedChunkCount: stored.sealedChunkCount + sealedChunks.length };
-
-  putChunks(transaction, chunks);
-  const mutations = sealedChunks.map((chunk) => createChunkMutation(userId, chunk));
-  await queueMutations(transaction, services, mutations);
-  activeRecording.setValue(transaction, finish ? null : saved);
-  return {
-    ...saved,
-    unsealedPoints: unsealedPoints.slice(sealedChunks.length * CHUNK_MAX_POINTS),
-    hasUnsavedPoints: false,
-    finish,
-  };
+  const saved = await sealChunks(context, transaction, recording);
+  const { unsealedPoints, finish, ...fields } = saved;
+  const openChunk = unsealedPoints.length > 0 ? encodeChunk(unsealedPoints) : null;
+  activeRecording.setValue(transaction, finish ? null : { ...fields, openChunk });
+  return saved;
 }
 
-function encodeChunks({ recordingId, sealedChunkCount }: StoredRecording, points: TrackPoint[]) {
-  const chunks: Chunk[] = [];
-  for (let start = 0; start < points.length; start += CHUNK_MAX_POINTS) {
-    const data = encodeChunk(points.slice(start, start + CHUNK_MAX_POINTS));
-    chunks.push({ recordingId, index: sealedChunkCount + chunks.length, data });
-  }
-  return chunks;
+/** Stores and queues every full chunk, and also the partial one of a finished recording. */
+async function sealChunks(
+  { userId, services }: SyncContext,
+  transaction: Transaction,
+  recording: Recording,
+): Promise<Recording> {
+  const { recordingId, sealedChunkCount, unsealedPoints, finish } = recording;
+  const chunks = chunk(unsealedPoints, CHUNK_MAX_POINTS)
+    .filter((points) => points.length === CHUNK_MAX_POINTS || finish !== null)
+    .map((points, offset) => ({
+      recordingId,
+      index: sealedChunkCount + offset,
+      data: encodeChunk(points),
+    }));
+  putChunks(transaction, chunks);
+  const mutations = chunks.map((sealedChunk) => createChunkMutation(userId, sealedChunk));
+  await queueMutations(transaction, services, mutations);
+  return {
+    ...recording,
+    sealedChunkCount: sealedChunkCount + chunks.length,
+    unsealedPoints: unsealedPoints.slice(chunks.length * CHUNK_MAX_POINTS),
+  };
 }

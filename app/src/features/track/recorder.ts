@@ -9,6 +9,7 @@ import {
 import type { Fix } from '@boat-logging/core/track/types';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { Mutex } from 'async-mutex';
+import { isEqual } from 'es-toolkit/predicate';
 import { BehaviorSubject, type Observable } from 'rxjs';
 import { logFailure } from '../../runtime/log-failure';
 import { getRecord } from '../../store/records';
@@ -54,11 +55,12 @@ export function createRecorder(
 
   /** Steps through the pending fixes and then `event`, and saves the result. */
   async function advanceRecording(event?: RecorderEvent): Promise<Trip | null> {
-    if (!progress$.value) {
+    const previous = progress$.value;
+    if (!previous) {
       pendingFixes = [];
       return null;
     }
-    let { recording } = progress$.value;
+    let { recording } = previous;
     try {
       const settings = await getRecorderSettings(context);
       recording = applyResult(recording, recordFixBatch(recording.state, pendingFixes, settings));
@@ -66,6 +68,8 @@ export function createRecorder(
       if (event) recording = applyResult(recording, stepRecorder(recording.state, event, settings));
 
       if (recording.finish) return await finishTrip(recording, recording.finish);
+      // iOS reports a fix every second, and the filter drops four in five.
+      if (!previous.hasSaveError && isEqual(recording.state, previous.recording.state)) return null;
       const saved = await store.runTransaction((transaction) =>
         saveRecording(context, transaction, recording),
       );

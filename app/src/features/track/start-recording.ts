@@ -19,7 +19,6 @@ export async function startRecording(context: SyncContext, boatId: string): Prom
     state: createRecorderState(clock.now()),
     sealedChunkCount: 0,
     unsealedPoints: [],
-    hasUnsavedPoints: false,
     finish: null,
   };
 

@@ -1,0 +1,152 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { BOAT_DETAILS, setUpTestPhones } from '../../test/test-phone';
+import { createFixes, getExpectedPoints, recordTrip } from '../../test/test-voyages';
+import { createBoat } from '../features/boats/actions';
+import { updateTrip } from '../features/trips/actions';
+import { getTripPoints } from '../features/trips/queries';
+
+const { server, signUpWithBoat, signInOnNewPhone } = await setUpTestPhones();
+const { database } = server.services;
+
+/** Copies every table. The result restores the copy and sets a new epoch, as an operator does. */
+async function createBackup() {
+  // Creation order satisfies the foreign keys.
+  const { rows } = await sql`
+    select relname as name from pg_class
+    where relkind = 'r' and relnamespace = 'public'::regnamespace order by oid
+  `.execute(database);
+  const tables = rows.map((row) => row.name);
+  const runStatements = (...statements) => sql.raw(statements.join(';')).execute(database);
+
+  await runStatements(
+    'create schema backup',
+    ...tables.map((table) => `create table backup.${table} as table ${table}`),
+  );
+  return () =>
+    runStatements(
+      `truncate ${tables.join()}`,
+      ...tables.map((table) => `insert into ${table} table backup.${table}`),
+      'update sync_state set epoch = gen_random_uuid()',
+      'drop schema backup cascade',
+    );
+}
+
+/** Leaves `phone` offline, with no request in flight. */
+async function syncAndDisconnectPhone(phone) {
+  await phone.runSync();
+  phone.setOnline(false);
+  await phone.account.sync.requestSync();
+}
+
+test('a boat and trip that a restored server lacks are resent whole', async () => {
+  const { phone, email } = await signUpWithBoat();
+  const restoreBackup = await createBackup();
+  const boatId = await createBoat(phone.account, BOAT_DETAILS);
+  const { trip, expectedPoints } = await recordTrip(phone, boatId, 90);
+  await syncAndDisconnectPhone(phone);
+
+  await restoreBackup();
+  await phone.runSync();
+
+  const secondPhone = await signInOnNewPhone(email);
+  expect(await secondPhone.getTrips()).toMatchObject([trip]);
+  expect(await getTripPoints(secondPhone.account, trip)).toEqual(expectedPoints);
+});
+
+test('what the backup contains is not resent', async () => {
+  const { phone, boatId } = await signUpWithBoat();
+  await recordTrip(phone, boatId);
+  await syncAndDisconnectPhone(phone);
+  const restoreBackup = await createBackup();
+  phone.device.requests.length = 0;
+
+  await restoreBackup();
+  await phone.runSync();
+
+  expect(phone.getPushedEntries()).toEqual([]);
+  expect(await phone.getTrips()).toMatchObject([{ syncState: 'synced' }]);
+});
+
+test('an unsent edit of a trip that the server lacks is applied after the trip', async () => {
+  const { phone, boatId } = await signUpWithBoat();
+  const restoreBackup = await createBackup();
+  const { trip } = await recordTrip(phone, boatId);
+  await syncAndDisconnectPhone(phone);
+  await updateTrip(phone.account, trip.id, { title: 'Race' });
+
+  await restoreBackup();
+  await phone.runSync();
+
+  expect(await phone.getTrips()).toMatchObject([{ title: 'Race', syncState: 'synced' }]);
+});
+
+test('a trip that was accepted but not yet pulled is resent', async () => {
+  const { phone, email, boatId } = await signUpWithBoat();
+  const restoreBackup = await createBackup();
+  const restoreLink = phone.interceptRequests('/sync/push', (_request, forward) => {
+    phone.setOnline(false);
+    return forward();
+  });
+  const { trip } = await recordTrip(phone, boatId);
+  await phone.account.sync.requestSync();
+
+  await restoreBackup();
+  restoreLink();
+  await phone.runSync();
+
+  expect(await (await signInOnNewPhone(email)).getTrips()).toMatchObject([trip]);
+});
+
+test('the uploaded chunks of a running trip are resent, and its open chunk is not', async () => {
+  const { phone, email, boatId } = await signUpWithBoat();
+  const restoreBackup = await createBackup();
+  const fixes = createFixes(phone.device.now, { movingMinutes: 150 });
+  await phone.account.recorder.startTrip(boatId);
+  await phone.deliverFixes(fixes.slice(0, 1000));
+  await syncAndDisconnectPhone(phone);
+
+  await restoreBackup();
+  await phone.runSync();
+  await phone.deliverFixes(fixes.slice(1000));
+  const trip = await phone.account.recorder.stopTrip();
+  await phone.runSync();
+
+  const secondPhone = await signInOnNewPhone(email);
+  expect(await getTripPoints(secondPhone.account, trip)).toEqual(getExpectedPoints(fixes));
+});
+
+test("a phone without a lost trip's points keeps it until the recording phone resends it", async () => {
+  const { phone, email, boatId } = await signUpWithBoat();
+  const secondPhone = await signInOnNewPhone(email);
+  const restoreBackup = await createBackup();
+  await recordTrip(phone, boatId);
+  await syncAndDisconnectPhone(phone);
+  await syncAndDisconnectPhone(secondPhone);
+  await restoreBackup();
+
+  await secondPhone.runSync();
+  expect(await secondPhone.getTrips()).toMatchObject([{ syncState: 'rejected' }]);
+
+  await phone.runSync();
+  await secondPhone.runSync();
+  expect(await secondPhone.getTrips()).toMatchObject([{ syncState: 'synced' }]);
+});
+
+test("another member's trip that the server lacks is removed, not resent", async () => {
+  const { phone: ownerPhone, boatId } = await signUpWithBoat();
+  const { phone } = await signUpWithBoat();
+  const member = { boatId, userId: phone.account.userId, role: 'coowner' };
+  await database.insertInto('boatMembers').values(member).execute();
+  const restoreBackup = await createBackup();
+  const { trip } = await recordTrip(ownerPhone, boatId);
+  await syncAndDisconnectPhone(ownerPhone);
+  await phone.runSync();
+  await getTripPoints(phone.account, trip);
+
+  await restoreBackup();
+  await phone.runSync();
+
+  expect(await phone.getTrips()).toEqual([]);
+  expect(phone.getPushedEntries()).toEqual([]);
+});

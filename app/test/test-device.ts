@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Fix } from '@boat-logging/core/track/types';
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import { logger } from '@nozbe/watermelondb/utils/common';
+import { BehaviorSubject, NEVER } from 'rxjs';
+import type { LocationAccess } from '../src/services/location';
+import type { LocalNotification, Services, Toast } from '../src/services/services';
+
+logger.silence();
+
+interface TestRequest {
+  path: string;
+  body: string;
+  signal: AbortSignal;
+}
+
+/** Sits between the phone and the server. `forward` sends the request to the server. */
+export type Interceptor = (
+  request: TestRequest,
+  forward: () => Promise<Response>,
+) => Promise<Response>;
+
+/** `Services` for Node: real SQLite and HTTP, with all that persists in `directory`. */
+export function createTestDevice(serverUrl: string, directory: string) {
+  const device = {
+    now: Date.UTC(2026, 5, 1, 9),
+    timeZone: 'Europe/London',
+    access: { permission: 'always', isPrecise: true, isEnabled: true } as LocationAccess,
+    isOnline$: new BehaviorSubject(true),
+    isForeground$: new BehaviorSubject(true),
+    isUpdatingLocation: false,
+    interceptors: new Map<string, Interceptor>(),
+    fixHandler: null as ((fixes: Fix[]) => Promise<void>) | null,
+    requests: [] as TestRequest[],
+    notifications: [] as LocalNotification[],
+    toasts: [] as Toast[],
+  };
+  const getAccess = async () => device.access;
+  const getItemPath = (key: string) => join(directory, `${key}.secret`);
+
+  const services: Services = {
+    clock: { now: () => device.now, getTimeZone: () => device.timeZone },
+    network: {
+      serverUrl,
+      isOnline$: device.isOnline$,
+      async fetch(url, init) {
+        if (!device.isOnline$.value) throw new TypeError('Network request failed');
+        const request = { path: new URL(url).pathname, body: init.body, signal: init.signal };
+        const forward = () => fetch(url, init);
+        device.requests.push(request);
+        return device.interceptors.get(request.path)?.(request, forward) ?? forward();
+      },
+    },
+    location: {
+      getAccess,
+      requestForegroundAccess: getAccess,
+      requestBackgroundAccess: getAccess,
+      openSettings: async () => {},
+      setFixHandler: (handleFixes) => (device.fixHandler = handleFixes),
+      startBackgroundUpdates: async () => void (device.isUpdatingLocation = true),
+      stopBackgroundUpdates: async () => void (device.isUpdatingLocation = false),
+      foregroundFix$: NEVER,
+    },
+    notifications: {
+      requestPermission: async () => true,
+      showNotification: async (notification) => void device.notifications.push(notification),
+      openedPath$: NEVER,
+    },
+    secureStore: {
+      getItem: async (key) =>
+        existsSync(getItemPath(key)) ? readFileSync(getItemPath(key), 'utf8') : null,
+      async setItem(key, value) {
+        if (Buffer.byteLength(value) >= 2048) throw new RangeError(`Item "${key}" exceeds 2 KB`);
+        writeFileSync(getItemPath(key), value);
+      },
+      deleteItem: async (key) => rmSync(getItemPath(key), { force: true }),
+    },
+    isForeground$: device.isForeground$,
+    createDatabaseAdapter: ({ name, schema, migrations }) =>
+      new SQLiteAdapter({ dbName: join(directory, `${name}.db`), schema, migrations }),
+    generateUuid: randomUUID,
+    acquireWakeLock: () => () => {},
+    showToast: (toast) => device.toasts.push(toast),
+    TileMap: null,
+  };
+  return Object.assign(device, { services });
+}

@@ -1,0 +1,38 @@
+import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import {
+  createRecorderState,
+  recordFixBatch,
+  stepRecorder,
+} from '@boat-logging/core/track/recorder';
+import type { Fix } from '@boat-logging/core/track/types';
+import { createStraightLeg, generateFixes } from '../../dev/simulation/fix-generator';
+import type { TestPhone } from './test-phone';
+
+const COWES = { lat: 50.766, lon: -1.297 };
+
+/** A fix every 5 s: east from Cowes at 6 kn, and then still. */
+export function createFixes(startedAt: number, { movingMinutes = 20, stillMinutes = 0 } = {}) {
+  const legs = [
+    createStraightLeg(movingMinutes * MINUTE_MS, 6, 90),
+    createStraightLeg(stillMinutes * MINUTE_MS, 0, 90),
+  ];
+  return generateFixes({ seed: 1, origin: COWES, startedAt, legs });
+}
+
+/** The points that core keeps of `fixes` when nothing interrupts the trip. */
+export function getExpectedPoints(fixes: Fix[]) {
+  const settings = { autoStopMinutes: null };
+  const recorded = recordFixBatch(createRecorderState(fixes[0].t), fixes, settings);
+  const stopped = stepRecorder(recorded.state, { type: 'stop', now: fixes.at(-1).t }, settings);
+  return [...recorded.effects, ...stopped.effects].flatMap((effect) =>
+    effect.type === 'keepPoint' ? effect.point : [],
+  );
+}
+
+export async function recordTrip(phone: TestPhone, boatId: string, movingMinutes = 20) {
+  const fixes = createFixes(phone.device.now, { movingMinutes });
+  await phone.account.recorder.startTrip(boatId);
+  await phone.deliverFixes(fixes);
+  const trip = await phone.account.recorder.stopTrip();
+  return { trip, expectedPoints: getExpectedPoints(fixes) };
+}
