@@ -1,7 +1,11 @@
 import { defineConfig } from 'vite';
+import packageJson from './package.json' with { type: 'json' };
 
 export default defineConfig({
   build: { ssr: 'src/main.ts', target: 'node20' },
-  // Core is TypeScript source, which Node cannot import. Other dependencies stay external.
-  ssr: { noExternal: ['@boat-logging/core'] },
+  // Core is TypeScript source, which Node cannot import, so it is bundled with its dependencies.
+  ssr: {
+    noExternal: true,
+    external: Object.keys(packageJson.dependencies).filter((name) => name !== '@boat-logging/core'),
+  },
 });

@@ -35,7 +35,7 @@ export function buildBoatCreate(ownerId, fields = {}) {
   );
 }
 
-export function generatePoints(pointCount) {
+function generatePoints(pointCount) {
   return generateFixes({
     seed: 1,
     origin: { lat: 49.5, lon: -6 },
