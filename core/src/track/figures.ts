@@ -111,7 +111,7 @@ function addInterval(state: FiguresState, point: TrackPoint): FiguresState {
   if (!dwell) {
     // A slow exit from a confirmed dwell may be a wind shift, so the next dwell decides.
     if (isFast || !state.dwell.isConfirmed) totalsIfStill = totalsIfMoving;
-  } else if (dwell.isConfirmed && !isLeavingDwell(state, point)) {
+  } else if (dwell.isConfirmed && !isPossibleDeparture(movement)) {
     totalsIfMoving = totalsIfStill;
   }
 
@@ -125,10 +125,11 @@ function addInterval(state: FiguresState, point: TrackPoint): FiguresState {
   };
 }
 
-/** Movement away from the centre of a confirmed dwell may be the beginning of a departure. */
-function isLeavingDwell({ dwell, lastPoint }: FiguresState, point: TrackPoint): boolean {
-  const { centre, isConfirmed } = dwell;
-  return isConfirmed && getDistanceM(centre, point) > getDistanceM(centre, lastPoint);
+/** A fast movement inside a confirmed dwell counts if the boat goes on to leave the circle. */
+function isPossibleDeparture(movement: Movement | null): boolean {
+  return (
+    movement !== null && getSpeedKn(movement.distanceM, movement.movingMs) > DWELL_MAX_SPEED_KN
+  );
 }
 
 function addDiscontinuity(state: FiguresState, point: TrackPoint): FiguresState {

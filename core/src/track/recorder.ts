@@ -1,9 +1,7 @@
-import { getBearingDeg } from '../geo/coordinates';
 import { MINUTE_MS } from '../time/durations';
 import { foldPoints, getFigures, getStillness, type Figures } from './figures';
 import { createFilterState, filterFix, flushFilter, type FilterState } from './fix-filter';
 import { isGapBetween } from './gaps';
-import { STILL_SPEED_KN } from './kinematics';
 import {
   finishAtLastFix,
   finishByStop,
@@ -11,7 +9,7 @@ import {
   hasFixTimeoutElapsed,
 } from './recorder-finish';
 import { foldSkippedFix, selectPoints, type SamplerState } from './sampler';
-import { getCurrentSpeedKn } from './speed-window';
+import { getCurrentVelocity } from './speed-window';
 import type { Fix, TrackPoint } from './types';
 
 /** The time that the system gets to deliver buffered fixes after the app resumes. */
@@ -116,13 +114,10 @@ export function getRecorderReadout(state: RecorderState, now: number): RecorderR
   if (isGapBetween(tail.last, { t: now })) return { ...readout, status: 'paused' };
 
   const stillness = getStillness(figures);
-  const sogKn = getCurrentSpeedKn(figures.speedWindow);
-  const cogDeg = tail.last.cogDeg ?? (tail.previous && getBearingDeg(tail.previous, tail.last));
   return {
     ...readout,
+    ...getCurrentVelocity(figures.speedWindow, stillness.isStill),
     status: 'recording',
-    sogKn,
-    cogDeg: (sogKn ?? 0) >= STILL_SPEED_KN ? cogDeg : null,
     stillSince: stillness.isStill ? stillness.since : null,
   };
 }

@@ -1,10 +1,12 @@
-import { getDistanceM } from '../geo/coordinates';
+import { getBearingDeg, getDistanceM } from '../geo/coordinates';
 import { SECOND_MS } from '../time/durations';
 import {
   getDisplacementErrorM,
   getImpliedSpeedKn,
   getReportedSpeedKn,
+  getSpeedKn,
   getSpeedUpperBoundKn,
+  STILL_SPEED_KN,
 } from './kinematics';
 import type { TrackPoint } from './types';
 
@@ -50,17 +52,26 @@ export function getSupportedSpeedKn(window: SpeedWindow): number {
   return speedKn <= upperBoundKn ? speedKn : 0;
 }
 
-/** The speed to display, or null if the window is a single point without a speed. */
-export function getCurrentSpeedKn(window: SpeedWindow): number | null {
+/** The speed and course to display: as reported, or else derived from the window's positions. */
+export function getCurrentVelocity(
+  window: SpeedWindow,
+  isStill: boolean,
+): Pick<TrackPoint, 'sogKn' | 'cogDeg'> {
   const first = window[0];
   const last = window.at(-1);
-  if (!first || !last) return null;
-  // A 0 is a measurement if the receiver has just reported other speeds.
-  if (window.length === 1 || (last.sogKn !== null && hasReportedSpeed(window))) return last.sogKn;
-  if (!isBeyondError(first, last)) return 0;
+  if (!first || !last) return { sogKn: null, cogDeg: null };
 
-  const speedsKn = mapLatestIntervals(window, getImpliedSpeedKn);
-  return speedsKn.reduce((sum, speedKn) => sum + speedKn) / speedsKn.length;
+  const hasMoved = !isStill && isBeyondError(first, last);
+  const impliedCogDeg = hasMoved ? getBearingDeg(first, last) : null;
+  // A 0 is a measurement if the receiver has just reported other speeds.
+  if (last.sogKn !== null && hasReportedSpeed(window)) {
+    const cogDeg = last.sogKn < STILL_SPEED_KN ? null : (last.cogDeg ?? impliedCogDeg);
+    return { sogKn: last.sogKn, cogDeg };
+  }
+  if (!hasMoved) return { sogKn: 0, cogDeg: null };
+
+  const pathLengthM = mapIntervals(window, getDistanceM).reduce((sum, lengthM) => sum + lengthM);
+  return { sogKn: getSpeedKn(pathLengthM, last.t - first.t), cogDeg: impliedCogDeg };
 }
 
 function hasReportedSpeed(window: SpeedWindow): boolean {
@@ -71,13 +82,16 @@ function isBeyondError(from: TrackPoint, to: TrackPoint): boolean {
   return getDistanceM(from, to) >= getDisplacementErrorM(from, to);
 }
 
-function mapLatestIntervals(
-  window: SpeedWindow,
-  getValue: (from: TrackPoint, to: TrackPoint) => number,
-): number[] {
+type IntervalMeasure = (from: TrackPoint, to: TrackPoint) => number;
+
+function mapLatestIntervals(window: SpeedWindow, getValue: IntervalMeasure): number[] {
+  return mapIntervals(window.slice(-SUPPORTING_INTERVAL_COUNT - 1), getValue);
+}
+
+function mapIntervals(points: readonly TrackPoint[], getValue: IntervalMeasure): number[] {
   const values: number[] = [];
   let previous: TrackPoint | undefined;
-  for (const point of window.slice(-SUPPORTING_INTERVAL_COUNT - 1)) {
+  for (const point of points) {
     if (previous) values.push(getValue(previous, point));
     previous = point;
   }
