@@ -16,13 +16,13 @@ import { createRecorder, type Recorder } from '../features/track/recorder';
 import type { Services } from '../services/services';
 import type { Store } from '../store/store';
 import { startSync, type Sync } from '../sync/sync';
-import type { SyncContext } from '../sync/sync-context';
+import type { AccountContext } from './account-context';
 import { logFailure } from './log-failure';
 
 const TICK_INTERVAL_MS = 15 * SECOND_MS;
 
 /** Everything that belongs to the signed-in user. Only `api` and `sync` need valid tokens. */
-export interface Account extends SyncContext {
+export interface Account extends AccountContext {
   sync: Sync;
   recorder: Recorder;
   /** True from the refusal of the refresh token until the same user signs in again. */

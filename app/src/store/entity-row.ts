@@ -24,7 +24,7 @@ export function parseFields(entry: OutboxRow) {
   return JSON.parse(entry.fields) as Record<string, unknown>;
 }
 
-export function getOperation(entry: OutboxRow) {
+function getOperation(entry: OutboxRow) {
   return mutations[entry.name].operation;
 }
 

@@ -1,6 +1,7 @@
 import type { EntityName } from '@boat-logging/core/sync/entities';
 import type { MutationName } from '@boat-logging/core/sync/mutations';
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
+import type { TableSchemaSpec } from '@nozbe/watermelondb/Schema';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import { ENTITY_NAMES, getEntityDefinition } from './entity-definitions';
 
@@ -65,9 +66,13 @@ export interface Rows extends Record<EntityName, EntityRow> {
 
 export type TableName = keyof Rows;
 
-function createEntityTable(entity: EntityName) {
+function getEntityTableSpec(entity: EntityName): TableSchemaSpec {
   const indexedColumns = Object.entries(getEntityDefinition(entity).indexedColumns ?? {});
-  return tableSchema({
+  // WatermelonDB declares only single-column indexes, with which a page would sort its whole scope.
+  const scopeIndexStatements = indexedColumns.map(
+    ([name]) => `create index "${entity}_scope_id_${name}" on "${entity}" ("scope_id", "${name}");`,
+  );
+  return {
     name: entity,
     columns: [
       { name: 'scope_id', type: 'string', isIndexed: true },
@@ -79,14 +84,15 @@ function createEntityTable(entity: EntityName) {
       { name: 'epoch', type: 'string', isOptional: true },
       ...indexedColumns.map(([name, { type }]) => ({ name, type, isIndexed: true })),
     ],
-  });
+    unsafeSql: (tableSql) => tableSql + scopeIndexStatements.join(''),
+  };
 }
 
 /** WatermelonDB erases a database whose version has no path in `migrations` to this one. */
 export const schema = appSchema({
   version: 1,
   tables: [
-    ...ENTITY_NAMES.map(createEntityTable),
+    ...ENTITY_NAMES.map((entity) => tableSchema(getEntityTableSpec(entity))),
     tableSchema({
       name: 'outbox',
       columns: [

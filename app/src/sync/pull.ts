@@ -2,6 +2,7 @@ import type { RouteResponse } from '@boat-logging/core/api/route';
 import type { EntityName } from '@boat-logging/core/sync/entities';
 import { syncRoutes } from '@boat-logging/core/sync/routes';
 import { DOWNLOAD_TIMEOUT_MS } from '../api/send-request';
+import type { AccountContext } from '../runtime/account-context';
 import { ENTITY_NAMES } from '../store/entity-definitions';
 import { isDeletion, type ServerRecord } from '../store/entity-row';
 import { defineLocalValue } from '../store/local-value';
@@ -10,7 +11,6 @@ import { saveServerRecords } from '../store/replica';
 import { schema } from '../store/schema';
 import type { Transaction } from '../store/transaction';
 import { resendMissingRecords } from './recovery';
-import type { SyncContext } from './sync-context';
 
 type Page = RouteResponse<typeof syncRoutes.pull>;
 
@@ -33,7 +33,7 @@ const pullState = defineLocalValue<PullState>('pullState', {
 export const hasPulled = defineLocalValue('hasPulled', false);
 
 /** Downloads the next page, and saves it together with its cursors. */
-export async function pullPage(context: SyncContext) {
+export async function pullPage(context: AccountContext) {
   const { store, api } = context;
   const state = await pullState.getValue(store);
   const cursors = state.schemaVersion === schema.version ? state.cursors : [];

@@ -1,11 +1,11 @@
 import { PUSH_MAX_BYTES, syncRoutes, type PushOutcome } from '@boat-logging/core/sync/routes';
 import type { ApiClient } from '../api/api-client';
 import { hasStatusCode } from '../api/errors';
+import type { AccountContext } from '../runtime/account-context';
 import { parseFields } from '../store/entity-row';
 import type { OutboxRow } from '../store/schema';
 import { getBatchLength, getNextBatch } from './push-batch';
 import { saveOutcomes } from './push-outcomes';
-import type { SyncContext } from './sync-context';
 
 /** A code unit takes at most 3 bytes in UTF-8. A 24 h trip fits in two batches. */
 const MAX_BATCH_LENGTH = PUSH_MAX_BYTES / 8;
@@ -13,7 +13,7 @@ const MAX_BATCH_LENGTH = PUSH_MAX_BYTES / 8;
 /** `stalled`: the first entry failed on the server and is to be retried after a delay. */
 type PushResult = 'empty' | 'pushed' | 'stalled';
 
-export function createPusher({ services, store, api }: SyncContext) {
+export function createPusher({ services, store, api }: AccountContext) {
   let maxBatchLength = MAX_BATCH_LENGTH;
   const shownMessages = new Set<string>();
 

@@ -2,6 +2,7 @@ import type { EntityName } from '@boat-logging/core/sync/entities';
 import { mutations, type Mutation } from '@boat-logging/core/sync/mutations';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
+import type { AccountContext } from '../runtime/account-context';
 import { getChunks, getRecordingIds, getTripChunks } from '../store/chunks';
 import { ENTITY_NAMES, getEntityDefinition } from '../store/entity-definitions';
 import { parseServerRecord, parseValue, type ServerRecord } from '../store/entity-row';
@@ -11,7 +12,6 @@ import { saveServerRecords } from '../store/replica';
 import type { OutboxRow } from '../store/schema';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
-import type { SyncContext } from './sync-context';
 
 const MISSING_TRACK_MESSAGE = 'Open the app on the phone that recorded this trip to restore it';
 
@@ -20,7 +20,7 @@ const MISSING_TRACK_MESSAGE = 'Open the app on the phone that recorded this trip
  * that were last pulled in another one: the user's own are queued again, and the rest removed.
  */
 export async function resendMissingRecords(
-  { userId, services, store }: SyncContext,
+  { userId, services, store }: AccountContext,
   transaction: Transaction,
   epoch: string,
 ) {

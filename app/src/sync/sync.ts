@@ -17,6 +17,7 @@ import {
   type Observable,
 } from 'rxjs';
 import { UserFacingError } from '../api/errors';
+import type { AccountContext } from '../runtime/account-context';
 import { logFailure } from '../runtime/log-failure';
 import { requeueEntries } from '../store/outbox';
 import type { OutboxRow } from '../store/schema';
@@ -24,11 +25,10 @@ import type { Store } from '../store/store';
 import { getRetryDelayMs } from './backoff';
 import { hasPulled, pullPage } from './pull';
 import { createPusher } from './push';
-import type { SyncContext } from './sync-context';
 
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
-export interface SyncStatus {
+interface SyncStatus {
   isOnline: boolean;
   isSyncing: boolean;
   /** Whether this phone has ever had everything that the server had. */
@@ -48,7 +48,7 @@ export interface Sync {
   stopSync: () => void;
 }
 
-export function startSync(context: SyncContext): Sync {
+export function startSync(context: AccountContext): Sync {
   const { services, store } = context;
   const { pushOutbox } = createPusher(context);
   const mutex = new Mutex();

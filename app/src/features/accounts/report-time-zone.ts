@@ -1,6 +1,6 @@
+import type { AccountContext } from '../../runtime/account-context';
 import { updateRecord } from '../../store/edit-record';
 import { defineLocalValue } from '../../store/local-value';
-import type { SyncContext } from '../../sync/sync-context';
 
 const reportedTimeZone = defineLocalValue<string | null>('reportedTimeZone', null);
 
@@ -8,7 +8,7 @@ const reportedTimeZone = defineLocalValue<string | null>('reportedTimeZone', nul
  * Sets the user's time zone when this phone's has changed. Comparing with the user's instead
  * would make two phones in different zones overwrite each other indefinitely.
  */
-export function reportTimeZone({ store, services, userId }: SyncContext): Promise<void> {
+export function reportTimeZone({ store, services, userId }: AccountContext): Promise<void> {
   return store.runTransaction(async (transaction) => {
     const timezone = services.clock.getTimeZone();
     if (timezone === (await reportedTimeZone.getValue(transaction))) return;

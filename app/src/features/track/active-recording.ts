@@ -7,12 +7,12 @@ import type {
 import type { TrackPoint } from '@boat-logging/core/track/types';
 import { Q } from '@nozbe/watermelondb';
 import { chunk } from 'es-toolkit/array';
+import type { AccountContext } from '../../runtime/account-context';
 import { putChunks } from '../../store/chunks';
 import { defineLocalValue } from '../../store/local-value';
 import { createChunkMutation, queueMutations } from '../../store/outbox';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
-import type { SyncContext } from '../../sync/sync-context';
 
 /** The trip in progress. After a failed write, it is ahead of the database. */
 export interface Recording {
@@ -71,7 +71,7 @@ export function applyResult(recording: Recording, { state, effects }: RecorderRe
 
 /** Writes the points with the recorder's state. Returns the recording as it is once committed. */
 export async function saveRecording(
-  context: SyncContext,
+  context: AccountContext,
   transaction: Transaction,
   recording: Recording,
 ): Promise<Recording> {
@@ -84,7 +84,7 @@ export async function saveRecording(
 
 /** Stores and queues every full chunk, and also the partial one of a finished recording. */
 async function sealChunks(
-  { userId, services }: SyncContext,
+  { userId, services }: AccountContext,
   transaction: Transaction,
   recording: Recording,
 ): Promise<Recording> {

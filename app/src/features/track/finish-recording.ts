@@ -2,16 +2,16 @@ import { loadGazetteer } from '@boat-logging/core/places/gazetteer';
 import type { FinishEffect } from '@boat-logging/core/track/recorder';
 import { buildTrip } from '@boat-logging/core/trips/build-trip';
 import type { Trip } from '@boat-logging/core/trips/trip';
+import type { AccountContext } from '../../runtime/account-context';
 import { logFailure } from '../../runtime/log-failure';
 import { deleteRecordings } from '../../store/chunks';
 import { queueMutations } from '../../store/outbox';
-import type { SyncContext } from '../../sync/sync-context';
 import { getChunkPoints, saveRecording, type Recording } from './active-recording';
 import { autoStoppedTripId } from './auto-stop-notice';
 
 /** Writes the last chunk, the trip and their outbox entries atomically. Null if it has no point. */
 export async function finishRecording(
-  context: SyncContext,
+  context: AccountContext,
   recording: Recording,
   finish: FinishEffect,
 ): Promise<Trip | null> {
@@ -32,7 +32,7 @@ export async function finishRecording(
 }
 
 async function buildRecordedTrip(
-  { store, userId }: SyncContext,
+  { store, userId }: AccountContext,
   { tripId, boatId, timezone, recordingId, sealedChunkCount, unsealedPoints }: Recording,
   finish: FinishEffect,
 ): Promise<Trip | null> {

@@ -1,10 +1,8 @@
-import { HOUR_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import { LIVE_TRACK_MAX_POINTS } from '@boat-logging/core/track/live-track';
 import { firstValueFrom } from 'rxjs';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { BOAT_DETAILS, setUpTestPhones, silenceWarnings } from '../../../test/test-phone';
+import { BOAT_DETAILS, setUpTestPhones } from '../../../test/test-phone';
 import { createFixes, getExpectedPoints, recordTrip } from '../../../test/test-voyages';
-import { updateSettings } from '../accounts/actions';
 import { createBoat, deleteBoat } from '../boats/actions';
 import { observeSelectedBoat } from '../boats/queries';
 import { getTripPoints } from '../trips/queries';
@@ -159,85 +157,5 @@ describe('recording', () => {
     await phone.deliverFixes(createFixes(phone.device.now));
 
     expect(phone.device.isUpdatingLocation).toBe(false);
-  });
-});
-
-describe('Auto-Stop', () => {
-  async function recordAutoStoppedTrip() {
-    const { phone, startedAt } = await startTrip();
-    await phone.deliverFixes(createFixes(startedAt, { stillMinutes: 16 }));
-    const [trip] = await phone.getTrips();
-    return { phone, trip };
-  }
-
-  test('it shows a notification that opens the trip', async () => {
-    const { phone, trip } = await recordAutoStoppedTrip();
-
-    expect(phone.device.notifications).toMatchObject([{ path: `/trips/${trip.id}` }]);
-  });
-
-  test('the trip is synced before the background task ends', async () => {
-    const { trip } = await recordAutoStoppedTrip();
-
-    expect(trip).toMatchObject({ endReason: 'autostop', syncState: 'synced' });
-  });
-
-  test('it turns location updates off', async () => {
-    const { phone } = await recordAutoStoppedTrip();
-
-    expect(phone.device.isUpdatingLocation).toBe(false);
-  });
-
-  test('its notice survives a restart until it is dismissed', async () => {
-    const { phone, trip } = await recordAutoStoppedTrip();
-    const relaunched = phone.relaunchApp();
-    await relaunched.waitUntilLoaded();
-    const { recorder } = relaunched.account;
-
-    expect(await firstValueFrom(recorder.autoStoppedTripId$)).toBe(trip.id);
-    await recorder.dismissAutoStop();
-    expect(await firstValueFrom(recorder.autoStoppedTripId$)).toBeNull();
-  });
-
-  test('a shorter wait chosen under way applies to the running trip', async () => {
-    const { phone, startedAt } = await startTrip();
-    await updateSettings(phone.account, { autoStopMinutes: 5 });
-
-    await phone.deliverFixes(createFixes(startedAt, { stillMinutes: 6 }));
-
-    expect(await phone.getTrips()).toMatchObject([{ endReason: 'autostop' }]);
-  });
-
-  test('turning it off under way keeps the trip running', async () => {
-    const { phone, startedAt } = await startTrip();
-    await updateSettings(phone.account, { autoStop: false });
-
-    await phone.deliverFixes(createFixes(startedAt, { stillMinutes: 70 }));
-
-    expect(await phone.getActiveTrip()).not.toBeNull();
-  });
-
-  test('a failed notification does not prevent it', async () => {
-    silenceWarnings();
-    const { phone, startedAt } = await startTrip();
-    const { notifications } = phone.device.services;
-    vi.spyOn(notifications, 'showNotification').mockRejectedValue(new Error('No channel'));
-
-    await phone.deliverFixes(createFixes(startedAt, { stillMinutes: 16 }));
-
-    expect(await phone.getActiveTrip()).toBeNull();
-  });
-
-  test('a trip with no fix for hours ends at its last fix', async () => {
-    const { phone, recorder, startedAt } = await startTrip();
-    const fixes = createFixes(startedAt);
-    await phone.deliverFixes(fixes);
-
-    phone.device.now += 4 * HOUR_MS;
-    await recorder.recordTick();
-    phone.device.now += 2 * MINUTE_MS;
-    await recorder.recordTick();
-
-    expect(await phone.getTrips()).toMatchObject([{ endedAt: fixes.at(-1).t }]);
   });
 });

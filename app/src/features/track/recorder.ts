@@ -11,10 +11,10 @@ import type { Trip } from '@boat-logging/core/trips/trip';
 import { Mutex } from 'async-mutex';
 import { isEqual } from 'es-toolkit/predicate';
 import { BehaviorSubject, type Observable } from 'rxjs';
+import type { AccountContext } from '../../runtime/account-context';
 import { logFailure } from '../../runtime/log-failure';
 import { getRecord } from '../../store/records';
 import type { Sync } from '../../sync/sync';
-import type { SyncContext } from '../../sync/sync-context';
 import { applyResult, saveRecording, type Recording } from './active-recording';
 import { observeActiveTrip, type ActiveTrip, type Progress } from './active-trip';
 import { autoStoppedTripId, createAutoStopNotification } from './auto-stop-notice';
@@ -41,7 +41,7 @@ export interface Recorder {
 }
 
 export function createRecorder(
-  context: SyncContext,
+  context: AccountContext,
   sync: Sync,
   resumed: Recording | null,
 ): Recorder {
@@ -52,6 +52,7 @@ export function createRecorder(
   );
   const mutex = new Mutex();
   let pendingFixes: Fix[] = [];
+  let backgroundSync = Promise.resolve();
 
   /** Steps through the pending fixes and then `event`, and saves the result. */
   async function advanceRecording(event?: RecorderEvent): Promise<Trip | null> {
@@ -123,13 +124,15 @@ export function createRecorder(
     async recordFixes(fixes) {
       // Overlapping batches are merged, so that they are sorted together.
       pendingFixes = pendingFixes.concat(fixes);
-      const hasQueuedEntries = await mutex.runExclusive(async () => {
+      await mutex.runExclusive(async () => {
         const previousChunkCount = getSealedChunkCount();
         const trip = await advanceRecording().catch(logFailure('recordFixes'));
-        return Boolean(trip) || getSealedChunkCount() > previousChunkCount;
+        if (trip || getSealedChunkCount() > previousChunkCount) {
+          backgroundSync = sync.requestSyncWithin(BACKGROUND_SYNC_TIMEOUT_MS);
+        }
       });
-      // Syncing comes first, because iOS suspends the app soon after location updates stop.
-      if (hasQueuedEntries) await sync.requestSyncWithin(BACKGROUND_SYNC_TIMEOUT_MS);
+      // Later batches wait too, because iOS suspends the app soon after location updates stop.
+      await backgroundSync;
       await stopUnusedUpdates();
     },
 
@@ -147,7 +150,7 @@ export function createRecorder(
   };
 }
 
-async function getRecorderSettings({ store, userId }: SyncContext): Promise<RecorderSettings> {
+async function getRecorderSettings({ store, userId }: AccountContext): Promise<RecorderSettings> {
   const user = await getRecord(store, 'user', userId);
   return { autoStopMinutes: user?.autoStop ? user.autoStopMinutes : null };
 }

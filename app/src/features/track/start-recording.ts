@@ -1,14 +1,14 @@
 import { createRecorderState } from '@boat-logging/core/track/recorder';
 import { UserFacingError } from '../../api/errors';
+import type { AccountContext } from '../../runtime/account-context';
 import type { LocationAccess } from '../../services/location';
 import { getRecord } from '../../store/records';
-import type { SyncContext } from '../../sync/sync-context';
 import { selectedBoatId } from '../boats/selected-boat';
 import { saveRecording, type Recording } from './active-recording';
 import { autoStoppedTripId } from './auto-stop-notice';
 
 /** Starts location updates and saves a new recording. If it rejects, it has done neither. */
-export async function startRecording(context: SyncContext, boatId: string): Promise<Recording> {
+export async function startRecording(context: AccountContext, boatId: string): Promise<Recording> {
   const { clock, location, generateUuid } = context.services;
   assertLocationAccess(await location.getAccess());
   const recording: Recording = {
