@@ -1,0 +1,32 @@
+import type { NotificationService } from '@boat-logging/app/src/services/services';
+import { filter, tap, type Observable } from 'rxjs';
+import type { PhoneState } from '../simulator/phone-state';
+import type { SimulatedPhone } from '../simulator/simulated-phone';
+import { observeValue, showPrompt } from './phone-observables';
+
+export function createFakeNotifications(
+  phone: SimulatedPhone,
+  state$: Observable<PhoneState>,
+  getNow: () => number,
+): NotificationService {
+  const { getState, setState } = phone.store;
+  const isAllowed = () => getState().notificationPermission === 'granted';
+
+  return {
+    async requestPermission() {
+      if (getState().notificationPermission === 'undetermined') {
+        await showPrompt(phone, state$, 'notifications');
+      }
+      return isAllowed();
+    },
+    showNotification(content) {
+      const notification = { ...content, id: crypto.randomUUID(), postedAt: getNow() };
+      if (isAllowed()) setState({ notifications: [notification, ...getState().notifications] });
+      return Promise.resolve();
+    },
+    openedPath$: observeValue(state$, ({ openedPath }) => openedPath).pipe(
+      filter((path) => path !== null),
+      tap(() => setState({ openedPath: null })),
+    ),
+  };
+}

@@ -1,0 +1,41 @@
+import { showToast } from '@boat-logging/app/src/device/toast';
+import type { Services } from '@boat-logging/app/src/services/services';
+import { once } from 'es-toolkit';
+import type { Observable } from 'rxjs';
+import { isAppInForeground, type PhoneState } from '../simulator/phone-state';
+import type { SimulatedPhone } from '../simulator/simulated-phone';
+import type { Simulator } from '../simulator/simulator';
+import { createFakeLocation } from './fake-location';
+import { createFakeNetwork } from './fake-network';
+import { createFakeNotifications } from './fake-notifications';
+import { createFakeSecureStore, createLokiAdapter } from './fake-storage';
+import { createLeafletMap } from './leaflet-map';
+import { observeValue } from './phone-observables';
+
+export function createFakeServices(
+  { server, getNow }: Simulator,
+  phone: SimulatedPhone,
+  state$: Observable<PhoneState>,
+): Services {
+  const { tileSource } = server.config;
+  const isOnline$ = observeValue(state$, ({ isAirplaneMode }) => !isAirplaneMode);
+  const changeWakeLockCount = (delta: number) =>
+    phone.store.setState(({ wakeLockCount }) => ({ wakeLockCount: wakeLockCount + delta }));
+
+  return {
+    clock: { now: getNow, getTimeZone: () => phone.store.getState().timeZone },
+    network: createFakeNetwork(server.url, isOnline$),
+    location: createFakeLocation(phone, state$),
+    notifications: createFakeNotifications(phone, state$, getNow),
+    secureStore: createFakeSecureStore(phone.id),
+    isForeground$: observeValue(state$, isAppInForeground),
+    createDatabaseAdapter: (options) => createLokiAdapter(phone.id, options),
+    generateUuid: () => crypto.randomUUID(),
+    acquireWakeLock() {
+      changeWakeLockCount(1);
+      return once(() => changeWakeLockCount(-1));
+    },
+    showToast,
+    TileMap: tileSource && createLeafletMap(tileSource),
+  };
+}

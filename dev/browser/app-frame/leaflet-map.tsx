@@ -1,0 +1,127 @@
+import type { TileMap, TileMapProps } from '@boat-logging/app/src/services/tile-map';
+import { unwrapCoordinates, unwrapSegments } from '@boat-logging/core/chart/projection';
+import type { Coordinates } from '@boat-logging/core/geo/coordinates';
+import * as Leaflet from 'leaflet';
+import { useCallback, useEffect, useMemo, useRef, useState, type CSSProperties } from 'react';
+import type { TileSource } from '../../server/dev-api';
+import { convertToLatLng, MarkerLayer, TileLayer, TrackLayer } from './leaflet-layers';
+
+const CAMERA_PADDING = 48;
+/** Keeps some shoreline in view around a single position. */
+const MAX_FITTED_ZOOM = 14;
+
+// The z-index keeps Leaflet's panes below the views that the app draws over the map.
+const CONTAINER_STYLE: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  zIndex: 0,
+  background: 'none',
+};
+
+export function createLeafletMap(tileSource: TileSource): TileMap {
+  return function LeafletMap(props) {
+    const [map, setMap] = useState<Leaflet.Map | null>(null);
+    const attachMap = useCallback((container: HTMLDivElement) => {
+      // A zoom animation that outlives its map throws.
+      const createdMap = Leaflet.map(container, { zoomControl: false, zoomAnimation: false });
+      createdMap.attributionControl.setPrefix(false);
+      const resizeObserver = new ResizeObserver(() => createdMap.invalidateSize());
+      resizeObserver.observe(container);
+      setMap(createdMap);
+      return () => {
+        resizeObserver.disconnect();
+        createdMap.remove();
+      };
+    }, []);
+
+    return (
+      <>
+        <div ref={attachMap} role="region" aria-label="Map" style={CONTAINER_STYLE} />
+        {map && <MapContent {...props} map={map} tileSource={tileSource} />}
+      </>
+    );
+  };
+}
+
+interface MapContentProps extends TileMapProps {
+  map: Leaflet.Map;
+  tileSource: TileSource;
+}
+
+function MapContent({
+  map,
+  tileSource,
+  insets,
+  trackColor,
+  onTileError,
+  ...content
+}: MapContentProps) {
+  // Leaflet accepts longitudes beyond ±180°, which keeps an antimeridian crossing short.
+  const segments = useMemo(() => unwrapSegments(content.segments), [content.segments]);
+  const trackPositions = segments.flatMap(({ coordinates }) => coordinates);
+  const referenceLon = (trackPositions[0] ?? content.markers[0]?.position)?.lon ?? 0;
+  const markers = content.markers.map((marker) => ({
+    ...marker,
+    position: unwrapCoordinates(marker.position, referenceLon),
+  }));
+
+  useFittedCamera(map, [...trackPositions, ...markers.map(({ position }) => position)], insets);
+  useEffect(() => {
+    map.attributionControl.getContainer()?.style.setProperty('margin-bottom', `${insets.bottom}px`);
+  }, [map, insets.bottom]);
+
+  return (
+    <>
+      <TileLayer map={map} tileSource={tileSource} onTileError={onTileError} />
+      <TrackLayer map={map} segments={segments} color={trackColor} />
+      {markers.map((marker) => (
+        <MarkerLayer key={marker.id} map={map} {...marker} />
+      ))}
+    </>
+  );
+}
+
+/** Keeps `positions` in view until the user pans or zooms. */
+function useFittedCamera(
+  map: Leaflet.Map,
+  positions: Coordinates[],
+  insets: TileMapProps['insets'],
+): void {
+  const hasUserMovedRef = useRef(false);
+
+  useEffect(() => {
+    let isFitting = false;
+
+    function fitCamera() {
+      // A map on a hidden screen has no size.
+      if (hasUserMovedRef.current || map.getSize().x === 0) return;
+      isFitting = true;
+      if (positions.length === 0) {
+        map.fitWorld({ animate: false });
+      } else {
+        map.fitBounds(Leaflet.latLngBounds(positions.map(convertToLatLng)), {
+          paddingTopLeft: [CAMERA_PADDING, CAMERA_PADDING + insets.top],
+          paddingBottomRight: [CAMERA_PADDING, CAMERA_PADDING + insets.bottom],
+          maxZoom: MAX_FITTED_ZOOM,
+          animate: false,
+        });
+      }
+      isFitting = false;
+    }
+
+    function handleCameraMove() {
+      if (!isFitting) hasUserMovedRef.current = true;
+    }
+
+    const handlers = {
+      resize: fitCamera,
+      dragstart: handleCameraMove,
+      zoomstart: handleCameraMove,
+    };
+    map.on(handlers);
+    fitCamera();
+    return () => {
+      map.off(handlers);
+    };
+  }, [map, positions, insets.top, insets.bottom]);
+}

@@ -1,0 +1,88 @@
+import type { LocationAccess } from '@boat-logging/app/src/services/location';
+import type { LocalNotification } from '@boat-logging/app/src/services/services';
+import type { Fix } from '@boat-logging/core/track/types';
+import { pick } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+export type PromptKind = 'foregroundLocation' | 'backgroundLocation' | 'notifications';
+
+export interface PostedNotification extends LocalNotification {
+  id: string;
+  postedAt: number;
+}
+
+/** The state of a simulated phone's operating system. */
+export interface PhoneState {
+  isAirplaneMode: boolean;
+  hasGpsSignal: boolean;
+  timeZone: string;
+  isLocationEnabled: boolean;
+  isLocationPrecise: boolean;
+  locationPermission: LocationAccess['permission'];
+  notificationPermission: 'undetermined' | 'denied' | 'granted';
+  /** Newest first. */
+  notifications: PostedNotification[];
+
+  /** What fills the display. A running app is in the background unless this is 'app'. */
+  screen: 'app' | 'home' | 'settings';
+  isAppRunning: boolean;
+  /** Unanswered permission prompts, oldest first. */
+  prompts: PromptKind[];
+  /** The path of a tapped notification, until the app has received it. */
+  openedPath: string | null;
+  /** Null while background location updates are stopped. */
+  locationUpdatesStartedAt: number | null;
+  /** The latest fix that the app was allowed to receive. */
+  lastFix: Fix | null;
+  wakeLockCount: number;
+}
+
+const PERSISTED_KEYS = [
+  'isAirplaneMode',
+  'hasGpsSignal',
+  'timeZone',
+  'isLocationEnabled',
+  'isLocationPrecise',
+  'locationPermission',
+  'notificationPermission',
+  'notifications',
+] as const;
+
+/** A fresh install: the app is open and has been granted nothing. */
+function createInitialState(): PhoneState {
+  return {
+    isAirplaneMode: false,
+    hasGpsSignal: true,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    isLocationEnabled: true,
+    isLocationPrecise: true,
+    locationPermission: 'undetermined',
+    notificationPermission: 'undetermined',
+    notifications: [],
+    screen: 'app',
+    isAppRunning: true,
+    prompts: [],
+    openedPath: null,
+    locationUpdatesStartedAt: null,
+    lastFix: null,
+    wakeLockCount: 0,
+  };
+}
+
+export function createPhoneStore(storageKey: string): StoreApi<PhoneState> {
+  return createStore<PhoneState>()(
+    persist(createInitialState, {
+      name: storageKey,
+      partialize: (state) => pick(state, PERSISTED_KEYS),
+    }),
+  );
+}
+
+export function isAppInForeground({ isAppRunning, screen }: PhoneState): boolean {
+  return isAppRunning && screen === 'app';
+}
+
+export function hasLocationPermission({ locationPermission }: PhoneState): boolean {
+  return locationPermission === 'whileUsing' || locationPermission === 'always';
+}

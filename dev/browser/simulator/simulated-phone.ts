@@ -1,0 +1,109 @@
+import { getDistanceM } from '@boat-logging/core/geo/coordinates';
+import { SECOND_MS } from '@boat-logging/core/time/durations';
+import type { Fix } from '@boat-logging/core/track/types';
+import { firstValueFrom, race, Subject, timer } from 'rxjs';
+import type { StoreApi } from 'zustand';
+import { createPhoneStore, type PhoneState, type PostedNotification } from './phone-state';
+import { getStorageKey } from './phone-storage';
+import type { Playback } from './playback';
+import { createSimulatedBoat, type SimulatedBoat } from './simulated-boat';
+import { getVisibleFixes } from './visible-fixes';
+
+/** Android releases a background job after this long. */
+const FIX_HANDLER_TIMEOUT_MS = 15 * SECOND_MS;
+/** For a little longer than this, the recorder drops a trip's first position as a cached one. */
+const RELOCATION_WINDOW_MS = 110 * SECOND_MS;
+/** A playback that starts this close to the boat continues its track. */
+const CONTINUATION_RADIUS_M = 100;
+
+type FixHandler = (fixes: Fix[]) => Promise<void>;
+
+export interface PhoneIdentity {
+  id: string;
+  name: string;
+}
+
+/** Lives in the top-level page, so it outlives the frame that runs its app. */
+export interface SimulatedPhone extends PhoneIdentity {
+  store: StoreApi<PhoneState>;
+  boat: SimulatedBoat;
+  /** Starts `playback` now if the current trip can include it, or else with the next trip. */
+  loadPlayback: (playback: Playback) => void;
+  /** Resolves once the app has handled the boat's due fixes. */
+  deliverDueFixes: () => Promise<void>;
+  setFixHandler: (handleFixes: FixHandler) => void;
+  startLocationUpdates: () => void;
+  openApp: () => void;
+  killApp: () => void;
+  /** Releases everything that the app held. Its frame calls this as it unloads. */
+  handleAppExit: () => void;
+  openNotification: (notification: PostedNotification) => void;
+}
+
+export function createSimulatedPhone(
+  identity: PhoneIdentity,
+  getNow: () => number,
+): SimulatedPhone {
+  const store = createPhoneStore(getStorageKey(identity.id, 'system'));
+  const boat = createSimulatedBoat(getStorageKey(identity.id, 'boat'), getNow);
+  const appExited$ = new Subject<void>();
+  let fixHandler: FixHandler | null = null;
+
+  const openApp = () => store.setState({ screen: 'app', isAppRunning: true });
+
+  async function deliverFixes(fixes: Fix[]): Promise<void> {
+    const lastFix = fixes.at(-1);
+    if (!lastFix) return;
+    store.setState({ lastFix });
+    if (!fixHandler || store.getState().locationUpdatesStartedAt === null) return;
+
+    // A promise of an unloaded frame never settles.
+    const handled = fixHandler(fixes);
+    await firstValueFrom(race(handled, appExited$, timer(FIX_HANDLER_TIMEOUT_MS)));
+  }
+
+  return {
+    ...identity,
+    store,
+    boat,
+    loadPlayback(playback) {
+      const { locationUpdatesStartedAt } = store.getState();
+      if (locationUpdatesStartedAt === null) {
+        boat.setPosition(playback.origin);
+        boat.queuePlayback(playback);
+        return;
+      }
+      const isNewTrip = getNow() - locationUpdatesStartedAt < RELOCATION_WINDOW_MS;
+      const distanceM = getDistanceM(boat.store.getState().position, playback.origin);
+      if (isNewTrip || distanceM < CONTINUATION_RADIUS_M) boat.startPlayback(playback);
+      else boat.queuePlayback(playback);
+    },
+    async deliverDueFixes() {
+      await deliverFixes(getVisibleFixes(boat.takeDueFixes(), store.getState()));
+      boat.finishCompletedRun();
+    },
+    setFixHandler(handleFixes) {
+      fixHandler = handleFixes;
+    },
+    startLocationUpdates() {
+      if (store.getState().locationUpdatesStartedAt !== null) return;
+      store.setState({ locationUpdatesStartedAt: getNow() });
+      const { run } = boat.store.getState();
+      if (run?.startedAt === null) boat.startPlayback(run.playback);
+    },
+    openApp,
+    killApp: () => store.setState({ screen: 'home', isAppRunning: false }),
+    handleAppExit() {
+      fixHandler = null;
+      store.setState({ locationUpdatesStartedAt: null, prompts: [], wakeLockCount: 0 });
+      appExited$.next();
+    },
+    openNotification({ id, path }) {
+      openApp();
+      store.setState(({ notifications }) => ({
+        notifications: notifications.filter((notification) => notification.id !== id),
+        openedPath: path,
+      }));
+    },
+  };
+}

@@ -1,0 +1,27 @@
+// The contract between the dev server and the browser simulator. Keep it free of Node imports.
+
+export const DEV_PATHS = {
+  config: '/dev/config',
+  /** A server-sent event stream of `DevServerState`, starting with the current value. */
+  state: '/dev/state',
+  clock: '/dev/clock',
+  mail: '/dev/mail',
+  /** Served rather than imported, because Metro cannot bundle the images that it references. */
+  leafletCss: '/dev/leaflet.css',
+} as const;
+
+export interface DevConfig {
+  /** Null when TILE_URL is empty. */
+  tileSource: TileSource | null;
+}
+
+export interface TileSource {
+  urlTemplate: string;
+  attributionHtml: string;
+}
+
+export interface DevServerState {
+  /** Simulated time minus real time. */
+  clockOffsetMs: number;
+  mailCount: number;
+}

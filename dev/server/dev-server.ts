@@ -1,0 +1,91 @@
+import { buildServer } from '@boat-logging/server/build-server';
+import { connectDatabase } from '@boat-logging/server/database/connect';
+import { migrateDatabase } from '@boat-logging/server/database/migrate';
+import { runPeriodicTasks } from '@boat-logging/server/jobs/periodic-tasks';
+import { startJobs } from '@boat-logging/server/jobs/start-jobs';
+import { createLogger } from '@boat-logging/server/logger';
+import { createSmtpMailer } from '@boat-logging/server/mail/smtp-mailer';
+import type { ServerServices } from '@boat-logging/server/services';
+import { fastifyCors, type FastifyCorsOptions } from '@fastify/cors';
+import { fastifyStatic } from '@fastify/static';
+import { BehaviorSubject, map } from 'rxjs';
+import type { TileSource } from './dev-api';
+import { registerDevRoutes } from './dev-routes';
+import { startMailCatcher } from './mail-catcher';
+import { loadSimulatedClock } from './simulated-clock';
+
+/** Constant, so that sessions survive a restart. */
+const DEV_AUTH_SECRET = 'public-development-secret-not-for-production';
+const MAIL_FROM = 'Boat Logging <log@example.com>';
+
+/** Metro serves the page from another port. No other site may read the caught sign-in codes. */
+const CORS_OPTIONS: FastifyCorsOptions = {
+  origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/,
+  methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  // A phone can read every response header, Retry-After among them.
+  exposedHeaders: '*',
+  maxAge: 3600,
+};
+
+interface DevServerOptions {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  tileSource: TileSource | null;
+  /** An exported web build, to be served from the API's origin. */
+  webDirectory?: string;
+}
+
+export interface DevServer {
+  /** The base URL, without a trailing slash. */
+  url: string;
+  close: () => Promise<void>;
+}
+
+/** Migrates the database, then runs the real server and jobs on a simulated clock and caught mail. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { databaseUrl, host, port, tileSource, webDirectory } = options;
+  const logger = createLogger('warn');
+  const database = connectDatabase(databaseUrl, logger);
+  await migrateDatabase(database);
+
+  const stateChanged$ = new BehaviorSubject(null);
+  const clock = await loadSimulatedClock(database);
+  const mailCatcher = await startMailCatcher(() => stateChanged$.next(null));
+  const services: ServerServices = {
+    database,
+    clock,
+    realClock: { now: Date.now },
+    mailer: createSmtpMailer({ url: mailCatcher.url, from: MAIL_FROM }),
+    logger,
+    settings: { databaseUrl, authSecret: DEV_AUTH_SECRET },
+  };
+
+  const server = await buildServer(services);
+  await server.register(fastifyCors, CORS_OPTIONS);
+  if (webDirectory) await server.register(fastifyStatic, { root: webDirectory });
+  registerDevRoutes(server, {
+    config: { tileSource },
+    messages: mailCatcher.messages,
+    state$: stateChanged$.pipe(
+      map(() => ({ clockOffsetMs: clock.getOffsetMs(), mailCount: mailCatcher.messages.length })),
+    ),
+    async raiseClockOffset(offsetMs) {
+      await clock.raiseOffset(offsetMs);
+      stateChanged$.next(null);
+      // The job runner keeps real time, so it would notice the jump up to a minute late.
+      await runPeriodicTasks(services);
+    },
+  });
+
+  const url = await server.listen({ host, port });
+  const jobs = await startJobs(services);
+
+  return {
+    url,
+    async close() {
+      await Promise.all([server.close(), jobs.stop()]);
+      await Promise.all([database.destroy(), mailCatcher.close()]);
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { ensureDevDatabase } from './databases';
+import { DEV_PATHS } from './dev-api';
+import { getTileSource, LOOPBACK_HOST, readDevEnvironment } from './dev-environment';
+import { startDevServer } from './dev-server';
+import { requireFreePort } from './ports';
+import { runCommand } from './run-command';
+import { spawnMetro, waitForBundle } from './web-bundler';
+
+await runCommand(async (addCleanup) => {
+  const environment = readDevEnvironment(process.env);
+  const server = await startDevServer({
+    host: LOOPBACK_HOST,
+    port: await requireFreePort(LOOPBACK_HOST, environment.PORT, 'PORT'),
+    databaseUrl: await ensureDevDatabase(),
+    tileSource: getTileSource(environment),
+  });
+  addCleanup(server.close);
+
+  const webPort = await requireFreePort(LOOPBACK_HOST, environment.WEB_PORT, 'WEB_PORT');
+  console.log('Building the browser app. The first build takes a minute or two.');
+  const metro = spawnMetro(webPort, server.url);
+  // Also runs when a second Ctrl-C skips the cleanups.
+  process.on('exit', () => metro.kill());
+  metro.on('exit', (exitCode, signal) => {
+    // Ctrl-C reaches the whole process group, so Metro can exit before this process does.
+    if (exitCode !== 0 && signal !== 'SIGINT') {
+      throw new Error(`Metro exited with ${String(exitCode ?? signal)}`);
+    }
+  });
+  await waitForBundle(webPort);
+
+  console.log(`
+Boat Logging is running. Press Ctrl-C to stop it.
+
+  App and Helm  http://localhost:${webPort}
+  API           ${server.url}
+  Caught mail   ${server.url}${DEV_PATHS.mail}
+`);
+});

@@ -1,0 +1,23 @@
+import { ensureDevDatabase } from './databases';
+import { DEV_PATHS } from './dev-api';
+import { getTileSource, readDevEnvironment } from './dev-environment';
+import { startDevServer } from './dev-server';
+import { requireFreePort } from './ports';
+import { runCommand } from './run-command';
+
+await runCommand(async (addCleanup) => {
+  const environment = readDevEnvironment(process.env);
+  const server = await startDevServer({
+    host: environment.HOST,
+    port: await requireFreePort(environment.HOST, environment.PORT, 'PORT'),
+    databaseUrl: await ensureDevDatabase(),
+    tileSource: getTileSource(environment),
+  });
+  addCleanup(server.close);
+
+  console.log(`The dev server is running. Press Ctrl-C to stop it.
+
+  API          ${server.url}
+  Caught mail  ${server.url}${DEV_PATHS.mail}
+`);
+});
