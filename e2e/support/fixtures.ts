@@ -1,0 +1,72 @@
+import { test as base, expect } from '@playwright/test';
+import { createTemporaryDatabase } from '../../dev/server/databases';
+import type { TileSource } from '../../dev/server/dev-api';
+import { startDevServer, type DevServer } from '../../dev/server/dev-server';
+import { getWebDirectory } from './global-setup';
+import type { Phone } from './phone';
+import { SimulatorPage } from './simulator-page';
+
+const OUTSIDE_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
+
+interface TestFixtures {
+  /** The simulator's page, with empty browser storage. */
+  simulator: SimulatorPage;
+  /** "Phone 1": a fresh install, signed out, with no permission granted. */
+  phone: Phone;
+}
+
+interface WorkerFixtures {
+  /** The tests of a worker share its server, database, clock and mail, so each signs up anew. */
+  server: DevServer;
+  tileSource: TileSource | null;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  tileSource: [null, { scope: 'worker' }],
+
+  server: [
+    async ({ tileSource }, use) => {
+      const database = await createTemporaryDatabase();
+      try {
+        const server = await startDevServer({
+          databaseUrl: database.url,
+          host: '127.0.0.1',
+          port: 0,
+          tileSource,
+          webDirectory: getWebDirectory(),
+        });
+        await use(server);
+        await server.close();
+      } finally {
+        await database.drop();
+      }
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  context: async ({ context }, use) => {
+    const pageErrors: string[] = [];
+    const outsideUrls: string[] = [];
+    context.on('weberror', (webError) => {
+      const { stack, message } = webError.error();
+      pageErrors.push(stack || message);
+    });
+    context.on('request', (request) => {
+      if (OUTSIDE_URL_PATTERN.test(request.url())) outsideUrls.push(request.url());
+    });
+    await use(context);
+    expect(pageErrors, 'uncaught errors in a page or frame').toEqual([]);
+    expect(outsideUrls, 'requests to an outside host').toEqual([]);
+  },
+
+  simulator: async ({ page }, use) => {
+    await page.goto('/');
+    await use(new SimulatorPage(page));
+  },
+
+  phone: ({ simulator }, use) => use(simulator.getPhone('Phone 1')),
+});
+
+export { expect };
