@@ -92,6 +92,14 @@ describe('the result does not depend on delivery', () => {
 });
 
 describe('state', () => {
+  test('is the same object after a fix that is too frequent, so that it need not be saved', () => {
+    const [first, second] = createFixEvents(
+      simulateFixes([createStillLeg(1)], { intervalMs: 1000 }),
+    );
+    const { state } = runRecorder([first]);
+    expect(stepRecorder(state, second, SETTINGS).state).toBe(state);
+  });
+
   const moveAwayAfterStart = (fix) =>
     fix.t > getTimeAt(1.9) ? displaceFix(fix, 400 * METRES_PER_NM) : fix;
 

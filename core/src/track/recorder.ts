@@ -67,7 +67,7 @@ export function createRecorderState(startedAt: number): RecorderState {
   };
 }
 
-/** Pure. A finished recorder ignores every event. */
+/** Pure. If the event changes nothing, the result holds the same `state` object. */
 export function stepRecorder(
   state: RecorderState,
   event: RecorderEvent,
@@ -124,6 +124,8 @@ export function getRecorderReadout(state: RecorderState, now: number): RecorderR
 
 function handleFix(state: RecorderState, fix: Fix, settings: RecorderSettings): RecorderResult {
   const filtered = filterFix(state.filter, fix);
+  if (filtered.state === state.filter) return { state, effects: [] };
+
   const result = recordAcceptedFixes(
     { ...state, filter: filtered.state },
     filtered.accepted,
