@@ -7,12 +7,14 @@ const TRANSPILED_PACKAGES = [
   'kdbush',
   'pbf',
   'tinyqueue',
+  'typebox',
 ];
 
 module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.native.test.{ts,tsx}'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
       // Part of the transformer itself.

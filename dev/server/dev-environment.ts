@@ -1,4 +1,4 @@
-import { Type, type Static } from '@sinclair/typebox';
+import { Type, type Static } from 'typebox';
 import { envSchema } from 'env-schema';
 import type { TileSource } from './dev-api';
 

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { PassThrough } from 'node:stream';
 import { StrictObject } from '@boat-logging/core/api/primitives';
 import { DAY_MS } from '@boat-logging/core/time/durations';
-import { Type, type Static } from '@sinclair/typebox';
+import { Type, type Static } from 'typebox';
 import type { FastifyInstance } from 'fastify';
 import { Subject, takeUntil, type Observable } from 'rxjs';
 import { DEV_PATHS, type DevConfig, type DevServerState } from './dev-api';

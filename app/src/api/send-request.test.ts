@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { tripRoutes } from '@boat-logging/core/trips/routes';
-import { Type } from '@sinclair/typebox';
+import { Type } from 'typebox';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { ApiError, NetworkError } from './errors';
 import { sendRequest } from './send-request';

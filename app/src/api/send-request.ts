@@ -5,7 +5,7 @@ import {
   type RouteResponse,
 } from '@boat-logging/core/api/route';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
-import { KindGuard, type Static, type TSchema } from '@sinclair/typebox';
+import { Type, type Static, type TSchema } from 'typebox';
 import { firstValueFrom, from, NEVER, takeUntil, timeout, type Observable } from 'rxjs';
 import type { NetworkService } from '../services/services';
 import { ApiError, NetworkError } from './errors';
@@ -85,6 +85,6 @@ function hasRequiredProperties<Schema extends TSchema>(
   schema: Schema,
   body: unknown,
 ): body is Static<Schema> {
-  const names = KindGuard.IsObject(schema) ? (schema.required ?? []) : [];
+  const names = Type.IsObject(schema) ? (schema.required ?? []) : [];
   return typeof body === 'object' && body !== null && names.every((name) => name in body);
 }

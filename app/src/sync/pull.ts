@@ -36,7 +36,11 @@ export const hasPulled = defineLocalValue('hasPulled', false);
 export async function pullPage(context: AccountContext) {
   const { store, api } = context;
   const state = await pullState.getValue(store);
-  const cursors = state.schemaVersion === schema.version ? state.cursors : [];
+  // The scope ids are kept, because the server reports removals only among them.
+  const cursors =
+    state.schemaVersion === schema.version
+      ? state.cursors
+      : state.cursors.map(({ scopeId }) => ({ scopeId, cursor: 0 }));
   const page = await api.sendRequest(
     syncRoutes.pull,
     { body: { epoch: state.epoch, cursors } },

@@ -1,4 +1,4 @@
-import { Type, type Static } from '@sinclair/typebox';
+import { Type, type Static } from 'typebox';
 import { EmptyObject, StrictObject, TimeZone } from '../api/primitives';
 import type { Route } from '../api/route';
 import { PASSWORD_LENGTH, User, UserSettings } from './user';

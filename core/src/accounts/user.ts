@@ -1,4 +1,4 @@
-import { Type, type Static } from '@sinclair/typebox';
+import { Type, type Static } from 'typebox';
 import { StrictObject, StringEnum, Timestamp, TimeZone, Uuid } from '../api/primitives';
 
 export const EMAIL_MAX_LENGTH = 254;

@@ -1,4 +1,4 @@
-import { Type, type TProperties, type TSchema } from '@sinclair/typebox';
+import { Type, type TObject, type TProperties, type TSchema } from 'typebox';
 
 const MAX_TIMESTAMP = Date.UTC(2200, 0, 1);
 
@@ -20,8 +20,18 @@ export function StringEnum<const Values extends readonly string[]>(values: Value
   return Type.Unsafe<Values[number]>({ type: 'string', enum: values });
 }
 
+const STRICT = { additionalProperties: false };
+
 export function StrictObject<Properties extends TProperties>(properties: Properties) {
-  return Type.Object(properties, { additionalProperties: false });
+  return Type.Object(properties, STRICT);
+}
+
+export function StrictPartial<Schema extends TObject>(schema: Schema) {
+  return Type.Partial(schema, STRICT);
+}
+
+export function WithoutId<Schema extends TObject>(schema: Schema) {
+  return Type.Omit(schema, ['id'], STRICT);
 }
 
 export const EmptyObject = StrictObject({});

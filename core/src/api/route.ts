@@ -1,4 +1,4 @@
-import { Type, type Static, type TSchema } from '@sinclair/typebox';
+import { Type, type Static, type TSchema } from 'typebox';
 
 /** An HTTP endpoint, declared once for the server's validation and the app's typed client. */
 export interface Route {

@@ -105,7 +105,7 @@ test('an antimeridian crossing is drawn as 1.15 nm eastwards', () => {
 test('meridians are labelled on both sides of the antimeridian', () => {
   const { graticule } = layoutChart({ segments: [TRACKS['an antimeridian crossing']] });
   expect(graticule.labels.map(({ text }) => text)).toEqual(
-    expect.arrayContaining(['179°59.5′E', '179°59.5′W']),
+    expect.arrayContaining(["179°59.5'E", "179°59.5'W"]),
   );
 });
 

@@ -13,7 +13,7 @@ function formatAngle(
   precision: AnglePrecision,
   notation: typeof LATITUDE_NOTATION,
 ): string {
-  // Rounding before the split into degrees and minutes carries 59.9996′ into the next degree.
+  // Rounding before the split into degrees and minutes carries 59.9996' into the next degree.
   const stepsPerDegree = precision === 'degrees' ? 1 : 60 * 10 ** precision;
   const stepCount = Math.round(Math.abs(angleDeg) * stepsPerDegree);
   const degrees = padInteger(Math.floor(stepCount / stepsPerDegree), notation.degreeDigitCount);
@@ -21,7 +21,7 @@ function formatAngle(
   if (precision === 'degrees') return `${degrees}°${suffix}`;
 
   const minutes = (stepCount % stepsPerDegree) / 10 ** precision;
-  return `${degrees}°${minutes < 10 ? '0' : ''}${minutes.toFixed(precision)}′${suffix}`;
+  return `${degrees}°${minutes < 10 ? '0' : ''}${minutes.toFixed(precision)}'${suffix}`;
 }
 
 export function formatLatitude(lat: number, precision: AnglePrecision): string {
@@ -32,7 +32,7 @@ export function formatLongitude(lon: number, precision: AnglePrecision): string 
   return formatAngle(wrapLongitude(lon), precision, LONGITUDE_NOTATION);
 }
 
-/** Degrees and decimal minutes, as on a chartplotter: "47°38.645′N 003°26.768′W". */
+/** Degrees and decimal minutes, as on a chartplotter: "47°38.645'N 003°26.768'W". */
 export function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${formatLatitude(lat, 3)} ${formatLongitude(lon, 3)}`;
 }

@@ -1,6 +1,6 @@
-import { Type, type Static, type TSchema } from '@sinclair/typebox';
+import type { Static, TSchema } from 'typebox';
 import { UserSettings } from '../accounts/user';
-import { EmptyObject } from '../api/primitives';
+import { EmptyObject, StrictObject, StrictPartial, WithoutId } from '../api/primitives';
 import { Boat, BoatDetails } from '../boats/boat';
 import { Chunk, Trip, TripText } from '../trips/trip';
 import type { EntityName } from './entities';
@@ -14,18 +14,18 @@ interface MutationDefinition {
 
 /** Every write that a phone can queue offline. */
 export const mutations = {
-  'user.update': { entity: 'user', operation: 'update', fields: Type.Partial(UserSettings) },
-  'boat.create': { entity: 'boat', operation: 'create', fields: Type.Omit(Boat, ['id']) },
-  'boat.update': { entity: 'boat', operation: 'update', fields: Type.Partial(BoatDetails) },
+  'user.update': { entity: 'user', operation: 'update', fields: StrictPartial(UserSettings) },
+  'boat.create': { entity: 'boat', operation: 'create', fields: WithoutId(Boat) },
+  'boat.update': { entity: 'boat', operation: 'update', fields: StrictPartial(BoatDetails) },
   'boat.delete': { entity: 'boat', operation: 'delete', fields: EmptyObject },
   // A recording belongs to its author's scope, so losing access to a boat never rejects points.
   'recording.appendChunk': {
     entity: null,
     operation: 'update',
-    fields: Type.Omit(Chunk, ['recordingId']),
+    fields: StrictObject({ index: Chunk.properties.index, data: Chunk.properties.data }),
   },
-  'trip.create': { entity: 'trip', operation: 'create', fields: Type.Omit(Trip, ['id']) },
-  'trip.update': { entity: 'trip', operation: 'update', fields: Type.Partial(TripText) },
+  'trip.create': { entity: 'trip', operation: 'create', fields: WithoutId(Trip) },
+  'trip.update': { entity: 'trip', operation: 'update', fields: StrictPartial(TripText) },
   'trip.delete': { entity: 'trip', operation: 'delete', fields: EmptyObject },
 } as const satisfies Record<string, MutationDefinition>;
 

@@ -1,4 +1,4 @@
-import { Type, type Static } from '@sinclair/typebox';
+import { Type, type Static } from 'typebox';
 import { Nullable, StrictObject, StringEnum, Uuid } from '../api/primitives';
 import { ErrorBody, type Route } from '../api/route';
 

@@ -1,4 +1,4 @@
-import { Type } from '@sinclair/typebox';
+import { Type } from 'typebox';
 import { IdParams, StrictObject } from '../api/primitives';
 import type { Route } from '../api/route';
 import { Chunk } from './trip';

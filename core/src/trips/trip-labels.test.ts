@@ -16,8 +16,8 @@ test('named ends are shown by name', () => {
 
 test('ends with no place in range are shown as coordinates', () => {
   expect(getTripEndpoints({ startPlace: null, endPlace: null, outline })).toEqual({
-    start: '50°30.000′N 001°15.000′W',
-    end: '50°24.000′N 001°15.000′W',
+    start: "50°30.000'N 001°15.000'W",
+    end: "50°24.000'N 001°15.000'W",
   });
 });
 

@@ -1,4 +1,4 @@
-import { Type } from '@sinclair/typebox';
+import { Type } from 'typebox';
 import { describe, expect, test } from 'vitest';
 import { generateEmail, PASSWORD, signUp } from '../../test/api-client';
 import {

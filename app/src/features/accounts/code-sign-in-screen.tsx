@@ -15,7 +15,7 @@ export function CodeSignInScreen() {
       parentPath="/sign-in"
     >
       <OneTimeCodeFlow
-        introduction="If your email has an account, we'll send it a one-time code."
+        introduction="We'll email you a one-time code. If you're new here, it creates your account."
         email={email}
         setsPassword={setsPassword}
         submitLabel={setsPassword ? 'Set password and sign in' : 'Sign in'}

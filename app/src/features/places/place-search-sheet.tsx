@@ -36,7 +36,7 @@ export function PlaceSearchSheet({ title, onSelect, onClose }: PlaceSearchSheetP
           }
           autoFocus
           autoCorrect={false}
-          inputMode="search"
+          enterKeyHint="search"
           value={text}
           onChangeText={setText}
         />

@@ -8,15 +8,16 @@ import { useGazetteer } from '../places/use-gazetteer';
 export function PositionLine({ position }: { position: Coordinates | undefined }) {
   const gazetteer = useGazetteer();
   const place = position && gazetteer?.findNearestPlace(position);
+  const placeLabel = place ? `Near ${place.name}` : 'Your position';
   return (
     <Row gap="md">
       <Icon name={position ? 'crosshairs-gps' : 'crosshairs'} color="onPanelAccent" />
       <Column isFlexible>
         <Text variant="heading" color="onPanel" numberOfLines={1}>
-          {place ? `Near ${place.name}` : 'Ready when you are'}
+          {position ? placeLabel : 'No position yet'}
         </Text>
         <Text variant="caption" color="onPanelMuted" style={{ fontVariant: ['tabular-nums'] }}>
-          {position ? formatCoordinates(position) : 'Tap Start and put the phone away'}
+          {position ? formatCoordinates(position) : 'Tap Start and the log writes itself'}
         </Text>
       </Column>
     </Row>

@@ -17,10 +17,10 @@ async function startTrip() {
 
 describe('starting', () => {
   test.each([
-    [{ isEnabled: false }, 'Turn on location to start a trip'],
-    [{ permission: 'denied' }, 'Allow location access to start a trip'],
-    [{ permission: 'undetermined' }, 'Allow location access to start a trip'],
-    [{ isPrecise: false }, 'Turn on precise location to start a trip'],
+    [{ isEnabled: false }, 'Location is switched off'],
+    [{ permission: 'denied' }, 'Location is not allowed'],
+    [{ permission: 'undetermined' }, 'Location is not allowed'],
+    [{ isPrecise: false }, 'Precise location is off'],
   ])('location access %o is refused', async (access, expectedMessage) => {
     const { phone, boatId } = await signUpWithBoat();
     Object.assign(phone.device.access, access);

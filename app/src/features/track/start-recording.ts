@@ -1,16 +1,17 @@
 import { createRecorderState } from '@boat-logging/core/track/recorder';
 import { UserFacingError } from '../../api/errors';
 import type { AccountContext } from '../../runtime/account-context';
-import type { LocationAccess } from '../../services/location';
 import { getRecord } from '../../store/records';
 import { selectedBoatId } from '../boats/selected-boat';
+import { getLocationProblem } from '../location/location-problem';
 import { saveRecording, type Recording } from './active-recording';
 import { autoStoppedTripId } from './auto-stop-notice';
 
 /** Starts location updates and saves a new recording. If it rejects, it has done neither. */
 export async function startRecording(context: AccountContext, boatId: string): Promise<Recording> {
   const { clock, location, generateUuid } = context.services;
-  assertLocationAccess(await location.getAccess());
+  const problem = getLocationProblem(await location.getAccess());
+  if (problem) throw new UserFacingError(problem.title);
   const recording: Recording = {
     recordingId: generateUuid(),
     tripId: generateUuid(),
@@ -36,12 +37,4 @@ export async function startRecording(context: AccountContext, boatId: string): P
     await location.stopBackgroundUpdates();
     throw error;
   }
-}
-
-function assertLocationAccess({ permission, isEnabled, isPrecise }: LocationAccess) {
-  if (!isEnabled) throw new UserFacingError('Turn on location to start a trip');
-  if (permission === 'undetermined' || permission === 'denied') {
-    throw new UserFacingError('Allow location access to start a trip');
-  }
-  if (!isPrecise) throw new UserFacingError('Turn on precise location to start a trip');
 }
