@@ -1,4 +1,5 @@
-import { Type, type TObject, type TProperties, type TSchema } from 'typebox';
+import { mapValues, omit } from 'es-toolkit/object';
+import { Type, type TObject, type TOptional, type TProperties, type TSchema } from 'typebox';
 
 const MAX_TIMESTAMP = Date.UTC(2200, 0, 1);
 
@@ -20,18 +21,21 @@ export function StringEnum<const Values extends readonly string[]>(values: Value
   return Type.Unsafe<Values[number]>({ type: 'string', enum: values });
 }
 
-const STRICT = { additionalProperties: false };
-
 export function StrictObject<Properties extends TProperties>(properties: Properties) {
-  return Type.Object(properties, STRICT);
+  return Type.Object(properties, { additionalProperties: false });
 }
 
-export function StrictPartial<Schema extends TObject>(schema: Schema) {
-  return Type.Partial(schema, STRICT);
+// Type.Partial and Type.Omit drop `additionalProperties`. They also shadow the global `Object`,
+// which the React Native Babel preset's output calls, so they throw on a phone.
+export function StrictPartial<Properties extends TProperties>({ properties }: TObject<Properties>) {
+  const optionalProperties = mapValues(properties, (schema): TSchema => Type.Optional(schema));
+  return StrictObject(
+    optionalProperties as { [Key in keyof Properties]: TOptional<Properties[Key]> },
+  );
 }
 
-export function WithoutId<Schema extends TObject>(schema: Schema) {
-  return Type.Omit(schema, ['id'], STRICT);
+export function WithoutId<Properties extends TProperties>({ properties }: TObject<Properties>) {
+  return StrictObject(omit(properties, ['id']));
 }
 
 export const EmptyObject = StrictObject({});
