@@ -1,8 +1,12 @@
+import type { WeatherSource } from '@boat-logging/core/weather/weather';
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 import type { AppSchema } from '@nozbe/watermelondb/Schema';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { Observable } from 'rxjs';
+import type { ApiClient } from '../api/api-client';
+import type { FileStore, ShareSheet } from './files';
 import type { LocationService } from './location';
+import type { PhotoPicker } from './photo-picker';
 import type { TileMap } from './tile-map';
 
 export interface Clock {
@@ -60,6 +64,12 @@ export interface Services {
   location: LocationService;
   notifications: NotificationService;
   secureStore: SecureStore;
+  files: FileStore;
+  photoPicker: PhotoPicker;
+  shareSheet: ShareSheet;
+  createWeatherSource: (api: ApiClient) => WeatherSource;
+  /** Null without a sensor or a timely reading. Never rejects. */
+  readBarometerHpa: () => Promise<number | null>;
   /** Emits the current value on subscription. */
   isForeground$: Observable<boolean>;
   createDatabaseAdapter: (options: DatabaseOptions) => DatabaseAdapter;

@@ -40,3 +40,6 @@ export function WithoutId<Properties extends TProperties>({ properties }: TObjec
 
 export const EmptyObject = StrictObject({});
 export const IdParams = StrictObject({ id: Uuid });
+
+/** A route's body or response that is raw bytes instead of JSON. It is compared by identity. */
+export const Bytes = Type.Unsafe<Uint8Array<ArrayBuffer>>({ type: 'string', format: 'binary' });

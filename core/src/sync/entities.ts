@@ -1,5 +1,6 @@
 import type { User } from '../accounts/user';
 import type { Boat } from '../boats/boat';
+import type { LogEntry } from '../log-entries/log-entry';
 import type { Trip } from '../trips/trip';
 
 /** The records that a pull replicates. A scope's id is the id of its user or its boat. */
@@ -7,6 +8,7 @@ export interface Entities {
   user: User;
   boat: Boat;
   trip: Trip;
+  logEntry: LogEntry;
 }
 
 export type EntityName = keyof Entities;

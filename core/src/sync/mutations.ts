@@ -2,7 +2,8 @@ import type { Static, TSchema } from 'typebox';
 import { UserSettings } from '../accounts/user';
 import { EmptyObject, StrictObject, StrictPartial, WithoutId } from '../api/primitives';
 import { Boat, BoatDetails } from '../boats/boat';
-import { Chunk, Trip, TripText } from '../trips/trip';
+import { LogEntry } from '../log-entries/log-entry';
+import { Chunk, Trip, TripDetails } from '../trips/trip';
 import type { EntityName } from './entities';
 
 interface MutationDefinition {
@@ -25,8 +26,10 @@ export const mutations = {
     fields: StrictObject({ index: Chunk.properties.index, data: Chunk.properties.data }),
   },
   'trip.create': { entity: 'trip', operation: 'create', fields: WithoutId(Trip) },
-  'trip.update': { entity: 'trip', operation: 'update', fields: StrictPartial(TripText) },
+  'trip.update': { entity: 'trip', operation: 'update', fields: StrictPartial(TripDetails) },
   'trip.delete': { entity: 'trip', operation: 'delete', fields: EmptyObject },
+  'logEntry.create': { entity: 'logEntry', operation: 'create', fields: WithoutId(LogEntry) },
+  'logEntry.delete': { entity: 'logEntry', operation: 'delete', fields: EmptyObject },
 } as const satisfies Record<string, MutationDefinition>;
 
 export type MutationName = keyof typeof mutations;

@@ -9,12 +9,14 @@ export const TRIP_OUTLINE_MAX_LENGTH = 4000;
 const RecordingRange = StrictObject({ recordingId: Uuid, from: Timestamp, to: Timestamp });
 export type RecordingRange = Static<typeof RecordingRange>;
 
-export const TripText = StrictObject({
+export const TripDetails = StrictObject({
   /** Empty until the user sets one; the displayed title is then derived from the places. */
   title: Type.String({ maxLength: TRIP_TITLE_MAX_LENGTH }),
   notes: Type.String({ maxLength: TRIP_NOTES_MAX_LENGTH }),
+  /** The engine time that the skipper typed. Null selects the estimate. */
+  engineMs: Nullable(Type.Integer({ minimum: 0, maximum: Number.MAX_SAFE_INTEGER })),
 });
-export type TripText = Static<typeof TripText>;
+export type TripDetails = Static<typeof TripDetails>;
 
 /** Null when the gazetteer has no entry in range. */
 const PlaceName = Nullable(Type.String({ maxLength: 200 }));
@@ -39,7 +41,9 @@ export const Trip = StrictObject({
   ranges: Type.Array(RecordingRange, { minItems: 1, maxItems: 500 }),
   /** The simplified track (see `track/outline`), so that lists and reports read no chunks. */
   outline: Type.String({ maxLength: TRIP_OUTLINE_MAX_LENGTH }),
-  ...TripText.properties,
+  /** Distance and moving time per interval (see `track/activity`), to divide a trip by day. */
+  activity: Type.String({ maxLength: 100_000 }),
+  ...TripDetails.properties,
 });
 export type Trip = Static<typeof Trip>;
 

@@ -1,0 +1,21 @@
+/** Files that the system never purges. A `path` is relative, with `/` between directories. */
+export interface FileStore {
+  /** Atomic. Creates missing directories. */
+  writeFile: (path: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
+  readFile: (path: string) => Promise<Uint8Array<ArrayBuffer> | null>;
+  /** A URI for `Image`, or null if there is no such file. Valid for this launch only. */
+  getFileUri: (path: string) => Promise<string | null>;
+  /** Does nothing if there is no such file. */
+  deleteFile: (path: string) => Promise<void>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  /** A string is written as UTF-8. */
+  content: string | Uint8Array<ArrayBuffer>;
+}
+
+export interface ShareSheet {
+  shareFile: (file: SharedFile) => Promise<void>;
+}
