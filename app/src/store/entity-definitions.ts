@@ -26,12 +26,19 @@ const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]
   user: { getAuthorId: (user) => user.id },
   boat: { getAuthorId: (boat) => boat.ownerId },
   trip: {
-    indexedColumns: { started_at: { type: 'number', getValue: (trip) => trip.startedAt } },
+    indexedColumns: {
+      started_at: { type: 'number', getValue: (trip) => trip.startedAt },
+      ended_at: { type: 'number', getValue: (trip) => trip.endedAt },
+    },
     getAuthorId: (trip) => trip.userId,
     getDependencyIds: getRecordingIds,
     isKeptWhenRejected: true,
     onVisibleChange: updateBoatTotals,
     onRemove: (transaction, trips) => deleteRecordings(transaction, trips.flatMap(getRecordingIds)),
+  },
+  logEntry: {
+    indexedColumns: { recording_id: { type: 'string', getValue: (entry) => entry.recordingId } },
+    getAuthorId: (entry) => entry.userId,
   },
 };
 
