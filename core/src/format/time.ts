@@ -48,3 +48,8 @@ export function formatTimeRange(
 export function formatDate(localDate: string): string {
   return DateTime.fromISO(localDate, { zone: 'utc', locale: 'en-US' }).toFormat('ccc d LLL yyyy');
 }
+
+/** Formats "2026-10" as "October 2026". */
+export function formatMonth(month: string): string {
+  return DateTime.fromISO(month, { zone: 'utc', locale: 'en-US' }).toFormat('LLLL yyyy');
+}

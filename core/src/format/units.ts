@@ -13,7 +13,7 @@ export const UNIT_DEFINITIONS = {
 } as const satisfies Record<UnitSystem, unknown>;
 
 /** Converts nautical miles to the distance unit of `units`, or knots to its speed unit. */
-function convertFromNautical(value: number, units: UnitSystem): number {
+export function convertFromNautical(value: number, units: UnitSystem): number {
   return value * (METRES_PER_NM / UNIT_DEFINITIONS[units].metresPerUnit);
 }
 

@@ -1,4 +1,4 @@
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime, IANAZone, SystemZone, type Zone } from 'luxon';
 
 /** Each locale abbreviates only its own region's zones (BST, EDT, AEST) and prints others as offsets. */
 const ABBREVIATION_LOCALES = ['en-GB', 'en-US', 'en-AU'];
@@ -12,9 +12,13 @@ export function isValidTimeZone(timeZone: string): boolean {
  * Falls back to the system zone when the engine does not know `timeZone`: Hermes uses the operating
  * system's zone table, which can lack a name that another phone recorded (Europe/Kyiv).
  */
-export function getZonedDateTime(t: number, timeZone: string): DateTime {
+export function resolveZone(timeZone: string): Zone {
   const zone = IANAZone.create(timeZone);
-  return DateTime.fromMillis(t, { zone: zone.isValid ? zone : 'system', locale: 'en-US' });
+  return zone.isValid ? zone : SystemZone.instance;
+}
+
+export function getZonedDateTime(t: number, timeZone: string): DateTime {
+  return DateTime.fromMillis(t, { zone: resolveZone(timeZone), locale: 'en-US' });
 }
 
 /** The calendar date at `t` in `timeZone`, as "2026-10-25". */

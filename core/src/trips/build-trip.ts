@@ -1,5 +1,6 @@
 import type { Coordinates } from '../geo/coordinates';
 import { MINUTE_MS } from '../time/durations';
+import { encodeActivity } from '../track/activity';
 import { foldPoints, getFigures } from '../track/figures';
 import { encodeOutline } from '../track/outline';
 import type { TrackPoint } from '../track/types';
@@ -42,8 +43,10 @@ export function buildTrip(source: TripSource): Trip | null {
     ...getFigures(foldPoints(points)),
     ranges: [{ recordingId, from: startedAt, to: endedAt }],
     outline: encodeOutline(points),
+    activity: encodeActivity(points, source.finish),
     title: '',
     notes: '',
+    engineMs: null,
   };
 }
 

@@ -1,0 +1,81 @@
+import { groupBy, orderBy, sortBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import type { Boat } from '../boats/boat';
+import { addMonths, getMonthDays, getMonthStart, type TimeRange } from '../time/calendar';
+import type { Trip } from '../trips/trip';
+import { groupIntoOutings } from './outings';
+import { getTripShares } from './trip-shares';
+import { sumUsage, type Usage } from './usage';
+
+export interface ReportTotals extends Usage {
+  /** An outing that several phones recorded is one trip. */
+  tripCount: number;
+}
+
+export interface MonthReport {
+  /** "2026-10". */
+  month: string;
+  totals: ReportTotals;
+  /** The boats that were used, most hours first. */
+  boats: (ReportTotals & { boat: Boat })[];
+  /** Every day of the month. */
+  days: (Usage & { date: string })[];
+  /** Every trip in order of departure, with what it adds to `totals`. */
+  trips: (Usage & { trip: Trip; boat: Boat })[];
+}
+
+interface MonthReportSource {
+  month: string;
+  timeZone: string;
+  /** Trips outside the month, and those of a boat that is not in `boats`, are ignored. */
+  trips: readonly Trip[];
+  boats: readonly Boat[];
+}
+
+/** A report needs the trips with `startedAt < to` and `endedAt >= from`. */
+export function getMonthRange(month: string, timeZone: string): TimeRange {
+  return { from: getMonthStart(month, timeZone), to: getMonthStart(addMonths(month, 1), timeZone) };
+}
+
+export function buildMonthReport({
+  month,
+  timeZone,
+  trips,
+  boats,
+}: MonthReportSource): MonthReport {
+  const range = getMonthRange(month, timeZone);
+  const days = getMonthDays(month, timeZone);
+  const monthTrips = trips.filter((trip) => isTripInRange(trip, range));
+  const tripsByBoatId = groupBy(monthTrips, (trip) => trip.boatId);
+
+  const usedBoats = boats.flatMap((boat) => {
+    const boatTrips = tripsByBoatId[boat.id];
+    if (!boatTrips) return [];
+    const outings = groupIntoOutings(boatTrips);
+    const shares = outings.flatMap((outing) => getTripShares(outing, boat.type, days));
+    return { boat, boatTrips, tripCount: outings.length, shares };
+  });
+  const allShares = usedBoats.flatMap(({ shares }) => shares);
+  const sharesByDate = groupBy(allShares, (share) => share.date);
+  const sharesByTripId = groupBy(allShares, (share) => share.trip.id);
+
+  const boatRows = usedBoats.map(({ boat, tripCount, shares }) => ({
+    boat,
+    tripCount,
+    ...sumUsage(shares),
+  }));
+  const tripRows = usedBoats.flatMap(({ boat, boatTrips }) =>
+    boatTrips.map((trip) => ({ trip, boat, ...sumUsage(sharesByTripId[trip.id] ?? []) })),
+  );
+  return {
+    month,
+    totals: { tripCount: sumBy(boatRows, (row) => row.tripCount), ...sumUsage(boatRows) },
+    boats: orderBy(boatRows, ['durationMs', (row) => row.boat.name], ['desc', 'asc']),
+    days: days.map(({ date }) => ({ date, ...sumUsage(sharesByDate[date] ?? []) })),
+    trips: sortBy(tripRows, [(row) => row.trip.startedAt]),
+  };
+}
+
+function isTripInRange({ startedAt, endedAt }: Trip, { from, to }: TimeRange): boolean {
+  return startedAt < to && (startedAt >= from || endedAt > from);
+}

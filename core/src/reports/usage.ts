@@ -1,0 +1,28 @@
+import { sumBy } from 'es-toolkit/math';
+
+export interface Usage {
+  /** Logged time, stops included. Reports call it "hours". */
+  durationMs: number;
+  distanceNm: number;
+  engineMs: number;
+  /** True if any of `engineMs` is estimated instead of typed. */
+  isEngineEstimate: boolean;
+}
+
+export function sumUsage(parts: readonly Usage[]): Usage {
+  return {
+    durationMs: sumBy(parts, (part) => part.durationMs),
+    distanceNm: sumBy(parts, (part) => part.distanceNm),
+    engineMs: sumBy(parts, (part) => part.engineMs),
+    isEngineEstimate: parts.some((part) => part.isEngineEstimate),
+  };
+}
+
+export function divideUsage(usage: Usage, divisor: number): Usage {
+  return {
+    durationMs: usage.durationMs / divisor,
+    distanceNm: usage.distanceNm / divisor,
+    engineMs: usage.engineMs / divisor,
+    isEngineEstimate: usage.isEngineEstimate,
+  };
+}
