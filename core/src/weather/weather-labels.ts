@@ -2,7 +2,8 @@ import { compact, uniq } from 'es-toolkit/array';
 import type { UnitSystem } from '../accounts/user';
 import { UNIT_DEFINITIONS } from '../format/units';
 import { METRES_PER_NM } from '../geo/coordinates';
-import type { Weather, WeatherObservation } from './weather';
+import type { WeatherObservation } from '../log-entries/log-entry';
+import type { Weather } from './weather';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const MAX_SUMMARY_COUNT = 3;
