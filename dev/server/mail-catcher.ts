@@ -15,6 +15,8 @@ export interface CaughtMail {
   text: string;
   /** Inline images are embedded as data URLs. Empty if the message has no HTML part. */
   html: string;
+  /** The raw value of each header, by its lower-case name. */
+  headers: Record<string, string>;
 }
 
 export interface MailCatcher {
@@ -37,6 +39,9 @@ async function parseMail(
     subject: mail.subject ?? '',
     text: mail.text ?? '',
     html: mail.html || '',
+    headers: Object.fromEntries(
+      mail.headerLines.map(({ key, line }) => [key, line.slice(`${key}:`.length).trim()]),
+    ),
   };
 }
 

@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
+import type { WeatherSource } from '@boat-logging/core/weather/weather';
 import type { Database } from './database/connect';
 import type { Mailer } from './mail/mailer';
+import type { FileStorage } from './storage/file-storage';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -10,8 +12,10 @@ export interface Clock {
 interface ServerSettings {
   /** The job runner opens its own connections to this database. */
   databaseUrl: string;
-  /** Signs access tokens and keys the hashes of one-time codes. */
+  /** Signs access tokens and unsubscribe links, and keys the hashes of one-time codes. */
   authSecret: string;
+  /** The base of the links in emails, without a trailing slash. */
+  publicUrl: string;
   /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted. */
   trustedProxies?: string;
 }
@@ -24,6 +28,8 @@ export interface ServerServices {
   /** The time for tokens, one-time codes and rate limits. */
   realClock: Clock;
   mailer: Mailer;
+  weather: WeatherSource;
+  fileStorage: FileStorage;
   /** From `createLogger`, whose serializers keep secrets out of the log. */
   logger: Logger;
   settings: ServerSettings;

@@ -82,8 +82,24 @@ export function buildTripCreate({ userId, boatId, ranges, ...fields }) {
       maxSogKn: 6.4,
       avgSogKn: 6.039,
       outline: '',
+      activity: '',
+      engineMs: null,
       title: '',
       notes: '',
+      ...fields,
+    },
+  );
+}
+
+export function buildLogEntryCreate({ userId, boatId, recordingId, ...fields }) {
+  return buildEntry(
+    'logEntry.create',
+    { scopeId: boatId, entityId: randomUUID() },
+    {
+      userId,
+      recordingId,
+      t: STARTED_AT + POINT_INTERVAL_MS,
+      content: { kind: 'note', text: 'Reefed' },
       ...fields,
     },
   );

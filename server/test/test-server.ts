@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createTemporaryDatabase } from '../../dev/server/databases';
 import { startMailCatcher } from '../../dev/server/mail-catcher';
 import { buildServer } from '../src/build-server';
@@ -5,14 +8,19 @@ import { connectDatabase } from '../src/database/connect';
 import { migrateDatabase } from '../src/database/migrate';
 import { createLogger } from '../src/logger';
 import { createSmtpMailer } from '../src/mail/smtp-mailer';
+import { createDiskFileStorage } from '../src/storage/disk-file-storage';
+import { createTestWeatherSource } from './test-weather-source';
 
-/** Runs at real speed, and jumps forward on `advance`. */
+/** Runs at real speed, and jumps on `advance` and `setTime`. */
 function createTestClock() {
   let offsetMs = 0;
   return {
     now: () => Date.now() + offsetMs,
     advance(durationMs: number) {
       offsetMs += durationMs;
+    },
+    setTime(t: number) {
+      offsetMs = t - Date.now();
     },
   };
 }
@@ -21,6 +29,7 @@ function createTestClock() {
 export async function startTestServer() {
   const temporaryDatabase = await createTemporaryDatabase();
   const mailCatcher = await startMailCatcher();
+  const storageDirectory = await mkdtemp(join(tmpdir(), 'boat-logging-files-'));
   const logLines: string[] = [];
   const logger = createLogger('trace', { write: (line) => logLines.push(line) });
   const services = {
@@ -28,8 +37,11 @@ export async function startTestServer() {
     clock: createTestClock(),
     realClock: createTestClock(),
     mailer: createSmtpMailer({ url: mailCatcher.url, from: 'Boat Logging <log@example.com>' }),
+    weather: createTestWeatherSource(),
+    fileStorage: createDiskFileStorage(storageDirectory),
     logger,
     settings: {
+      publicUrl: '',
       databaseUrl: temporaryDatabase.url,
       authSecret: 'test-secret-of-at-least-32-characters',
       // Lets a test choose its client address with X-Forwarded-For.
@@ -39,6 +51,7 @@ export async function startTestServer() {
   await migrateDatabase(services.database);
   const server = await buildServer(services);
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  services.settings.publicUrl = url;
 
   return {
     /** The base URL, without a trailing slash. */
@@ -47,6 +60,7 @@ export async function startTestServer() {
     services,
     mailCatcher,
     logLines,
+    storageDirectory,
     /** The one-time code in the latest message to `email`. */
     getLatestCode(email: string) {
       const mail = mailCatcher.messages.findLast(({ to }) => to === email);
@@ -59,6 +73,7 @@ export async function startTestServer() {
       await services.database.destroy();
       await mailCatcher.close();
       await temporaryDatabase.drop();
+      await rm(storageDirectory, { recursive: true });
     },
   };
 }

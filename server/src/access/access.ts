@@ -7,6 +7,9 @@ import type { MutationContext } from '../features/sync/mutation-handlers';
 /** The record that a mutation names, and the scope that the client claims it is in. */
 type Target = Pick<Mutation, 'scopeId' | 'entityId'>;
 
+/** The tables whose records have an author and a boat. */
+type AuthoredTable = 'trips' | 'logEntries';
+
 /** A mutation without a rule does not compile. */
 type MutationRules = {
   [Name in MutationName]: (
@@ -76,25 +79,41 @@ async function canCreateOrDeleteBoat(context: MutationContext, target: Target): 
   return memberRoles.get(context.userId) === 'owner';
 }
 
-/** A trip is 'foreign' if it has another author, or is not in the scope that the client claims. */
-async function getTripOwnership(
+/** A record is 'foreign' if it has another author, or is not in the scope that the client claims. */
+async function getOwnership(
   { transaction, userId }: MutationContext,
+  table: AuthoredTable,
   { scopeId, entityId }: Target,
 ): Promise<'own' | 'foreign' | 'absent'> {
-  const trip = await transaction
-    .selectFrom('trips')
+  const record = await transaction
+    .selectFrom(table)
     .select(['userId', 'boatId'])
     .where('id', '=', entityId)
     .executeTakeFirst();
-  if (!trip) return 'absent';
-  return trip.userId === userId && trip.boatId === scopeId ? 'own' : 'foreign';
+  if (!record) return 'absent';
+  return record.userId === userId && record.boatId === scopeId ? 'own' : 'foreign';
 }
 
-async function canWriteTrip(context: MutationContext, target: Target): Promise<boolean> {
+async function canWriteRecord(
+  context: MutationContext,
+  table: AuthoredTable,
+  target: Target,
+): Promise<boolean> {
   return (
     (await isBoatMember(context.transaction, context.userId, target.scopeId)) &&
-    (await getTripOwnership(context, target)) !== 'foreign'
+    (await getOwnership(context, table, target)) !== 'foreign'
   );
+}
+
+async function canDeleteRecord(
+  context: MutationContext,
+  table: AuthoredTable,
+  target: Target,
+): Promise<boolean> {
+  if (await canWriteRecord(context, table, target)) return true;
+  // The record was deleted with its boat, or never accepted, so the handler does nothing.
+  const isAbsent = (await getOwnership(context, table, target)) === 'absent';
+  return isAbsent && isNewOrRemovedScope(context, target.scopeId);
 }
 
 async function canUseRecordings(
@@ -128,17 +147,21 @@ const mutationRules: MutationRules = {
     const { userId, boatId, ranges } = mutation.fields;
     if (userId !== context.userId || boatId !== mutation.scopeId) return false;
     const recordingIds = ranges.map((range) => range.recordingId);
-    return (await canWriteTrip(context, mutation)) && canUseRecordings(context, recordingIds);
+    return (
+      (await canWriteRecord(context, 'trips', mutation)) && canUseRecordings(context, recordingIds)
+    );
   },
 
-  'trip.update': canWriteTrip,
+  'trip.update': (context, target) => canWriteRecord(context, 'trips', target),
 
-  'trip.delete': async (context, target) => {
-    if (await canWriteTrip(context, target)) return true;
-    // The trip was deleted with its boat, or never accepted, so the handler does nothing.
-    const isAbsent = (await getTripOwnership(context, target)) === 'absent';
-    return isAbsent && isNewOrRemovedScope(context, target.scopeId);
-  },
+  'trip.delete': (context, target) => canDeleteRecord(context, 'trips', target),
+
+  'logEntry.create': async (context, mutation) =>
+    mutation.fields.userId === context.userId &&
+    (await canWriteRecord(context, 'logEntries', mutation)) &&
+    canUseRecordings(context, [mutation.fields.recordingId]),
+
+  'logEntry.delete': (context, target) => canDeleteRecord(context, 'logEntries', target),
 };
 
 export async function canMutate<Name extends MutationName>(

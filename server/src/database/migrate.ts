@@ -6,6 +6,8 @@ import { syncMigration } from './migrations/0003-sync';
 import { boatsMigration } from './migrations/0004-boats';
 import { trackMigration } from './migrations/0005-track';
 import { tripsMigration } from './migrations/0006-trips';
+import { photosMigration } from './migrations/0007-photos';
+import { logEntriesMigration } from './migrations/0008-log-entries';
 
 // Listed statically because the server is bundled. They run in the order of their names.
 const migrations: Record<string, Migration> = {
@@ -15,6 +17,8 @@ const migrations: Record<string, Migration> = {
   '0004-boats': boatsMigration,
   '0005-track': trackMigration,
   '0006-trips': tripsMigration,
+  '0007-photos': photosMigration,
+  '0008-log-entries': logEntriesMigration,
 };
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it migrates. */

@@ -1,6 +1,7 @@
 import type { UserSettings } from '@boat-logging/core/accounts/user';
 import type { ErrorBody } from '@boat-logging/core/api/route';
 import type { Boat } from '@boat-logging/core/boats/boat';
+import type { LogEntry } from '@boat-logging/core/log-entries/log-entry';
 import type { EntityName } from '@boat-logging/core/sync/entities';
 import type { Trip } from '@boat-logging/core/trips/trip';
 
@@ -76,6 +77,16 @@ interface TripRangeRow {
   endsAt: number;
 }
 
+export interface PhotoRow {
+  id: string;
+  userId: string;
+  /** A deleted photo keeps its row, so that a late upload cannot restore its files. */
+  status: 'pending' | 'stored' | 'deleted';
+  referenceCount: number;
+  /** The real time from which the photo is purged if `referenceCount` is 0. */
+  expiresAt: number;
+}
+
 /** Names are snake case in PostgreSQL. Times are epoch milliseconds, taken from a `Clock`. */
 export interface Tables {
   users: UserRow;
@@ -93,4 +104,6 @@ export interface Tables {
   chunks: ChunkRow;
   trips: Omit<Trip, 'ranges'>;
   tripRanges: TripRangeRow;
+  photos: PhotoRow;
+  logEntries: LogEntry & { boatId: string; photoId: string | null };
 }

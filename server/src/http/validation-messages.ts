@@ -24,6 +24,7 @@ function describeProblem(error: DefinedError): string | undefined {
   const { keyword, params } = error;
   if (keyword === 'required') return 'is required';
   if (keyword === 'additionalProperties') return 'is not a known field';
+  if (keyword === 'discriminator') return 'is not a known kind';
   if (keyword === 'type') return TYPE_PROBLEMS[params.type];
   if (keyword === 'format') return FORMAT_PROBLEMS[params.format];
   if (keyword === 'pattern') return 'is not in the right format';
@@ -42,6 +43,7 @@ function getFieldPath({ instancePath, keyword, params }: DefinedError): string {
   const segments = instancePath.split('/').slice(1);
   if (keyword === 'required') segments.push(params.missingProperty);
   if (keyword === 'additionalProperties') segments.push(params.additionalProperty);
+  if (keyword === 'discriminator') segments.push(params.tag);
   return segments.join('.').slice(0, FIELD_PATH_MAX_LENGTH) || 'body';
 }
 

@@ -7,10 +7,16 @@ import { createValidationError } from './validation-messages';
 /** Returns the error for the first invalid field, or null if `value` is valid. */
 type Validator = (value: unknown) => RequestError | null;
 
+interface SchemaNode {
+  type?: unknown;
+  anyOf?: { properties?: { kind?: object } }[];
+}
+
 /** PostgreSQL cannot store NUL, and a lone surrogate has no UTF-8 encoding. */
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 
 const AJV_OPTIONS: Options = {
+  discriminator: true,
   formats: {
     'email-address': isValidEmail,
     'time-zone': isValidTimeZone,
@@ -31,15 +37,24 @@ const AJV_OPTIONS: Options = {
 const jsonAjv = new Ajv(AJV_OPTIONS);
 const urlAjv = new Ajv({ ...AJV_OPTIONS, coerceTypes: true });
 
-/** Copies `schema` with `storable` on every string, so that no declaration can omit the check. */
-function requireStorableStrings(schema: object): SchemaObject {
-  return JSON.parse(JSON.stringify(schema), (_key, node: { type?: unknown } | null) =>
-    node?.type === 'string' ? { ...node, storable: true } : node,
+function prepareNode(node: SchemaNode | null): object | null {
+  // Added to every string, so that no declaration can omit the check.
+  if (node?.type === 'string') return { ...node, storable: true };
+  // Without a discriminator, Ajv reports the first member's error whatever the value's `kind`.
+  if (node?.anyOf?.every((member) => member.properties?.kind)) {
+    return { type: 'object', discriminator: { propertyName: 'kind' }, oneOf: node.anyOf };
+  }
+  return node;
+}
+
+function prepareSchema(schema: object): SchemaObject {
+  return JSON.parse(JSON.stringify(schema), (_key, node: SchemaNode | null) =>
+    prepareNode(node),
   ) as SchemaObject;
 }
 
 function compileValidator(ajv: Ajv, schema: object): Validator {
-  const validate = ajv.compile(requireStorableStrings(schema));
+  const validate = ajv.compile(prepareSchema(schema));
   return (value) =>
     validate(value) ? null : createValidationError(validate.errors?.[0] as DefinedError);
 }

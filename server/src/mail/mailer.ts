@@ -4,6 +4,12 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  /** `html` refers to each as `src="cid:…"`. */
+  inlineImages?: { cid: string; png: Buffer }[];
+  /** The same on every attempt, so that a mailbox can discard a duplicate. */
+  messageId?: string;
+  /** Accepts the one-click POST of RFC 8058. */
+  unsubscribeUrl?: string;
 }
 
 export interface Mailer {
@@ -11,7 +17,12 @@ export interface Mailer {
   sendMail: (mail: Mail) => Promise<void>;
 }
 
+/** The mail server was reached, and refused this message or its recipient. */
+export class MailRejectedError extends Error {
+  override name = 'MailRejectedError';
+}
+
 /** The mail server permanently refused the address in `to`, so a retry cannot succeed. */
-export class RecipientRefusedError extends Error {
+export class RecipientRefusedError extends MailRejectedError {
   override name = 'RecipientRefusedError';
 }

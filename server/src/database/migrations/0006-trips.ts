@@ -18,11 +18,13 @@ export const tripsMigration: Migration = {
         max_sog_kn double precision not null,
         avg_sog_kn double precision not null,
         outline text not null,
+        activity text not null,
+        engine_ms bigint,
         title text not null,
         notes text not null
       );
-      create index on trips (boat_id);
-      create index on trips (user_id);
+      create index on trips (boat_id, ended_at);
+      create index on trips (user_id, ended_at);
 
       create table trip_ranges (
         trip_id uuid not null references trips on delete cascade,

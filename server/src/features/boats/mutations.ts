@@ -1,3 +1,4 @@
+import { deleteLogEntries } from '../log-entries/mutations';
 import type { MutationHandlers } from '../sync/mutation-handlers';
 import { closeScope, recordChange } from '../sync/scopes';
 import { deleteTrips } from '../trips/mutations';
@@ -28,6 +29,7 @@ export const boatMutationHandlers = {
     const memberRoles = await getMemberRoles(transaction, boatId);
     const isAlreadyDeleted = memberRoles.size === 0;
     if (isAlreadyDeleted) return;
+    await deleteLogEntries(transaction, 'boatId', [boatId]);
     await deleteTrips(transaction, { boatId });
     await transaction.deleteFrom('boats').where('id', '=', boatId).execute();
     await closeScope(transaction, boatId, [...memberRoles.keys()]);

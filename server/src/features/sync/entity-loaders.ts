@@ -2,6 +2,7 @@ import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
 import type { Database } from '../../database/connect';
 import { loadUsers } from '../accounts/users';
 import { loadBoats } from '../boats/queries';
+import { loadLogEntries } from '../log-entries/queries';
 import { loadTrips } from '../trips/queries';
 
 type EntityLoaders = {
@@ -13,4 +14,5 @@ export const entityLoaders: EntityLoaders = {
   user: loadUsers,
   boat: loadBoats,
   trip: loadTrips,
+  logEntry: loadLogEntries,
 };

@@ -2,6 +2,7 @@ import type { Mutation, MutationName } from '@boat-logging/core/sync/mutations';
 import type { DatabaseTransaction } from '../../database/connect';
 import { userMutationHandlers } from '../accounts/mutations';
 import { boatMutationHandlers } from '../boats/mutations';
+import { logEntryMutationHandlers } from '../log-entries/mutations';
 import { recordingMutationHandlers } from '../track/mutations';
 import { tripMutationHandlers } from '../trips/mutations';
 
@@ -23,6 +24,7 @@ const mutationHandlers: MutationHandlers = {
   ...boatMutationHandlers,
   ...recordingMutationHandlers,
   ...tripMutationHandlers,
+  ...logEntryMutationHandlers,
 };
 
 export function applyMutation<Name extends MutationName>(

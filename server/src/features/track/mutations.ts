@@ -1,7 +1,7 @@
 import { ChunkFormatError, decodeChunk } from '@boat-logging/core/track/chunk-codec';
-import { createFieldError, createForbiddenError } from '../../http/request-error';
+import { createFieldError } from '../../http/request-error';
 import type { MutationHandlers } from '../sync/mutation-handlers';
-import { lockRecordings } from './recordings';
+import { claimRecording } from './recordings';
 
 function parseChunk(base64: string) {
   try {
@@ -20,14 +20,7 @@ function parseChunk(base64: string) {
 export const recordingMutationHandlers = {
   async 'recording.appendChunk'({ transaction, userId }, { entityId: recordingId, fields }) {
     const chunk = parseChunk(fields.data);
-    await transaction
-      .insertInto('recordings')
-      .values({ id: recordingId, userId, isDeleted: false })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    const [recording] = await lockRecordings(transaction, [recordingId]);
-    // Another user may have created the recording since the access check.
-    if (recording?.userId !== userId) throw createForbiddenError();
+    const recording = await claimRecording(transaction, userId, recordingId);
     if (recording.isDeleted) return;
 
     const key = { recordingId, index: fields.index };

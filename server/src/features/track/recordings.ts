@@ -1,10 +1,6 @@
-import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../database/connect';
-
-/** One array parameter: a boat can have more recordings than a statement can have parameters. */
-function matchAnyId(ids: string[]) {
-  return sql<string>`any(${ids})`;
-}
+import { matchAnyId } from '../../database/match-any-id';
+import { createForbiddenError } from '../../http/request-error';
 
 /**
  * Trips of several boats can share a recording, so a scope's lock does not protect it. Rows are
@@ -20,11 +16,24 @@ export function lockRecordings(transaction: DatabaseTransaction, ids: string[]) 
     .execute();
 }
 
-/** Deletes the points of each recording in `ids` that no trip refers to. */
+/** Creates the recording for `userId` if it is new, and locks it. */
+export async function claimRecording(transaction: DatabaseTransaction, userId: string, id: string) {
+  await transaction
+    .insertInto('recordings')
+    .values({ id, userId, isDeleted: false })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const [recording] = await lockRecordings(transaction, [id]);
+  // Another user may have created the recording since the access check.
+  if (recording?.userId !== userId) throw createForbiddenError();
+  return recording;
+}
+
+/** Deletes the points of each recording in `ids` that no trip refers to. Returns their ids. */
 export async function deleteUnusedRecordings(
   transaction: DatabaseTransaction,
   ids: string[],
-): Promise<void> {
+): Promise<string[]> {
   await lockRecordings(transaction, ids);
   const deletedRecordings = await transaction
     .updateTable('recordings')
@@ -35,8 +44,10 @@ export async function deleteUnusedRecordings(
     )
     .returning('id')
     .execute();
+  const deletedIds = deletedRecordings.map(({ id }) => id);
   await transaction
     .deleteFrom('chunks')
-    .where('recordingId', '=', matchAnyId(deletedRecordings.map(({ id }) => id)))
+    .where('recordingId', '=', matchAnyId(deletedIds))
     .execute();
+  return deletedIds;
 }

@@ -1,6 +1,7 @@
 import type { Trip } from '@boat-logging/core/trips/trip';
 import type { DatabaseTransaction } from '../../database/connect';
 import { createFieldError, createNotFoundError } from '../../http/request-error';
+import { deleteLogEntries } from '../log-entries/mutations';
 import type { MutationHandlers } from '../sync/mutation-handlers';
 import { hasRecordedChange, recordChange, recordDeletion } from '../sync/scopes';
 import { deleteUnusedRecordings, lockRecordings } from '../track/recordings';
@@ -47,7 +48,8 @@ export async function deleteTrips(
     .where((eb) => eb.and(filter))
     .executeTakeFirst();
   const recordingIds = recordings.map(({ recordingId }) => recordingId);
-  await deleteUnusedRecordings(transaction, recordingIds);
+  const deletedRecordingIds = await deleteUnusedRecordings(transaction, recordingIds);
+  await deleteLogEntries(transaction, 'recordingId', deletedRecordingIds);
   return { deletedCount: Number(numDeletedRows) };
 }
 
