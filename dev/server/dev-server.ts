@@ -39,6 +39,7 @@ interface DevServerOptions {
 export interface DevServer {
   /** The base URL, without a trailing slash. */
   url: string;
+  services: ServerServices;
   close: () => Promise<void>;
 }
 
@@ -83,6 +84,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   return {
     url,
+    services,
     async close() {
       await Promise.all([server.close(), jobs.stop()]);
       await Promise.all([database.destroy(), mailCatcher.close()]);

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
-import { createTemporaryDatabase } from '../../dev/server/databases';
-import type { TileSource } from '../../dev/server/dev-api';
-import { startDevServer, type DevServer } from '../../dev/server/dev-server';
+import { createTemporaryDatabase } from '@boat-logging/dev/server/databases.ts';
+import type { TileSource } from '@boat-logging/dev/server/dev-api.ts';
+import { startDevServer, type DevServer } from '@boat-logging/dev/server/dev-server.ts';
 import { getWebDirectory } from './global-setup';
 import type { Phone } from './phone';
 import { SimulatorPage } from './simulator-page';

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { exportWebApp } from '../../dev/server/web-bundler';
+import { exportWebApp } from '@boat-logging/dev/server/web-bundler.ts';
 
 /** A subdirectory, because Expo deletes whatever its output directory contains. */
 export function getWebDirectory() {

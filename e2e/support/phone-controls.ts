@@ -136,7 +136,7 @@ export class PhoneControls {
     return this.panel.getByRole('region', { name: 'Notifications' }).getByRole('button');
   }
 
-  private getBoatStatus() {
+  getBoatStatus() {
     return this.panel.getByRole('region', { name: 'Boat status' });
   }
 

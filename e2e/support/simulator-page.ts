@@ -1,5 +1,14 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { DEV_PATHS } from '@boat-logging/dev/server/dev-api.ts';
 import { Phone } from './phone';
+
+const SKIP_DURATIONS_MS = {
+  '5 min': 5 * MINUTE_MS,
+  '15 min': 15 * MINUTE_MS,
+  '1 h': HOUR_MS,
+  '24 h': DAY_MS,
+};
 
 /** The parts of the simulator that all phones share. */
 export class SimulatorPage {
@@ -27,10 +36,10 @@ export class SimulatorPage {
     return Date.parse(await this.panel.getByRole('time').getAttribute('datetime'));
   }
 
-  async skipTime(duration: '5 min' | '15 min' | '1 h' | '24 h') {
-    const shortestSkipEnd = (await this.getTime()) + 5 * 60_000;
+  async skipTime(duration: keyof typeof SKIP_DURATIONS_MS) {
+    const expectedTime = (await this.getTime()) + SKIP_DURATIONS_MS[duration];
     await this.panel.getByRole('button', { name: `+${duration}` }).click();
-    await expect.poll(() => this.getTime()).toBeGreaterThanOrEqual(shortestSkipEnd);
+    await expect.poll(() => this.getTime()).toBeGreaterThanOrEqual(expectedTime);
   }
 
   /** The panel's rows for the messages to `email`, newest first. A click opens the message. */
@@ -42,7 +51,10 @@ export class SimulatorPage {
 
   /** The one-time code in the newest message to `email`. */
   async getLatestCode(email: string) {
-    const rowText = await this.getMailRows(email).first().innerText();
-    return rowText.match(/\d{6}/)[0];
+    await expect(this.getMailRows(email).first()).toBeVisible();
+    // The panel can be one message behind the server.
+    const response = await this.page.request.get(DEV_PATHS.mail);
+    const messages = await response.json();
+    return messages.findLast(({ to }) => to === email).text.match(/\d{6}/)[0];
   }
 }

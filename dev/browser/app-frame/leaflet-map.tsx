@@ -1,3 +1,4 @@
+import './leaflet-map.css';
 import type { TileMap, TileMapProps } from '@boat-logging/app/src/services/tile-map';
 import { unwrapCoordinates, unwrapSegments } from '@boat-logging/core/chart/projection';
 import type { Coordinates } from '@boat-logging/core/geo/coordinates';

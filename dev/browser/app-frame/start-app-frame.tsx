@@ -23,7 +23,10 @@ export function startAppFrame(): void {
     phone.handleAppExit();
   });
 
+  // Events do not bubble out of a frame.
+  window.addEventListener('click', () => simulator.selectPhone(phone.id), { capture: true });
   isolateFrameHistory();
+
   const container = document.body.appendChild(document.createElement('div'));
   createRoot(container).render(
     <>

@@ -16,7 +16,7 @@ export function PanelHeader({ simulator, phone }: PhoneProps) {
         <select
           aria-label="Controlled phone"
           value={phone.id}
-          onChange={(event) => simulator.store.setState({ selectedPhoneId: event.target.value })}
+          onChange={(event) => simulator.selectPhone(event.target.value)}
         >
           {phoneIdentities.map(({ id, name }) => (
             <option key={id} value={id}>

@@ -22,7 +22,7 @@ export function RunStatus({ simulator, phone }: PhoneProps) {
           <p className="hint">
             {isRecording
               ? 'A trip is recording. Press Sail, or choose a voyage.'
-              : 'On the phone, add a boat and tap Start. Then sail it from here.'}
+              : 'Tap Start in the app, then sail the boat from here.'}
           </p>
         )}
         {run?.startedAt === null && (

@@ -19,7 +19,13 @@ export function PhoneView({ simulator, phone, isSelected }: PhoneProps & { isSel
   }, [isSelected]);
 
   return (
-    <section ref={phoneRef} className="phone" aria-label={phone.name} aria-current={isSelected}>
+    <section
+      ref={phoneRef}
+      className="phone"
+      aria-label={phone.name}
+      aria-current={isSelected}
+      onClick={() => simulator.selectPhone(phone.id)}
+    >
       <StatusBar simulator={simulator} phone={phone} />
       <div className="phone-display">
         {isAppRunning && (

@@ -30,6 +30,8 @@ export interface Simulator {
   /** The clock jumps in the next step. The boats sail or idle through the skipped time. */
   skipTime: (durationMs: number) => void;
   getPhone: (phoneId: string) => SimulatedPhone;
+  /** Directs the control panel at this phone. */
+  selectPhone: (phoneId: string) => void;
   addPhone: () => void;
   /** Deletes the phone's storage. The last phone is replaced with a new one. */
   removePhone: (phoneId: string) => Promise<void>;
@@ -104,6 +106,7 @@ export function createSimulator(server: DevServerClient): Simulator {
       if (!phone) throw new Error(`No simulated phone has the id "${phoneId}"`);
       return phone;
     },
+    selectPhone: (selectedPhoneId) => store.setState({ selectedPhoneId }),
     addPhone,
     async removePhone(phoneId) {
       phones.delete(phoneId);

@@ -1,0 +1,65 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { expect, test as base } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+import { captureScreen } from '../support/screenshots';
+
+const TILE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256">
+  <rect width="256" height="256" fill="#aad3df" stroke="#fff"/>
+</svg>`;
+
+const test = base.extend({
+  tileSource: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, use) => {
+      const tileServer = createServer((_request, response) => {
+        response.writeHead(200, { 'content-type': 'image/svg+xml' }).end(TILE_SVG);
+      });
+      await once(tileServer.listen(0, '127.0.0.1'), 'listening');
+      await use({
+        urlTemplate: `http://127.0.0.1:${tileServer.address().port}/tiles/{z}/{x}/{y}`,
+        attributionHtml: '© Test tiles',
+      });
+      tileServer.close().closeAllConnections();
+    },
+    { scope: 'worker' },
+  ],
+});
+
+const getMap = (phone: Phone) => phone.app.getByRole('region', { name: 'Map' });
+
+test('the map shows tiles with their credit', async ({ phone }) => {
+  await phone.setUpAccount();
+
+  // The tile that contains the default position, at zoom 14.
+  await expect(getMap(phone).locator('img[src$="/14/8132/5501"]')).toHaveJSProperty(
+    'naturalWidth',
+    256,
+  );
+  await expect(getMap(phone).getByText('© Test tiles')).toBeVisible();
+});
+
+test('a trip across the antimeridian is a short line from west to east', async ({ phone }) => {
+  await phone.controls.moveBoat({ lat: -16.8, lon: 179.99 });
+  await phone.setUpAccount();
+  await phone.startTrip();
+  await phone.controls.sailLeg({ distanceNm: 1.15, speedKn: 6, headingDeg: 90 });
+  await captureScreen(phone, 'track-tiles');
+  await phone.stopTrip();
+
+  const departure = getMap(phone).getByRole('img', { name: 'Departure' });
+  const arrival = getMap(phone).getByRole('img', { name: 'Arrival' });
+  await expect(departure).toBeInViewport();
+  await expect(arrival).toBeInViewport();
+  expect((await arrival.boundingBox()).x - (await departure.boundingBox()).x).toBeGreaterThan(100);
+  await captureScreen(phone, 'trip-tiles');
+});
+
+test('the grid chart replaces a map whose tiles fail', async ({ page, phone }) => {
+  await page.route('**/tiles/**', (route) => route.abort());
+
+  await phone.setUpAccount();
+
+  await expect(phone.getButton('Show map')).toBeVisible();
+  await expect(getMap(phone)).toBeHidden();
+});
