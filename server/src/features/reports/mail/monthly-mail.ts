@@ -1,0 +1,99 @@
+import type { UnitSystem } from '@boat-logging/core/accounts/user';
+import { formatCount } from '@boat-logging/core/format/count';
+import { formatDate, formatDuration, formatMonth } from '@boat-logging/core/format/time';
+import { formatDistance, joinMeasurement } from '@boat-logging/core/format/units';
+import type { MonthReport, ReportTotals } from '@boat-logging/core/reports/month-report';
+import { getLocalDate } from '@boat-logging/core/time/time-zone';
+import { getTripTitle } from '@boat-logging/core/trips/trip-labels';
+import { createFootnote, createHeading, type MailBlock } from '../../../mail/mail-blocks';
+import { renderMail, type MailContent } from '../../../mail/mail-layout';
+import { createBarChart, createList, createReadouts } from '../../../mail/table-blocks';
+import { createTripChart } from './trip-chart';
+import { createUnsubscribeFooter } from './unsubscribe-footer';
+
+interface MonthlyMailOptions {
+  report: MonthReport;
+  units: UnitSystem;
+  unsubscribeUrl: string;
+}
+
+const getEngineLabel = ({ isEngineEstimate }: ReportTotals) =>
+  isEngineEstimate ? 'Engine (est.)' : 'Engine';
+
+function createTotals(totals: ReportTotals, units: UnitSystem): MailBlock {
+  return createReadouts([
+    [
+      { label: 'Trips', value: String(totals.tripCount) },
+      { label: 'Distance', ...formatDistance(totals.distanceNm, units) },
+    ],
+    [
+      { label: 'On the water', value: formatDuration(totals.durationMs) },
+      { label: getEngineLabel(totals), value: formatDuration(totals.engineMs) },
+    ],
+  ]);
+}
+
+function describeTotals(totals: ReportTotals, units: UnitSystem): string {
+  const distance = joinMeasurement(formatDistance(totals.distanceNm, units));
+  const usage = [
+    formatCount(totals.tripCount, 'trip'),
+    distance,
+    formatDuration(totals.durationMs),
+  ].join(' · ');
+  if (totals.engineMs === 0) return usage;
+  return `${usage}\n${getEngineLabel(totals)} ${formatDuration(totals.engineMs)}`;
+}
+
+function createBoatList({ boats }: MonthReport, units: UnitSystem): MailBlock {
+  return createList(
+    boats.map((row) => ({ label: row.boat.name, value: describeTotals(row, units) })),
+  );
+}
+
+function createDayChart({ days }: MonthReport): MailBlock {
+  const activeDays = days.filter(({ durationMs }) => durationMs > 0);
+  return createBarChart(
+    activeDays.map(({ date, durationMs }) => ({
+      label: formatDate(date),
+      value: formatDuration(durationMs),
+      amount: durationMs,
+    })),
+  );
+}
+
+/** One section, or none for a month without trips. */
+async function createLongestTripSections(
+  { trips }: MonthReport,
+  units: UnitSystem,
+): Promise<MailBlock[][]> {
+  const [longest] = trips.toSorted((first, second) => second.distanceNm - first.distanceNm);
+  if (!longest) return [];
+  const { trip } = longest;
+  const date = formatDate(getLocalDate(trip.startedAt, trip.timezone));
+  const distance = joinMeasurement(formatDistance(trip.distanceNm, units));
+  const caption = `${getTripTitle(trip)} · ${distance} · ${date}`;
+  return [[createHeading('Longest trip', caption), await createTripChart(trip, units)]];
+}
+
+export async function renderMonthlyMail(options: MonthlyMailOptions): Promise<MailContent> {
+  const { report, units, unsubscribeUrl } = options;
+  const { tripCount, distanceNm, durationMs } = report.totals;
+  const month = formatMonth(report.month);
+  const distance = joinMeasurement(formatDistance(distanceNm, units));
+
+  return renderMail(`Your log for ${month}: ${formatCount(tripCount, 'trip')}, ${distance}`, {
+    title: month,
+    subtitle: 'Your month on the water',
+    preheader: `${formatDuration(durationMs)} on the water, by boat and by day.`,
+    sections: [
+      [createTotals(report.totals, units)],
+      [createHeading('Boats'), createBoatList(report, units)],
+      [createHeading('Hours per day'), createDayChart(report)],
+      ...(await createLongestTripSections(report, units)),
+    ],
+    footer: [
+      createFootnote('For a spreadsheet of these trips, open Month in the app’s Logbook.'),
+      ...createUnsubscribeFooter(unsubscribeUrl),
+    ],
+  });
+}

@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { renderPng } from './render-png';
+
+const PNG_WIDTH_OFFSET = 16;
+
+const createSvg = (text) =>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 20"><text y="15">${text}</text></svg>`;
+
+test('the image has the requested width', async () => {
+  const png = await renderPng(createSvg(''), 200);
+  expect(png.readUInt32BE(PNG_WIDTH_OFFSET)).toBe(200);
+});
+
+test('text is drawn without system fonts', async () => {
+  expect(await renderPng(createSvg('Cowes'), 200)).not.toEqual(await renderPng(createSvg(''), 200));
+});
