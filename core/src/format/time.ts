@@ -1,6 +1,7 @@
 import { DateTime, Duration } from 'luxon';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
 import { getTimeZoneLabel, getZonedDateTime } from '../time/time-zone';
+import type { Measurement } from './units';
 
 const TIME_FORMAT = 'HH:mm';
 
@@ -17,6 +18,11 @@ export function formatDuration(durationMs: number): string {
   const roundedMs = Math.round(durationMs / MINUTE_MS) * MINUTE_MS;
   if (roundedMs < HOUR_MS) return formatMilliseconds(roundedMs, "m 'min'");
   return formatMilliseconds(roundedMs, roundedMs % HOUR_MS === 0 ? "h 'h'" : "h 'h' mm 'min'");
+}
+
+/** Hours to one decimal, as on an engine's hour meter. */
+export function formatHours(durationMs: number): Measurement {
+  return { value: (durationMs / HOUR_MS).toFixed(1), unit: 'h' };
 }
 
 /** A stopwatch reading: "1:02:03". */

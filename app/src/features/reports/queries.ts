@@ -1,0 +1,26 @@
+import {
+  buildMonthReport,
+  getMonthRange,
+  type MonthReport,
+} from '@boat-logging/core/reports/month-report';
+import { Q } from '@nozbe/watermelondb';
+import { combineLatest, map, type Observable } from 'rxjs';
+import type { Account } from '../../runtime/account';
+import { observeRecords } from '../../store/records';
+import { observeBoats } from '../boats/queries';
+
+export function observeMonthReport(
+  account: Account,
+  { month, timeZone }: { month: string; timeZone: string },
+): Observable<MonthReport> {
+  const { from, to } = getMonthRange(month, timeZone);
+  const trips$ = observeRecords(
+    account.store,
+    'trip',
+    Q.where('started_at', Q.lt(to)),
+    Q.where('ended_at', Q.gte(from)),
+  );
+  return combineLatest([trips$, observeBoats(account)]).pipe(
+    map(([trips, boats]) => buildMonthReport({ month, timeZone, trips, boats })),
+  );
+}
