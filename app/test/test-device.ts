@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import type { Fix } from '@boat-logging/core/track/types';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { logger } from '@nozbe/watermelondb/utils/common';
 import { BehaviorSubject, NEVER } from 'rxjs';
+import { createServerWeatherSource } from '../src/features/weather/server-weather-source';
+import type { FileStore } from '../src/services/files';
 import type { LocationAccess } from '../src/services/location';
+import type { PickedPhoto } from '../src/services/photo-picker';
 import type { LocalNotification, Services, Toast } from '../src/services/services';
 
 logger.silence();
@@ -22,6 +26,20 @@ export type Interceptor = (
   forward: () => Promise<Response>,
 ) => Promise<Response>;
 
+function createFileStore(directory: string): FileStore {
+  const hasFile = (path: string) => existsSync(join(directory, path));
+  mkdirSync(directory, { recursive: true });
+  return {
+    async writeFile(path, bytes) {
+      mkdirSync(dirname(join(directory, path)), { recursive: true });
+      writeFileSync(join(directory, path), bytes);
+    },
+    readFile: async (path) => (hasFile(path) ? readFileSync(join(directory, path)) : null),
+    getFileUri: async (path) => (hasFile(path) ? pathToFileURL(join(directory, path)).href : null),
+    deleteFile: async (path) => rmSync(join(directory, path), { force: true }),
+  };
+}
+
 /** `Services` for Node: real SQLite and HTTP, with all that persists in `directory`. */
 export function createTestDevice(serverUrl: string, directory: string) {
   const device = {
@@ -31,6 +49,9 @@ export function createTestDevice(serverUrl: string, directory: string) {
     isOnline$: new BehaviorSubject(true),
     isForeground$: new BehaviorSubject(true),
     isUpdatingLocation: false,
+    barometerHpa: 1009.5 as number | null,
+    pickResult: [] as PickedPhoto[] | 'denied',
+    interruptedPick: [] as PickedPhoto[],
     interceptors: new Map<string, Interceptor>(),
     fixHandler: null as ((fixes: Fix[]) => Promise<void>) | null,
     requests: [] as TestRequest[],
@@ -77,6 +98,14 @@ export function createTestDevice(serverUrl: string, directory: string) {
       },
       deleteItem: async (key) => rmSync(getItemPath(key), { force: true }),
     },
+    files: createFileStore(join(directory, 'files')),
+    photoPicker: {
+      pickPhotos: async () => device.pickResult,
+      getInterruptedPick: async () => device.interruptedPick.splice(0),
+    },
+    shareSheet: { shareFile: async () => {} },
+    createWeatherSource: createServerWeatherSource,
+    readBarometerHpa: async () => device.barometerHpa,
     isForeground$: device.isForeground$,
     createDatabaseAdapter: ({ name, schema, migrations }) =>
       new SQLiteAdapter({ dbName: join(directory, `${name}.db`), schema, migrations }),

@@ -99,18 +99,26 @@ export async function setUpTestPhones() {
   const createPhone = (configureDevice?: ConfigureDevice) =>
     launchPhone(server.url, mkdtempSync(join(rootDirectory, 'phone-')), configureDevice);
 
+  /** A new user's phone, with one boat that has synced. */
+  async function signUpWithBoat() {
+    const phone = createPhone();
+    const email = generateEmail();
+    await phone.auth.signUp({ email, password: PASSWORD });
+    const boatId = await createBoat(phone.account, BOAT_DETAILS);
+    await phone.runSync();
+    phone.device.requests.length = 0;
+    return { phone, email, boatId };
+  }
+
   return {
     server,
     createPhone,
-    /** A new user's phone, with one boat that has synced. */
-    async signUpWithBoat() {
-      const phone = createPhone();
-      const email = generateEmail();
-      await phone.auth.signUp({ email, password: PASSWORD });
-      const boatId = await createBoat(phone.account, BOAT_DETAILS);
-      await phone.runSync();
-      phone.device.requests.length = 0;
-      return { phone, email, boatId };
+    signUpWithBoat,
+    async signUpAndStartTrip() {
+      const { phone, email, boatId } = await signUpWithBoat();
+      await phone.account.recorder.startTrip(boatId);
+      const { tripId, startedAt } = await phone.getActiveTrip();
+      return { phone, email, boatId, tripId, startedAt };
     },
     /** Another phone of an existing user, after its first sync. */
     async signInOnNewPhone(email: string, configureDevice?: ConfigureDevice) {

@@ -1,3 +1,4 @@
+import { Bytes } from '@boat-logging/core/api/primitives';
 import {
   ErrorBody,
   type Route,
@@ -39,13 +40,14 @@ export async function sendRequest<R extends Route>(
 ): Promise<RouteResponse<R>> {
   const parts = input as RequestParts;
   const controller = new AbortController();
-  const exchange = fetchJson(network, buildPath(route, parts), {
+  const content = encodeBody(route, parts);
+  const exchange = fetchBody(network, buildPath(route, parts), {
     method: route.method,
     headers: {
-      ...(route.body && { 'Content-Type': 'application/json' }),
+      ...(content && { 'Content-Type': content.type }),
       ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
     },
-    body: route.body && JSON.stringify(parts.body),
+    body: content?.body,
     signal: controller.signal,
   });
 
@@ -56,14 +58,24 @@ export async function sendRequest<R extends Route>(
     throw new NetworkError(cause);
   });
 
-  if (response.ok && hasRequiredProperties<R['response']>(route.response, body)) return body;
-  if (!response.ok && hasRequiredProperties(ErrorBody, body)) throw new ApiError(body);
+  if (response.ok && hasExpectedShape<R['response']>(route.response, body)) return body;
+  if (!response.ok && hasExpectedShape(ErrorBody, body)) throw new ApiError(body);
   throw new NetworkError(`Unexpected response body with status ${response.status}`);
 }
 
-async function fetchJson(network: NetworkService, path: string, init: RequestInit) {
+function encodeBody(route: Route, { body }: RequestParts) {
+  if (!route.body) return null;
+  return route.body === Bytes
+    ? { type: 'application/octet-stream', body: body as Static<typeof Bytes> }
+    : { type: 'application/json', body: JSON.stringify(body) };
+}
+
+async function fetchBody(network: NetworkService, path: string, init: RequestInit) {
   const response = await network.fetch(network.serverUrl + path, init);
-  const body: unknown = await response.json();
+  const isJpeg = response.headers.get('Content-Type') === 'image/jpeg';
+  const body: unknown = isJpeg
+    ? new Uint8Array(await response.arrayBuffer())
+    : await response.json();
   return { response, body };
 }
 
@@ -78,13 +90,14 @@ function buildPath(route: Route, { params = {}, query = {} }: RequestParts): str
 }
 
 /**
- * Distinguishes our server's JSON from a captive portal's or a proxy's. Full validation would
+ * Distinguishes our server's response from a captive portal's or a proxy's. Full validation would
  * also refuse the properties that a newer server adds.
  */
-function hasRequiredProperties<Schema extends TSchema>(
+function hasExpectedShape<Schema extends TSchema>(
   schema: Schema,
   body: unknown,
 ): body is Static<Schema> {
+  if (Object.is(schema, Bytes)) return body instanceof Uint8Array;
   const names = Type.IsObject(schema) ? (schema.required ?? []) : [];
   return typeof body === 'object' && body !== null && names.every((name) => name in body);
 }

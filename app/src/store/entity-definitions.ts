@@ -1,6 +1,7 @@
 import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
 import { updateBoatTotals } from './boat-totals';
 import { deleteRecordings, getRecordingIds } from './chunks';
+import { deleteRecordingLogs, getEntryPhotoIds } from './log-entries';
 import type { Transaction } from './transaction';
 
 interface EntityDefinition<Value> {
@@ -13,6 +14,10 @@ interface EntityDefinition<Value> {
   getAuthorId: (value: Value) => string;
   /** The records and recordings that must reach the server first, apart from the scope. */
   getDependencyIds?: (value: Value) => string[];
+  /** The recordings whose later dependants wait for this record. */
+  getOwnedIds?: (value: Value) => string[];
+  /** The photos that are resent and freed with the record. */
+  getPhotoIds?: (value: Value) => string[];
   /** Whether a new record that the server rejects stays on the phone. */
   isKeptWhenRejected?: boolean;
   /** Maintains derived data. An edit is reported as one value removed and one added. */
@@ -32,13 +37,20 @@ const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]
     },
     getAuthorId: (trip) => trip.userId,
     getDependencyIds: getRecordingIds,
+    getOwnedIds: getRecordingIds,
     isKeptWhenRejected: true,
     onVisibleChange: updateBoatTotals,
-    onRemove: (transaction, trips) => deleteRecordings(transaction, trips.flatMap(getRecordingIds)),
+    async onRemove(transaction, trips) {
+      const recordingIds = trips.flatMap(getRecordingIds);
+      await deleteRecordings(transaction, recordingIds);
+      await deleteRecordingLogs(transaction, recordingIds);
+    },
   },
   logEntry: {
     indexedColumns: { recording_id: { type: 'string', getValue: (entry) => entry.recordingId } },
     getAuthorId: (entry) => entry.userId,
+    getDependencyIds: (entry) => [entry.recordingId],
+    getPhotoIds: getEntryPhotoIds,
   },
 };
 

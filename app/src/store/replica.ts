@@ -8,6 +8,7 @@ import {
   parseValue,
   type ServerRecord,
 } from './entity-row';
+import { queuePhotoDeletions } from './photo-queues';
 import type { EntityRow, OutboxRow } from './schema';
 import type { Transaction } from './transaction';
 
@@ -86,12 +87,13 @@ async function runHooks(
   entity: EntityName,
   { oldRows, newRows }: { oldRows: EntityRow[]; newRows: EntityRow[] },
 ) {
-  const { onVisibleChange, onRemove } = getEntityDefinition(entity);
+  const { onVisibleChange, onRemove, getPhotoIds } = getEntityDefinition(entity);
   const getVisibleValues = (rows: EntityRow[]) =>
     rows.filter((row) => !row.is_deleted).map(parseValue);
   const newIds = new Set(newRows.map((row) => row.id));
-  const removedRows = oldRows.filter((row) => !newIds.has(row.id));
+  const removedValues = oldRows.filter((row) => !newIds.has(row.id)).map(parseValue);
 
   await onVisibleChange?.(transaction, getVisibleValues(oldRows), getVisibleValues(newRows));
-  await onRemove?.(transaction, removedRows.map(parseValue));
+  await onRemove?.(transaction, removedValues);
+  if (getPhotoIds) queuePhotoDeletions(transaction, removedValues.flatMap(getPhotoIds));
 }

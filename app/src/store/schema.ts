@@ -51,6 +51,22 @@ export interface BoatTotalsRow {
   duration_ms: number;
 }
 
+/** A log entry of the running trip. */
+export interface DraftEntryRow {
+  id: string;
+  trip_id: string;
+  /** JSON. */
+  value: string;
+}
+
+export interface PhotoUploadRow {
+  /** The photo's id. */
+  id: string;
+  /** `unverified`: it was uploaded once, but the server may no longer have it. */
+  status: 'queued' | 'unverified' | 'refused';
+  error: string | null;
+}
+
 interface LocalValueRow {
   id: string;
   /** JSON. */
@@ -61,6 +77,9 @@ export interface Rows extends Record<EntityName, EntityRow> {
   outbox: OutboxRow;
   chunk: ChunkRow;
   boat_totals: BoatTotalsRow;
+  draft_entry: DraftEntryRow;
+  photo_upload: PhotoUploadRow;
+  photo_deletion: { id: string };
   local_value: LocalValueRow;
 }
 
@@ -123,6 +142,21 @@ export const schema = appSchema({
         { name: 'duration_ms', type: 'number' },
       ],
     }),
+    tableSchema({
+      name: 'draft_entry',
+      columns: [
+        { name: 'trip_id', type: 'string' },
+        { name: 'value', type: 'string' },
+      ],
+    }),
+    tableSchema({
+      name: 'photo_upload',
+      columns: [
+        { name: 'status', type: 'string' },
+        { name: 'error', type: 'string', isOptional: true },
+      ],
+    }),
+    tableSchema({ name: 'photo_deletion', columns: [] }),
     tableSchema({ name: 'local_value', columns: [{ name: 'value', type: 'string' }] }),
   ],
 });

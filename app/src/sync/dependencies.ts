@@ -1,4 +1,3 @@
-import type { EntityName } from '@boat-logging/core/sync/entities';
 import { mutations } from '@boat-logging/core/sync/mutations';
 import { getEntityDefinition } from '../store/entity-definitions';
 import { parseFields } from '../store/entity-row';
@@ -6,9 +5,7 @@ import type { OutboxRow } from '../store/schema';
 
 /** The ids of everything that must be on the server before `entry` can be applied. */
 export function getDependencyIds(entry: OutboxRow): string[] {
-  const { entity, operation } = mutations[entry.name];
-  const declaredIds = operation === 'create' ? getDeclaredDependencyIds(entity, entry) : [];
-  return [entry.entity_id, entry.scope_id, ...declaredIds];
+  return [entry.entity_id, entry.scope_id, ...getDeclaredIds(entry, 'getDependencyIds')];
 }
 
 /** The first of `parkedEntries` without which `entry` must not be pushed. */
@@ -18,7 +15,8 @@ export function findBlockingEntry(entry: OutboxRow, parkedEntries: OutboxRow[]) 
     if (parked.sequence > entry.sequence) return false;
     // An edit blocks only later edits of its record, which its retry would overwrite.
     if (isEdit(parked)) return isEdit(entry) && parked.entity_id === entry.entity_id;
-    return dependencyIds.includes(parked.entity_id);
+    const blockedIds = [parked.entity_id, ...getDeclaredIds(parked, 'getOwnedIds')];
+    return blockedIds.some((id) => dependencyIds.includes(id));
   });
 }
 
@@ -27,7 +25,10 @@ function isEdit(entry: OutboxRow): boolean {
   return entity !== null && operation === 'update';
 }
 
-function getDeclaredDependencyIds(entity: EntityName, creation: OutboxRow) {
-  const value = { id: creation.entity_id, ...parseFields(creation) };
-  return getEntityDefinition(entity).getDependencyIds?.(value) ?? [];
+/** The ids that the entity's definition gives for a creation. Other entries have none. */
+function getDeclaredIds(entry: OutboxRow, getter: 'getDependencyIds' | 'getOwnedIds'): string[] {
+  const { entity, operation } = mutations[entry.name];
+  if (operation !== 'create') return [];
+  const getIds = getEntityDefinition(entity)[getter];
+  return getIds?.({ id: entry.entity_id, ...parseFields(entry) }) ?? [];
 }

@@ -10,7 +10,7 @@ import { deleteEntries, finalizeDeletions, requeueEntries } from '../store/outbo
 import { saveServerRecords } from '../store/replica';
 import { schema } from '../store/schema';
 import type { Transaction } from '../store/transaction';
-import { resendMissingRecords } from './recovery';
+import { requeueUnblockedLogEntries, resendMissingRecords } from './recovery';
 
 type Page = RouteResponse<typeof syncRoutes.pull>;
 
@@ -67,6 +67,7 @@ export async function pullPage(context: AccountContext) {
       await resendMissingRecords(context, transaction, page.epoch);
       pullState.setValue(transaction, { ...nextState, isRecovering: false });
     }
+    await requeueUnblockedLogEntries(transaction);
     await deleteAppliedEntries(transaction);
     hasPulled.setValue(transaction, true);
   });

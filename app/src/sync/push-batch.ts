@@ -53,7 +53,11 @@ async function getQueuedEntries(store: Store, maxLength: number): Promise<Outbox
 async function parkBlockedEntries(store: Store, transaction: Transaction, entries: OutboxRow[]) {
   const parkedEntries = await store.getRows(
     'outbox',
-    Q.where('entity_id', Q.oneOf([...new Set(entries.flatMap(getDependencyIds))])),
+    Q.or(
+      Q.where('entity_id', Q.oneOf([...new Set(entries.flatMap(getDependencyIds))])),
+      // A log entry names only its recording, not the trip that owns it.
+      Q.where('name', 'trip.create'),
+    ),
     Q.where('status', Q.oneOf(['failed', 'rejected'])),
   );
   const blockedEntries: OutboxRow[] = [];

@@ -35,9 +35,11 @@ export function createPusher({ services, store, api }: AccountContext) {
     const remainingEntries = await store.runTransaction((transaction) =>
       saveOutcomes(transaction, outcomes),
     );
-    showRejections(outcomes);
-    const failedId = outcomes.find(({ status }) => status === 'failed')?.id;
-    return !remainingEntries.some(({ id, status }) => id === failedId && status === 'queued');
+    const isQueued = (outcome: PushOutcome) =>
+      remainingEntries.some(({ id, status }) => id === outcome.id && status === 'queued');
+    // A rejected entry that is still queued depends on a kept record, whose message covers it.
+    showRejections(outcomes.filter((outcome) => !isQueued(outcome)));
+    return !outcomes.some((outcome) => outcome.status === 'failed' && isQueued(outcome));
   }
 
   async function pushOutbox(): Promise<PushResult> {

@@ -7,11 +7,13 @@ import { getChunks, getRecordingIds, getTripChunks } from '../store/chunks';
 import { ENTITY_NAMES, getEntityDefinition } from '../store/entity-definitions';
 import { parseServerRecord, parseValue, type ServerRecord } from '../store/entity-row';
 import { createChunkMutation, prependMutations, putEntries } from '../store/outbox';
+import { queuePhotoChecks } from '../store/photo-queues';
 import { getRecord } from '../store/records';
 import { saveServerRecords } from '../store/replica';
 import type { OutboxRow } from '../store/schema';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
+import { findBlockingEntry } from './dependencies';
 
 const MISSING_TRACK_MESSAGE = 'Open the app on the phone that recorded this trip to restore it';
 
@@ -37,6 +39,19 @@ export async function resendMissingRecords(
   const chunks = await getChunks(transaction, await getMissingRecordingIds(store, epoch));
   const chunkMutations = chunks.map((chunk) => createChunkMutation(userId, chunk));
   await prependMutations(transaction, services, chunkMutations);
+  // A photo's bytes travel apart from its record, so a backup can have either without the other.
+  await queuePhotoChecks(transaction, await getOwnPhotoIds(store, userId));
+}
+
+async function getOwnPhotoIds(store: Store, userId: string): Promise<string[]> {
+  const ownIds: string[][] = [];
+  for (const entity of ENTITY_NAMES) {
+    const { getPhotoIds, getAuthorId } = getEntityDefinition(entity);
+    if (!getPhotoIds) continue;
+    const values = (await store.getRows(entity)).map(parseValue);
+    ownIds.push(values.filter((value) => getAuthorId(value) === userId).flatMap(getPhotoIds));
+  }
+  return ownIds.flat();
 }
 
 function getOwnCreation(entity: EntityName, record: ServerRecord, userId: string): Mutation | null {
@@ -58,6 +73,16 @@ async function parkTripsWithoutChunks(transaction: Transaction, creations: Outbo
     }
   }
   await putEntries(transaction, parkedEntries);
+}
+
+/** Queues again the log entries that were parked with a trip that another phone has restored. */
+export async function requeueUnblockedLogEntries(transaction: Transaction) {
+  const entries = await transaction.getRowsBy('outbox', 'status', ['rejected']);
+  const tripCreations = entries.filter(({ name }) => name === 'trip.create');
+  const queuedEntries = entries
+    .filter((entry) => entry.name === 'logEntry.create' && !findBlockingEntry(entry, tripCreations))
+    .map((entry): OutboxRow => ({ ...entry, status: 'queued', error: null }));
+  await putEntries(transaction, queuedEntries);
 }
 
 /** Chunks precede their trip, so only those of the server's trips are certain to be there. */

@@ -24,6 +24,8 @@ export interface Recording {
   /** A sealed chunk is immutable and has been queued for upload. */
   sealedChunkCount: number;
   unsealedPoints: TrackPoint[];
+  /** The time of the next weather observation. */
+  weatherDueAt: number;
   finish: FinishEffect | null;
 }
 
@@ -33,6 +35,9 @@ interface StoredRecording extends Omit<Recording, 'unsealedPoints' | 'finish'> {
 }
 
 export const activeRecording = defineLocalValue<StoredRecording | null>('activeRecording', null);
+
+/** Outlives the recording, for a note that is saved just after its trip has finished. */
+export const lastStartedTripId = defineLocalValue<string | null>('lastStartedTripId', null);
 
 /** Reads one row, however long the trip: Android can relaunch the app for every batch of fixes. */
 export async function loadRecording(store: Store): Promise<Recording | null> {

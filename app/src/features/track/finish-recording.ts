@@ -6,10 +6,12 @@ import type { AccountContext } from '../../runtime/account-context';
 import { logFailure } from '../../runtime/log-failure';
 import { deleteRecordings } from '../../store/chunks';
 import { queueMutations } from '../../store/outbox';
+import { deleteDraftsBy, queueDrafts } from '../log-entries/drafts';
+import { scheduleObservations } from '../weather/pending-observations';
 import { getChunkPoints, saveRecording, type Recording } from './active-recording';
 import { autoStoppedTripId } from './auto-stop-notice';
 
-/** Writes the last chunk, the trip and their outbox entries atomically. Null if it has no point. */
+/** Writes the last chunk, the trip and its log entries atomically. Null if it has no point. */
 export async function finishRecording(
   context: AccountContext,
   recording: Recording,
@@ -20,12 +22,15 @@ export async function finishRecording(
     await saveRecording(context, transaction, recording);
     if (!trip) {
       await deleteRecordings(transaction, [recording.recordingId]);
+      await deleteDraftsBy(transaction, 'trip_id', recording.tripId);
       return;
     }
     const { id, ...fields } = trip;
     await queueMutations(transaction, context.services, [
       { name: 'trip.create', scopeId: trip.boatId, entityId: id, fields },
     ]);
+    await queueDrafts(transaction, context.services, trip);
+    await scheduleObservations(context, transaction, recording);
     if (trip.endReason === 'autostop') autoStoppedTripId.setValue(transaction, id);
   });
   return trip;

@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@boat-logging/core/time/durations';
 import {
   recordFixBatch,
   stepRecorder,
@@ -14,15 +13,13 @@ import { BehaviorSubject, type Observable } from 'rxjs';
 import type { AccountContext } from '../../runtime/account-context';
 import { logFailure } from '../../runtime/log-failure';
 import { getRecord } from '../../store/records';
-import type { Sync } from '../../sync/sync';
+import { scheduleObservations } from '../weather/pending-observations';
 import { applyResult, saveRecording, type Recording } from './active-recording';
 import { observeActiveTrip, type ActiveTrip, type Progress } from './active-trip';
 import { autoStoppedTripId, createAutoStopNotification } from './auto-stop-notice';
+import type { BackgroundWork } from './background-work';
 import { finishRecording } from './finish-recording';
 import { startRecording } from './start-recording';
-
-/** Android releases a background task after 15 s. */
-const BACKGROUND_SYNC_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface Recorder {
   activeTrip$: Observable<ActiveTrip | null>;
@@ -42,7 +39,7 @@ export interface Recorder {
 
 export function createRecorder(
   context: AccountContext,
-  sync: Sync,
+  backgroundWork: BackgroundWork,
   resumed: Recording | null,
 ): Recorder {
   const { store, services } = context;
@@ -52,7 +49,6 @@ export function createRecorder(
   );
   const mutex = new Mutex();
   let pendingFixes: Fix[] = [];
-  let backgroundSync = Promise.resolve();
 
   /** Steps through the pending fixes and then `event`, and saves the result. */
   async function advanceRecording(event?: RecorderEvent): Promise<Trip | null> {
@@ -71,10 +67,13 @@ export function createRecorder(
       if (recording.finish) return await finishTrip(recording, recording.finish);
       // iOS reports a fix every second, and the filter drops four in five.
       if (!previous.hasSaveError && isEqual(recording.state, previous.recording.state)) return null;
-      const saved = await store.runTransaction((transaction) =>
-        saveRecording(context, transaction, recording),
-      );
+      const saved = await store.runTransaction(async (transaction) => {
+        const scheduled = await scheduleObservations(context, transaction, recording);
+        return saveRecording(context, transaction, scheduled);
+      });
       progress$.next({ recording: saved, hasSaveError: false });
+      const shouldSync = saved.sealedChunkCount > recording.sealedChunkCount;
+      backgroundWork.startWork(saved, { shouldSync });
       return null;
     } catch (error) {
       progress$.next({ recording, hasSaveError: true });
@@ -85,6 +84,7 @@ export function createRecorder(
   async function finishTrip(recording: Recording, finish: FinishEffect): Promise<Trip | null> {
     const trip = await finishRecording(context, recording, finish);
     progress$.next(null);
+    backgroundWork.startWork(recording, { shouldSync: trip !== null });
     if (finish.endReason === 'autostop') {
       const notification = createAutoStopNotification(finish, trip);
       await notifications.showNotification(notification).catch(logFailure('showNotification'));
@@ -98,8 +98,6 @@ export function createRecorder(
       await location.stopBackgroundUpdates().catch(logFailure('stopBackgroundUpdates'));
     });
   }
-
-  const getSealedChunkCount = () => progress$.value?.recording.sealedChunkCount ?? 0;
 
   return {
     activeTrip$: observeActiveTrip(store, progress$),
@@ -124,15 +122,9 @@ export function createRecorder(
     async recordFixes(fixes) {
       // Overlapping batches are merged, so that they are sorted together.
       pendingFixes = pendingFixes.concat(fixes);
-      await mutex.runExclusive(async () => {
-        const previousChunkCount = getSealedChunkCount();
-        const trip = await advanceRecording().catch(logFailure('recordFixes'));
-        if (trip || getSealedChunkCount() > previousChunkCount) {
-          backgroundSync = sync.requestSyncWithin(BACKGROUND_SYNC_TIMEOUT_MS);
-        }
-      });
+      await mutex.runExclusive(() => advanceRecording()).catch(logFailure('recordFixes'));
       // Later batches wait too, because iOS suspends the app soon after location updates stop.
-      await backgroundSync;
+      await backgroundWork.waitUntilIdle();
       await stopUnusedUpdates();
     },
 

@@ -4,7 +4,7 @@ import type { AccountContext } from '../../runtime/account-context';
 import { getRecord } from '../../store/records';
 import { selectedBoatId } from '../boats/selected-boat';
 import { getLocationProblem } from '../location/location-problem';
-import { saveRecording, type Recording } from './active-recording';
+import { lastStartedTripId, saveRecording, type Recording } from './active-recording';
 import { autoStoppedTripId } from './auto-stop-notice';
 
 /** Starts location updates and saves a new recording. If it rejects, it has done neither. */
@@ -12,14 +12,16 @@ export async function startRecording(context: AccountContext, boatId: string): P
   const { clock, location, generateUuid } = context.services;
   const problem = getLocationProblem(await location.getAccess());
   if (problem) throw new UserFacingError(problem.title);
+  const state = createRecorderState(clock.now());
   const recording: Recording = {
     recordingId: generateUuid(),
     tripId: generateUuid(),
     boatId,
     timezone: clock.getTimeZone(),
-    state: createRecorderState(clock.now()),
+    state,
     sealedChunkCount: 0,
     unsealedPoints: [],
+    weatherDueAt: state.startedAt,
     finish: null,
   };
 
@@ -31,6 +33,7 @@ export async function startRecording(context: AccountContext, boatId: string): P
       }
       selectedBoatId.setValue(transaction, boatId);
       autoStoppedTripId.setValue(transaction, null);
+      lastStartedTripId.setValue(transaction, recording.tripId);
       return saveRecording(context, transaction, recording);
     });
   } catch (error) {

@@ -1,0 +1,35 @@
+import { Q } from '@nozbe/watermelondb';
+import {
+  catchError,
+  defer,
+  distinctUntilChanged,
+  retry,
+  startWith,
+  throwError,
+  type Observable,
+} from 'rxjs';
+import type { Account } from '../../runtime/account';
+import { observeRetryTime } from '../../sync/backoff';
+import type { PhotoKey } from './photo-files';
+
+/** Emits null if the photo cannot be downloaded yet, and keeps trying while subscribed. */
+export function observePhotoUri(
+  { services, photoDownloads }: Account,
+  key: PhotoKey,
+): Observable<string | null> {
+  return defer(() => photoDownloads.getPhotoUri(key)).pipe(
+    catchError((error: unknown) => throwError(() => error).pipe(startWith(null))),
+    retry({ delay: (_error, failureCount) => observeRetryTime(services, failureCount) }),
+    distinctUntilChanged(),
+  );
+}
+
+/** The unsent photos. `error` is the server's message if it has refused one. */
+export function observePhotoUploads({
+  store,
+}: Account): Observable<{ photoId: string; error: string | null }[]> {
+  return store.observeTables(['photo_upload'], async () => {
+    const rows = await store.getRows('photo_upload', Q.where('status', Q.notEq('unverified')));
+    return rows.map(({ id, error }) => ({ photoId: id, error }));
+  });
+}
