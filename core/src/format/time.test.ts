@@ -1,6 +1,14 @@
 import { expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
-import { formatDate, formatDuration, formatElapsed, formatTime, formatTimeRange } from './time';
+import {
+  formatDate,
+  formatDuration,
+  formatElapsed,
+  formatHours,
+  formatMonth,
+  formatTime,
+  formatTimeRange,
+} from './time';
 
 test.each([
   [0, '0 min'],
@@ -54,4 +62,12 @@ test.each([
   ['2024-09-03', 'Tue 3 Sep 2024'],
 ])('the date %s reads "%s"', (localDate, expected) => {
   expect(formatDate(localDate)).toBe(expected);
+});
+
+test('a month is formatted with its name and year', () => {
+  expect(formatMonth('2026-10')).toBe('October 2026');
+});
+
+test('hours are formatted to one decimal', () => {
+  expect(formatHours(5_400_000)).toEqual({ value: '1.5', unit: 'h' });
 });

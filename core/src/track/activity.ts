@@ -1,3 +1,4 @@
+import { bisector } from 'd3-array';
 import { clamp } from 'es-toolkit/math';
 import { attempt } from 'es-toolkit/util';
 import { MINUTE_MS } from '../time/durations';
@@ -28,6 +29,7 @@ export type Activity = readonly Checkpoint[];
 type TripTimes = Pick<Trip, 'startedAt' | 'endedAt'>;
 
 const NO_PROGRESS: Progress = { distanceNm: 0, movingMs: 0 };
+const timeBisector = bisector((checkpoint: Checkpoint) => checkpoint.t);
 
 /** One row for the end of each interval that the trip touches. */
 const ACTIVITY_FORMAT: DeltaFormat<keyof Progress> = {
@@ -72,9 +74,9 @@ export function decodeActivity(trip: TripTimes & Progress & Pick<Trip, 'activity
 }
 
 export function getProgressAt(activity: Activity, t: number): Progress {
-  const index = activity.findLastIndex((checkpoint) => checkpoint.t <= t);
-  const previous = activity[index];
-  const next = activity[index + 1];
+  const nextIndex = timeBisector.right(activity, t);
+  const previous = activity[nextIndex - 1];
+  const next = activity[nextIndex];
   if (!previous) return NO_PROGRESS;
   if (!next) return previous;
 
