@@ -1,4 +1,5 @@
 import { compact, uniq } from 'es-toolkit/array';
+import { isNotNil } from 'es-toolkit/predicate';
 import type { UnitSystem } from '../accounts/user';
 import { UNIT_DEFINITIONS } from '../format/units';
 import { METRES_PER_NM } from '../geo/coordinates';
@@ -19,8 +20,6 @@ const SOURCE_LABELS: Record<Weather['source'], SourceLabel> = {
   estimate: { label: 'Estimated weather', url: null },
 };
 
-const isPresent = <Value>(value: Value | null): value is Value => value !== null;
-
 function getCompassPoint(directionDeg: number): string | undefined {
   const index = Math.round((directionDeg / 360) * COMPASS_POINTS.length);
   return COMPASS_POINTS[index % COMPASS_POINTS.length];
@@ -28,7 +27,7 @@ function getCompassPoint(directionDeg: number): string | undefined {
 
 /** "12", "8–14" or "-2 to 3". Null if every value is null. */
 function formatRange(values: (number | null)[], decimalCount = 0): string | null {
-  const numbers = values.filter(isPresent);
+  const numbers = values.filter(isNotNil);
   if (numbers.length === 0) return null;
   // The round trip through Number turns "-0" into "0".
   const format = (value: number) => Number(value.toFixed(decimalCount)).toFixed(decimalCount);
@@ -40,7 +39,7 @@ function formatRange(values: (number | null)[], decimalCount = 0): string | null
 function formatWindRange(readings: Weather[], units: UnitSystem): string | null {
   const { speedUnit, metresPerUnit } = UNIT_DEFINITIONS[units];
   const convertSpeeds = (speedsKn: (number | null)[]) =>
-    speedsKn.filter(isPresent).map((kn) => Math.round((kn * METRES_PER_NM) / metresPerUnit));
+    speedsKn.filter(isNotNil).map((kn) => Math.round((kn * METRES_PER_NM) / metresPerUnit));
 
   const speeds = convertSpeeds(readings.map(({ windKn }) => windKn));
   if (speeds.length === 0) return null;
@@ -49,7 +48,7 @@ function formatWindRange(readings: Weather[], units: UnitSystem): string | null 
   const gusts = maxGust > maxSpeed ? `, gusts ${maxGust}` : '';
   if (maxSpeed === 0) return gusts ? `Calm${gusts} ${speedUnit}` : 'Calm';
 
-  const directionsDeg = readings.map(({ windDirDeg }) => windDirDeg).filter(isPresent);
+  const directionsDeg = readings.map(({ windDirDeg }) => windDirDeg).filter(isNotNil);
   const points = directionsDeg.map(getCompassPoint);
   const direction = uniq(compact([points[0], points.at(-1)])).join(' to ') || 'Wind';
   return `${direction} ${formatRange(speeds)} ${speedUnit}${gusts}`;
@@ -88,20 +87,20 @@ export function describeWeatherSource(source: Weather['source']): SourceLabel {
   return SOURCE_LABELS[source];
 }
 
-/** The range of a trip's weather: "SW to W 8–14 kn, gusts 18 · Overcast · 12–15 °C". */
-export function summarizeWeather(observations: WeatherObservation[], units: UnitSystem): string {
-  const readings = observations.map(({ weather }) => weather).filter(isPresent);
+/** The range of a trip's weather: ["SW to W 8–14 kn, gusts 18", "Overcast", "12–15 °C"]. */
+export function summarizeWeather(observations: WeatherObservation[], units: UnitSystem): string[] {
+  const readings = observations.map(({ weather }) => weather).filter(isNotNil);
   const parts = compact([formatWindRange(readings, units), ...describeConditions(readings)]);
   if (parts.length === 0) {
     const pressure = formatRange(observations.map(({ barometerHpa }) => barometerHpa));
-    return compact(['No weather recorded', pressure && `Barometer ${pressure} hPa`]).join(' · ');
+    return compact(['No weather recorded', pressure && `Barometer ${pressure} hPa`]);
   }
 
-  const missingCount = observations.length - readings.length;
-  if (missingCount > 0) parts.push(`${missingCount} of ${observations.length} readings missing`);
-  const summary = parts.join(' · ');
-
   const estimateCount = readings.filter(({ source }) => source === 'estimate').length;
-  if (estimateCount === 0) return summary;
-  return `${estimateCount === readings.length ? 'Estimated' : 'Partly estimated'}: ${summary}`;
+  const missingCount = observations.length - readings.length;
+  return compact([
+    estimateCount > 0 && (estimateCount === readings.length ? 'Estimated' : 'Partly estimated'),
+    ...parts,
+    missingCount > 0 && `${missingCount} of ${observations.length} readings missing`,
+  ]);
 }

@@ -14,3 +14,9 @@ test('the image has the requested width', async () => {
 test('text is drawn without system fonts', async () => {
   expect(await renderPng(createSvg('Cowes'), 200)).not.toEqual(await renderPng(createSvg(''), 200));
 });
+
+test('a letter that the font lacks is drawn without its diacritic', async () => {
+  expect(await renderPng(createSvg('Ḩadīd'), 200)).toEqual(
+    await renderPng(createSvg('Hadīd'), 200),
+  );
+});

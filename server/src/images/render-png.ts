@@ -1,15 +1,25 @@
 import { createRequire } from 'node:module';
 import { renderAsync } from '@resvg/resvg-js';
+import sharp from 'sharp';
 
-const FONT_FILE = createRequire(import.meta.url).resolve(
-  '@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf',
-);
+const require = createRequire(import.meta.url);
+const FONT_FILE = require.resolve('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf');
+
+/** Barlow has no glyphs for the diacritics of transliterated names such as "Ḩadīd". */
+function removeUnsupportedDiacritics(text: string): string {
+  return text
+    .replace(/[\u1E00-\u1E9F]/g, (letter) => letter.normalize('NFD'))
+    .replace(/\p{Mark}/gu, '');
+}
 
 /** Renders on the thread pool. All text is set in the bundled font, since a server may have none. */
 export async function renderPng(svg: string, pixelWidth: number): Promise<Buffer> {
-  const image = await renderAsync(svg, {
+  const { pixels, width, height } = await renderAsync(removeUnsupportedDiacritics(svg), {
     fitTo: { mode: 'width', value: pixelWidth },
     font: { loadSystemFonts: false, fontFiles: [FONT_FILE], defaultFontFamily: 'Barlow' },
   });
-  return image.asPng();
+  // resvg's own PNG encoder is synchronous and would block the event loop.
+  return sharp(pixels, { raw: { width, height, channels: 4, premultiplied: true } })
+    .png()
+    .toBuffer();
 }

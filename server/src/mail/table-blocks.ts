@@ -88,7 +88,7 @@ export function createBarChart(bars: Bar[]): MailBlock {
   const getWidthPercent = (amount: number) => Math.ceil((amount / maxAmount) * 100);
   const renderRow = ({ label, value, amount }: Bar) =>
     html`<tr>
-      <td class="muted" width="132" style="${ROW_LABEL_STYLE}">${label}</td>
+      <td class="muted" width="80" style="${ROW_LABEL_STYLE}">${label}</td>
       <td style="border-bottom:${HAIRLINE}">
         <table role="presentation" width="${getWidthPercent(amount)}%" cellspacing="0">
           <tr>
@@ -96,7 +96,7 @@ export function createBarChart(bars: Bar[]): MailBlock {
           </tr>
         </table>
       </td>
-      <td class="text" width="88" align="right" style="${ROW_VALUE_STYLE}">${value}</td>
+      <td class="text" width="108" align="right" style="${ROW_VALUE_STYLE}">${value}</td>
     </tr>`;
   return createTableBlock(bars.map(renderRow), bars);
 }

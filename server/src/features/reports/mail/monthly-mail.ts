@@ -11,6 +11,13 @@ import { createBarChart, createList, createReadouts } from '../../../mail/table-
 import { createTripChart } from './trip-chart';
 import { createUnsubscribeFooter } from './unsubscribe-footer';
 
+/** "Sun 25". A date without a time is parsed as UTC. */
+const DAY_FORMAT = new Intl.DateTimeFormat('en-GB', {
+  weekday: 'short',
+  day: 'numeric',
+  timeZone: 'UTC',
+});
+
 interface MonthlyMailOptions {
   report: MonthReport;
   units: UnitSystem;
@@ -54,7 +61,7 @@ function createDayChart({ days }: MonthReport): MailBlock {
   const activeDays = days.filter(({ durationMs }) => durationMs > 0);
   return createBarChart(
     activeDays.map(({ date, durationMs }) => ({
-      label: formatDate(date),
+      label: DAY_FORMAT.format(new Date(date)),
       value: formatDuration(durationMs),
       amount: durationMs,
     })),

@@ -51,7 +51,7 @@ function createTripDetails(log: TripLog, units: UnitSystem, mailDate: string): M
   const details = [
     { label: 'Departed', value: formatEndpoint(trip.startedAt, start) },
     { label: 'Arrived', value: formatEndpoint(trip.endedAt, end) },
-    { label: 'Weather', value: summarizeWeather(getObservations(entries), units) },
+    { label: 'Weather', value: summarizeWeather(getObservations(entries), units).join('\n') },
     { label: 'Notes', value: formatNotes(log) },
     {
       label: 'Photos',
