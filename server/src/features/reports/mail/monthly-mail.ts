@@ -1,6 +1,12 @@
+import { maxBy } from 'es-toolkit/array';
 import type { UnitSystem } from '@boat-logging/core/accounts/user';
 import { formatCount } from '@boat-logging/core/format/count';
-import { formatDate, formatDuration, formatMonth } from '@boat-logging/core/format/time';
+import {
+  formatDate,
+  formatDuration,
+  formatHours,
+  formatMonth,
+} from '@boat-logging/core/format/time';
 import { formatDistance, joinMeasurement } from '@boat-logging/core/format/units';
 import type { MonthReport, ReportTotals } from '@boat-logging/core/reports/month-report';
 import { getLocalDate } from '@boat-logging/core/time/time-zone';
@@ -25,7 +31,7 @@ interface MonthlyMailOptions {
 }
 
 const getEngineLabel = ({ isEngineEstimate }: ReportTotals) =>
-  isEngineEstimate ? 'Engine (est.)' : 'Engine';
+  isEngineEstimate ? 'Engine estimate' : 'Engine';
 
 function createTotals(totals: ReportTotals, units: UnitSystem): MailBlock {
   return createReadouts([
@@ -34,8 +40,8 @@ function createTotals(totals: ReportTotals, units: UnitSystem): MailBlock {
       { label: 'Distance', ...formatDistance(totals.distanceNm, units) },
     ],
     [
-      { label: 'On the water', value: formatDuration(totals.durationMs) },
-      { label: getEngineLabel(totals), value: formatDuration(totals.engineMs) },
+      { label: 'Hours', ...formatHours(totals.durationMs) },
+      { label: getEngineLabel(totals), ...formatHours(totals.engineMs) },
     ],
   ]);
 }
@@ -45,10 +51,10 @@ function describeTotals(totals: ReportTotals, units: UnitSystem): string {
   const usage = [
     formatCount(totals.tripCount, 'trip'),
     distance,
-    formatDuration(totals.durationMs),
+    joinMeasurement(formatHours(totals.durationMs)),
   ].join(' · ');
   if (totals.engineMs === 0) return usage;
-  return `${usage}\n${getEngineLabel(totals)} ${formatDuration(totals.engineMs)}`;
+  return `${usage}\n${getEngineLabel(totals)} ${joinMeasurement(formatHours(totals.engineMs))}`;
 }
 
 function createBoatList({ boats }: MonthReport, units: UnitSystem): MailBlock {
@@ -73,7 +79,7 @@ async function createLongestTripSections(
   { trips }: MonthReport,
   units: UnitSystem,
 ): Promise<MailBlock[][]> {
-  const [longest] = trips.toSorted((first, second) => second.distanceNm - first.distanceNm);
+  const longest = maxBy(trips, ({ trip }) => trip.distanceNm);
   if (!longest) return [];
   const { trip } = longest;
   const date = formatDate(getLocalDate(trip.startedAt, trip.timezone));
@@ -91,7 +97,7 @@ export async function renderMonthlyMail(options: MonthlyMailOptions): Promise<Ma
   return renderMail(`Your log for ${month}: ${formatCount(tripCount, 'trip')}, ${distance}`, {
     title: month,
     subtitle: 'Your month on the water',
-    preheader: `${formatDuration(durationMs)} on the water, by boat and by day.`,
+    preheader: `${joinMeasurement(formatHours(durationMs))} on the water, by boat and by day.`,
     sections: [
       [createTotals(report.totals, units)],
       [createHeading('Boats'), createBoatList(report, units)],

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { UnitSystem } from '@boat-logging/core/accounts/user';
 import { formatCount } from '@boat-logging/core/format/count';
 import { formatDate, formatDuration } from '@boat-logging/core/format/time';
@@ -27,8 +28,8 @@ function createWeatherCredits(trips: TripLog[]): MailBlock[] {
 
 export async function renderNightlyMail(options: NightlyMailOptions): Promise<MailContent> {
   const { date, units, trips, unsubscribeUrl } = options;
-  const distanceNm = trips.reduce((sum, { trip }) => sum + trip.distanceNm, 0);
-  const durationMs = trips.reduce((sum, { trip }) => sum + trip.endedAt - trip.startedAt, 0);
+  const distanceNm = sumBy(trips, ({ trip }) => trip.distanceNm);
+  const durationMs = sumBy(trips, ({ trip }) => trip.endedAt - trip.startedAt);
   const distance = joinMeasurement(formatDistance(distanceNm, units));
   const boatNames = new Intl.ListFormat('en-GB').format(
     new Set(trips.map(({ boat }) => boat.name)),

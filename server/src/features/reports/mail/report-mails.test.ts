@@ -107,13 +107,13 @@ describe('the monthly mail', () => {
 
   test('lists each boat with its engine estimate', async () => {
     expect((await renderMonth()).text).toContain(
-      'Tern: 1 trip · 6.0 nm · 1 h\n  Engine (est.) 30 min',
+      'Tern: 1 trip · 6.0 nm · 1.0 h\n  Engine estimate 0.5 h',
     );
   });
 
   test('does not call a typed engine time an estimate', async () => {
-    const { text } = await renderMonth([{ ...TRIP, engineMs: 600_000 }]);
-    expect(text).toContain('Engine: 10 min');
+    const { text } = await renderMonth([{ ...TRIP, engineMs: 720_000 }]);
+    expect(text).toContain('Engine: 0.2 h');
   });
 
   test('lists only the days with trips', async () => {
