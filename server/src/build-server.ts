@@ -3,8 +3,11 @@ import { PUSH_MAX_BYTES } from '@boat-logging/core/sync/routes';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { registerAccountRoutes } from './features/accounts/routes';
 import { authenticateUser } from './features/accounts/sessions';
+import { registerPhotoRoutes } from './features/photos/routes';
+import { registerUnsubscribeRoutes } from './features/reports/unsubscribe-routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerTripRoutes } from './features/trips/routes';
+import { registerWeatherRoutes } from './features/weather/routes';
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { createRouteRegistrar } from './http/register-route';
@@ -12,7 +15,7 @@ import { createNotFoundError } from './http/request-error';
 import { registerStatusRoutes } from './http/status-routes';
 import type { ServerServices } from './services';
 
-/** Long enough to receive the largest body over a 30 kbit/s link. */
+/** Long enough to receive the largest push, or a compressed photo, over a 30 kbit/s link. */
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** The instance is neither ready nor listening, so an entry point can still add plugins. */
@@ -32,6 +35,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
 
   await registerOpenApi(server);
   registerStatusRoutes(server, services);
+  registerUnsubscribeRoutes(server, services);
 
   const registerRoute = createRouteRegistrar(server, (header) =>
     authenticateUser(services, header),
@@ -39,5 +43,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   registerAccountRoutes(registerRoute, services);
   registerSyncRoutes(registerRoute, services);
   registerTripRoutes(registerRoute, services);
+  registerPhotoRoutes(registerRoute, services);
+  registerWeatherRoutes(registerRoute, services);
   return server;
 }

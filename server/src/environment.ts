@@ -4,11 +4,19 @@ import { StringEnum } from '@boat-logging/core/api/primitives';
 
 const LogLevel = StringEnum(['silent', 'error', 'warn', 'info', 'debug', 'trace']);
 
+/** No credentials, query or fragment, because paths are appended to it. */
+const BaseUrl = Type.String({ pattern: '^https?://[^\\s/?#@]+(/[^\\s?#]*)?$' });
+
 const Environment = Type.Object({
   DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://' }),
   AUTH_SECRET: Type.String({ minLength: 32 }),
   SMTP_URL: Type.String({ pattern: '^smtps?://' }),
   MAIL_FROM: Type.String({ pattern: '@' }),
+  PUBLIC_URL: BaseUrl,
+  STORAGE_DIR: Type.String({ minLength: 1 }),
+  WEATHER_URL: { ...BaseUrl, default: 'https://api.open-meteo.com' },
+  MARINE_WEATHER_URL: { ...BaseUrl, default: 'https://marine-api.open-meteo.com' },
+  WEATHER_API_KEY: Type.Optional(Type.String()),
   HOST: Type.String({ default: '0.0.0.0' }),
   PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 3000 }),
   TRUSTED_PROXIES: Type.Optional(Type.String()),

@@ -1,13 +1,16 @@
 import closeWithGrace from 'close-with-grace';
+import { trimEnd } from 'es-toolkit/string';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import { buildServer } from './build-server';
 import { connectDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
 import { readEnvironment } from './environment';
+import { createOpenMeteoSource } from './features/weather/open-meteo-source';
 import { startJobs } from './jobs/start-jobs';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtp-mailer';
 import type { Clock, ServerServices } from './services';
+import { createDiskFileStorage } from './storage/disk-file-storage';
 
 /** Under the 30 s that container platforms commonly allow before SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
@@ -21,10 +24,19 @@ async function startServer(): Promise<void> {
     clock: systemClock,
     realClock: systemClock,
     mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    weather: createOpenMeteoSource({
+      forecastUrl: trimEnd(environment.WEATHER_URL, '/'),
+      marineUrl: trimEnd(environment.MARINE_WEATHER_URL, '/'),
+      apiKey: environment.WEATHER_API_KEY,
+      realClock: systemClock,
+      logger,
+    }),
+    fileStorage: createDiskFileStorage(environment.STORAGE_DIR),
     logger,
     settings: {
       databaseUrl: environment.DATABASE_URL,
       authSecret: environment.AUTH_SECRET,
+      publicUrl: trimEnd(environment.PUBLIC_URL, '/'),
       trustedProxies: environment.TRUSTED_PROXIES,
     },
   };

@@ -8,6 +8,7 @@ import { trackMigration } from './migrations/0005-track';
 import { tripsMigration } from './migrations/0006-trips';
 import { photosMigration } from './migrations/0007-photos';
 import { logEntriesMigration } from './migrations/0008-log-entries';
+import { mailMigration } from './migrations/0009-mail';
 
 // Listed statically because the server is bundled. They run in the order of their names.
 const migrations: Record<string, Migration> = {
@@ -19,6 +20,7 @@ const migrations: Record<string, Migration> = {
   '0006-trips': tripsMigration,
   '0007-photos': photosMigration,
   '0008-log-entries': logEntriesMigration,
+  '0009-mail': mailMigration,
 };
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it migrates. */

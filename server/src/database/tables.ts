@@ -4,6 +4,7 @@ import type { Boat } from '@boat-logging/core/boats/boat';
 import type { LogEntry } from '@boat-logging/core/log-entries/log-entry';
 import type { EntityName } from '@boat-logging/core/sync/entities';
 import type { Trip } from '@boat-logging/core/trips/trip';
+import type { QueuedMail } from '../features/mail-queue/queued-mail';
 
 export interface UserRow extends Omit<UserSettings, 'nightlyEmail'> {
   id: string;
@@ -13,6 +14,8 @@ export interface UserRow extends Omit<UserSettings, 'nightlyEmail'> {
   passwordHash: string | null;
   /** Null until the user chooses. */
   nightlyEmail: boolean | null;
+  /** When the nightly and monthly emails were last turned on. Null while they are off. */
+  reportsEnabledAt: number | null;
   createdAt: number;
 }
 
@@ -87,6 +90,18 @@ export interface PhotoRow {
   expiresAt: number;
 }
 
+/** A trip that is waiting for its nightly mail, or is in the one that `mailId` names. */
+export interface TripMailRow {
+  tripId: string;
+  userId: string;
+  /** The local date of departure, as "2026-10-25". */
+  date: string;
+  /** The lower bound of `dueAt` in any time zone. */
+  notBefore: number;
+  dueAt: number;
+  mailId: string | null;
+}
+
 /** Names are snake case in PostgreSQL. Times are epoch milliseconds, taken from a `Clock`. */
 export interface Tables {
   users: UserRow;
@@ -106,4 +121,6 @@ export interface Tables {
   tripRanges: TripRangeRow;
   photos: PhotoRow;
   logEntries: LogEntry & { boatId: string; photoId: string | null };
+  queuedMails: QueuedMail;
+  tripMails: TripMailRow;
 }

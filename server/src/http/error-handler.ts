@@ -2,8 +2,14 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorBody } from '@boat-logging/core/api/route';
 import { INTERNAL_ERROR_BODY, RequestError } from './request-error';
 
+const BYTES_PER_MB = 1024 * 1024;
+
 function sendErrorBody(reply: FastifyReply, body: ErrorBody): void {
   reply.status(body.statusCode).send(body);
+}
+
+function describeBodyLimit({ routeOptions }: FastifyRequest): string {
+  return `This is too large to upload, the limit is ${routeOptions.bodyLimit / BYTES_PER_MB} MB`;
 }
 
 export function handleError(
@@ -16,8 +22,9 @@ export function handleError(
     return;
   }
   // Fastify's own refusals: malformed JSON, an oversized body, an unsupported content type.
-  const { statusCode = 500, message } = error;
+  const { statusCode = 500 } = error;
   if (statusCode < 500) {
+    const message = statusCode === 413 ? describeBodyLimit(request) : error.message;
     sendErrorBody(reply, { statusCode, code: 'invalid_request', message });
     return;
   }

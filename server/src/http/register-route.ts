@@ -1,10 +1,12 @@
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyRequest, FastifySchema, RouteOptions } from 'fastify';
+import { Bytes } from '@boat-logging/core/api/primitives';
 import {
   ErrorBody,
   type Route,
   type RouteInput,
   type RouteResponse,
 } from '@boat-logging/core/api/route';
+import { registerRawBodyScope } from './raw-body-scope';
 import { compileJsonValidator, compileUrlValidator } from './validation';
 
 export type RouteRequest<R extends Route> = RouteInput<R> & {
@@ -12,13 +14,23 @@ export type RouteRequest<R extends Route> = RouteInput<R> & {
   userId: R extends { isPublic: true } ? null : string;
 };
 
+interface HttpOptions {
+  /** In bytes. It replaces the server's default. */
+  bodyLimit?: number;
+  /** Never sent with an error. */
+  successHeaders?: Record<string, string>;
+}
+
 export type RegisterRoute = <R extends Route>(
   route: R,
   handleRequest: (request: RouteRequest<R>) => Promise<RouteResponse<R>>,
+  options?: HttpOptions,
 ) => void;
 
 /** Resolves to the user's id, or rejects with a 401. */
 type Authenticate = (authorizationHeader: string | undefined) => Promise<string>;
+
+const BYTES_RESPONSE = { content: { '*/*': { schema: Bytes } } };
 
 function getFastifySchema(route: Route): FastifySchema {
   return {
@@ -28,7 +40,11 @@ function getFastifySchema(route: Route): FastifySchema {
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
-    response: { 200: route.response, default: ErrorBody },
+    ...(route.body === Bytes && { consumes: ['*/*'] }),
+    response: {
+      200: route.response === Bytes ? BYTES_RESPONSE : route.response,
+      default: ErrorBody,
+    },
   };
 }
 
@@ -39,6 +55,7 @@ export function createRouteRegistrar(
 ): RegisterRoute {
   server.decorateRequest('userId', null);
   server.setValidatorCompiler<object>(({ schema, httpPart }) => {
+    if (schema === Bytes) return () => true;
     const validate =
       httpPart === 'body' ? compileJsonValidator(schema) : compileUrlValidator(schema);
     return (value: unknown) => {
@@ -51,19 +68,23 @@ export function createRouteRegistrar(
     request.setDecorator('userId', await authenticate(request.headers.authorization));
   }
 
-  return (route, handleRequest) => {
-    server.route({
+  return (route, handleRequest, { bodyLimit, successHeaders = {} } = {}) => {
+    const routeOptions: RouteOptions = {
       method: route.method,
       url: route.url,
       schema: getFastifySchema(route),
+      bodyLimit,
       // onRequest runs before the body is read, so an anonymous client costs no parsing.
       onRequest: route.isPublic ? [] : [requireUser],
-      handler: (request) => {
+      handler: async (request, reply) => {
         const { params, query, body, ip: ipAddress } = request;
         const userId = request.getDecorator<string | null>('userId');
         const validated: unknown = { params, query, body, ipAddress, userId };
-        return handleRequest(validated as RouteRequest<typeof route>);
+        const response = await handleRequest(validated as RouteRequest<typeof route>);
+        return reply.headers(successHeaders).send(response);
       },
-    });
+    };
+    if (route.body === Bytes) registerRawBodyScope(server, (scope) => scope.route(routeOptions));
+    else server.route(routeOptions);
   };
 }

@@ -1,16 +1,28 @@
+import { sendQueuedMails } from '../features/mail-queue/send-queued-mails';
+import { purgePhotos } from '../features/photos/photo-files';
+import { enqueueNightlyMails } from '../features/reports/nightly-schedule';
 import type { ServerServices } from '../services';
 import { purgeExpiredRows } from './purge-expired-rows';
 
+/** `signal` aborts at shutdown. */
+type PeriodicTask = (services: ServerServices, signal?: AbortSignal) => Promise<void>;
+
 /** Each task queries for what is due, so it tolerates missed, repeated and overlapping runs. */
-const periodicTasks: Record<string, (services: ServerServices) => Promise<void>> = {
+const periodicTasks: Record<string, PeriodicTask> = {
   purgeExpiredRows,
+  purgePhotos,
+  enqueueNightlyMails,
+  sendQueuedMails,
 };
 
 /** Runs every task once. A failure is logged and does not stop the remaining tasks. */
-export async function runPeriodicTasks(services: ServerServices): Promise<void> {
+export async function runPeriodicTasks(
+  services: ServerServices,
+  signal?: AbortSignal,
+): Promise<void> {
   for (const [taskName, runTask] of Object.entries(periodicTasks)) {
     try {
-      await runTask(services);
+      await runTask(services, signal);
     } catch (err) {
       services.logger.error({ err, taskName }, 'Periodic task failed');
     }

@@ -9,11 +9,15 @@ const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'tra
 export function startJobs(services: ServerServices): Promise<Runner> {
   return run({
     connectionString: services.settings.databaseUrl,
-    maxPoolSize: 2,
+    // A run that is waiting on a slow mail must not delay the next minute's run.
+    concurrency: 2,
+    maxPoolSize: 3,
     noHandleSignals: true,
     logger: new WorkerLogger(() => (level, message) => services.logger[LOG_LEVELS[level]](message)),
     // max=1 disables retries: the next minute's run does the same work.
     crontab: '* * * * * runPeriodicTasks ?max=1',
-    taskList: { runPeriodicTasks: () => runPeriodicTasks(services) },
+    taskList: {
+      runPeriodicTasks: (_payload, { abortSignal }) => runPeriodicTasks(services, abortSignal),
+    },
   });
 }

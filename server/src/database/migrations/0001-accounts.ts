@@ -11,6 +11,7 @@ export const accountsMigration: Migration = {
         display_name text not null,
         visibility text not null,
         nightly_email boolean,
+        reports_enabled_at bigint,
         auto_stop boolean not null,
         auto_stop_minutes integer not null,
         units text not null,

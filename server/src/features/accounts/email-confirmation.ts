@@ -2,7 +2,6 @@ import { DatabaseError } from 'pg';
 import { normalizeEmail } from '@boat-logging/core/accounts/credentials';
 import type { accountRoutes } from '@boat-logging/core/accounts/routes';
 import type { User } from '@boat-logging/core/accounts/user';
-import type { Database } from '../../database/connect';
 import type { UserRow } from '../../database/tables';
 import type { RouteRequest } from '../../http/register-route';
 import { createFieldError } from '../../http/request-error';
@@ -12,7 +11,11 @@ import { getConfirmationLimits } from './account-limits';
 import { createInvalidCodeError, issueCode, redeemCode } from './one-time-codes';
 import { createEmailTakenError, getUserRow, lockUser, toUser, updateUser } from './users';
 
-async function correctEmail(database: Database, userId: string, email: string): Promise<UserRow> {
+async function correctEmail(
+  { database, clock }: ServerServices,
+  userId: string,
+  email: string,
+): Promise<UserRow> {
   try {
     return await database.transaction().execute(async (transaction) => {
       const user = await lockUser(transaction, userId);
@@ -20,7 +23,7 @@ async function correctEmail(database: Database, userId: string, email: string): 
       if (user.emailConfirmedAt !== null) {
         throw createFieldError('email', "Email can't be changed once it is confirmed");
       }
-      return updateUser(transaction, userId, { email });
+      return updateUser(transaction, userId, { email }, clock.now());
     });
   } catch (error) {
     const isTaken = error instanceof DatabaseError && error.constraint === 'users_email_unique';
@@ -33,7 +36,7 @@ export async function requestEmailConfirmation(
   { body, userId, ipAddress }: RouteRequest<typeof accountRoutes.requestEmailConfirmation>,
 ): Promise<User> {
   await countAttempt(services, getConfirmationLimits(userId));
-  const user = await correctEmail(services.database, userId, normalizeEmail(body.email));
+  const user = await correctEmail(services, userId, normalizeEmail(body.email));
   if (user.emailConfirmedAt === null) {
     await issueCode(services, { email: user.email, purpose: 'confirmEmail' }, ipAddress);
   }
@@ -53,7 +56,7 @@ export async function confirmEmail(
     // The address may have been changed since the code was checked.
     const lockedUser = await lockUser(transaction, userId);
     if (lockedUser.email !== user.email) throw createInvalidCodeError();
-    const emailConfirmedAt = services.clock.now();
-    return toUser(await updateUser(transaction, userId, { emailConfirmedAt }));
+    const now = services.clock.now();
+    return toUser(await updateUser(transaction, userId, { emailConfirmedAt: now }, now));
   });
 }

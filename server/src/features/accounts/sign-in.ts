@@ -81,7 +81,7 @@ export async function signInWithCode(
     if (user.emailConfirmedAt === null || passwordHash !== null) {
       await revokeUserSessions(transaction, user.id);
       const emailConfirmedAt = user.emailConfirmedAt ?? now;
-      user = await updateUser(transaction, user.id, { passwordHash, emailConfirmedAt });
+      user = await updateUser(transaction, user.id, { passwordHash, emailConfirmedAt }, now);
     }
     return createSession(services, transaction, user);
   });

@@ -3,6 +3,8 @@ import { AUTO_STOP_MINUTES, type User } from '@boat-logging/core/accounts/user';
 import type { Database, DatabaseTransaction } from '../../database/connect';
 import type { UserRow } from '../../database/tables';
 import { createFieldError, type RequestError } from '../../http/request-error';
+import { rescheduleMonthlyMails } from '../reports/monthly-schedule';
+import { rescheduleNightlyMails, scheduleEarlierTrips } from '../reports/nightly-schedule';
 import { lockScope, recordChange } from '../sync/scopes';
 
 type NewUser = Pick<UserRow, 'email' | 'passwordHash' | 'createdAt'> &
@@ -76,17 +78,30 @@ export async function insertUser(
   return row;
 }
 
-/** The caller holds the lock of the user's scope. */
+/** Also updates the user's mail schedule. The caller holds the lock of the user's scope. */
 export async function updateUser(
   transaction: DatabaseTransaction,
   id: string,
   values: Partial<UserRow>,
+  now: number,
 ): Promise<UserRow> {
-  await recordChange(transaction, { scopeId: id, entity: 'user', entityId: id });
-  return transaction
+  const previous = await getUserRow(transaction, id);
+  const isSubscribed = toUser({ ...previous, ...values }).nightlyEmail;
+  const reportsEnabledAt = isSubscribed ? (previous.reportsEnabledAt ?? now) : null;
+  const user = await transaction
     .updateTable('users')
-    .set(values)
+    .set({ ...values, reportsEnabledAt })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  await recordChange(transaction, { scopeId: id, entity: 'user', entityId: id });
+
+  if (isSubscribed && previous.reportsEnabledAt === null) {
+    await scheduleEarlierTrips(transaction, user, now);
+  }
+  if (user.timezone !== previous.timezone) {
+    await rescheduleNightlyMails(transaction, user);
+    await rescheduleMonthlyMails(transaction, user);
+  }
+  return user;
 }

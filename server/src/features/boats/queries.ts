@@ -21,3 +21,7 @@ export async function getMemberRoles(database: Database, boatId: string) {
     .execute();
   return new Map(members.map(({ userId, role }) => [userId, role]));
 }
+
+export function selectMemberBoatIds(database: Database, userId: string) {
+  return database.selectFrom('boatMembers').select('boatId').where('userId', '=', userId);
+}

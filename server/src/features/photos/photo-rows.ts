@@ -22,6 +22,23 @@ export function findPhoto(database: Database, id: string): Promise<PhotoRow | un
   return database.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+export function lockPhoto(transaction: DatabaseTransaction, id: string): Promise<PhotoRow> {
+  return transaction
+    .selectFrom('photos')
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+export async function setPhotoStatus(
+  transaction: DatabaseTransaction,
+  id: string,
+  status: PhotoRow['status'],
+): Promise<void> {
+  await transaction.updateTable('photos').set({ status }).where('id', '=', id).execute();
+}
+
 /** Adds a reference from a record of `userId`. The photo may be uploaded before or after. */
 export async function retainPhoto(
   transaction: DatabaseTransaction,

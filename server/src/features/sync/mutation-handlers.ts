@@ -10,6 +10,8 @@ export interface MutationContext {
   /** Holds the lock of the mutation's scope. */
   transaction: DatabaseTransaction;
   userId: string;
+  /** The time on the server's `clock`. */
+  now: number;
   /** True if nothing was ever written to the mutation's scope. */
   isNewScope: boolean;
 }

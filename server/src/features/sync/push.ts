@@ -57,14 +57,18 @@ async function getStoredOutcome(
 }
 
 /** The outcome and the change commit together, which makes a push exactly-once. */
-function applyEntry(database: Database, userId: string, entry: OutboxEntry): Promise<PushOutcome> {
+function applyEntry(
+  { database, clock }: ServerServices,
+  userId: string,
+  entry: OutboxEntry,
+): Promise<PushOutcome> {
   return database.transaction().execute(async (transaction) => {
     const { isNewScope } = await lockScope(transaction, entry.scopeId);
     const isNewEntry = await insertOutcome(transaction, { userId, entryId: entry.id, error: null });
     if (!isNewEntry) return getStoredOutcome(transaction, userId, entry.id);
 
     const mutation = parseMutation(entry);
-    const context = { transaction, userId, isNewScope };
+    const context = { transaction, userId, now: clock.now(), isNewScope };
     if (!(await canMutate(context, mutation))) throw createForbiddenError();
     if (!isEmptyUpdate(mutation)) await applyMutation(context, mutation);
     return { id: entry.id, status: 'applied' };
@@ -72,31 +76,34 @@ function applyEntry(database: Database, userId: string, entry: OutboxEntry): Pro
 }
 
 async function applyOrRejectEntry(
-  database: Database,
+  services: ServerServices,
   userId: string,
   entry: OutboxEntry,
 ): Promise<PushOutcome> {
   try {
-    return await applyEntry(database, userId, entry);
+    return await applyEntry(services, userId, entry);
   } catch (error) {
     if (!(error instanceof RequestError)) throw error;
     // The transaction has rolled back. A concurrent repeat may have stored its outcome first.
-    await insertOutcome(database, { userId, entryId: entry.id, error: error.body });
-    return getStoredOutcome(database, userId, entry.id);
+    await insertOutcome(services.database, { userId, entryId: entry.id, error: error.body });
+    return getStoredOutcome(services.database, userId, entry.id);
   }
 }
 
 export async function pushEntries(
-  { database, logger }: ServerServices,
+  services: ServerServices,
   userId: string,
   entries: OutboxEntry[],
 ): Promise<PushOutcome[]> {
   const outcomes: PushOutcome[] = [];
   for (const entry of entries) {
     try {
-      outcomes.push(await applyOrRejectEntry(database, userId, entry));
+      outcomes.push(await applyOrRejectEntry(services, userId, entry));
     } catch (err) {
-      logger.error({ err, entryId: entry.id, mutationName: entry.name }, 'Outbox entry failed');
+      services.logger.error(
+        { err, entryId: entry.id, mutationName: entry.name },
+        'Outbox entry failed',
+      );
       outcomes.push({ id: entry.id, status: 'failed', error: INTERNAL_ERROR_BODY });
       // Later entries may depend on this one, and would be rejected for good without it.
       break;

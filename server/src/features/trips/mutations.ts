@@ -1,7 +1,10 @@
 import type { Trip } from '@boat-logging/core/trips/trip';
 import type { DatabaseTransaction } from '../../database/connect';
 import { createFieldError, createNotFoundError } from '../../http/request-error';
+import { getUserRow } from '../accounts/users';
 import { deleteLogEntries } from '../log-entries/mutations';
+import { scheduleMonthlyMails } from '../reports/monthly-schedule';
+import { scheduleNightlyMail } from '../reports/nightly-schedule';
 import type { MutationHandlers } from '../sync/mutation-handlers';
 import { hasRecordedChange, recordChange, recordDeletion } from '../sync/scopes';
 import { deleteUnusedRecordings, lockRecordings } from '../track/recordings';
@@ -54,7 +57,7 @@ export async function deleteTrips(
 }
 
 export const tripMutationHandlers = {
-  async 'trip.create'({ transaction }, { scopeId, entityId, fields }) {
+  async 'trip.create'({ transaction, userId, now }, { scopeId, entityId, fields }) {
     // A re-sent create: the trip exists, or has been deleted.
     if (await hasRecordedChange(transaction, { scopeId, entity: 'trip', entityId })) return;
     if (fields.endedAt < fields.startedAt) {
@@ -76,6 +79,10 @@ export const tripMutationHandlers = {
       .execute();
     await transaction.insertInto('tripRanges').values(rangeRows).execute();
     await recordChange(transaction, { scopeId, entity: 'trip', entityId });
+
+    const trip = { ...fields, id: entityId };
+    await scheduleNightlyMail(transaction, await getUserRow(transaction, userId), trip, now);
+    await scheduleMonthlyMails(transaction, trip, now);
   },
 
   async 'trip.update'({ transaction }, { scopeId, entityId, fields }) {

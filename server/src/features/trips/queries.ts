@@ -2,7 +2,8 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import type { Database } from '../../database/connect';
 
-export function loadTrips(database: Database, ids: string[]): Promise<Trip[]> {
+/** Selects the columns of a `Trip`. */
+export function selectTrips(database: Database) {
   return database
     .selectFrom('trips')
     .selectAll()
@@ -14,7 +15,9 @@ export function loadTrips(database: Database, ids: string[]): Promise<Trip[]> {
           .whereRef('tripId', '=', 'trips.id')
           .orderBy('index'),
       ).as('ranges'),
-    )
-    .where('id', 'in', ids)
-    .execute();
+    );
+}
+
+export function loadTrips(database: Database, ids: string[]): Promise<Trip[]> {
+  return selectTrips(database).where('id', 'in', ids).execute();
 }

@@ -1,0 +1,32 @@
+import { getTripEntries } from '@boat-logging/core/log-entries/trip-entries';
+import type { Database } from '../database/connect';
+import { matchAnyId } from '../database/match-any-id';
+import type { PhotoRow } from '../database/tables';
+import { selectMemberBoatIds } from '../features/boats/queries';
+import { selectLogEntries } from '../features/log-entries/queries';
+import { selectTrips } from '../features/trips/queries';
+
+async function isOnVisibleTrip(
+  database: Database,
+  userId: string,
+  photoId: string,
+): Promise<boolean> {
+  const entries = await selectLogEntries(database).where('photoId', '=', photoId).execute();
+  const tripIds = database
+    .selectFrom('tripRanges')
+    .select('tripId')
+    .where('recordingId', '=', matchAnyId(entries.map((entry) => entry.recordingId)));
+  const trips = await selectTrips(database)
+    .where('id', 'in', tripIds)
+    .where('boatId', 'in', selectMemberBoatIds(database, userId))
+    .execute();
+  return trips.some((trip) => getTripEntries(trip, entries).length > 0);
+}
+
+export async function canViewPhoto(
+  database: Database,
+  userId: string,
+  photo: PhotoRow,
+): Promise<boolean> {
+  return photo.userId === userId || isOnVisibleTrip(database, userId, photo.id);
+}

@@ -1,0 +1,24 @@
+/** What each kind of mail needs in order to be composed when it is sent. */
+interface MailPayloads {
+  nightlyReport: { date: string };
+  monthlyReport: { month: string };
+}
+
+export type MailKind = keyof MailPayloads;
+
+export interface QueuedMail<Kind extends MailKind = MailKind> {
+  id: string;
+  /** The user that the mail is to or about. */
+  userId: string;
+  kind: Kind;
+  payload: MailPayloads[Kind];
+  /** Unique per user and kind, unless it is null. */
+  idempotencyKey: string | null;
+  status: 'pending' | 'sent' | 'skipped';
+  /** The time of the next attempt, on `clock`. */
+  dueAt: number;
+  /** No other process attempts the mail before this time, on `realClock`. */
+  leaseExpiresAt: number;
+  attemptCount: number;
+  rejectionCount: number;
+}

@@ -1,0 +1,78 @@
+import { getTripEntries } from '@boat-logging/core/log-entries/trip-entries';
+import { buildMonthReport, getMonthRange } from '@boat-logging/core/reports/month-report';
+import type { Database } from '../../database/connect';
+import { matchAnyId } from '../../database/match-any-id';
+import type { Trip } from '@boat-logging/core/trips/trip';
+import type { Mail } from '../../mail/mailer';
+import type { ServerServices } from '../../services';
+import { getUserRow } from '../accounts/users';
+import { loadBoats, selectMemberBoatIds } from '../boats/queries';
+import { selectLogEntries } from '../log-entries/queries';
+import type { QueuedMail } from '../mail-queue/queued-mail';
+import { selectTrips } from '../trips/queries';
+import { getMonthlyDueAt } from './due-times';
+import { renderMonthlyMail } from './mail/monthly-mail';
+import { renderNightlyMail } from './mail/nightly-mail';
+import { shouldMailTrip } from './nightly-schedule';
+import { getUnsubscribeUrl } from './unsubscribe-token';
+
+function loadTripBoats(database: Database, trips: Trip[]) {
+  return loadBoats(database, [...new Set(trips.map((trip) => trip.boatId))]);
+}
+
+async function loadTripLogs(database: Database, trips: Trip[]) {
+  const boats = await loadTripBoats(database, trips);
+  const recordingIds = trips.flatMap((trip) => trip.ranges.map((range) => range.recordingId));
+  const entries = await selectLogEntries(database)
+    .where('recordingId', '=', matchAnyId(recordingIds))
+    .execute();
+  return trips.map((trip) => {
+    const boat = boats.find(({ id }) => id === trip.boatId);
+    if (!boat) throw new Error(`Boat ${trip.boatId} was deleted while its mail was composed`);
+    return { trip, boat, entries: getTripEntries(trip, entries) };
+  });
+}
+
+export async function composeNightlyMail(
+  services: ServerServices,
+  { id: mailId, userId, payload: { date } }: QueuedMail<'nightlyReport'>,
+): Promise<Mail | null> {
+  const { database } = services;
+  const user = await getUserRow(database, userId);
+  const tripIds = database.selectFrom('tripMails').select('tripId').where('mailId', '=', mailId);
+  const claimedTrips = await selectTrips(database)
+    .where('id', 'in', tripIds)
+    .orderBy('startedAt')
+    .execute();
+  // The user may have unsubscribed since the trips were scheduled.
+  const mailedTrips = claimedTrips.filter((trip) => shouldMailTrip(user, trip));
+  if (mailedTrips.length === 0) return null;
+
+  const trips = await loadTripLogs(database, mailedTrips);
+  const unsubscribeUrl = getUnsubscribeUrl(services, userId);
+  const content = await renderNightlyMail({ date, units: user.units, trips, unsubscribeUrl });
+  return { ...content, to: user.email, unsubscribeUrl };
+}
+
+export async function composeMonthlyMail(
+  services: ServerServices,
+  { userId, payload: { month } }: QueuedMail<'monthlyReport'>,
+): Promise<Mail | null> {
+  const { database } = services;
+  const { email, units, timezone: timeZone, reportsEnabledAt } = await getUserRow(database, userId);
+  if (reportsEnabledAt === null || reportsEnabledAt > getMonthlyDueAt(month, timeZone)) return null;
+
+  const { from, to } = getMonthRange(month, timeZone);
+  const trips = await selectTrips(database)
+    .where('boatId', 'in', selectMemberBoatIds(database, userId))
+    .where('startedAt', '<', to)
+    .where('endedAt', '>=', from)
+    .execute();
+  if (trips.length === 0) return null;
+
+  const boats = await loadTripBoats(database, trips);
+  const report = buildMonthReport({ month, timeZone, trips, boats });
+  const unsubscribeUrl = getUnsubscribeUrl(services, userId);
+  const content = await renderMonthlyMail({ report, units, unsubscribeUrl });
+  return { ...content, to: email, unsubscribeUrl };
+}
