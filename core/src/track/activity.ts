@@ -4,7 +4,7 @@ import { attempt } from 'es-toolkit/util';
 import { MINUTE_MS } from '../time/durations';
 import type { Trip } from '../trips/trip';
 import { decodeRows, encodeRows, type DeltaFormat } from './delta-codec';
-import { foldPoints, getFigures, type FiguresState } from './figures';
+import { foldPoints, getFigures, type Figures, type FiguresState } from './figures';
 import type { TrackPoint } from './types';
 
 /** Midnight in every time zone falls on a UTC quarter hour. */
@@ -42,12 +42,27 @@ const ACTIVITY_FORMAT: DeltaFormat<keyof Progress> = {
   ],
 };
 
-/** `points` are those of the trip. Returns '' for a trip with no duration or too many intervals. */
-export function encodeActivity(points: readonly TrackPoint[], trip: TripTimes): string {
+/** A trip's figures and encoded activity, from one fold over its `points`. */
+export function measureTrip(
+  points: readonly TrackPoint[],
+  trip: TripTimes,
+): Figures & Pick<Trip, 'activity'> {
+  let state: FiguresState | null = null;
+  const checkpoints: Checkpoint[] = [];
+  for (const point of points) {
+    state = foldPoints([point], state);
+    const { distanceNm, movingMs } = getFigures(state);
+    checkpoints.push({ t: point.t, distanceNm, movingMs });
+  }
+  correctCheckpoints(checkpoints);
+  return { ...getFigures(state), activity: encodeActivity(checkpoints, trip) };
+}
+
+/** Returns '' for a trip with no duration or too many intervals. */
+function encodeActivity(activity: Activity, trip: TripTimes): string {
   const intervalCount = countIntervals(trip);
   if (intervalCount === 0 || intervalCount > ACTIVITY_FORMAT.maxRowCount) return '';
 
-  const activity = measureActivity(points);
   const rows = Array.from({ length: intervalCount }, (_, index) => {
     const { distanceNm, movingMs } = getProgressAt(activity, getIntervalEnd(trip, index));
     return { distanceNm: roundDistanceUp(distanceNm), movingMs };
@@ -87,16 +102,11 @@ export function getProgressAt(activity: Activity, t: number): Progress {
   };
 }
 
-function measureActivity(points: readonly TrackPoint[]): Activity {
-  let state: FiguresState | null = null;
-  const checkpoints = points.map((point) => {
-    state = foldPoints([point], state);
-    const { distanceNm, movingMs } = getFigures(state);
-    return { t: point.t, distanceNm, movingMs };
-  });
-
-  // The fold withdraws movement that proves to be a swing at anchor, and credits a slow departure
-  // late, so each total is corrected by the one after it.
+/**
+ * The fold withdraws movement that proves to be a swing at anchor, and credits a slow departure
+ * late, so each checkpoint is corrected in place by the one after it.
+ */
+function correctCheckpoints(checkpoints: readonly Checkpoint[]): void {
   let next: Checkpoint | undefined;
   for (const checkpoint of [...checkpoints].reverse()) {
     if (next) {
@@ -106,7 +116,6 @@ function measureActivity(points: readonly TrackPoint[]): Activity {
     }
     next = checkpoint;
   }
-  return checkpoints;
 }
 
 function isConsistentWithTrip(rows: readonly Progress[], trip: TripTimes & Progress): boolean {

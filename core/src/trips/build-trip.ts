@@ -1,7 +1,6 @@
 import type { Coordinates } from '../geo/coordinates';
 import { MINUTE_MS } from '../time/durations';
-import { encodeActivity } from '../track/activity';
-import { foldPoints, getFigures } from '../track/figures';
+import { measureTrip } from '../track/activity';
 import { encodeOutline } from '../track/outline';
 import type { TrackPoint } from '../track/types';
 import type { Trip } from './trip';
@@ -40,10 +39,9 @@ export function buildTrip(source: TripSource): Trip | null {
     endReason,
     startPlace: getPlaceName(firstPoint),
     endPlace: getPlaceName(lastPoint),
-    ...getFigures(foldPoints(points)),
+    ...measureTrip(points, source.finish),
     ranges: [{ recordingId, from: startedAt, to: endedAt }],
     outline: encodeOutline(points),
-    activity: encodeActivity(points, source.finish),
     title: '',
     notes: '',
     engineMs: null,
