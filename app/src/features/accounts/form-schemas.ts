@@ -33,3 +33,4 @@ export const signInSchema = object({ email, password: string().required('Enter y
 export const signUpSchema = object({ displayName, email, password: newPassword });
 export const codeSchema = object({ code, newPassword: string().defined() });
 export const codeWithPasswordSchema = object({ code, newPassword });
+export const displayNameSchema = object({ displayName });

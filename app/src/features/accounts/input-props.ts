@@ -14,3 +14,9 @@ export const NEW_PASSWORD_INPUT_PROPS = {
   autoComplete: 'new-password',
   autoCapitalize: 'none',
 } as const;
+
+export const DISPLAY_NAME_INPUT_PROPS = {
+  hint: 'What other boaters see. They never see your email.',
+  autoComplete: 'name',
+  autoCapitalize: 'words',
+} as const;

@@ -4,7 +4,11 @@ import { FormScreen } from '../../ui/form/form-screen';
 import { FormTextField } from '../../ui/form/text-field';
 import { useSubmitForm } from '../../ui/form/use-submit-form';
 import { signUpSchema } from './form-schemas';
-import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './input-props';
+import {
+  DISPLAY_NAME_INPUT_PROPS,
+  EMAIL_INPUT_PROPS,
+  NEW_PASSWORD_INPUT_PROPS,
+} from './input-props';
 import { completeSignIn } from './sign-in-flow';
 
 export function SignUpScreen() {
@@ -22,9 +26,7 @@ export function SignUpScreen() {
         control={form.control}
         name="displayName"
         label="Name (optional)"
-        hint="What other boaters see. They never see your email."
-        autoComplete="name"
-        autoCapitalize="words"
+        {...DISPLAY_NAME_INPUT_PROPS}
       />
       <FormTextField control={form.control} name="email" {...EMAIL_INPUT_PROPS} />
       <FormTextField

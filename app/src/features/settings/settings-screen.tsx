@@ -62,6 +62,35 @@ export function SettingsScreen() {
           />
         </SectionBody>
       </Section>
+      <Section title="Email">
+        <SwitchRow
+          title="Nightly email"
+          subtitle="The day's log at 21:00, and a report on the 1st"
+          value={user.nightlyEmail}
+          onChange={(nightlyEmail) => saveSettings({ nightlyEmail })}
+        />
+        <ListRow
+          title="Time zone"
+          subtitle={`${user.timezone.replaceAll('_', ' ')}, from your phone`}
+        />
+      </Section>
+      <Section title="Profile">
+        <ListRow
+          title="Name"
+          subtitle={user.displayName || 'Not set'}
+          onPress={() => router.push('/display-name')}
+        />
+        <SwitchRow
+          title="Public profile"
+          subtitle={
+            user.visibility === 'public'
+              ? 'Other boaters can find you'
+              : 'You are hidden from other boaters'
+          }
+          value={user.visibility === 'public'}
+          onChange={(isPublic) => saveSettings({ visibility: isPublic ? 'public' : 'hidden' })}
+        />
+      </Section>
       <Section title="Account">
         {user.isEmailConfirmed ? (
           <ListRow title="Email" subtitle={user.email} />

@@ -1,11 +1,15 @@
 import { getRecorderReadout } from '@boat-logging/core/track/recorder';
 import { router } from 'expo-router';
 import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
+import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
-import { Column } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { createBoatMarker, createEndpointMarkers } from '../maps/markers';
+import { AddPhotoButton } from '../photos/add-photo-button';
+import { CurrentWeather } from '../weather/current-weather';
 import { LiveReadouts } from './live-readouts';
 import type { ActiveTrip } from './active-trip';
 import { TrackLayout } from './track-layout';
@@ -30,11 +34,21 @@ export function RecordingView({ trip }: { trip: ActiveTrip }) {
   return (
     <TrackLayout segments={trip.segments} markers={markers}>
       <LiveReadouts trip={trip} />
-      <Column padding="md">
+      <CurrentWeather />
+      <Row gap="sm" padding="md" style={styles.buttons}>
+        <AddPhotoButton tripId={trip.tripId} label="Photo" variant="panel" style={styles.button} />
+        <Button
+          label="Note"
+          icon="pencil-outline"
+          variant="panel"
+          style={styles.button}
+          onPress={() => router.push('/note')}
+        />
         <ConfirmButton
           label="Stop"
           icon="stop"
           variant="panel"
+          style={styles.button}
           isBusy={isStopping}
           confirmation={{
             title: 'Finish this trip?',
@@ -44,7 +58,9 @@ export function RecordingView({ trip }: { trip: ActiveTrip }) {
           }}
           onPress={stopTrip}
         />
-      </Column>
+      </Row>
     </TrackLayout>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' }, button: { flexGrow: 1 } });

@@ -3,9 +3,14 @@ import {
   TRIP_TITLE_MAX_LENGTH,
   type Trip,
 } from '@boat-logging/core/trips/trip';
+import {
+  formatEngineHours,
+  getMaxEngineMs,
+  parseEngineMs,
+} from '@boat-logging/core/trips/engine-hours';
 import { getTripTitle } from '@boat-logging/core/trips/trip-labels';
 import { useState } from 'react';
-import { object } from 'yup';
+import { object, string } from 'yup';
 import { useAccount } from '../../hooks/use-account';
 import { getChangedFields } from '../../ui/form/changed-fields';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -16,20 +21,36 @@ import { navigateBack } from '../../ui/navigate-back';
 import { updateTrip } from './actions';
 import { TripLoader } from './trip-loader';
 
-const schema = object({
-  title: createTextSchema('Title', TRIP_TITLE_MAX_LENGTH),
-  notes: createTextSchema('Notes', TRIP_NOTES_MAX_LENGTH),
-});
+function createSchema(trip: Trip) {
+  return object({
+    title: createTextSchema('Title', TRIP_TITLE_MAX_LENGTH),
+    notes: createTextSchema('Notes', TRIP_NOTES_MAX_LENGTH),
+    engineHours: string()
+      .defined()
+      .test(
+        'format',
+        'Engine hours must look like 1.5 or 1:30',
+        (text) => !Number.isNaN(parseEngineMs(text)),
+      )
+      .test(
+        'max',
+        'Engine hours are far more than the trip lasted',
+        (text) => !((parseEngineMs(text) ?? 0) > getMaxEngineMs(trip)),
+      ),
+  });
+}
 
 function EditTripForm({ trip }: { trip: Trip }) {
   const account = useAccount();
   const tripPath = `/trips/${trip.id}`;
-  const [defaultValues] = useState({ title: trip.title, notes: trip.notes });
+  const [initialTrip] = useState(trip);
+  const { title, notes, engineMs } = initialTrip;
   const form = useSubmitForm({
-    schema,
-    defaultValues,
-    onSubmit: async (values) => {
-      await updateTrip(account, trip.id, getChangedFields(defaultValues, values));
+    schema: createSchema(trip),
+    defaultValues: { title, notes, engineHours: formatEngineHours(engineMs) },
+    onSubmit: async ({ engineHours, ...text }) => {
+      const details = { ...text, engineMs: parseEngineMs(engineHours) };
+      await updateTrip(account, trip.id, getChangedFields(initialTrip, details));
       account.services.showToast({ kind: 'success', message: 'Trip saved' });
       navigateBack(tripPath);
     },
@@ -49,6 +70,13 @@ function EditTripForm({ trip }: { trip: Trip }) {
         label="Notes"
         placeholder="Crew, sea state, what to remember"
         multiline
+      />
+      <FormTextField
+        control={form.control}
+        name="engineHours"
+        label="Engine hours (optional)"
+        hint="Leave it empty to use the estimate"
+        inputMode="decimal"
       />
     </FormScreen>
   );

@@ -1,47 +1,19 @@
-import { formatDate } from '@boat-logging/core/format/time';
-import { router } from 'expo-router';
-import { SectionList } from 'react-native';
-import { useQuery } from '../../hooks/use-observable';
-import { EmptyState, LoadingState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
+import { useState } from 'react';
+import { HeaderTabs } from '../../ui/header-tabs';
 import { Screen } from '../../ui/screen';
-import { SectionHeader } from '../../ui/section';
-import { observeBoats } from '../boats/queries';
+import { MonthReportView } from '../reports/month-report-view';
 import { SyncBanner } from '../sync-status/sync-banner';
-import { usePullToSync } from '../sync-status/use-pull-to-sync';
-import { TripRow } from './trip-row';
-import { useLogbook } from './use-logbook';
+import { TripList } from './trip-list';
 
-function NoTripsState() {
-  return (
-    <EmptyState
-      illustration={<Icon name="book-open-variant-outline" size={72} color="accent" />}
-      title="No trips yet"
-      message="Tap Start as you cast off, and your first trip will be logged here."
-      action={{ label: 'Go to Track', onPress: () => router.navigate('/') }}
-    />
-  );
-}
+const VIEWS = ['Trips', 'Month'] as const;
 
 export function LogbookScreen() {
-  const { days, loadNextPage } = useLogbook();
-  const boats = useQuery(observeBoats);
-  const pullToSync = usePullToSync();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('Trips');
   return (
     <Screen title="Logbook">
+      <HeaderTabs label="Logbook view" options={VIEWS} value={view} onChange={setView} />
       <SyncBanner />
-      <SectionList
-        {...pullToSync}
-        sections={days ?? []}
-        renderSectionHeader={({ section }) => <SectionHeader title={formatDate(section.key)} />}
-        renderItem={({ item }) => (
-          <TripRow trip={item} context={boats?.find((boat) => boat.id === item.boatId)?.name} />
-        )}
-        onEndReached={loadNextPage}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={{ flexGrow: 1 }}
-        ListEmptyComponent={days ? NoTripsState : LoadingState}
-      />
+      {view === 'Trips' ? <TripList /> : <MonthReportView />}
     </Screen>
   );
 }

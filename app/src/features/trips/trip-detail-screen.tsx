@@ -1,133 +1,83 @@
-import { formatDate, formatTimeRange } from '@boat-logging/core/format/time';
-import { getLocalDate } from '@boat-logging/core/time/time-zone';
-import { isTinyTrip } from '@boat-logging/core/trips/build-trip';
+import { formatTime } from '@boat-logging/core/format/time';
+import type { LogEntry } from '@boat-logging/core/log-entries/log-entry';
+import { buildTimeline } from '@boat-logging/core/trips/timeline';
 import type { Trip } from '@boat-logging/core/trips/trip';
-import { getTripEndpoints, getTripTitle } from '@boat-logging/core/trips/trip-labels';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../hooks/use-account';
-import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-observable';
 import type { Synced } from '../../store/records';
-import { ConfirmButton } from '../../ui/confirm-button';
 import { IconButton } from '../../ui/icon-button';
-import { IconLabel } from '../../ui/icon-label';
-import { Column, Row } from '../../ui/layout';
-import { ListRow } from '../../ui/list-row';
-import { navigateBack } from '../../ui/navigate-back';
-import { ScrollScreen } from '../../ui/screen';
-import { Section, SectionBody } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { observeBoat } from '../boats/queries';
-import { createEndpointMarkers } from '../maps/markers';
-import { TrackMap } from '../maps/track-map';
-import { SyncStateLabel } from '../sync-status/sync-state-label';
-import { deleteTrip } from './actions';
-import { DiscardOffer } from './discard-offer';
-import { TripFigures } from './trip-figures';
+import { Screen } from '../../ui/screen';
+import { SectionHeader } from '../../ui/section';
+import { observeTripEntries } from '../log-entries/queries';
+import { PhotoViewer } from '../photos/photo-viewer';
+import { AuthorActions, AuthorOffer } from './author-actions';
+import { SpeedChart } from './speed-chart';
+import { TimelineItemView } from './timeline-item-view';
 import { TripLoader } from './trip-loader';
-import { useTripSegments } from './use-trip-segments';
+import { TripMap } from './trip-map';
+import { TripSummary } from './trip-summary';
+import { useTripPoints } from './use-trip-points';
 
-function TripMap({ trip }: { trip: Trip }) {
-  const segments = useTripSegments(trip);
-  const markers = useMemo(
-    () => [
-      ...createEndpointMarkers(segments, 'Departure'),
-      ...createEndpointMarkers(segments, 'Arrival'),
-    ],
-    [segments],
-  );
-  return <TrackMap segments={segments} markers={markers} style={{ aspectRatio: 4 / 3 }} />;
-}
-
-function TripHeading({ trip }: { trip: Synced<Trip> }) {
-  const boat = useQuery(observeBoat, trip.boatId);
-  const date = formatDate(getLocalDate(trip.startedAt, trip.timezone));
-  return (
-    <SectionBody>
-      <Column>
-        <Text role="heading" variant="title">
-          {getTripTitle(trip)}
-        </Text>
-        <Text color="textMuted">{boat ? `${date} · ${boat.name}` : date}</Text>
-      </Column>
-      <Row gap="md" style={{ flexWrap: 'wrap' }}>
-        <SyncStateLabel syncState={trip.syncState} />
-        {trip.endReason === 'autostop' && <IconLabel icon="anchor" text="Ended by Auto-Stop" />}
-      </Row>
-      {trip.syncError !== null && (
-        <Text variant="caption" color="alert">
-          {trip.syncError}
-        </Text>
-      )}
-      {trip.notes !== '' && <Text selectable>{trip.notes}</Text>}
-    </SectionBody>
-  );
-}
-
-function TripLog({ trip }: { trip: Trip }) {
-  const times = formatTimeRange(trip.startedAt, trip.endedAt, trip.timezone);
-  const { start, end } = getTripEndpoints(trip);
-  const formatDay = (t: number) => formatDate(getLocalDate(t, trip.timezone));
-  return (
-    <Section title="Log">
-      <ListRow
-        title={`Departed ${start}`}
-        subtitle={formatDay(trip.startedAt)}
-        trailing={<Text variant="figureSmall">{times.from}</Text>}
-      />
-      <ListRow
-        title={`Arrived ${end}`}
-        subtitle={formatDay(trip.endedAt)}
-        trailing={<Text variant="figureSmall">{times.to}</Text>}
-      />
-    </Section>
+function getPhotos(entries: LogEntry[], timeZone: string) {
+  return entries.flatMap(({ t, content }) =>
+    content.kind === 'photo'
+      ? { id: content.photo.id, t, caption: `Photo at ${formatTime(t, timeZone)}` }
+      : [],
   );
 }
 
 function TripDetail({ trip }: { trip: Synced<Trip> }) {
-  const account = useAccount();
-  const isAuthor = trip.userId === account.userId;
-  const [handleDelete] = useAction(async () => {
-    await deleteTrip(account, trip.id);
-    account.services.showToast({ kind: 'success', message: 'Trip deleted' });
-    navigateBack('/logbook');
-  });
+  const insets = useSafeAreaInsets();
+  const isAuthor = trip.userId === useAccount().userId;
+  const points = useTripPoints(trip.id);
+  const entries = useQuery(observeTripEntries, trip.id);
+  const timeline = useMemo(() => buildTimeline(trip, entries ?? []), [trip, entries]);
+  const photos = useMemo(() => getPhotos(entries ?? [], trip.timezone), [entries, trip.timezone]);
+  const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
+  const openEditor = () => router.push(`/trips/${trip.id}/edit`);
 
   return (
-    <ScrollScreen
+    <Screen
       title="Trip"
       parentPath="/logbook"
       actions={
-        isAuthor && (
-          <IconButton
-            label="Edit trip"
-            icon="pencil-outline"
-            onPress={() => router.push(`/trips/${trip.id}/edit`)}
-          />
-        )
+        isAuthor && <IconButton label="Edit trip" icon="pencil-outline" onPress={openEditor} />
       }
     >
-      {isAuthor && isTinyTrip(trip) && <DiscardOffer tripId={trip.id} onDiscard={handleDelete} />}
-      <TripMap trip={trip} />
-      <TripHeading trip={trip} />
-      <TripFigures trip={trip} />
-      <TripLog trip={trip} />
-      {isAuthor && (
-        <Column padding="lg">
-          <ConfirmButton
-            label="Delete trip"
-            variant="destructive"
-            confirmation={{
-              title: 'Delete this trip?',
-              message: 'This deletes the trip and its track from every phone. It cannot be undone.',
-              confirmLabel: 'Delete',
-            }}
-            onPress={handleDelete}
-          />
-        </Column>
+      <FlatList
+        data={timeline}
+        renderItem={({ item }) => (
+          <TimelineItemView item={item} trip={trip} onOpenPhoto={setOpenPhotoId} />
+        )}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        ListHeaderComponent={
+          <>
+            {isAuthor && <AuthorOffer trip={trip} />}
+            <TripMap
+              outline={trip.outline}
+              points={points}
+              photos={photos}
+              onOpenPhoto={setOpenPhotoId}
+            />
+            <TripSummary trip={trip} />
+            {points && trip.maxSogKn > 0 && <SpeedChart trip={trip} points={points} />}
+            <SectionHeader title="Log" />
+          </>
+        }
+        ListFooterComponent={isAuthor ? <AuthorActions trip={trip} /> : null}
+      />
+      {openPhotoId !== null && (
+        <PhotoViewer
+          photos={photos}
+          initialPhotoId={openPhotoId}
+          onClose={() => setOpenPhotoId(null)}
+        />
       )}
-    </ScrollScreen>
+    </Screen>
   );
 }
 

@@ -1,11 +1,14 @@
+import type { BoatType } from '@boat-logging/core/boats/boat';
 import { formatDuration } from '@boat-logging/core/format/time';
 import { formatDistance, formatSpeed } from '@boat-logging/core/format/units';
+import { getEngineTime } from '@boat-logging/core/reports/engine-time';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { useUser } from '../../hooks/use-account';
 import { Readout, ReadoutRow } from '../../ui/readout';
 
-export function TripFigures({ trip }: { trip: Trip }) {
+export function TripFigures({ trip, boatType }: { trip: Trip; boatType: BoatType }) {
   const { units } = useUser();
+  const { engineMs, isEstimate } = getEngineTime(trip, boatType);
   return (
     <>
       <ReadoutRow>
@@ -15,6 +18,14 @@ export function TripFigures({ trip }: { trip: Trip }) {
       <ReadoutRow>
         <Readout label="Average speed" {...formatSpeed(trip.avgSogKn, units)} />
         <Readout label="Top speed" {...formatSpeed(trip.maxSogKn, units)} />
+      </ReadoutRow>
+      <ReadoutRow>
+        <Readout label="Under way" size="figureSmall" value={formatDuration(trip.movingMs)} />
+        <Readout
+          label={isEstimate ? 'Engine, estimated' : 'Engine'}
+          size="figureSmall"
+          value={formatDuration(engineMs)}
+        />
       </ReadoutRow>
     </>
   );

@@ -1,0 +1,42 @@
+import { formatDate } from '@boat-logging/core/format/time';
+import { router } from 'expo-router';
+import { SectionList } from 'react-native';
+import { useQuery } from '../../hooks/use-observable';
+import { EmptyState, LoadingState } from '../../ui/empty-state';
+import { Icon } from '../../ui/icon';
+import { SectionHeader } from '../../ui/section';
+import { observeBoats } from '../boats/queries';
+import { usePullToSync } from '../sync-status/use-pull-to-sync';
+import { TripRow } from './trip-row';
+import { useLogbook } from './use-logbook';
+
+function NoTripsState() {
+  return (
+    <EmptyState
+      illustration={<Icon name="book-open-variant-outline" size={72} color="accent" />}
+      title="No trips yet"
+      message="Tap Start as you cast off, and your first trip will be logged here."
+      action={{ label: 'Go to Track', onPress: () => router.navigate('/') }}
+    />
+  );
+}
+
+export function TripList() {
+  const { days, loadNextPage } = useLogbook();
+  const boats = useQuery(observeBoats);
+  const pullToSync = usePullToSync();
+  return (
+    <SectionList
+      {...pullToSync}
+      sections={days ?? []}
+      renderSectionHeader={({ section }) => <SectionHeader title={formatDate(section.key)} />}
+      renderItem={({ item }) => (
+        <TripRow trip={item} context={boats?.find((boat) => boat.id === item.boatId)?.name} />
+      )}
+      onEndReached={loadNextPage}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={{ flexGrow: 1 }}
+      ListEmptyComponent={days ? NoTripsState : LoadingState}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { formatDate } from '@boat-logging/core/format/time';
+import { getLocalDate } from '@boat-logging/core/time/time-zone';
+import type { Trip } from '@boat-logging/core/trips/trip';
+import { getTripTitle } from '@boat-logging/core/trips/trip-labels';
+import { useQuery } from '../../hooks/use-observable';
+import type { Synced } from '../../store/records';
+import { IconLabel } from '../../ui/icon-label';
+import { Column, Row } from '../../ui/layout';
+import { SectionBody } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { observeBoat } from '../boats/queries';
+import { SyncStateLabel } from '../sync-status/sync-state-label';
+import { TripFigures } from './trip-figures';
+
+export function TripSummary({ trip }: { trip: Synced<Trip> }) {
+  const boat = useQuery(observeBoat, trip.boatId);
+  const date = formatDate(getLocalDate(trip.startedAt, trip.timezone));
+  return (
+    <>
+      <SectionBody>
+        <Column>
+          <Text role="heading" variant="title">
+            {getTripTitle(trip)}
+          </Text>
+          <Text color="textMuted">{boat ? `${date} · ${boat.name}` : date}</Text>
+        </Column>
+        <Row gap="md" style={{ flexWrap: 'wrap' }}>
+          <SyncStateLabel syncState={trip.syncState} />
+          {trip.endReason === 'autostop' && <IconLabel icon="anchor" text="Ended by Auto-Stop" />}
+        </Row>
+        {trip.syncError !== null && (
+          <Text variant="caption" color="alert">
+            {trip.syncError}
+          </Text>
+        )}
+        {trip.notes !== '' && <Text selectable>{trip.notes}</Text>}
+      </SectionBody>
+      <TripFigures trip={trip} boatType={boat?.type ?? 'other'} />
+    </>
+  );
+}
