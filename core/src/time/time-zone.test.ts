@@ -1,5 +1,11 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { getLocalDate, getTimeZoneLabel, getZonedDateTime, isValidTimeZone } from './time-zone';
+import {
+  getLocalDate,
+  getTimeZoneLabel,
+  getZonedDateTime,
+  isValidTimeZone,
+  toIanaTimeZone,
+} from './time-zone';
 
 const JULY_EVENING = Date.parse('2026-07-01T18:20:00Z');
 
@@ -47,4 +53,13 @@ test('the zone label keeps its offset where formatToParts truncates it, as on He
       .map((part) => (part.type === 'timeZoneName' ? { ...part, value: 'GMT' } : part));
   });
   expect(getTimeZoneLabel(getZonedDateTime(JULY_EVENING, 'Pacific/Tahiti'))).toBe('UTC-10');
+});
+
+test.each([
+  ['Europe/Kyiv', 120, 'Europe/Kyiv'],
+  ['GMT+02:00', 120, 'Etc/GMT-2'],
+  ['GMT-1000', -600, 'Etc/GMT+10'],
+  [null, 0, 'UTC'],
+])('the reported zone %s at offset %i is sent as %s', (name, offsetMinutes, expectedName) => {
+  expect(toIanaTimeZone(name, offsetMinutes)).toBe(expectedName);
 });

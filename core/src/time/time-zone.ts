@@ -36,3 +36,11 @@ export function getTimeZoneLabel(dateTime: DateTime): string {
   }
   return `UTC${dateTime.toFormat('Z')}`;
 }
+
+/** A phone on a fixed offset reports a name such as "GMT+02:00", which the server rejects. */
+export function toIanaTimeZone(reportedName: string | null, utcOffsetMinutes: number): string {
+  if (reportedName && !/^(GMT|UTC)[+-]/.test(reportedName)) return reportedName;
+  // Etc zones have whole hours and an inverted sign.
+  const hours = Math.round(utcOffsetMinutes / 60);
+  return hours === 0 ? 'UTC' : `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`;
+}

@@ -1,4 +1,6 @@
 import { formatCoordinates } from '../format/coordinates';
+import { formatDate } from '../format/time';
+import { getLocalDate } from '../time/time-zone';
 import { decodeOutline } from '../track/outline';
 import type { Trip } from './trip';
 
@@ -24,4 +26,12 @@ export function getTripTitle(trip: Pick<Trip, 'title' | 'startPlace' | 'endPlace
   if (startPlace && endPlace && startPlace !== endPlace) return `${startPlace} to ${endPlace}`;
   if (startPlace) return `Trip from ${startPlace}`;
   return endPlace ? `Trip to ${endPlace}` : 'Trip on open water';
+}
+
+/** The date of departure, where the trip was made. */
+export function formatTripDate({
+  startedAt,
+  timezone,
+}: Pick<Trip, 'startedAt' | 'timezone'>): string {
+  return formatDate(getLocalDate(startedAt, timezone));
 }

@@ -1,10 +1,9 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
 import { describeBoat } from '@boat-logging/core/boats/boat-labels';
 import { formatCount } from '@boat-logging/core/format/count';
-import { formatDate } from '@boat-logging/core/format/time';
 import { formatDistance } from '@boat-logging/core/format/units';
 import { HOUR_MS } from '@boat-logging/core/time/durations';
-import { getLocalDate } from '@boat-logging/core/time/time-zone';
+import { formatTripDate } from '@boat-logging/core/trips/trip-labels';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useAccount, useUser } from '../../hooks/use-account';
@@ -33,11 +32,7 @@ function RecentTrips({ boatId }: { boatId: string }) {
   return (
     <Section title="Recent trips">
       {trips?.map((trip) => (
-        <TripRow
-          key={trip.id}
-          trip={trip}
-          context={formatDate(getLocalDate(trip.startedAt, trip.timezone))}
-        />
+        <TripRow key={trip.id} trip={trip} context={formatTripDate(trip)} />
       ))}
       {trips?.length === 0 && (
         <SectionBody>

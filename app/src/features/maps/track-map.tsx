@@ -19,6 +19,8 @@ export function TrackMap({ style, ...content }: TrackMapProps) {
   const { TileMap, network } = useServices();
   const isOnline = useObservable(network.isOnline$);
   const [mode, setMode] = useState<'tiles' | 'grid' | 'tileError'>('tiles');
+  // Remounting makes the map fit its content again after the user has panned it.
+  const [cameraResetCount, setCameraResetCount] = useState(0);
 
   // A connectivity change is the only sign that tiles may load again.
   useEffect(() => {
@@ -34,6 +36,7 @@ export function TrackMap({ style, ...content }: TrackMapProps) {
     <View style={[styles.map, { backgroundColor: colors.water }, style]}>
       {showsTiles ? (
         <TileMap
+          key={cameraResetCount}
           {...content}
           insets={NO_INSETS}
           trackColor={colors.accent}
@@ -49,6 +52,13 @@ export function TrackMap({ style, ...content }: TrackMapProps) {
             icon={showsTiles ? 'grid' : 'map-outline'}
             onPress={() => setMode(showsTiles ? 'grid' : 'tiles')}
           />
+          {showsTiles && (
+            <IconButton
+              label="Recentre map"
+              icon="crosshairs-gps"
+              onPress={() => setCameraResetCount(cameraResetCount + 1)}
+            />
+          )}
         </View>
       )}
     </View>

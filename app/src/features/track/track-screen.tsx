@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
-import { useAccount } from '../../hooks/use-account';
-import { useObservable, useQuery } from '../../hooks/use-observable';
+import { useQuery } from '../../hooks/use-observable';
+import type { Account } from '../../runtime/account';
+import { observeInForeground } from '../../runtime/observe-in-foreground';
 import { Banner } from '../../ui/banner';
 import { LoadingState } from '../../ui/empty-state';
 import { HeaderBar } from '../../ui/header';
@@ -15,6 +16,10 @@ import { BoatTitle } from './boat-title';
 import { IdleView } from './idle-view';
 import { RecordingView } from './recording-view';
 
+function observeVisibleTrip({ services, recorder }: Account) {
+  return observeInForeground(services, recorder.activeTrip$);
+}
+
 function RecordingTitle({ boatId }: { boatId: string }) {
   const boat = useQuery(observeBoat, boatId);
   // The boat can be deleted on another phone while this one records.
@@ -22,7 +27,7 @@ function RecordingTitle({ boatId }: { boatId: string }) {
 }
 
 export function TrackScreen() {
-  const trip = useObservable(useAccount().recorder.activeTrip$);
+  const trip = useQuery(observeVisibleTrip);
   const boat = useQuery(observeSelectedBoat);
   const locationAccess = useLocationAccess();
 

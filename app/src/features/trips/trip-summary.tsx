@@ -1,7 +1,5 @@
-import { formatDate } from '@boat-logging/core/format/time';
-import { getLocalDate } from '@boat-logging/core/time/time-zone';
 import type { Trip } from '@boat-logging/core/trips/trip';
-import { getTripTitle } from '@boat-logging/core/trips/trip-labels';
+import { formatTripDate, getTripTitle } from '@boat-logging/core/trips/trip-labels';
 import { useQuery } from '../../hooks/use-observable';
 import type { Synced } from '../../store/records';
 import { IconLabel } from '../../ui/icon-label';
@@ -14,7 +12,7 @@ import { TripFigures } from './trip-figures';
 
 export function TripSummary({ trip }: { trip: Synced<Trip> }) {
   const boat = useQuery(observeBoat, trip.boatId);
-  const date = formatDate(getLocalDate(trip.startedAt, trip.timezone));
+  const date = formatTripDate(trip);
   return (
     <>
       <SectionBody>

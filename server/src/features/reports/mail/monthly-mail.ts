@@ -1,16 +1,10 @@
 import { maxBy } from 'es-toolkit/array';
 import type { UnitSystem } from '@boat-logging/core/accounts/user';
 import { formatCount } from '@boat-logging/core/format/count';
-import {
-  formatDate,
-  formatDuration,
-  formatHours,
-  formatMonth,
-} from '@boat-logging/core/format/time';
+import { formatDuration, formatHours, formatMonth } from '@boat-logging/core/format/time';
 import { formatDistance, joinMeasurement } from '@boat-logging/core/format/units';
 import type { MonthReport, ReportTotals } from '@boat-logging/core/reports/month-report';
-import { getLocalDate } from '@boat-logging/core/time/time-zone';
-import { getTripTitle } from '@boat-logging/core/trips/trip-labels';
+import { formatTripDate, getTripTitle } from '@boat-logging/core/trips/trip-labels';
 import { createFootnote, createHeading, type MailBlock } from '../../../mail/mail-blocks';
 import { renderMail, type MailContent } from '../../../mail/mail-layout';
 import { createBarChart, createList, createReadouts } from '../../../mail/table-blocks';
@@ -82,7 +76,7 @@ async function createLongestTripSections(
   const longest = maxBy(trips, ({ trip }) => trip.distanceNm);
   if (!longest) return [];
   const { trip } = longest;
-  const date = formatDate(getLocalDate(trip.startedAt, trip.timezone));
+  const date = formatTripDate(trip);
   const distance = joinMeasurement(formatDistance(trip.distanceNm, units));
   const caption = `${getTripTitle(trip)} · ${distance} · ${date}`;
   return [[createHeading('Longest trip', caption), await createTripChart(trip, units)]];
