@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getTileSource, readDevEnvironment } from './dev-environment';
+import { getTileSource, getWeatherProvider, readDevEnvironment } from './dev-environment';
 
 test('tiles come from OpenStreetMap by default, with its credit', () => {
   expect(getTileSource(readDevEnvironment({}))).toEqual({
@@ -12,7 +12,21 @@ test('an empty TILE_URL turns tiles off', () => {
   expect(getTileSource(readDevEnvironment({ TILE_URL: '' }))).toBeNull();
 });
 
+test('there is no weather provider by default', () => {
+  expect(getWeatherProvider(readDevEnvironment({}))).toBeUndefined();
+});
+
+test('WEATHER_URL alone is used for both weather APIs', () => {
+  expect(getWeatherProvider(readDevEnvironment({ WEATHER_URL: 'http://localhost:8080/' }))).toEqual(
+    {
+      forecastUrl: 'http://localhost:8080',
+      marineUrl: 'http://localhost:8080',
+    },
+  );
+});
+
 test.each([
+  ['WEATHER_URL', 'weather.example.com'],
   ['PORT', 'http'],
   ['TILE_URL', 'tiles.example.com'],
 ])('%s=%s is refused by name', (name, value) => {

@@ -1,3 +1,5 @@
+import { resolve } from 'node:path';
+import { trimEnd } from 'es-toolkit';
 import { Type, type Static } from 'typebox';
 import { envSchema } from 'env-schema';
 import type { TileSource } from './dev-api';
@@ -7,10 +9,19 @@ export const LOOPBACK_HOST = '127.0.0.1';
 const Port = (defaultPort: number) =>
   Type.Integer({ minimum: 0, maximum: 65_535, default: defaultPort });
 
+const HttpUrl = Type.String({ pattern: '^https?://' });
+
 const DevEnvironment = Type.Object({
   HOST: Type.String({ minLength: 1, default: LOOPBACK_HOST }),
   PORT: Port(3000),
   WEB_PORT: Port(8081),
+  STORAGE_DIR: Type.String({
+    minLength: 1,
+    default: resolve(import.meta.dirname, '../../.data/files'),
+  }),
+  WEATHER_URL: Type.Optional(HttpUrl),
+  MARINE_WEATHER_URL: Type.Optional(HttpUrl),
+  WEATHER_API_KEY: Type.Optional(Type.String()),
   TILE_URL: Type.String({
     pattern: String.raw`^$|^https?://.*\{z\}`,
     default: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
@@ -25,6 +36,23 @@ export type DevEnvironment = Static<typeof DevEnvironment>;
 /** Throws an error that names every invalid variable. */
 export function readDevEnvironment(variables: NodeJS.Dict<string>): DevEnvironment {
   return envSchema<DevEnvironment>({ schema: DevEnvironment, data: variables, env: false });
+}
+
+export interface WeatherProvider {
+  forecastUrl: string;
+  marineUrl: string;
+  apiKey?: string;
+}
+
+/** Undefined without WEATHER_URL. A self-hosted Open-Meteo serves both APIs from one URL. */
+export function getWeatherProvider(environment: DevEnvironment): WeatherProvider | undefined {
+  const { WEATHER_URL, MARINE_WEATHER_URL, WEATHER_API_KEY } = environment;
+  if (WEATHER_URL === undefined) return undefined;
+  return {
+    forecastUrl: trimEnd(WEATHER_URL, '/'),
+    marineUrl: trimEnd(MARINE_WEATHER_URL ?? WEATHER_URL, '/'),
+    apiKey: WEATHER_API_KEY,
+  };
 }
 
 export function getTileSource({ TILE_URL, TILE_ATTRIBUTION }: DevEnvironment): TileSource | null {

@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { HOUR_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createTemporaryDatabase } from './databases';
@@ -5,10 +8,17 @@ import { DEV_PATHS } from './dev-api';
 import { startDevServer } from './dev-server';
 
 let database;
+let storageDirectory;
 let server;
 
 const startServer = () =>
-  startDevServer({ databaseUrl: database.url, host: '127.0.0.1', port: 0, tileSource: null });
+  startDevServer({
+    databaseUrl: database.url,
+    host: '127.0.0.1',
+    port: 0,
+    tileSource: null,
+    storageDirectory,
+  });
 const getOffsetMinutes = (clock) => Math.round(Math.abs(clock.now() - Date.now()) / MINUTE_MS);
 
 function sendJson(method, path, body) {
@@ -20,12 +30,14 @@ const putClockOffset = (offsetMs) => sendJson('PUT', DEV_PATHS.clock, { offsetMs
 
 beforeEach(async () => {
   database = await createTemporaryDatabase();
+  storageDirectory = await mkdtemp(join(tmpdir(), 'boat-logging-files-'));
   server = await startServer();
 });
 
 afterEach(async () => {
   await server.close();
   await database.drop();
+  await rm(storageDirectory, { recursive: true });
 });
 
 test('the clock never goes back', async () => {

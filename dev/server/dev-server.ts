@@ -1,15 +1,19 @@
 import { buildServer } from '@boat-logging/server/build-server';
 import { connectDatabase } from '@boat-logging/server/database/connect';
 import { migrateDatabase } from '@boat-logging/server/database/migrate';
+import { createOpenMeteoSource } from '@boat-logging/server/features/weather/open-meteo-source';
 import { runPeriodicTasks } from '@boat-logging/server/jobs/periodic-tasks';
 import { startJobs } from '@boat-logging/server/jobs/start-jobs';
 import { createLogger } from '@boat-logging/server/logger';
 import { createSmtpMailer } from '@boat-logging/server/mail/smtp-mailer';
 import type { ServerServices } from '@boat-logging/server/services';
+import { createDiskFileStorage } from '@boat-logging/server/storage/disk-file-storage';
 import { fastifyCors, type FastifyCorsOptions } from '@fastify/cors';
 import { fastifyStatic } from '@fastify/static';
 import { BehaviorSubject, map } from 'rxjs';
+import { LocalWeatherSource } from '../weather/local-weather-source';
 import type { TileSource } from './dev-api';
+import type { WeatherProvider } from './dev-environment';
 import { registerDevRoutes } from './dev-routes';
 import { startMailCatcher } from './mail-catcher';
 import { loadSimulatedClock } from './simulated-clock';
@@ -32,6 +36,9 @@ interface DevServerOptions {
   host: string;
   port: number;
   tileSource: TileSource | null;
+  storageDirectory: string;
+  /** Without one, the weather is estimated by `LocalWeatherSource`. */
+  weatherProvider?: WeatherProvider;
   /** An exported web build, to be served from the API's origin. */
   webDirectory?: string;
 }
@@ -45,7 +52,7 @@ export interface DevServer {
 
 /** Migrates the database, then runs the real server and jobs on a simulated clock and caught mail. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { databaseUrl, host, port, tileSource, webDirectory } = options;
+  const { databaseUrl, host, port, tileSource, weatherProvider, webDirectory } = options;
   const logger = createLogger('warn');
   const database = connectDatabase(databaseUrl, logger);
   await migrateDatabase(database);
@@ -53,13 +60,18 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const stateChanged$ = new BehaviorSubject(null);
   const clock = await loadSimulatedClock(database);
   const mailCatcher = await startMailCatcher(() => stateChanged$.next(null));
+  const realClock = { now: Date.now };
   const services: ServerServices = {
     database,
     clock,
-    realClock: { now: Date.now },
+    realClock,
     mailer: createSmtpMailer({ url: mailCatcher.url, from: MAIL_FROM }),
+    weather: weatherProvider
+      ? createOpenMeteoSource({ ...weatherProvider, realClock, logger })
+      : new LocalWeatherSource(),
+    fileStorage: createDiskFileStorage(options.storageDirectory),
     logger,
-    settings: { databaseUrl, authSecret: DEV_AUTH_SECRET },
+    settings: { databaseUrl, authSecret: DEV_AUTH_SECRET, publicUrl: '' },
   };
 
   const server = await buildServer(services);
@@ -80,6 +92,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   });
 
   const url = await server.listen({ host, port });
+  // With port 0, the URL is known only now. Only the jobs' mail contains it.
+  services.settings.publicUrl = url;
   const jobs = await startJobs(services);
 
   return {

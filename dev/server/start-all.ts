@@ -1,6 +1,11 @@
 import { ensureDevDatabase } from './databases';
 import { DEV_PATHS } from './dev-api';
-import { getTileSource, LOOPBACK_HOST, readDevEnvironment } from './dev-environment';
+import {
+  getTileSource,
+  getWeatherProvider,
+  LOOPBACK_HOST,
+  readDevEnvironment,
+} from './dev-environment';
 import { startDevServer } from './dev-server';
 import { requireFreePort } from './ports';
 import { runCommand } from './run-command';
@@ -13,6 +18,8 @@ await runCommand(async (addCleanup) => {
     port: await requireFreePort(LOOPBACK_HOST, environment.PORT, 'PORT'),
     databaseUrl: await ensureDevDatabase(),
     tileSource: getTileSource(environment),
+    storageDirectory: environment.STORAGE_DIR,
+    weatherProvider: getWeatherProvider(environment),
   });
   addCleanup(server.close);
 

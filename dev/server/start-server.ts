@@ -1,6 +1,6 @@
 import { ensureDevDatabase } from './databases';
 import { DEV_PATHS } from './dev-api';
-import { getTileSource, readDevEnvironment } from './dev-environment';
+import { getTileSource, getWeatherProvider, readDevEnvironment } from './dev-environment';
 import { startDevServer } from './dev-server';
 import { requireFreePort } from './ports';
 import { runCommand } from './run-command';
@@ -12,6 +12,8 @@ await runCommand(async (addCleanup) => {
     port: await requireFreePort(environment.HOST, environment.PORT, 'PORT'),
     databaseUrl: await ensureDevDatabase(),
     tileSource: getTileSource(environment),
+    storageDirectory: environment.STORAGE_DIR,
+    weatherProvider: getWeatherProvider(environment),
   });
   addCleanup(server.close);
 

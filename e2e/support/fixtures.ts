@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { createTemporaryDatabase } from '@boat-logging/dev/server/databases.ts';
 import type { TileSource } from '@boat-logging/dev/server/dev-api.ts';
@@ -27,18 +30,21 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   server: [
     async ({ tileSource }, use) => {
       const database = await createTemporaryDatabase();
+      const storageDirectory = await mkdtemp(join(tmpdir(), 'boat-logging-files-'));
       try {
         const server = await startDevServer({
           databaseUrl: database.url,
           host: '127.0.0.1',
           port: 0,
           tileSource,
+          storageDirectory,
           webDirectory: getWebDirectory(),
         });
         await use(server);
         await server.close();
       } finally {
         await database.drop();
+        await rm(storageDirectory, { recursive: true });
       }
     },
     { scope: 'worker' },

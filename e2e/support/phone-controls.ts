@@ -12,6 +12,8 @@ type PlaybackRate = 'Real time' | '10×' | '60×' | '600×';
 interface Permissions {
   location?: 'Ask' | 'Never' | 'While using' | 'Always';
   notifications?: 'Ask' | 'Never' | 'Allowed';
+  camera?: 'Ask' | 'Never' | 'Allowed';
+  library?: 'Ask' | 'Never' | 'Allowed';
   isLocationPrecise?: boolean;
   isLocationEnabled?: boolean;
 }
@@ -103,6 +105,8 @@ export class PhoneControls {
     const choices = {
       'Location access': permissions.location,
       Notifications: permissions.notifications,
+      Camera: permissions.camera,
+      'Photo library': permissions.library,
     };
     for (const [name, choice] of Object.entries(choices)) {
       if (choice) await settings.getByRole('radiogroup', { name }).getByLabel(choice).check();

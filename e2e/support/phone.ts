@@ -51,6 +51,10 @@ export class Phone {
     return this.app.getByRole('group', { name: new RegExp(`^${label}: `) });
   }
 
+  getTimelineRows(kind: 'Weather' | 'Photo' | 'Note') {
+    return this.app.getByRole('listitem', { name: new RegExp(`^${kind} at `) });
+  }
+
   async openTab(name: 'Track' | 'Logbook' | 'Boats' | 'Settings') {
     await this.app.getByRole('tab', { name }).click();
   }
@@ -86,7 +90,12 @@ export class Phone {
 
   /** Grants every permission, signs up, adds a boat and opens Track. */
   async setUpAccount(boatName = 'Petrel') {
-    await this.controls.setPermissions({ location: 'Always', notifications: 'Allowed' });
+    await this.controls.setPermissions({
+      location: 'Always',
+      notifications: 'Allowed',
+      camera: 'Allowed',
+      library: 'Allowed',
+    });
     const credentials = await this.signUp();
     await this.saveBoat(boatName);
     await this.openTab('Track');
@@ -110,6 +119,20 @@ export class Phone {
     await this.startTrip();
     await this.controls.sailLeg(leg);
     await this.stopTrip();
+  }
+
+  /** Starts and ends on Track, during a trip. */
+  async takePhoto() {
+    await this.getButton('Photo').click();
+    await this.getButton('Take a photo').click();
+    await this.device.getByRole('button', { name: 'Use photo' }).click();
+    await expect(this.getHeading('Add photos')).toBeHidden();
+  }
+
+  /** Starts on the "Add photos" sheet. Takes paths or in-memory files. */
+  async chooseLibraryFiles(files: Parameters<Locator['setInputFiles']>[0]) {
+    await this.getButton('Choose from library').click();
+    await this.device.getByLabel('Choose files').setInputFiles(files);
   }
 
   private async fillCredentials({ email, password }: Credentials) {

@@ -42,6 +42,20 @@ export class SimulatorPage {
     await expect.poll(() => this.getTime()).toBeGreaterThanOrEqual(expectedTime);
   }
 
+  /** Resolves once the server has run the tasks that are due at the new time. */
+  async skipTo(target: '21:00' | 'the 1st') {
+    const clockResponse = this.page.waitForResponse(`**${DEV_PATHS.clock}`);
+    await this.panel.getByRole('button', { name: `Skip to ${target}` }).click();
+    await clockResponse;
+  }
+
+  /** The messages that the SMTP server accepted for `email`, oldest first. */
+  async getMessages(email: string) {
+    const response = await this.page.request.get(DEV_PATHS.mail);
+    const messages = await response.json();
+    return messages.filter(({ to }) => to === email);
+  }
+
   /** The panel's rows for the messages to `email`, newest first. A click opens the message. */
   getMailRows(email: string) {
     return this.panel
@@ -53,8 +67,7 @@ export class SimulatorPage {
   async getLatestCode(email: string) {
     await expect(this.getMailRows(email).first()).toBeVisible();
     // The panel can be one message behind the server.
-    const response = await this.page.request.get(DEV_PATHS.mail);
-    const messages = await response.json();
-    return messages.findLast(({ to }) => to === email).text.match(/\d{6}/)[0];
+    const messages = await this.getMessages(email);
+    return messages.at(-1).text.match(/\d{6}/)[0];
   }
 }

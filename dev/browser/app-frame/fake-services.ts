@@ -1,13 +1,17 @@
 import { showToast } from '@boat-logging/app/src/device/toast';
+import { createServerWeatherSource } from '@boat-logging/app/src/features/weather/server-weather-source';
 import type { Services } from '@boat-logging/app/src/services/services';
 import { once } from 'es-toolkit';
 import type { Observable } from 'rxjs';
+import { estimateWeather } from '../../weather/estimate-weather';
 import { isAppInForeground, type PhoneState } from '../simulator/phone-state';
 import type { SimulatedPhone } from '../simulator/simulated-phone';
 import type { Simulator } from '../simulator/simulator';
+import { createFakeFileStore } from './fake-files';
 import { createFakeLocation } from './fake-location';
 import { createFakeNetwork } from './fake-network';
 import { createFakeNotifications } from './fake-notifications';
+import { createFakePhotoPicker } from './fake-photo-picker';
 import { createFakeSecureStore, createLokiAdapter } from './fake-storage';
 import { createLeafletMap } from './leaflet-map';
 import { observeValue } from './phone-observables';
@@ -28,6 +32,19 @@ export function createFakeServices(
     location: createFakeLocation(phone, state$),
     notifications: createFakeNotifications(phone, state$, getNow),
     secureStore: createFakeSecureStore(phone.id),
+    files: createFakeFileStore(phone.id),
+    photoPicker: createFakePhotoPicker(phone, state$),
+    shareSheet: {
+      shareFile(file) {
+        phone.addSharedFile(file);
+        return Promise.resolve();
+      },
+    },
+    createWeatherSource: createServerWeatherSource,
+    readBarometerHpa() {
+      const { lat, lon } = phone.boat.store.getState().position;
+      return Promise.resolve(estimateWeather(lat, lon, getNow()).pressureHpa);
+    },
     isForeground$: observeValue(state$, isAppInForeground),
     createDatabaseAdapter: (options) => createLokiAdapter(phone.id, options),
     generateUuid: () => crypto.randomUUID(),

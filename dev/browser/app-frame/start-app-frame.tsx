@@ -1,3 +1,4 @@
+import './app-frame.css';
 import { startApp } from '@boat-logging/app/src/start-app';
 import { Toaster } from 'burnt/web';
 import { createRoot } from 'react-dom/client';

@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import { DateTime } from 'luxon';
 import { useState, type SubmitEvent } from 'react';
 import { useStore } from 'zustand';
+import { getNextEvening, getNextMonthStart } from '../simulator/clock-targets';
 import { Button, ErrorMessage, Field, Section } from '../ui/controls';
 import type { PhoneProps } from '../ui/phone-props';
 
@@ -30,6 +31,11 @@ export function ClockSection({ simulator, phone }: PhoneProps) {
     }
   }
 
+  function skipTo(getTargetTime: (now: number, timeZone: string) => number) {
+    const now = simulator.getNow();
+    simulator.skipTime(getTargetTime(now, timeZone) - now);
+  }
+
   return (
     <Section title="Clock">
       <p className="hint">The server and all phones share this clock. It only goes forward.</p>
@@ -39,6 +45,14 @@ export function ClockSection({ simulator, phone }: PhoneProps) {
             +{formatDuration(durationMs)}
           </Button>
         ))}
+      </div>
+      <div className="button-grid">
+        <Button icon="weather-night" onClick={() => skipTo(getNextEvening)}>
+          Skip to 21:00
+        </Button>
+        <Button icon="calendar-start" onClick={() => skipTo(getNextMonthStart)}>
+          Skip to the 1st
+        </Button>
       </div>
       <form className="row" onSubmit={handleSubmit}>
         <Field label="Date and time">

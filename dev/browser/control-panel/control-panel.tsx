@@ -8,6 +8,7 @@ import { PhoneSection } from './phone-section';
 import { PositionSection } from './position-section';
 import { RunStatus } from './run-status';
 import { SailSection } from './sail-section';
+import { SharedFileSection } from './shared-file-section';
 import { VoyageSection } from './voyage-section';
 
 /** Users know it as the Helm. It controls the selected phone and the shared clock. */
@@ -22,6 +23,7 @@ export function ControlPanel(props: PhoneProps) {
         <PhoneSection {...props} />
         <NotificationSection {...props} />
         <MailSection {...props} />
+        <SharedFileSection {...props} />
         <ClockSection {...props} />
         <PositionSection {...props} />
       </div>

@@ -31,6 +31,20 @@ const PROMPTS: Record<PromptKind, PromptDefinition> = {
       "Don't allow": { notificationPermission: 'denied' },
     },
   },
+  camera: {
+    question: 'Allow Boat Logging to use the camera?',
+    answers: {
+      'Allow camera': { cameraPermission: 'granted' },
+      "Don't allow": { cameraPermission: 'denied' },
+    },
+  },
+  library: {
+    question: 'Allow Boat Logging to see your photos?',
+    answers: {
+      'Allow photos': { libraryPermission: 'granted' },
+      "Don't allow": { libraryPermission: 'denied' },
+    },
+  },
 };
 
 export function PermissionPrompt({ phone, kind }: { phone: SimulatedPhone; kind: PromptKind }) {

@@ -36,7 +36,7 @@
   flex: 1;
 }
 
-.phone-display > :is(iframe, .home-screen, .settings-screen, .prompt-backdrop) {
+.phone-display > :is(iframe, .home-screen, .settings-screen, .photo-screen, .prompt-backdrop) {
   position: absolute;
   width: 100%;
   height: 100%;
@@ -73,14 +73,34 @@
   background: var(--color-signal);
 }
 
-.settings-screen {
+.settings-screen,
+.photo-screen {
   overflow-y: auto;
   background: var(--color-surface);
 }
 
-.settings-screen .section {
+:is(.settings-screen, .photo-screen) .section {
   gap: 16px;
   border: 0;
+}
+
+.photo-screen canvas {
+  display: block;
+  width: 100%;
+  border-radius: var(--radius-control);
+}
+
+.photo-grid {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+}
+
+.photo-grid button {
+  padding: 0;
+  border: 0;
+  background: none;
+  cursor: pointer;
 }
 
 .prompt-backdrop {

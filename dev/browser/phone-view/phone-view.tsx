@@ -5,12 +5,13 @@ import { useStore } from 'zustand';
 import type { PhoneProps } from '../ui/phone-props';
 import { NotificationBanner } from './notification-banner';
 import { PermissionPrompt } from './permission-prompt';
+import { CameraScreen, LibraryScreen } from './photo-screens';
 import { SettingsScreen } from './settings-screen';
 import { StatusBar } from './status-bar';
 
 /** The app runs in a frame, so it has a phone's window size, and unloading the frame kills it. */
 export function PhoneView({ simulator, phone, isSelected }: PhoneProps & { isSelected: boolean }) {
-  const { screen, isAppRunning, prompts } = useStore(phone.store);
+  const { screen, isAppRunning, prompts, photoRequest } = useStore(phone.store);
   const [prompt] = prompts;
   const phoneRef = useRef<HTMLElement>(null);
 
@@ -33,9 +34,11 @@ export function PhoneView({ simulator, phone, isSelected }: PhoneProps & { isSel
             name={phone.id}
             title={`App on ${phone.name}`}
             src="/"
-            inert={screen !== 'app' || prompt !== undefined}
+            inert={screen !== 'app' || prompt !== undefined || photoRequest !== null}
           />
         )}
+        {photoRequest?.source === 'camera' && <CameraScreen {...photoRequest} />}
+        {photoRequest?.source === 'library' && <LibraryScreen {...photoRequest} />}
         {screen === 'app' && prompt && <PermissionPrompt phone={phone} kind={prompt} />}
         {screen === 'settings' && <SettingsScreen phone={phone} />}
         {screen === 'home' && (

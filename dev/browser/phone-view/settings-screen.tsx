@@ -9,7 +9,7 @@ const LOCATION_PERMISSIONS = [
   { value: 'always', label: 'Always' },
 ] as const;
 
-const NOTIFICATION_PERMISSIONS = [
+const PERMISSIONS = [
   { value: 'undetermined', label: 'Ask' },
   { value: 'denied', label: 'Never' },
   { value: 'granted', label: 'Allowed' },
@@ -41,9 +41,21 @@ export function SettingsScreen({ phone }: { phone: SimulatedPhone }) {
         />
         <RadioGroup
           label="Notifications"
-          options={NOTIFICATION_PERMISSIONS}
+          options={PERMISSIONS}
           value={state.notificationPermission}
           onChange={(notificationPermission) => setState({ notificationPermission })}
+        />
+        <RadioGroup
+          label="Camera"
+          options={PERMISSIONS}
+          value={state.cameraPermission}
+          onChange={(cameraPermission) => setState({ cameraPermission })}
+        />
+        <RadioGroup
+          label="Photo library"
+          options={PERMISSIONS}
+          value={state.libraryPermission}
+          onChange={(libraryPermission) => setState({ libraryPermission })}
         />
         <Button isPrimary icon="arrow-left" onClick={phone.openApp}>
           Back to Boat Logging

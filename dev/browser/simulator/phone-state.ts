@@ -1,11 +1,22 @@
 import type { LocationAccess } from '@boat-logging/app/src/services/location';
+import type { SharedFile } from '@boat-logging/app/src/services/files';
+import type { PhotoSource } from '@boat-logging/app/src/services/photo-picker';
 import type { LocalNotification } from '@boat-logging/app/src/services/services';
 import type { Fix } from '@boat-logging/core/track/types';
 import { pick } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-export type PromptKind = 'foregroundLocation' | 'backgroundLocation' | 'notifications';
+export type PromptKind =
+  'foregroundLocation' | 'backgroundLocation' | 'notifications' | PhotoSource;
+
+type Permission = 'undetermined' | 'denied' | 'granted';
+
+export interface PhotoRequest {
+  source: PhotoSource;
+  /** `files` is empty if the user cancels. */
+  onPick: (files: Blob[]) => void;
+}
 
 export interface PostedNotification extends LocalNotification {
   id: string;
@@ -20,7 +31,9 @@ export interface PhoneState {
   isLocationEnabled: boolean;
   isLocationPrecise: boolean;
   locationPermission: LocationAccess['permission'];
-  notificationPermission: 'undetermined' | 'denied' | 'granted';
+  notificationPermission: Permission;
+  cameraPermission: Permission;
+  libraryPermission: Permission;
   /** Newest first. */
   notifications: PostedNotification[];
 
@@ -29,6 +42,10 @@ export interface PhoneState {
   isAppRunning: boolean;
   /** Unanswered permission prompts, oldest first. */
   prompts: PromptKind[];
+  /** Set while the camera or the library covers the app. */
+  photoRequest: PhotoRequest | null;
+  /** Newest first. `url` is an object URL of the top-level page. */
+  sharedFiles: (Pick<SharedFile, 'name' | 'mimeType'> & { url: string })[];
   /** The path of a tapped notification, until the app has received it. */
   openedPath: string | null;
   /** Null while background location updates are stopped. */
@@ -46,6 +63,8 @@ const PERSISTED_KEYS = [
   'isLocationPrecise',
   'locationPermission',
   'notificationPermission',
+  'cameraPermission',
+  'libraryPermission',
   'notifications',
 ] as const;
 
@@ -59,10 +78,14 @@ function createInitialState(): PhoneState {
     isLocationPrecise: true,
     locationPermission: 'undetermined',
     notificationPermission: 'undetermined',
+    cameraPermission: 'undetermined',
+    libraryPermission: 'undetermined',
     notifications: [],
     screen: 'app',
     isAppRunning: true,
     prompts: [],
+    photoRequest: null,
+    sharedFiles: [],
     openedPath: null,
     locationUpdatesStartedAt: null,
     lastFix: null,

@@ -1,4 +1,4 @@
-/** The name of a phone's localStorage item or IndexedDB database. All phones share one origin. */
+/** The name of a phone's localStorage item, IndexedDB database or cache. Phones share an origin. */
 export function getStorageKey(phoneId: string, name: string): string {
   return `phone.${phoneId}.${name}`;
 }
@@ -10,5 +10,8 @@ export async function deletePhoneStorage(phoneId: string): Promise<void> {
   }
   for (const { name } of await indexedDB.databases()) {
     if (name?.startsWith(prefix)) indexedDB.deleteDatabase(name);
+  }
+  for (const name of await caches.keys()) {
+    if (name.startsWith(prefix)) await caches.delete(name);
   }
 }

@@ -1,3 +1,4 @@
+import type { SharedFile } from '@boat-logging/app/src/services/files';
 import { getDistanceM } from '@boat-logging/core/geo/coordinates';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import type { Fix } from '@boat-logging/core/track/types';
@@ -38,6 +39,8 @@ export interface SimulatedPhone extends PhoneIdentity {
   /** Releases everything that the app held. Its frame calls this as it unloads. */
   handleAppExit: () => void;
   openNotification: (notification: PostedNotification) => void;
+  /** Lists `file` in the control panel, where it outlives the app. */
+  addSharedFile: (file: SharedFile) => void;
 }
 
 export function createSimulatedPhone(
@@ -95,8 +98,19 @@ export function createSimulatedPhone(
     killApp: () => store.setState({ screen: 'home', isAppRunning: false }),
     handleAppExit() {
       fixHandler = null;
-      store.setState({ locationUpdatesStartedAt: null, prompts: [], wakeLockCount: 0 });
+      store.setState({
+        locationUpdatesStartedAt: null,
+        prompts: [],
+        photoRequest: null,
+        wakeLockCount: 0,
+      });
       appExited$.next();
+    },
+    addSharedFile({ name, mimeType, content }) {
+      const url = URL.createObjectURL(new Blob([content], { type: mimeType }));
+      store.setState(({ sharedFiles }) => ({
+        sharedFiles: [{ name, mimeType, url }, ...sharedFiles],
+      }));
     },
     openNotification({ id, path }) {
       openApp();

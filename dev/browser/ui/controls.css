@@ -178,3 +178,8 @@
 .list-button > span {
   display: grid;
 }
+
+a.list-button {
+  color: inherit;
+  text-decoration: none;
+}

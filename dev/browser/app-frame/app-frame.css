@@ -1,0 +1,4 @@
+/* react-native-web ignores thumbColor while a Switch is on, and sets its own teal inline. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #fff !important;
+}
