@@ -47,9 +47,12 @@ async function parseMail(
 
 /**
  * Starts an SMTP server on a free loopback port that keeps messages in memory. Like a real one, it
- * refuses recipients in the reserved `.invalid` domain with a 550.
+ * refuses recipients in the reserved `.invalid` domain with a 550. Its reply to a message waits for
+ * `onMail`, and is a rejection if that throws.
  */
-export async function startMailCatcher(onMail?: (mail: CaughtMail) => void): Promise<MailCatcher> {
+export async function startMailCatcher(
+  onMail?: (mail: CaughtMail) => unknown,
+): Promise<MailCatcher> {
   const messages: CaughtMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -59,11 +62,12 @@ export async function startMailCatcher(onMail?: (mail: CaughtMail) => void): Pro
       callback(address.endsWith('.invalid') ? new Error('No such domain') : null);
     },
     onData(stream, session, callback) {
-      parseMail(stream, session).then((mail) => {
-        messages.push(mail);
-        onMail?.(mail);
-        callback();
-      }, callback);
+      parseMail(stream, session)
+        .then(async (mail) => {
+          await onMail?.(mail);
+          messages.push(mail);
+        })
+        .then(() => callback(), callback);
     },
   });
   smtpServer.on('error', (error) => console.warn(`Mail catcher: ${error.message}`));

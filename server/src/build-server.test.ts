@@ -1,21 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { accountRoutes } from '@boat-logging/core/accounts/routes';
+import { photoRoutes } from '@boat-logging/core/photos/routes';
 import { PUSH_MAX_BYTES, syncRoutes } from '@boat-logging/core/sync/routes';
 import { tripRoutes } from '@boat-logging/core/trips/routes';
+import { weatherRoutes } from '@boat-logging/core/weather/routes';
 import { sendRequest } from '../test/api-client';
 import { useTestServer } from '../test/use-test-server';
 
 const server = await useTestServer();
-const routes = [accountRoutes, syncRoutes, tripRoutes].flatMap(Object.values);
+const routes = [accountRoutes, photoRoutes, syncRoutes, tripRoutes, weatherRoutes].flatMap(
+  Object.values,
+);
 
 test.each(routes.filter((route) => !route.isPublic))('$url requires sign-in', async (route) => {
-  const response = await sendRequest(
-    server,
-    route.url.replace(':id', randomUUID()),
-    route.body && {},
-  );
-  expect(response).toMatchObject({ status: 401, body: { code: 'invalid_token' } });
+  const url = server.url + route.url.replace(':id', randomUUID());
+  const response = await fetch(url, { method: route.method });
+  expect(response.status).toBe(401);
+  expect(await response.json()).toMatchObject({ code: 'invalid_token' });
 });
 
 test.each(routes)('/openapi.json describes $url', async (route) => {

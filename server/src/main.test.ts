@@ -1,5 +1,9 @@
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'vite';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -13,6 +17,7 @@ import {
   sendRequest,
   signUp,
 } from '../test/api-client';
+import { downloadPhoto, uploadPhoto } from '../test/photo-client';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const LISTENING_PATTERN = /listening at (http:[^"]+)/;
@@ -24,6 +29,8 @@ beforeAll(async () => {
 async function createEnvironment(onMail?) {
   const database = await createTemporaryDatabase();
   const mailCatcher = await startMailCatcher(onMail);
+  const storageDirectory = await mkdtemp(join(tmpdir(), 'boat-logging-files-'));
+  onTestFinished(() => rm(storageDirectory, { recursive: true }));
   onTestFinished(database.drop);
   onTestFinished(mailCatcher.close);
   return {
@@ -33,6 +40,11 @@ async function createEnvironment(onMail?) {
     AUTH_SECRET: 'x'.repeat(32),
     SMTP_URL: mailCatcher.url,
     MAIL_FROM: 'log@example.com',
+    PUBLIC_URL: 'http://127.0.0.1',
+    STORAGE_DIR: storageDirectory,
+    // No test here requests the weather.
+    WEATHER_URL: 'http://127.0.0.1',
+    MARINE_WEATHER_URL: 'http://127.0.0.1',
     HOST: '127.0.0.1',
     PORT: '0',
   };
@@ -60,7 +72,14 @@ async function startServer(env) {
 test('the server names every missing setting and stops', async () => {
   const server = spawnServer({});
   expect(await server.exitCode).toBe(1);
-  for (const name of ['DATABASE_URL', 'AUTH_SECRET', 'SMTP_URL', 'MAIL_FROM']) {
+  for (const name of [
+    'DATABASE_URL',
+    'AUTH_SECRET',
+    'SMTP_URL',
+    'MAIL_FROM',
+    'PUBLIC_URL',
+    'STORAGE_DIR',
+  ]) {
     expect(server.getOutput()).toContain(name);
   }
 });
@@ -80,6 +99,15 @@ test('processes that start together on an empty database serve the same data', a
   expect(await createClient(servers[2], session).pullRecord(boat.entityId)).toMatchObject(
     boat.fields,
   );
+});
+
+test('a photo uploaded to one process is served by another', async () => {
+  const env = await createEnvironment();
+  const servers = await runConcurrently(2, () => startServer(env));
+  const user = await signUp(servers[0]);
+  const photoId = randomUUID();
+  await uploadPhoto(servers[0], user, photoId);
+  expect((await downloadPhoto(servers[1], user, photoId)).status).toBe(200);
 });
 
 test('a rate limit holds across processes, and ignores an untrusted X-Forwarded-For', async () => {

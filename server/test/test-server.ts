@@ -12,7 +12,7 @@ import { createDiskFileStorage } from '../src/storage/disk-file-storage';
 import { createTestWeatherSource } from './test-weather-source';
 
 /** Runs at real speed, and jumps on `advance` and `setTime`. */
-function createTestClock() {
+export function createTestClock() {
   let offsetMs = 0;
   return {
     now: () => Date.now() + offsetMs,
