@@ -5,7 +5,9 @@ import {
   stepRecorder,
 } from '@boat-logging/core/track/recorder';
 import type { Fix } from '@boat-logging/core/track/types';
+import { chunk } from 'es-toolkit/array';
 import { createStraightLeg, generateFixes } from '../../dev/simulation/fix-generator';
+import { stopTrip } from './test-log';
 import type { TestPhone } from './test-phone';
 
 const COWES = { lat: 50.766, lon: -1.297 };
@@ -33,6 +35,11 @@ export async function recordTrip(phone: TestPhone, boatId: string, movingMinutes
   const fixes = createFixes(phone.device.now, { movingMinutes });
   await phone.account.recorder.startTrip(boatId);
   await phone.deliverFixes(fixes);
-  const trip = await phone.account.recorder.stopTrip();
+  const trip = await stopTrip(phone);
   return { trip, expectedPoints: getExpectedPoints(fixes) };
+}
+
+/** Delivers a minute of fixes at a time, as the simulator does at 600 times real speed. */
+export async function deliverPromptly(phone: TestPhone, fixes: Fix[]) {
+  for (const batch of chunk(fixes, 12)) await phone.deliverFixes(batch);
 }

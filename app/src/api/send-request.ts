@@ -98,6 +98,6 @@ function hasExpectedShape<Schema extends TSchema>(
   body: unknown,
 ): body is Static<Schema> {
   if (Object.is(schema, Bytes)) return body instanceof Uint8Array;
-  const names = Type.IsObject(schema) ? (schema.required ?? []) : [];
-  return typeof body === 'object' && body !== null && names.every((name) => name in body);
+  const { required = [] }: { required?: string[] } = Type.IsObject(schema) ? schema : {};
+  return typeof body === 'object' && body !== null && required.every((name) => name in body);
 }

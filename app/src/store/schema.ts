@@ -74,6 +74,8 @@ interface LocalValueRow {
 }
 
 export interface Rows extends Record<EntityName, EntityRow> {
+  /** Indexed columns are derived from `value` on writing. */
+  logEntry: EntityRow & { recording_id?: string };
   outbox: OutboxRow;
   chunk: ChunkRow;
   boat_totals: BoatTotalsRow;

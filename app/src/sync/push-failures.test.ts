@@ -51,7 +51,8 @@ describe('an entry that fails on the server', () => {
   test('is parked visibly with its dependants', async () => {
     const { phone } = await recordWithFailedChunks();
 
-    expect(await phone.getSyncStatus()).toMatchObject({ pendingCount: 0, failedCount: 3 });
+    // Two chunks, the trip and its four weather observations.
+    expect(await phone.getSyncStatus()).toMatchObject({ pendingCount: 0, failedCount: 7 });
     expect(await phone.getTrips()).toMatchObject([
       { syncState: 'failed', syncError: expect.any(String) },
     ]);

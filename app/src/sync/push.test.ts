@@ -29,7 +29,8 @@ test('a 72 h passage syncs whole although the link drops halfway', async () => {
   const { phone, email, trip, expectedPoints } = await recordOffline(72);
   const { pendingCount } = await phone.getSyncStatus();
   const restoreLink = phone.interceptRequests('/sync/push', (request, forward) => {
-    if (phone.getPushedEntries().length < pendingCount / 2) return forward();
+    // A chunk holds an hour, and the chunks come first.
+    if (phone.getPushedEntries().length < 36) return forward();
     phone.setOnline(false);
     return loseResponse(request, forward);
   });

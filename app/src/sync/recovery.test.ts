@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { addPhoto, getEntries, getPhotoUri, waitForUploads } from '../../test/test-log';
 import { BOAT_DETAILS, setUpTestPhones } from '../../test/test-phone';
 import { createFixes, getExpectedPoints, recordTrip } from '../../test/test-voyages';
 import { createBoat } from '../features/boats/actions';
@@ -149,4 +150,52 @@ test("another member's trip that the server lacks is removed, not resent", async
 
   expect(await phone.getTrips()).toEqual([]);
   expect(phone.getPushedEntries()).toEqual([]);
+});
+
+test('log entries and photo bytes that a restored server lacks are resent', async () => {
+  const { phone, email, boatId } = await signUpWithBoat();
+  const restoreBackup = await createBackup();
+  const { trip } = await recordTrip(phone, boatId);
+  const photoId = await addPhoto(phone, trip.id);
+  await waitForUploads(phone);
+  await syncAndDisconnectPhone(phone);
+  const expectedEntries = await getEntries(phone, trip.id);
+
+  await restoreBackup();
+  await phone.runSync();
+  await waitForUploads(phone);
+
+  const secondPhone = await signInOnNewPhone(email);
+  expect(await getEntries(secondPhone, trip.id)).toEqual(expectedEntries);
+  expect(await getPhotoUri(secondPhone, photoId)).not.toBeNull();
+});
+
+test('a photo that the backup contains is not uploaded again', async () => {
+  const { phone, boatId } = await signUpWithBoat();
+  const { trip } = await recordTrip(phone, boatId);
+  const photoId = await addPhoto(phone, trip.id);
+  await waitForUploads(phone);
+  await syncAndDisconnectPhone(phone);
+  const restoreBackup = await createBackup();
+
+  await restoreBackup();
+  await phone.runSync();
+  await waitForUploads(phone);
+
+  expect(phone.getRequests(`/photos/${photoId}`).filter(({ body }) => body)).toHaveLength(1);
+});
+
+test("a second phone's photo is sent once the first phone has restored its trip", async () => {
+  const { phone, email, boatId } = await signUpWithBoat();
+  const restoreBackup = await createBackup();
+  const { trip } = await recordTrip(phone, boatId);
+  await syncAndDisconnectPhone(phone);
+  const secondPhone = await signInOnNewPhone(email);
+  await syncAndDisconnectPhone(secondPhone);
+  await addPhoto(secondPhone, trip.id);
+
+  await restoreBackup();
+  for (const nextPhone of [secondPhone, phone, secondPhone, phone]) await nextPhone.runSync();
+
+  expect(await getEntries(phone, trip.id, 'photo')).toHaveLength(1);
 });
