@@ -14,6 +14,7 @@ const CHART_HEIGHT = PLOT_HEIGHT + 34;
 const Y_LABEL_WIDTH = 36;
 const DAY_LABEL_WIDTH = 28;
 const SECTION_COUNT = 3;
+const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.7;
 const LABELLED_DAYS = [1, 5, 10, 15, 20, 25, 30];
 
@@ -45,11 +46,14 @@ function DayLabel({ dayOfMonth }: { dayOfMonth: number }) {
 function SizedChart({ days, width }: { days: Days; width: number }) {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const bars = days.map((day, index) => ({
-    value: day.durationMs / HOUR_MS,
+  const dayHours = days.map((day) => day.durationMs / HOUR_MS);
+  const stepHours = Math.ceil(Math.max(1, ...dayHours) / SECTION_COUNT);
+  const maxHours = stepHours * SECTION_COUNT;
+  const minVisibleHours = (maxHours * MIN_BAR_HEIGHT) / PLOT_HEIGHT;
+  const bars = dayHours.map((hours, index) => ({
+    value: hours > 0 ? Math.max(hours, minVisibleHours) : 0,
     labelComponent: () => <DayLabel dayOfMonth={index + 1} />,
   }));
-  const stepHours = Math.ceil(Math.max(1, ...bars.map((bar) => bar.value)) / SECTION_COUNT);
   const yLabelWidth = Y_LABEL_WIDTH * fontScale;
   const plotWidth = width - yLabelWidth;
   // The extra slot is the margin for the first and last day labels.
@@ -64,7 +68,7 @@ function SizedChart({ days, width }: { days: Days; width: number }) {
       initialSpacing={slotWidth / 2}
       endSpacing={0}
       noOfSections={SECTION_COUNT}
-      maxValue={stepHours * SECTION_COUNT}
+      maxValue={maxHours}
       frontColor={colors.accent}
       rulesType="solid"
       rulesColor={colors.border}
