@@ -13,6 +13,10 @@ const WHILE_USING_LOCATION_TEXT =
   'Boat Logging uses your location to show your boat on the map and record your trips.';
 const ALWAYS_LOCATION_TEXT =
   'Boat Logging uses your location to keep recording a trip while the screen is off or you use other apps.';
+const CAMERA_TEXT = 'Boat Logging uses the camera to add photos to your trips.';
+const PHOTO_LIBRARY_TEXT = 'Boat Logging adds the photos that you choose to your trips.';
+const MOTION_TEXT =
+  "Boat Logging reads your phone's barometer to log the air pressure during a trip.";
 
 export default function createProductionConfig(): ExpoConfig {
   return createAppConfig({
@@ -43,7 +47,11 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
       package: variant.applicationId,
       // expo-task-manager schedules persisted jobs, which need this, but does not declare it.
       permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        // expo-sensors declares this for its pedometer.
+        'android.permission.ACTIVITY_RECOGNITION',
+      ],
     },
     plugins: [
       ['expo-router', { root: 'src/routes' }],
@@ -53,12 +61,22 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
           locationWhenInUsePermission: WHILE_USING_LOCATION_TEXT,
           locationAlwaysAndWhenInUsePermission: ALWAYS_LOCATION_TEXT,
           locationAlwaysPermission: ALWAYS_LOCATION_TEXT,
-          motionUsagePermission: false,
+          // The same Info.plist key as expo-sensors' text. False would delete it.
+          motionUsagePermission: MOTION_TEXT,
           isIosBackgroundLocationEnabled: true,
           isAndroidBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
         },
       ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: CAMERA_TEXT,
+          photosPermission: PHOTO_LIBRARY_TEXT,
+          microphonePermission: false,
+        },
+      ],
+      ['expo-sensors', { motionPermission: MOTION_TEXT }],
       'expo-notifications',
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],

@@ -13,7 +13,7 @@ import {
 
 const { AndroidConfig, IOSConfig } = configPlugins;
 
-// POST_NOTIFICATIONS is absent here: Gradle merges it in from expo-notifications' own manifest.
+// CAMERA and POST_NOTIFICATIONS are absent here: Gradle merges them from the libraries' manifests.
 const ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_BACKGROUND_LOCATION',
   'android.permission.ACCESS_COARSE_LOCATION',
@@ -24,9 +24,18 @@ const ANDROID_PERMISSIONS = [
   'android.permission.RECEIVE_BOOT_COMPLETED',
 ];
 
+/** Libraries ask for these, and the app does not use them. */
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.ACTIVITY_RECOGNITION',
+  'android.permission.RECORD_AUDIO',
+];
+
 const IOS_USAGE_DESCRIPTION_KEYS = [
+  'NSCameraUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
 const PLUGIN_DEFAULT_TEXT_PREFIX = 'Allow $(PRODUCT_NAME)';
 
@@ -72,10 +81,19 @@ async function checkAndroidManifest(
   const manifestPath = await AndroidConfig.Paths.getAndroidManifestAsync(projectDirectory);
   const document = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
 
-  const permissions = (document.manifest['uses-permission'] ?? [])
+  const permissionElements = document.manifest['uses-permission'] ?? [];
+  const permissions = permissionElements
     .filter((element) => element.$['tools:node'] !== 'remove')
     .map((element) => element.$['android:name']);
   assertIncludesAll(permissions, ANDROID_PERMISSIONS, subject);
+  const blockedPermissions = permissionElements
+    .filter((element) => element.$['tools:node'] === 'remove')
+    .map((element) => element.$['android:name']);
+  assertIncludesAll(
+    blockedPermissions,
+    BLOCKED_ANDROID_PERMISSIONS,
+    `${subject}'s list of blocked permissions`,
+  );
 
   const mapsKey = AndroidConfig.Manifest.getMainApplicationMetaDataValue(
     document,

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { createServerWeatherSource } from '../features/weather/server-weather-source';
 import type { Services } from '../services/services';
 import { isForeground$ } from './app-state';
 import {
@@ -6,14 +7,18 @@ import {
   startBackgroundUpdates,
   stopBackgroundUpdates,
 } from './background-location';
+import { readBarometerHpa } from './barometer';
 import { getBuildSettings } from './build-settings';
 import { clock } from './clock';
 import { createDatabaseAdapter } from './database';
+import { files } from './files';
 import { foregroundFix$ } from './foreground-location';
 import { createLocationAccessService } from './location-access';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
+import { photoPicker } from './photo-picker';
 import { secureStore } from './secure-store';
+import { shareSheet } from './share-sheet';
 import { TileMap } from './tile-map';
 import { showToast } from './toast';
 import { generateUuid } from './uuid';
@@ -33,6 +38,11 @@ export function createDeviceServices(): Services {
     },
     notifications: createNotificationService(),
     secureStore,
+    files,
+    photoPicker,
+    shareSheet,
+    createWeatherSource: createServerWeatherSource,
+    readBarometerHpa,
     isForeground$,
     createDatabaseAdapter,
     generateUuid,

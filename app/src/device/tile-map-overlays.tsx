@@ -9,6 +9,8 @@ const TRACK_WIDTH = 3;
 const DASH_LENGTH = Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(6) : 6;
 const GAP_DASH_PATTERN = [DASH_LENGTH, DASH_LENGTH];
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+const FIRST_REDRAW_DELAY_MS = 250;
+const MAX_REDRAW_DELAY_MS = 8000;
 
 type TileMapOverlaysProps = Pick<TileMapProps, 'segments' | 'markers' | 'trackColor'>;
 
@@ -53,8 +55,21 @@ export function TileMapOverlays({ segments, markers, trackColor }: TileMapOverla
 
 function IconMarker({ id, position, accessibilityLabel, icon, size, onPress }: MapMarker) {
   const markerRef = useRef<ComponentRef<typeof Marker>>(null);
-  // Android shows a bitmap of the children, which goes stale when only their content changes.
-  useEffect(() => markerRef.current?.redraw(), [icon]);
+  // Android shows a bitmap of the children, which goes stale when only their content changes. It
+  // is not told when a nested image loads, which can be minutes later, so the redraw repeats.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    let timer: ReturnType<typeof setTimeout>;
+    function redrawMarker(nextDelayMs: number) {
+      markerRef.current?.redraw();
+      timer = setTimeout(
+        () => redrawMarker(Math.min(2 * nextDelayMs, MAX_REDRAW_DELAY_MS)),
+        nextDelayMs,
+      );
+    }
+    redrawMarker(FIRST_REDRAW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [icon]);
 
   return (
     <Marker

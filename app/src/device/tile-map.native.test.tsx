@@ -72,11 +72,21 @@ describe('overlays', () => {
     expect(BOAT_MARKER.onPress).toHaveBeenCalledTimes(1);
   });
 
-  test('a marker is redrawn when its icon changes', () => {
+  testOnAndroid('a marker is redrawn when its icon changes', () => {
     renderReadyMap();
     redrawMarker.mockClear();
 
     updateMap({ markers: [{ ...BOAT_MARKER, icon: <Text>Rotated icon</Text> }] });
+
+    expect(redrawMarker).toHaveBeenCalledTimes(1);
+  });
+
+  testOnAndroid('a marker whose image loads minutes late is redrawn within 8 s', () => {
+    renderReadyMap();
+    act(() => jest.advanceTimersByTime(300_000));
+    redrawMarker.mockClear();
+
+    act(() => jest.advanceTimersByTime(8000));
 
     expect(redrawMarker).toHaveBeenCalledTimes(1);
   });
@@ -169,7 +179,7 @@ describe('tile errors', () => {
     renderReadyMap();
 
     emitMapEvent('mapLoaded');
-    act(() => jest.runAllTimers());
+    act(() => jest.advanceTimersByTime(60_000));
 
     expect(DEFAULT_PROPS.onTileError).not.toHaveBeenCalled();
   });
@@ -177,7 +187,7 @@ describe('tile errors', () => {
   testOnIos('are not inferred, since Apple Maps has no load event', () => {
     renderReadyMap();
 
-    act(() => jest.runAllTimers());
+    act(() => jest.advanceTimersByTime(60_000));
 
     expect(DEFAULT_PROPS.onTileError).not.toHaveBeenCalled();
   });

@@ -2,6 +2,11 @@
 // The libraries read their native module on import, so a test imports this file first.
 import { NativeModules } from 'react-native';
 
+NativeModules.Compressor = {
+  image_compress: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
 NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'none', isConnected: false });
 NativeModules.RNCNetInfo.configure = jest.fn();
 NativeModules.RNMapsAirModule = {};

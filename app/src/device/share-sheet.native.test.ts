@@ -1,0 +1,25 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { shareSheet } from './share-sheet';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const shareCsv = (content) =>
+  shareSheet.shareFile({ name: 'log.csv', mimeType: 'text/csv', content });
+
+test('a file is shared under its name and MIME type', async () => {
+  await shareCsv('Cowes');
+
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\/log\.csv$/), {
+    mimeType: 'text/csv',
+  });
+});
+
+test('sharing a name again shares the new content', async () => {
+  await shareCsv('Cowes');
+
+  await shareCsv('Île de Groix');
+
+  const [uri] = shareAsync.mock.lastCall;
+  expect(await new File(uri).text()).toBe('Île de Groix');
+});
