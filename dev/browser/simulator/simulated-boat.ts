@@ -11,7 +11,7 @@ const IDLE_FIX_INTERVAL_MS = SECOND_MS;
 /** Bounds the work of a clock jump. Up to three days, the fixes are still too close for a gap. */
 const MAX_IDLE_FIXES_PER_BATCH = 2500;
 
-export interface Run {
+interface Run {
   playback: Playback;
   /** Null while the playback is queued. */
   startedAt: number | null;
