@@ -69,7 +69,9 @@ export function createTestDevice(serverUrl: string, directory: string) {
       async fetch(url, init) {
         if (!device.isOnline$.value) throw new TypeError('Network request failed');
         const request = { path: new URL(url).pathname, body: init.body, signal: init.signal };
-        const forward = () => fetch(url, init);
+        // Closing the server waits for open sockets, and Node's fetch opens a new one on abort.
+        const headers = { ...init.headers, Connection: 'close' };
+        const forward = () => fetch(url, { ...init, headers, signal: null });
         device.requests.push(request);
         return device.interceptors.get(request.path)?.(request, forward) ?? forward();
       },

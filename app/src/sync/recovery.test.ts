@@ -187,10 +187,10 @@ test('a photo that the backup contains is not uploaded again', async () => {
 
 test("a second phone's photo is sent once the first phone has restored its trip", async () => {
   const { phone, email, boatId } = await signUpWithBoat();
+  const secondPhone = await signInOnNewPhone(email);
   const restoreBackup = await createBackup();
   const { trip } = await recordTrip(phone, boatId);
   await syncAndDisconnectPhone(phone);
-  const secondPhone = await signInOnNewPhone(email);
   await syncAndDisconnectPhone(secondPhone);
   await addPhoto(secondPhone, trip.id);
 
