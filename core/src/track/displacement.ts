@@ -4,6 +4,7 @@ import {
   getResolutionM,
   getSpeedKn,
   getSpeedUpperBoundKn,
+  MAX_SPEED_KN,
   STILL_SPEED_KN,
 } from './kinematics';
 import type { TrackPoint } from './types';
@@ -47,7 +48,9 @@ export function extendDisplacement(
   }
 
   // If the movement includes a stop, count only the time that it takes at the reported speed.
-  const movingSpeedKn = hasStillReport ? Math.max(speedKn, point.sogKn ?? 0) : speedKn;
+  const reportedKn = point.sogKn ?? 0;
+  const movingSpeedKn =
+    hasStillReport && reportedKn < MAX_SPEED_KN ? Math.max(speedKn, reportedKn) : speedKn;
   const movingMs = Math.round(durationMs * (speedKn / movingSpeedKn));
   return { displacement: createDisplacement(point, false), movement: { distanceM, movingMs } };
 }

@@ -187,3 +187,9 @@ test('the fold resumes from JSON at any point with the same result', () => {
     expect(foldPoints(points.slice(index), saved)).toEqual(expected);
   }
 });
+
+test('a reported speed above 80 kn after a stop does not shorten the moving time', () => {
+  const [stillPoint] = simulateFixes([createStillLeg(0)]).map((fix) => ({ ...fix, sogKn: 0.3 }));
+  const movedPoint = { ...displaceFix(stillPoint, 20), t: stillPoint.t + 5000, sogKn: 900 };
+  expect(getFigures(foldPoints([stillPoint, movedPoint])).movingMs).toBe(5000);
+});

@@ -42,25 +42,25 @@ export function isConfirmedSequence(fixes: readonly TrackPoint[]): boolean {
 
 /**
  * Explains consecutive fixes that disagree with `tail`, given the fix after them, if any.
- * In a relocation the suspects are right and the track before them is wrong.
+ * In a relocation the candidates are right and the track before them is wrong.
  */
-export function classifySuspects(
+export function classifyOutlierCandidates(
   tail: TrackTail,
-  suspects: readonly TrackPoint[],
+  outlierCandidates: readonly TrackPoint[],
   nextFix: TrackPoint | null,
   unconfirmedCount: number,
 ): 'outliers' | 'manoeuvre' | 'relocation' | 'undecided' {
-  const first = suspects[0];
-  const last = suspects.at(-1);
+  const first = outlierCandidates[0];
+  const last = outlierCandidates.at(-1);
   if (!first || !last) return 'undecided';
 
   if (nextFix && isJumpBetween(last, nextFix)) return 'outliers';
   if (nextFix && hasReturnedToPrediction(tail, last, nextFix)) return 'outliers';
-  if (isReachable(tail, first, suspects[1] ?? nextFix)) return 'manoeuvre';
+  if (isReachable(tail, first, outlierCandidates[1] ?? nextFix)) return 'manoeuvre';
   if (!nextFix) return 'outliers';
   if (isGapBetween(last, nextFix) && !isJumpBetween(tail.last, nextFix)) return 'outliers';
 
-  const agreeingCount = suspects.length + 1;
+  const agreeingCount = outlierCandidates.length + 1;
   if (agreeingCount < MIN_CONFIRMING_FIX_COUNT) return 'undecided';
   if (unconfirmedCount > 0 && agreeingCount > unconfirmedCount) return 'relocation';
   return nextFix.t - first.t >= CONFIRMATION_TIMEOUT_MS ? 'relocation' : 'undecided';
@@ -69,29 +69,33 @@ export function classifySuspects(
 /** After a manoeuvre the prediction error keeps growing. After an outlier it collapses. */
 function hasReturnedToPrediction(
   tail: TrackTail,
-  suspect: TrackPoint,
+  candidate: TrackPoint,
   nextFix: TrackPoint,
 ): boolean {
-  return getPredictionErrorM(tail, nextFix) < getPredictionErrorM(tail, suspect) / 2;
+  return getPredictionErrorM(tail, nextFix) < getPredictionErrorM(tail, candidate) / 2;
 }
 
-/** True if the boat's speed before or after `suspect` is enough to have reached it. */
+/** True if the boat's speed before or after `candidate` is enough to have reached it. */
 function isReachable(
   { previous, last }: TrackTail,
-  suspect: TrackPoint,
+  candidate: TrackPoint,
   nextFix: TrackPoint | null,
 ): boolean {
-  if (isJumpBetween(last, suspect)) return false;
+  if (isJumpBetween(last, candidate)) return false;
 
   const speedsKn = [
     previous && getImpliedSpeedKn(previous, last),
     getReportedSpeedKn(last),
-    nextFix && getImpliedSpeedKn(suspect, nextFix),
+    nextFix && getImpliedSpeedKn(candidate, nextFix),
   ].filter((speedKn) => speedKn !== null);
   if (speedsKn.length === 0) return true;
 
-  const rangeM = getTravelDistanceM(Math.max(...speedsKn) * MAX_SPEED_RATIO, suspect.t - last.t);
-  return getDistanceM(last, suspect) <= rangeM + getToleranceM(last, suspect);
+  return isWithinRange(last, candidate, Math.max(...speedsKn) * MAX_SPEED_RATIO);
+}
+
+export function isWithinRange(from: TrackPoint, to: TrackPoint, speedKn: number): boolean {
+  const rangeM = getTravelDistanceM(speedKn, to.t - from.t);
+  return getDistanceM(from, to) <= rangeM + getToleranceM(from, to);
 }
 
 function getToleranceM(from: TrackPoint, to: TrackPoint): number {

@@ -1,6 +1,13 @@
 import { MINUTE_MS } from '../time/durations';
+import { convertToPhoneTime, createClockState, type ClockState } from './clock-offset';
 import { foldPoints, getFigures, getStillness, type Figures } from './figures';
-import { createFilterState, filterFix, flushFilter, type FilterState } from './fix-filter';
+import {
+  createFilterState,
+  filterFix,
+  flushFilter,
+  getProvisionalFixes,
+  type FilterState,
+} from './fix-filter';
 import { isGapBetween } from './gaps';
 import {
   finishAtLastFix,
@@ -18,6 +25,7 @@ const LATE_BATCH_GRACE_MS = MINUTE_MS;
 /** Plain JSON of bounded size. Save it in the same transaction as the kept points. */
 export interface RecorderState extends SamplerState {
   startedAt: number;
+  clock: ClockState;
   filter: FilterState;
   /** The time of the first tick that found the fix timeout elapsed. */
   timeoutDetectedAt: number | null;
@@ -59,6 +67,7 @@ export interface RecorderReadout extends Figures {
 export function createRecorderState(startedAt: number): RecorderState {
   return {
     startedAt: Math.floor(startedAt),
+    clock: createClockState(),
     filter: createFilterState(startedAt),
     figures: null,
     skippedFix: null,
@@ -85,14 +94,22 @@ export function stepRecorder(
   }
 }
 
-/** Steps through one delivery of fixes, which can be in any order. */
+/**
+ * Steps through one delivery of fixes, which can be in any order. `receivedAt` is the phone's time
+ * of the delivery. Without it, the fixes are taken to be in the phone's time.
+ */
 export function recordFixBatch(
   state: RecorderState,
   fixes: readonly Fix[],
   settings: RecorderSettings,
+  receivedAt?: number,
 ): RecorderResult {
-  const result: RecorderResult = { state, effects: [] };
-  for (const fix of [...fixes].sort((a, b) => a.t - b.t)) {
+  const converted =
+    receivedAt === undefined
+      ? { state: state.clock, fixes }
+      : convertToPhoneTime(state.clock, fixes, receivedAt, state.filter);
+  const result: RecorderResult = { state: { ...state, clock: converted.state }, effects: [] };
+  for (const fix of [...converted.fixes].sort((a, b) => a.t - b.t)) {
     const step = stepRecorder(result.state, { type: 'fix', fix }, settings);
     result.state = step.state;
     result.effects.push(...step.effects);
@@ -101,8 +118,8 @@ export function recordFixBatch(
 }
 
 export function getRecorderReadout(state: RecorderState, now: number): RecorderReadout {
-  const { tail, unconfirmed } = state.filter;
-  const figures = foldPoints(unconfirmed, foldSkippedFix(state));
+  const { tail } = state.filter;
+  const figures = foldPoints(getProvisionalFixes(state.filter), foldSkippedFix(state));
   const readout = {
     ...getFigures(figures),
     sogKn: null,
@@ -134,7 +151,7 @@ function handleFix(state: RecorderState, fix: Fix, settings: RecorderSettings): 
   if (result.state.isFinished) return result;
 
   // Two fixes prove the time, so the timeout need not wait until their position is confirmed.
-  const [first, second] = filtered.state.unconfirmed;
+  const [first, second] = [...filtered.state.initialFixes, ...filtered.state.unconfirmed];
   return first && second && hasFixTimeoutElapsed(result.state, first.t)
     ? finishAtLastFix(result)
     : result;
