@@ -1,4 +1,5 @@
 import { mkdtemp, rm } from 'node:fs/promises';
+import { register } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
@@ -8,6 +9,9 @@ import { startDevServer, type DevServer } from '@boat-logging/dev/server/dev-ser
 import { getWebDirectory } from './global-setup';
 import type { Phone } from './phone';
 import { SimulatorPage } from './simulator-page';
+
+// The server runs in this process, and imports places.json to draw a mail's chart.
+register('./json-import-hooks.ts', import.meta.url);
 
 const OUTSIDE_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
 

@@ -1,3 +1,4 @@
+import '../../test/native/native-modules';
 import { Barometer } from 'expo-sensors';
 import { readBarometerHpa } from './barometer';
 

@@ -12,6 +12,7 @@ NativeModules.RNCNetInfo.configure = jest.fn();
 NativeModules.RNMapsAirModule = {};
 NativeModules.WMDatabaseBridge = { initialize: jest.fn(async () => ({ code: 'ok' })) };
 
+globalThis.expo.modules.ExpoLightSensor = {};
 globalThis.expo.modules.ExpoNotificationChannelManager = {};
 globalThis.expo.modules.ExpoNotificationChannelGroupManager = {};
 
