@@ -1,6 +1,7 @@
 import type { User } from '../accounts/user';
 import type { Boat } from '../boats/boat';
 import type { LogEntry } from '../log-entries/log-entry';
+import type { ShareLink } from '../sharing/share-link';
 import type { Trip } from '../trips/trip';
 
 /** The records that a pull replicates. A scope's id is the id of its user or its boat. */
@@ -9,6 +10,7 @@ export interface Entities {
   boat: Boat;
   trip: Trip;
   logEntry: LogEntry;
+  shareLink: ShareLink;
 }
 
 export type EntityName = keyof Entities;

@@ -1,8 +1,9 @@
 import type { Static, TSchema } from 'typebox';
 import { UserSettings } from '../accounts/user';
-import { EmptyObject, StrictObject, StrictPartial, WithoutId } from '../api/primitives';
+import { EmptyObject, StrictObject, StrictPartial, Timestamp, WithoutId } from '../api/primitives';
 import { Boat, BoatDetails } from '../boats/boat';
 import { LogEntry } from '../log-entries/log-entry';
+import { ShareLink } from '../sharing/share-link';
 import { Chunk, Trip, TripDetails } from '../trips/trip';
 import type { EntityName } from './entities';
 
@@ -11,11 +12,18 @@ interface MutationDefinition {
   entity: EntityName | null;
   operation: 'create' | 'update' | 'delete';
   fields: TSchema;
+  /** Pushed ahead of the backlog, because it affects safety or who sees a position. */
+  isUrgent?: true;
 }
 
 /** Every write that a phone can queue offline. */
 export const mutations = {
-  'user.update': { entity: 'user', operation: 'update', fields: StrictPartial(UserSettings) },
+  'user.update': {
+    entity: 'user',
+    operation: 'update',
+    fields: StrictPartial(UserSettings),
+    isUrgent: true,
+  },
   'boat.create': { entity: 'boat', operation: 'create', fields: WithoutId(Boat) },
   'boat.update': { entity: 'boat', operation: 'update', fields: StrictPartial(BoatDetails) },
   'boat.delete': { entity: 'boat', operation: 'delete', fields: EmptyObject },
@@ -25,11 +33,24 @@ export const mutations = {
     operation: 'update',
     fields: StrictObject({ index: Chunk.properties.index, data: Chunk.properties.data }),
   },
+  'recording.delete': { entity: null, operation: 'delete', fields: EmptyObject },
   'trip.create': { entity: 'trip', operation: 'create', fields: WithoutId(Trip) },
   'trip.update': { entity: 'trip', operation: 'update', fields: StrictPartial(TripDetails) },
   'trip.delete': { entity: 'trip', operation: 'delete', fields: EmptyObject },
   'logEntry.create': { entity: 'logEntry', operation: 'create', fields: WithoutId(LogEntry) },
   'logEntry.delete': { entity: 'logEntry', operation: 'delete', fields: EmptyObject },
+  'shareLink.create': {
+    entity: 'shareLink',
+    operation: 'create',
+    fields: WithoutId(ShareLink),
+    isUrgent: true,
+  },
+  'shareLink.update': {
+    entity: 'shareLink',
+    operation: 'update',
+    fields: StrictPartial(StrictObject({ dueAt: Timestamp, endedAt: Timestamp })),
+    isUrgent: true,
+  },
 } as const satisfies Record<string, MutationDefinition>;
 
 export type MutationName = keyof typeof mutations;
