@@ -38,7 +38,11 @@ export const syncRoutes = {
     method: 'POST',
     url: '/sync/push',
     summary: 'Apply outbox entries in order, each at most once',
-    body: StrictObject({ entries: Type.Array(OutboxEntry, { maxItems: PUSH_MAX_ENTRIES }) }),
+    body: StrictObject({
+      /** If it differs from the server's epoch, nothing is applied: 409 `epoch_changed`. */
+      epoch: Type.Optional(Nullable(Uuid)),
+      entries: Type.Array(OutboxEntry, { maxItems: PUSH_MAX_ENTRIES }),
+    }),
     response: StrictObject({ outcomes: Type.Array(PushOutcome) }),
   },
   pull: {

@@ -1,5 +1,6 @@
 import { Ajv, type DefinedError, type Options, type SchemaObject } from 'ajv';
 import { isValidEmail } from '@boat-logging/core/accounts/credentials';
+import { isStorableText } from '@boat-logging/core/api/storable-text';
 import { isValidTimeZone } from '@boat-logging/core/time/time-zone';
 import type { RequestError } from './request-error';
 import { createValidationError } from './validation-messages';
@@ -11,9 +12,6 @@ interface SchemaNode {
   type?: unknown;
   anyOf?: { properties?: { kind?: object } }[];
 }
-
-/** PostgreSQL cannot store NUL, and a lone surrogate has no UTF-8 encoding. */
-const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 
 const AJV_OPTIONS: Options = {
   discriminator: true,
@@ -28,7 +26,7 @@ const AJV_OPTIONS: Options = {
       type: 'string',
       schema: false,
       errors: false,
-      validate: (text: string) => !UNSTORABLE_CHARACTER.test(text),
+      validate: (text: string) => isStorableText(text),
       error: { message: "has a character that can't be saved" },
     },
   ],

@@ -5,6 +5,7 @@ import type { Database } from '../../database/connect';
 import type { ChangeRow } from '../../database/tables';
 import type { RouteRequest } from '../../http/register-route';
 import { entityLoaders } from './entity-loaders';
+import { getEpoch } from './epoch';
 
 type PullRequest = RouteRequest<typeof syncRoutes.pull>;
 type PullResponse = RouteResponse<typeof syncRoutes.pull>;
@@ -52,10 +53,7 @@ async function readScopePage(
 }
 
 async function readPage(snapshot: Database, { userId, body }: PullRequest): Promise<PullResponse> {
-  const { epoch } = await snapshot
-    .selectFrom('syncState')
-    .select('epoch')
-    .executeTakeFirstOrThrow();
+  const epoch = await getEpoch(snapshot);
   const cursors = new Map(body.cursors.map(({ scopeId, cursor }) => [scopeId, cursor]));
 
   const scopes: ScopePage[] = [];
