@@ -59,7 +59,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const stateChanged$ = new BehaviorSubject(null);
   const clock = await loadSimulatedClock(database);
-  const mailCatcher = await startMailCatcher(() => stateChanged$.next(null));
+  // Deferred, because the catcher adds a message to `messages` after this callback returns.
+  const mailCatcher = await startMailCatcher(() => setImmediate(() => stateChanged$.next(null)));
   const realClock = { now: Date.now };
   const services: ServerServices = {
     database,
