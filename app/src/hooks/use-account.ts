@@ -2,12 +2,12 @@ import type { User } from '@boat-logging/core/accounts/user';
 import { createContext, use } from 'react';
 import type { Account } from '../runtime/account';
 
-export const AccountContext = createContext<Account | null>(null);
+export const SignedInAccountContext = createContext<Account | null>(null);
 export const UserContext = createContext<User | null>(null);
 
 export function useAccount(): Account {
-  const account = use(AccountContext);
-  if (!account) throw new Error('useAccount was called outside AccountContext');
+  const account = use(SignedInAccountContext);
+  if (!account) throw new Error('useAccount was called outside SignedInAccountContext');
   return account;
 }
 

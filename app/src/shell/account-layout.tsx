@@ -1,7 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import { useEffect } from 'react';
 import { observeUser } from '../features/accounts/queries';
-import { AccountContext, UserContext } from '../hooks/use-account';
+import { SignedInAccountContext, UserContext } from '../hooks/use-account';
 import { useObservable, useQuery } from '../hooks/use-observable';
 import { useRuntime, useServices } from '../hooks/use-runtime';
 import { LoadingState } from '../ui/empty-state';
@@ -34,8 +34,8 @@ export function AccountLayout() {
   if (state.status === 'signedOut') return <Redirect href="/sign-in" />;
   if (state.status === 'error') return <ErrorScreen retry={state.retry} />;
   return (
-    <AccountContext key={state.account.userId} value={state.account}>
+    <SignedInAccountContext key={state.account.userId} value={state.account}>
       <SignedInStack />
-    </AccountContext>
+    </SignedInAccountContext>
   );
 }
