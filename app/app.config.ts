@@ -45,8 +45,12 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
     ios: { bundleIdentifier: variant.applicationId },
     android: {
       package: variant.applicationId,
-      // expo-task-manager schedules persisted jobs, which need this, but does not declare it.
-      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      permissions: [
+        // expo-task-manager schedules persisted jobs, which need this, but does not declare it.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        // Without this, Android 12 and later can delay the float plan's reminder.
+        'android.permission.SCHEDULE_EXACT_ALARM',
+      ],
       blockedPermissions: [
         'android.permission.SYSTEM_ALERT_WINDOW',
         // expo-sensors declares this for its pedometer.

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -7,10 +7,15 @@ import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { logger } from '@nozbe/watermelondb/utils/common';
 import { BehaviorSubject, NEVER } from 'rxjs';
 import { createServerWeatherSource } from '../src/features/weather/server-weather-source';
-import type { FileStore } from '../src/services/files';
+import type { FileStore, SharedFile } from '../src/services/files';
 import type { LocationAccess } from '../src/services/location';
 import type { PickedPhoto } from '../src/services/photo-picker';
-import type { LocalNotification, Services, Toast } from '../src/services/services';
+import type {
+  LocalNotification,
+  ScheduledNotification,
+  Services,
+  Toast,
+} from '../src/services/services';
 
 logger.silence();
 
@@ -56,6 +61,8 @@ export function createTestDevice(serverUrl: string, directory: string) {
     fixHandler: null as ((fixes: Fix[]) => Promise<void>) | null,
     requests: [] as TestRequest[],
     notifications: [] as LocalNotification[],
+    scheduledNotifications: [] as ScheduledNotification[],
+    sharedFiles: [] as SharedFile[],
     toasts: [] as Toast[],
   };
   const getAccess = async () => device.access;
@@ -82,13 +89,17 @@ export function createTestDevice(serverUrl: string, directory: string) {
       requestBackgroundAccess: getAccess,
       openSettings: async () => {},
       setFixHandler: (handleFixes) => (device.fixHandler = handleFixes),
-      startBackgroundUpdates: async () => void (device.isUpdatingLocation = true),
+      // As on Android, a start while location is switched off cancels the updates.
+      startBackgroundUpdates: async () =>
+        void (device.isUpdatingLocation = device.access.isEnabled),
       stopBackgroundUpdates: async () => void (device.isUpdatingLocation = false),
       foregroundFix$: NEVER,
     },
     notifications: {
       requestPermission: async () => true,
       showNotification: async (notification) => void device.notifications.push(notification),
+      setScheduledNotifications: async (schedule) =>
+        void (device.scheduledNotifications = schedule),
       openedPath$: NEVER,
     },
     secureStore: {
@@ -105,13 +116,17 @@ export function createTestDevice(serverUrl: string, directory: string) {
       pickPhotos: async () => device.pickResult,
       getInterruptedPick: async () => device.interruptedPick.splice(0),
     },
-    shareSheet: { shareFile: async () => {} },
+    shareSheet: {
+      shareFile: async (file) => void device.sharedFiles.push(file),
+      shareText: async () => {},
+    },
     createWeatherSource: createServerWeatherSource,
     readBarometerHpa: async () => device.barometerHpa,
     isForeground$: device.isForeground$,
     createDatabaseAdapter: ({ name, schema, migrations }) =>
       new SQLiteAdapter({ dbName: join(directory, `${name}.db`), schema, migrations }),
     generateUuid: randomUUID,
+    generateRandomBytes: randomBytes,
     acquireWakeLock: () => () => {},
     showToast: (toast) => device.toasts.push(toast),
     TileMap: null,

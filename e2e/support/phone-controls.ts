@@ -140,6 +140,13 @@ export class PhoneControls {
     return this.panel.getByRole('region', { name: 'Notifications' }).getByRole('button');
   }
 
+  /** The link in the text that this phone shared last. Waits for the first. */
+  async getLatestSharedUrl() {
+    await this.selectPhone();
+    const links = this.panel.getByRole('region', { name: 'Shared links' }).getByRole('link');
+    return links.first().evaluate((link: HTMLAnchorElement) => link.href);
+  }
+
   getBoatStatus() {
     return this.panel.getByRole('region', { name: 'Boat status' });
   }

@@ -14,6 +14,7 @@ import { ApiError, NetworkError } from './errors';
 const DEFAULT_TIMEOUT_MS = 30 * SECOND_MS;
 /** For responses that the phone cannot make smaller: 500 KB at 35 kbit/s. */
 export const DOWNLOAD_TIMEOUT_MS = 120 * SECOND_MS;
+const IMAGE_TYPES = ['image/jpeg', 'image/png'];
 
 export interface RequestOptions {
   accessToken?: string;
@@ -72,8 +73,8 @@ function encodeBody(route: Route, { body }: RequestParts) {
 
 async function fetchBody(network: NetworkService, path: string, init: RequestInit) {
   const response = await network.fetch(network.serverUrl + path, init);
-  const isJpeg = response.headers.get('Content-Type') === 'image/jpeg';
-  const body: unknown = isJpeg
+  const isImage = IMAGE_TYPES.includes(response.headers.get('Content-Type') ?? '');
+  const body: unknown = isImage
     ? new Uint8Array(await response.arrayBuffer())
     : await response.json();
   return { response, body };

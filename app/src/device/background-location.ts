@@ -22,8 +22,8 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
   // The indicator and the foreground service keep updates running with "while using" permission.
   showsBackgroundLocationIndicator: true,
   foregroundService: {
-    notificationTitle: 'Recording your trip',
-    notificationBody: 'Boat Logging is using your location to log your track.',
+    notificationTitle: 'Following your boat',
+    notificationBody: 'Boat Logging is using your location for your trip or Track Me.',
   },
 };
 

@@ -17,6 +17,7 @@ import { createLocationAccessService } from './location-access';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { photoPicker } from './photo-picker';
+import { generateRandomBytes } from './random-bytes';
 import { secureStore } from './secure-store';
 import { shareSheet } from './share-sheet';
 import { TileMap } from './tile-map';
@@ -46,6 +47,7 @@ export function createDeviceServices(): Services {
     isForeground$,
     createDatabaseAdapter,
     generateUuid,
+    generateRandomBytes,
     acquireWakeLock,
     showToast,
     // Mounting Google Maps without a key crashes the app. Apple Maps needs none.

@@ -1,9 +1,14 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { distinct, filter, map, Observable, tap } from 'rxjs';
-import type { LocalNotification, NotificationService } from '../services/services';
+import type {
+  LocalNotification,
+  NotificationService,
+  ScheduledNotification,
+} from '../services/services';
 
 const TRIP_CHANNEL_ID = 'trips';
+const REMINDER_CHANNEL_ID = 'reminders';
 
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
@@ -36,7 +41,7 @@ export function createNotificationService(): NotificationService {
   Notifications.setNotificationHandler({
     handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR),
   });
-  return { requestPermission, showNotification, openedPath$ };
+  return { requestPermission, showNotification, setScheduledNotifications, openedPath$ };
 }
 
 async function requestPermission(): Promise<boolean> {
@@ -46,13 +51,37 @@ async function requestPermission(): Promise<boolean> {
   return granted;
 }
 
-async function showNotification({ title, body, path }: LocalNotification): Promise<void> {
+function createContent({ title, body, path }: LocalNotification) {
+  return { title, body, sound: true, data: { path } };
+}
+
+async function showNotification(notification: LocalNotification): Promise<void> {
   await createChannels();
   await Notifications.scheduleNotificationAsync({
-    content: { title, body, sound: true, data: { path } },
+    content: createContent(notification),
     // A trigger with only a channel delivers immediately on both platforms.
     trigger: { channelId: TRIP_CHANNEL_ID },
   });
+}
+
+async function setScheduledNotifications(notifications: ScheduledNotification[]): Promise<void> {
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (notifications.some(({ id }) => id === identifier)) continue;
+    await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const notification of notifications.filter(({ showAt }) => showAt > Date.now())) {
+    await createChannels();
+    // This replaces a request with the same identifier, whose alarm a force stop may have cleared.
+    await Notifications.scheduleNotificationAsync({
+      identifier: notification.id,
+      content: createContent(notification),
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: notification.showAt,
+        channelId: REMINDER_CHANNEL_ID,
+      },
+    });
+  }
 }
 
 /** Idempotent. */
@@ -61,6 +90,11 @@ async function createChannels(): Promise<void> {
   await Notifications.setNotificationChannelAsync(TRIP_CHANNEL_ID, {
     name: 'Trips',
     description: 'Tells you when Auto-Stop ends a trip.',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
+    name: 'Reminders',
+    description: 'Reminds you to check in when a float plan is due.',
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

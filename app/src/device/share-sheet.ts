@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { ShareSheet } from '../services/files';
 
 export const shareSheet: ShareSheet = {
@@ -9,5 +10,9 @@ export const shareSheet: ShareSheet = {
     file.create({ intermediates: true, overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });
+  },
+  async shareText(message) {
+    // Android drops the `url` option, so a link is part of the message.
+    await Share.share({ message });
   },
 };

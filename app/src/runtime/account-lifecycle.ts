@@ -3,6 +3,7 @@ import { SECOND_MS } from '@boat-logging/core/time/durations';
 import { Mutex } from 'async-mutex';
 import { BehaviorSubject, skip } from 'rxjs';
 import type { Tokens } from '../api/api-client';
+import { endLinksForSignOut } from '../features/sharing/local-links';
 import { loadRecording } from '../features/track/active-recording';
 import type { Services } from '../services/services';
 import { getRecord } from '../store/records';
@@ -100,8 +101,10 @@ export function createAccountLifecycle(services: Services) {
     if (!current) return null;
     const { account, tokens$ } = current;
     await account.recorder.stopTrip();
+    await endLinksForSignOut(account);
     await account.sync.requestSyncWithin(SIGN_OUT_SYNC_TIMEOUT_MS);
     await deleteSession(secureStore);
+    await account.locationUpdates.disableUpdates();
     account.closeAccount();
     current = null;
     state$.next({ status: 'signedOut' });

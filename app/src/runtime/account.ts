@@ -1,22 +1,25 @@
 import { SECOND_MS } from '@boat-logging/core/time/durations';
+import type { Fix } from '@boat-logging/core/track/types';
 import {
   distinctUntilChanged,
-  EMPTY,
   filter,
   map,
-  switchMap,
   timer,
   type BehaviorSubject,
   type Observable,
 } from 'rxjs';
 import { createApiClient, type Tokens } from '../api/api-client';
 import { reportTimeZone } from '../features/accounts/report-time-zone';
+import { createLocationUpdates, type LocationUpdates } from '../features/location/location-updates';
 import { recoverInterruptedPick } from '../features/photos/actions';
 import { startPhotoDeletions } from '../features/photos/photo-deletions';
 import { createPhotoDownloads, type PhotoDownloads } from '../features/photos/photo-downloads';
 import { startPhotoUploads } from '../features/photos/photo-uploads';
-import type { Recording } from '../features/track/active-recording';
-import { createBackgroundWork } from '../features/track/background-work';
+import { startPublisher, type Publisher } from '../features/positions/publisher';
+import { startFloatPlanReminders } from '../features/sharing/float-plan-reminders';
+import { getLinkAudiences } from '../features/sharing/local-links';
+import { activeRecording, type Recording } from '../features/track/active-recording';
+import { createBackgroundWork, waitWithinTaskTimeout } from '../features/track/background-work';
 import { createRecorder, type Recorder } from '../features/track/recorder';
 import { startWeatherLogger } from '../features/weather/weather-logger';
 import type { Services } from '../services/services';
@@ -24,6 +27,7 @@ import type { Store } from '../store/store';
 import { startSync, type Sync } from '../sync/sync';
 import type { AccountContext } from './account-context';
 import { logFailure } from './log-failure';
+import { observeInForeground } from './observe-in-foreground';
 
 const TICK_INTERVAL_MS = 15 * SECOND_MS;
 
@@ -31,9 +35,13 @@ const TICK_INTERVAL_MS = 15 * SECOND_MS;
 export interface Account extends AccountContext {
   sync: Sync;
   recorder: Recorder;
+  publisher: Publisher;
+  locationUpdates: LocationUpdates;
   photoDownloads: PhotoDownloads;
   /** True from the refusal of the refresh token until the same user signs in again. */
   isSessionExpired$: Observable<boolean>;
+  /** Resolves when the background task can end. Never rejects. */
+  handleFixes: (fixes: Fix[]) => Promise<void>;
   closeAccount: () => void;
 }
 
@@ -51,35 +59,59 @@ export function openAccount(options: AccountOptions): Account {
   const context = { userId, services, store, api: createApiClient(services.network, tokens$) };
   const sync = startSync(context);
   const backgroundWork = createBackgroundWork(sync, [startWeatherLogger(context)]);
-  const recorder = createRecorder(context, backgroundWork, recording);
+  const getAudiences = () => getLinkAudiences(context);
+  const isLocationNeeded = async () =>
+    (await activeRecording.getValue(store)) !== null || (await getAudiences()).length > 0;
+  const locationUpdates = createLocationUpdates(services.location, isLocationNeeded);
+  const recorder = createRecorder(context, locationUpdates, backgroundWork, recording);
+  const publisher = startPublisher(context, sync, getAudiences);
   const photoDownloads = createPhotoDownloads(context);
 
-  const uploadSubscription = startPhotoUploads(context);
-  const deletionSubscription = startPhotoDeletions(context, photoDownloads);
-  const foregroundSubscription = services.isForeground$.pipe(filter(Boolean)).subscribe(() => {
-    recorder.resetLocationUpdates().catch(logFailure('resetLocationUpdates'));
+  function handleForeground() {
+    void locationUpdates.resetUpdates();
     reportTimeZone(context).catch(logFailure('reportTimeZone'));
     // Not only at launch: a running trip keeps the process alive when its activity is destroyed.
     recoverInterruptedPick(context).catch(logFailure('recoverInterruptedPick'));
-  });
-  const tickSubscription = services.isForeground$
-    .pipe(switchMap((isForeground) => (isForeground ? timer(0, TICK_INTERVAL_MS) : EMPTY)))
-    .subscribe(() => void recorder.recordTick());
+  }
+
+  async function handleTick() {
+    void publisher.updatePosition();
+    await recorder.recordTick();
+    // Android's quick settings switch location on without the app leaving the foreground.
+    await locationUpdates.refreshAccess();
+    await locationUpdates.stopUnusedUpdates();
+  }
+
+  const subscriptions = [
+    startPhotoUploads(context),
+    startPhotoDeletions(context, photoDownloads),
+    startFloatPlanReminders(context),
+    store.observeTables(['shareLink'], () => publisher.updatePosition()).subscribe(),
+    services.isForeground$.pipe(filter(Boolean)).subscribe(handleForeground),
+    observeInForeground(services, timer(0, TICK_INTERVAL_MS)).subscribe(() => void handleTick()),
+  ];
 
   return {
     ...context,
     sync,
     recorder,
+    publisher,
+    locationUpdates,
     photoDownloads,
     isSessionExpired$: tokens$.pipe(
       map((tokens) => tokens === null),
       distinctUntilChanged(),
     ),
+    async handleFixes(fixes) {
+      await Promise.all([
+        recorder.recordFixes(fixes),
+        waitWithinTaskTimeout(publisher.updatePosition(fixes)),
+      ]);
+      await locationUpdates.stopUnusedUpdates();
+    },
     closeAccount() {
-      foregroundSubscription.unsubscribe();
-      tickSubscription.unsubscribe();
-      uploadSubscription.unsubscribe();
-      deletionSubscription.unsubscribe();
+      for (const subscription of subscriptions) subscription.unsubscribe();
+      publisher.stopPublisher();
       sync.stopSync();
       context.api.closeClient();
       tokens$.complete();

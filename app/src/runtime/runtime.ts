@@ -31,7 +31,7 @@ export function createRuntime(services: Services): Runtime {
   };
 }
 
-/** Passes fixes to the account's recorder, buffering them while the account cannot be opened. */
+/** Passes fixes to the account, buffering them while it cannot be opened. */
 function routeFixes({ location }: Services, { state$, restoreSession }: AccountLifecycle) {
   let bufferedFixes: Fix[] = [];
 
@@ -40,7 +40,7 @@ function routeFixes({ location }: Services, { state$, restoreSession }: AccountL
     if (state.status === 'loading' || state.status === 'error') return;
     const fixes = bufferedFixes;
     bufferedFixes = [];
-    if (state.status === 'signedIn') await state.account.recorder.recordFixes(fixes);
+    if (state.status === 'signedIn') await state.account.handleFixes(fixes);
     else await location.stopBackgroundUpdates();
   }
 

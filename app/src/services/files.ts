@@ -18,4 +18,6 @@ export interface SharedFile {
 
 export interface ShareSheet {
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Also resolves if the user cancels, which Android does not report. */
+  shareText: (message: string) => Promise<void>;
 }

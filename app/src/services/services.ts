@@ -44,10 +44,20 @@ export interface LocalNotification {
   path: string;
 }
 
+export interface ScheduledNotification extends LocalNotification {
+  id: string;
+  showAt: number;
+}
+
 export interface NotificationService {
   /** Prompts if the user has not yet answered. Resolves to whether notifications are allowed. */
   requestPermission: () => Promise<boolean>;
   showNotification: (notification: LocalNotification) => Promise<void>;
+  /**
+   * Replaces the schedule, which the system keeps while the app is not running. A notification
+   * whose `showAt` has passed is neither added nor cancelled.
+   */
+  setScheduledNotifications: (notifications: ScheduledNotification[]) => Promise<void>;
   /** The `path` of each tapped notification, including the one that launched the app. */
   openedPath$: Observable<string>;
 }
@@ -74,6 +84,8 @@ export interface Services {
   isForeground$: Observable<boolean>;
   createDatabaseAdapter: (options: DatabaseOptions) => DatabaseAdapter;
   generateUuid: () => string;
+  /** Cryptographically secure. */
+  generateRandomBytes: (count: number) => Uint8Array;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock: () => () => void;
   showToast: (toast: Toast) => void;

@@ -12,6 +12,8 @@ interface EntityDefinition<Value> {
   >;
   /** The user whose phones resend the record if a restored server lacks it. */
   getAuthorId: (value: Value) => string;
+  /** Whether the record stays lost if a restored server lacks it. */
+  isNeverResent?: boolean;
   /** The records and recordings that must reach the server first, apart from the scope. */
   getDependencyIds?: (value: Value) => string[];
   /** The recordings whose later dependants wait for this record. */
@@ -51,6 +53,13 @@ const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]
     getAuthorId: (entry) => entry.userId,
     getDependencyIds: (entry) => [entry.recordingId],
     getPhotoIds: getEntryPhotoIds,
+  },
+  shareLink: {
+    getAuthorId: (link) => link.userId,
+    // Another phone may have revoked it, and a float plan would mail its contact again.
+    isNeverResent: true,
+    getDependencyIds: ({ boatId, options }) =>
+      options.kind === 'trip' ? [boatId, options.tripId] : [boatId],
   },
 };
 

@@ -32,8 +32,8 @@ export function isDeletion(entry: OutboxRow): boolean {
   return getOperation(entry) === 'delete';
 }
 
-/** A parked entry still changes the visible value, but is not pushed. */
-export function isParked(entry: OutboxRow): boolean {
+/** A suspended entry still changes the visible value, but is not pushed. */
+export function isSuspended(entry: OutboxRow): boolean {
   return entry.status === 'failed' || entry.status === 'rejected';
 }
 
@@ -53,7 +53,7 @@ export function buildEntityRow(
     server_value: value === server.value ? null : JSON.stringify(server.value),
     is_deleted: entries.some(isDeletion) ? 1 : 0,
     sync_state: getSyncState(entries),
-    sync_error: entries.find(isParked)?.error ?? null,
+    sync_error: entries.find(isSuspended)?.error ?? null,
     epoch: server.epoch,
     ...getIndexedColumns(entity, value),
   };

@@ -3,7 +3,7 @@ import { mutations } from '@boat-logging/core/sync/mutations';
 import { ENTITY_NAMES, getEntityDefinition } from './entity-definitions';
 import {
   buildEntityRow,
-  isParked,
+  isSuspended,
   parseServerRecord,
   parseValue,
   type ServerRecord,
@@ -62,7 +62,7 @@ async function replaceRows(
     const row = buildEntityRow(entity, record, currentEntries);
     if (row) newRows.push(row);
     // Queued edits of a removed record are still pushed, so that the user sees their rejection.
-    else transaction.deleteRows('outbox', entries.filter(isParked));
+    else transaction.deleteRows('outbox', entries.filter(isSuspended));
   }
   transaction.deleteRows(entity, oldRows);
   transaction.putRows(entity, newRows);

@@ -8,14 +8,14 @@ export function getDependencyIds(entry: OutboxRow): string[] {
   return [entry.entity_id, entry.scope_id, ...getDeclaredIds(entry, 'getDependencyIds')];
 }
 
-/** The first of `parkedEntries` without which `entry` must not be pushed. */
-export function findBlockingEntry(entry: OutboxRow, parkedEntries: OutboxRow[]) {
+/** The first of `suspendedEntries` without which `entry` must not be pushed. */
+export function findBlockingEntry(entry: OutboxRow, suspendedEntries: OutboxRow[]) {
   const dependencyIds = getDependencyIds(entry);
-  return parkedEntries.find((parked) => {
-    if (parked.sequence > entry.sequence) return false;
+  return suspendedEntries.find((suspended) => {
+    if (suspended.sequence > entry.sequence) return false;
     // An edit blocks only later edits of its record, which its retry would overwrite.
-    if (isEdit(parked)) return isEdit(entry) && parked.entity_id === entry.entity_id;
-    const blockedIds = [parked.entity_id, ...getDeclaredIds(parked, 'getOwnedIds')];
+    if (isEdit(suspended)) return isEdit(entry) && suspended.entity_id === entry.entity_id;
+    const blockedIds = [suspended.entity_id, ...getDeclaredIds(suspended, 'getOwnedIds')];
     return blockedIds.some((id) => dependencyIds.includes(id));
   });
 }

@@ -21,7 +21,7 @@ export async function getNextBatch(store: Store, maxLength: number): Promise<Out
   for (;;) {
     const batch = await store.runTransaction(async (transaction) => {
       const entries = await getQueuedEntries(store, maxLength);
-      const hasBlockedEntries = await parkBlockedEntries(store, transaction, entries);
+      const hasBlockedEntries = await suspendBlockedEntries(store, transaction, entries);
       return hasBlockedEntries ? null : entries;
     });
     if (batch) return batch;
@@ -49,9 +49,9 @@ async function getQueuedEntries(store: Store, maxLength: number): Promise<Outbox
   }
 }
 
-/** Removes from the queue those of `entries` that a parked entry blocks. True if there were any. */
-async function parkBlockedEntries(store: Store, transaction: Transaction, entries: OutboxRow[]) {
-  const parkedEntries = await store.getRows(
+/** Removes from the queue those of `entries` that a suspended entry blocks. True if there were any. */
+async function suspendBlockedEntries(store: Store, transaction: Transaction, entries: OutboxRow[]) {
+  const suspendedEntries = await store.getRows(
     'outbox',
     Q.or(
       Q.where('entity_id', Q.oneOf([...new Set(entries.flatMap(getDependencyIds))])),
@@ -62,7 +62,7 @@ async function parkBlockedEntries(store: Store, transaction: Transaction, entrie
   );
   const blockedEntries: OutboxRow[] = [];
   for (const entry of entries) {
-    const blocking = findBlockingEntry(entry, [...parkedEntries, ...blockedEntries]);
+    const blocking = findBlockingEntry(entry, [...suspendedEntries, ...blockedEntries]);
     if (blocking) blockedEntries.push({ ...entry, status: blocking.status, error: blocking.error });
   }
   await putEntries(transaction, blockedEntries);

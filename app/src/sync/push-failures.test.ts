@@ -48,7 +48,7 @@ describe('an entry that fails on the server', () => {
     expect(await phone.getBoats()).toMatchObject([{ name: 'Petrel', syncState: 'synced' }]);
   });
 
-  test('is parked visibly with its dependants', async () => {
+  test('is suspended visibly with its dependants', async () => {
     const { phone } = await recordWithFailedChunks();
 
     // Two chunks, the trip and its four weather observations.
@@ -106,7 +106,7 @@ describe('an entry that fails on the server', () => {
     expect(await phone.account.store.getRows('outbox')).toEqual([]);
   });
 
-  test("parks a boat's trips when it creates the boat", async () => {
+  test("suspends a boat's trips when it creates the boat", async () => {
     const { phone } = await signUpWithBoat();
     await failServerWrites('boats');
     await recordTrip(phone, await createBoat(phone.account, BOAT_DETAILS));
@@ -116,7 +116,7 @@ describe('an entry that fails on the server', () => {
     expect(await phone.getTrips()).toMatchObject([{ syncState: 'failed' }]);
   });
 
-  test("does not park a boat's trips when it only edits the boat", async () => {
+  test("does not suspend a boat's trips when it only edits the boat", async () => {
     const { phone, boatId } = await signUpWithBoat();
     await failServerWrites('boats');
     await updateBoat(phone.account, boatId, { name: 'Petrel' });

@@ -39,7 +39,7 @@ function applyOutcome(
       return mutations[entry.name].entity ? { ...entry, status: 'applied' } : null;
     case 'rejected': {
       if (isKeptWhenRejected(entry)) return { ...entry, status: 'rejected', error };
-      // A dependant of a kept record stays queued, and is parked when the next batch is read.
+      // A dependant of a kept record stays queued, and is suspended when the next batch is read.
       const keptEntries = earlierEntries.filter(({ status }) => status === 'rejected');
       return findBlockingEntry(entry, keptEntries) ? entry : null;
     }

@@ -34,7 +34,7 @@ export async function resendMissingRecords(
     const entries = await prependMutations(transaction, services, creations);
     const tombstones = missing.map((record) => ({ ...record, value: null }));
     await saveServerRecords(transaction, entity, tombstones);
-    if (entity === 'trip') await parkTripsWithoutChunks(transaction, entries);
+    if (entity === 'trip') await suspendTripsWithoutChunks(transaction, entries);
   }
   const chunks = await getChunks(transaction, await getMissingRecordingIds(store, epoch));
   const chunkMutations = chunks.map((chunk) => createChunkMutation(userId, chunk));
@@ -64,18 +64,18 @@ function getOwnCreation(entity: EntityName, record: ServerRecord, userId: string
 }
 
 /** If this phone resent such a trip, the phone that has its chunks would not see it as missing. */
-async function parkTripsWithoutChunks(transaction: Transaction, creations: OutboxRow[]) {
-  const parkedEntries: OutboxRow[] = [];
+async function suspendTripsWithoutChunks(transaction: Transaction, creations: OutboxRow[]) {
+  const suspendedEntries: OutboxRow[] = [];
   for (const entry of creations) {
     const trip = await getRecord(transaction, 'trip', entry.entity_id);
     if (trip && !(await getTripChunks(transaction, trip))) {
-      parkedEntries.push({ ...entry, status: 'rejected', error: MISSING_TRACK_MESSAGE });
+      suspendedEntries.push({ ...entry, status: 'rejected', error: MISSING_TRACK_MESSAGE });
     }
   }
-  await putEntries(transaction, parkedEntries);
+  await putEntries(transaction, suspendedEntries);
 }
 
-/** Queues again the log entries that were parked with a trip that another phone has restored. */
+/** Queues again the log entries that were suspended with a trip that another phone has restored. */
 export async function requeueUnblockedLogEntries(transaction: Transaction) {
   const entries = await transaction.getRowsBy('outbox', 'status', ['rejected']);
   const tripCreations = entries.filter(({ name }) => name === 'trip.create');

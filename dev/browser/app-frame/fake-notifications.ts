@@ -7,21 +7,22 @@ import { observeValue, showPrompt } from './phone-observables';
 export function createFakeNotifications(
   phone: SimulatedPhone,
   state$: Observable<PhoneState>,
-  getNow: () => number,
 ): NotificationService {
   const { getState, setState } = phone.store;
-  const isAllowed = () => getState().notificationPermission === 'granted';
 
   return {
     async requestPermission() {
       if (getState().notificationPermission === 'undetermined') {
         await showPrompt(phone, state$, 'notifications');
       }
-      return isAllowed();
+      return getState().notificationPermission === 'granted';
     },
     showNotification(content) {
-      const notification = { ...content, id: crypto.randomUUID(), postedAt: getNow() };
-      if (isAllowed()) setState({ notifications: [notification, ...getState().notifications] });
+      phone.postNotification(content);
+      return Promise.resolve();
+    },
+    setScheduledNotifications(notifications) {
+      phone.setScheduledNotifications(notifications);
       return Promise.resolve();
     },
     openedPath$: observeValue(state$, ({ openedPath }) => openedPath).pipe(

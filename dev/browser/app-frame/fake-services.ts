@@ -30,13 +30,17 @@ export function createFakeServices(
     clock: { now: getNow, getTimeZone: () => phone.store.getState().timeZone },
     network: createFakeNetwork(server.url, isOnline$),
     location: createFakeLocation(phone, state$),
-    notifications: createFakeNotifications(phone, state$, getNow),
+    notifications: createFakeNotifications(phone, state$),
     secureStore: createFakeSecureStore(phone.id),
     files: createFakeFileStore(phone.id),
     photoPicker: createFakePhotoPicker(phone, state$),
     shareSheet: {
       shareFile(file) {
         phone.addSharedFile(file);
+        return Promise.resolve();
+      },
+      shareText(message) {
+        phone.addSharedText(message);
         return Promise.resolve();
       },
     },
@@ -48,6 +52,7 @@ export function createFakeServices(
     isForeground$: observeValue(state$, isAppInForeground),
     createDatabaseAdapter: (options) => createLokiAdapter(phone.id, options),
     generateUuid: () => crypto.randomUUID(),
+    generateRandomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
     acquireWakeLock() {
       changeWakeLockCount(1);
       return once(() => changeWakeLockCount(-1));

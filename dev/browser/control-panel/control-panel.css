@@ -138,3 +138,7 @@
   margin: 16px;
   white-space: pre-wrap;
 }
+
+.shared-text {
+  overflow-wrap: anywhere;
+}

@@ -9,6 +9,7 @@ import { PositionSection } from './position-section';
 import { RunStatus } from './run-status';
 import { SailSection } from './sail-section';
 import { SharedFileSection } from './shared-file-section';
+import { SharedTextSection } from './shared-text-section';
 import { VoyageSection } from './voyage-section';
 
 /** Users know it as the Helm. It controls the selected phone and the shared clock. */
@@ -23,6 +24,7 @@ export function ControlPanel(props: PhoneProps) {
         <PhoneSection {...props} />
         <NotificationSection {...props} />
         <MailSection {...props} />
+        <SharedTextSection {...props} />
         <SharedFileSection {...props} />
         <ClockSection {...props} />
         <PositionSection {...props} />

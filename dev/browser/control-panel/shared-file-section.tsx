@@ -2,11 +2,7 @@ import { Icon } from '@boat-logging/app/src/ui/icon';
 import { useStore } from 'zustand';
 import { Section } from '../ui/controls';
 import type { PhoneProps } from '../ui/phone-props';
-
-/** The simulated phone shows no share sheet, so the new row is the only feedback. */
-function revealRow(row: HTMLElement | null): void {
-  row?.scrollIntoView({ block: 'nearest' });
-}
+import { revealRow } from './reveal-row';
 
 export function SharedFileSection({ phone }: PhoneProps) {
   const sharedFiles = useStore(phone.store, (state) => state.sharedFiles);

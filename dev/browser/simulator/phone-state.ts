@@ -1,7 +1,10 @@
 import type { LocationAccess } from '@boat-logging/app/src/services/location';
 import type { SharedFile } from '@boat-logging/app/src/services/files';
 import type { PhotoSource } from '@boat-logging/app/src/services/photo-picker';
-import type { LocalNotification } from '@boat-logging/app/src/services/services';
+import type {
+  LocalNotification,
+  ScheduledNotification,
+} from '@boat-logging/app/src/services/services';
 import type { Fix } from '@boat-logging/core/track/types';
 import { pick } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
@@ -36,6 +39,7 @@ export interface PhoneState {
   libraryPermission: Permission;
   /** Newest first. */
   notifications: PostedNotification[];
+  scheduledNotifications: ScheduledNotification[];
 
   /** What fills the display. A running app is in the background unless this is 'app'. */
   screen: 'app' | 'home' | 'settings';
@@ -46,6 +50,8 @@ export interface PhoneState {
   photoRequest: PhotoRequest | null;
   /** Newest first. `url` is an object URL of the top-level page. */
   sharedFiles: (Pick<SharedFile, 'name' | 'mimeType'> & { url: string })[];
+  /** Newest first. */
+  sharedTexts: { id: string; message: string }[];
   /** The path of a tapped notification, until the app has received it. */
   openedPath: string | null;
   /** Null while background location updates are stopped. */
@@ -66,6 +72,7 @@ const PERSISTED_KEYS = [
   'cameraPermission',
   'libraryPermission',
   'notifications',
+  'scheduledNotifications',
 ] as const;
 
 /** A fresh install: the app is open and has been granted nothing. */
@@ -81,11 +88,13 @@ function createInitialState(): PhoneState {
     cameraPermission: 'undetermined',
     libraryPermission: 'undetermined',
     notifications: [],
+    scheduledNotifications: [],
     screen: 'app',
     isAppRunning: true,
     prompts: [],
     photoRequest: null,
     sharedFiles: [],
+    sharedTexts: [],
     openedPath: null,
     locationUpdatesStartedAt: null,
     lastFix: null,

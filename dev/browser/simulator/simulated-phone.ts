@@ -1,7 +1,12 @@
 import type { SharedFile } from '@boat-logging/app/src/services/files';
+import type {
+  LocalNotification,
+  ScheduledNotification,
+} from '@boat-logging/app/src/services/services';
 import { getDistanceM } from '@boat-logging/core/geo/coordinates';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import type { Fix } from '@boat-logging/core/track/types';
+import { partition } from 'es-toolkit';
 import { firstValueFrom, race, Subject, timer } from 'rxjs';
 import type { StoreApi } from 'zustand';
 import { createPhoneStore, type PhoneState, type PostedNotification } from './phone-state';
@@ -41,6 +46,12 @@ export interface SimulatedPhone extends PhoneIdentity {
   openNotification: (notification: PostedNotification) => void;
   /** Lists `file` in the control panel, where it outlives the app. */
   addSharedFile: (file: SharedFile) => void;
+  addSharedText: (message: string) => void;
+  /** Does nothing unless notifications are allowed. */
+  postNotification: (content: LocalNotification) => void;
+  setScheduledNotifications: (notifications: ScheduledNotification[]) => void;
+  /** Works while the app is not running. */
+  postDueNotifications: () => void;
 }
 
 export function createSimulatedPhone(
@@ -63,6 +74,13 @@ export function createSimulatedPhone(
     // A promise of an unloaded frame never settles.
     const handled = fixHandler(fixes);
     await firstValueFrom(race(handled, appExited$, timer(FIX_HANDLER_TIMEOUT_MS)));
+  }
+
+  function postNotification(content: LocalNotification): void {
+    const { notificationPermission, notifications } = store.getState();
+    if (notificationPermission !== 'granted') return;
+    const notification = { ...content, id: crypto.randomUUID(), postedAt: getNow() };
+    store.setState({ notifications: [notification, ...notifications] });
   }
 
   return {
@@ -111,6 +129,27 @@ export function createSimulatedPhone(
       store.setState(({ sharedFiles }) => ({
         sharedFiles: [{ name, mimeType, url }, ...sharedFiles],
       }));
+    },
+    addSharedText(message) {
+      const text = { id: crypto.randomUUID(), message };
+      store.setState(({ sharedTexts }) => ({ sharedTexts: [text, ...sharedTexts] }));
+    },
+    postNotification,
+    setScheduledNotifications(notifications) {
+      const currentIds = store.getState().scheduledNotifications.map(({ id }) => id);
+      const scheduledNotifications = notifications.filter(
+        ({ id, showAt }) => showAt > getNow() || currentIds.includes(id),
+      );
+      store.setState({ scheduledNotifications });
+    },
+    postDueNotifications() {
+      const [dueNotifications, scheduledNotifications] = partition(
+        store.getState().scheduledNotifications,
+        ({ showAt }) => showAt <= getNow(),
+      );
+      if (dueNotifications.length === 0) return;
+      store.setState({ scheduledNotifications });
+      dueNotifications.forEach(postNotification);
     },
     openNotification({ id, path }) {
       openApp();

@@ -88,6 +88,7 @@ export function createSimulator(server: DevServerClient): Simulator {
     const jumpMs = pendingSkipMs + getFastForwardMs(realDurationMs);
     pendingSkipMs = 0;
     await clock.advance(jumpMs);
+    for (const phone of phones.values()) phone.postDueNotifications();
     await Promise.all([...phones.values()].map((phone) => phone.deliverDueFixes()));
   }
 

@@ -17,6 +17,11 @@ export interface BackgroundWork {
   waitUntilIdle: () => Promise<void>;
 }
 
+/** Resolves with `work`, or when the background task must end. `work` then goes on. */
+export async function waitWithinTaskTimeout(work: Promise<void>): Promise<void> {
+  await firstValueFrom(race(work, timer(TIMEOUT_MS)));
+}
+
 export function createBackgroundWork(sync: Sync, listeners: RecordingListener[]): BackgroundWork {
   let idle = Promise.resolve();
 
@@ -29,7 +34,7 @@ export function createBackgroundWork(sync: Sync, listeners: RecordingListener[])
 
   return {
     startWork(saved, { shouldSync }) {
-      const work = firstValueFrom(race(runWork(saved, shouldSync), timer(TIMEOUT_MS)));
+      const work = waitWithinTaskTimeout(runWork(saved, shouldSync));
       idle = Promise.all([idle, work]).then(() => undefined);
     },
     waitUntilIdle: () => idle,

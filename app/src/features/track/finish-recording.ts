@@ -7,6 +7,7 @@ import { logFailure } from '../../runtime/log-failure';
 import { deleteRecordings } from '../../store/chunks';
 import { queueMutations } from '../../store/outbox';
 import { deleteDraftsBy, queueDrafts } from '../log-entries/drafts';
+import { endLinksOfTrip } from '../sharing/local-links';
 import { scheduleObservations } from '../weather/pending-observations';
 import { getChunkPoints, saveRecording, type Recording } from './active-recording';
 import { autoStoppedTripId } from './auto-stop-notice';
@@ -20,6 +21,7 @@ export async function finishRecording(
   const trip = await buildRecordedTrip(context, recording, finish);
   await context.store.runTransaction(async (transaction) => {
     await saveRecording(context, transaction, recording);
+    await endLinksOfTrip(transaction, context.services, recording.tripId);
     if (!trip) {
       await deleteRecordings(transaction, [recording.recordingId]);
       await deleteDraftsBy(transaction, 'trip_id', recording.tripId);

@@ -13,6 +13,7 @@ import { BehaviorSubject, type Observable } from 'rxjs';
 import type { AccountContext } from '../../runtime/account-context';
 import { logFailure } from '../../runtime/log-failure';
 import { getRecord } from '../../store/records';
+import type { LocationUpdates } from '../location/location-updates';
 import { scheduleObservations } from '../weather/pending-observations';
 import { applyResult, saveRecording, type Recording } from './active-recording';
 import { observeActiveTrip, type ActiveTrip, type Progress } from './active-trip';
@@ -33,22 +34,22 @@ export interface Recorder {
   recordFixes: (fixes: Fix[]) => Promise<void>;
   /** Ends a trip that has had no fix for hours, and retries a failed write. Never rejects. */
   recordTick: () => Promise<void>;
-  /** Restarts the updates that a running trip needs, or stops them. Only for the foreground. */
-  resetLocationUpdates: () => Promise<void>;
 }
 
 export function createRecorder(
   context: AccountContext,
+  locationUpdates: LocationUpdates,
   backgroundWork: BackgroundWork,
   resumed: Recording | null,
 ): Recorder {
   const { store, services } = context;
-  const { clock, location, notifications } = services;
+  const { clock, notifications } = services;
   const progress$ = new BehaviorSubject<Progress | null>(
     resumed && { recording: resumed, hasSaveError: false },
   );
   const mutex = new Mutex();
   let pendingFixes: Fix[] = [];
+  let lastReceivedAt = clock.now();
 
   /** Steps through the pending fixes and then `event`, and saves the result. */
   async function advanceRecording(event?: RecorderEvent): Promise<Trip | null> {
@@ -60,7 +61,8 @@ export function createRecorder(
     let { recording } = previous;
     try {
       const settings = await getRecorderSettings(context);
-      recording = applyResult(recording, recordFixBatch(recording.state, pendingFixes, settings));
+      const result = recordFixBatch(recording.state, pendingFixes, settings, lastReceivedAt);
+      recording = applyResult(recording, result);
       pendingFixes = [];
       if (event) recording = applyResult(recording, stepRecorder(recording.state, event, settings));
 
@@ -84,19 +86,12 @@ export function createRecorder(
   async function finishTrip(recording: Recording, finish: FinishEffect): Promise<Trip | null> {
     const trip = await finishRecording(context, recording, finish);
     progress$.next(null);
-    backgroundWork.startWork(recording, { shouldSync: trip !== null });
+    backgroundWork.startWork(recording, { shouldSync: true });
     if (finish.endReason === 'autostop') {
       const notification = createAutoStopNotification(finish, trip);
       await notifications.showNotification(notification).catch(logFailure('showNotification'));
     }
     return trip;
-  }
-
-  function stopUnusedUpdates(): Promise<void> {
-    return mutex.runExclusive(async () => {
-      if (progress$.value) return;
-      await location.stopBackgroundUpdates().catch(logFailure('stopBackgroundUpdates'));
-    });
   }
 
   return {
@@ -106,13 +101,16 @@ export function createRecorder(
     startTrip: (boatId) =>
       mutex.runExclusive(async () => {
         if (progress$.value) return;
-        progress$.next({ recording: await startRecording(context, boatId), hasSaveError: false });
+        const recording = await locationUpdates.startUpdatesFor(() =>
+          startRecording(context, boatId),
+        );
+        progress$.next({ recording, hasSaveError: false });
       }),
 
     async stopTrip() {
       const event = { type: 'stop', now: clock.now() } as const;
       const trip = await mutex.runExclusive(() => advanceRecording(event));
-      await stopUnusedUpdates();
+      await locationUpdates.stopUnusedUpdates();
       return trip;
     },
 
@@ -122,23 +120,17 @@ export function createRecorder(
     async recordFixes(fixes) {
       // Overlapping batches are merged, so that they are sorted together.
       pendingFixes = pendingFixes.concat(fixes);
+      lastReceivedAt = clock.now();
       await mutex.runExclusive(() => advanceRecording()).catch(logFailure('recordFixes'));
       // Later batches wait too, because iOS suspends the app soon after location updates stop.
       await backgroundWork.waitUntilIdle();
-      await stopUnusedUpdates();
     },
 
     async recordTick() {
       if (!progress$.value) return;
       const event = { type: 'tick', now: clock.now() } as const;
       await mutex.runExclusive(() => advanceRecording(event)).catch(logFailure('recordTick'));
-      await stopUnusedUpdates();
     },
-
-    resetLocationUpdates: () =>
-      mutex.runExclusive(() =>
-        progress$.value ? location.startBackgroundUpdates() : location.stopBackgroundUpdates(),
-      ),
   };
 }
 

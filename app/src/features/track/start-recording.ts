@@ -3,15 +3,11 @@ import { UserFacingError } from '../../api/errors';
 import type { AccountContext } from '../../runtime/account-context';
 import { getRecord } from '../../store/records';
 import { selectedBoatId } from '../boats/selected-boat';
-import { getLocationProblem } from '../location/location-problem';
 import { lastStartedTripId, saveRecording, type Recording } from './active-recording';
 import { autoStoppedTripId } from './auto-stop-notice';
 
-/** Starts location updates and saves a new recording. If it rejects, it has done neither. */
 export async function startRecording(context: AccountContext, boatId: string): Promise<Recording> {
-  const { clock, location, generateUuid } = context.services;
-  const problem = getLocationProblem(await location.getAccess());
-  if (problem) throw new UserFacingError(problem.title);
+  const { clock, generateUuid } = context.services;
   const state = createRecorderState(clock.now());
   const recording: Recording = {
     recordingId: generateUuid(),
@@ -25,19 +21,13 @@ export async function startRecording(context: AccountContext, boatId: string): P
     finish: null,
   };
 
-  try {
-    await location.startBackgroundUpdates();
-    return await context.store.runTransaction(async (transaction) => {
-      if (!(await getRecord(transaction, 'boat', boatId))) {
-        throw new UserFacingError('This boat has been deleted');
-      }
-      selectedBoatId.setValue(transaction, boatId);
-      autoStoppedTripId.setValue(transaction, null);
-      lastStartedTripId.setValue(transaction, recording.tripId);
-      return saveRecording(context, transaction, recording);
-    });
-  } catch (error) {
-    await location.stopBackgroundUpdates();
-    throw error;
-  }
+  return context.store.runTransaction(async (transaction) => {
+    if (!(await getRecord(transaction, 'boat', boatId))) {
+      throw new UserFacingError('This boat has been deleted');
+    }
+    selectedBoatId.setValue(transaction, boatId);
+    autoStoppedTripId.setValue(transaction, null);
+    lastStartedTripId.setValue(transaction, recording.tripId);
+    return saveRecording(context, transaction, recording);
+  });
 }

@@ -33,9 +33,11 @@ export async function scheduleObservations(
 ): Promise<Recording> {
   const { tripId, state, finish, weatherDueAt } = recording;
   const now = services.clock.now();
+  // Until the filter has confirmed the first fix, there is no position to take a reading for.
+  const lastFix = state.figures && state.filter.tail?.last;
   const observations = finish
     ? getFinalObservations(weatherDueAt, finish.endedAt, now)
-    : getDueObservations(weatherDueAt, state.filter.tail?.last.t ?? -Infinity, now);
+    : getDueObservations(weatherDueAt, lastFix?.t ?? -Infinity, now);
   if (observations.length === 0) return recording;
 
   pendingObservations.setValue(transaction, [

@@ -1,0 +1,31 @@
+import type { ShareLink } from '@boat-logging/core/sharing/share-link';
+import { combineLatest, concatMap, type Subscription } from 'rxjs';
+import type { AccountContext } from '../../runtime/account-context';
+import { logFailure } from '../../runtime/log-failure';
+import type { ScheduledNotification } from '../../services/services';
+import { observeRecords } from '../../store/records';
+
+/** Keeps a notification scheduled for the due time of each open float plan. */
+export function startFloatPlanReminders({ store, services }: AccountContext): Subscription {
+  // The user may have allowed notifications while the app was in the background.
+  return combineLatest([observeRecords(store, 'shareLink'), services.isForeground$])
+    .pipe(
+      concatMap(([links]) =>
+        services.notifications
+          .setScheduledNotifications(links.flatMap((link) => createReminder(link) ?? []))
+          .catch(logFailure('setScheduledNotifications')),
+      ),
+    )
+    .subscribe({ error: logFailure('startFloatPlanReminders') });
+}
+
+function createReminder({ id, dueAt, endedAt, options }: ShareLink): ScheduledNotification | null {
+  if (options.kind !== 'floatPlan' || dueAt === null || endedAt !== null) return null;
+  return {
+    id: `float-plan-${id}-${dueAt}`,
+    showAt: dueAt,
+    title: 'Time to check in',
+    body: `Check in or extend your float plan, or your shore contact is alerted ${options.graceMinutes} min after it was due.`,
+    path: '/track-me',
+  };
+}
