@@ -1,5 +1,7 @@
 // The contract between the dev server and the browser simulator. Keep it free of Node imports.
 
+import type { TileSource } from '@boat-logging/core/sharing/map-scene';
+
 export const DEV_PATHS = {
   config: '/dev/config',
   /** A server-sent event stream of `DevServerState`, starting with the current value. */
@@ -15,10 +17,7 @@ export interface DevConfig {
   tileSource: TileSource | null;
 }
 
-export interface TileSource {
-  urlTemplate: string;
-  attributionHtml: string;
-}
+export type { TileSource };
 
 export interface DevServerState {
   /** Simulated time minus real time. */

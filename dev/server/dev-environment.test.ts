@@ -1,5 +1,6 @@
+import { getTileSource } from '@boat-logging/server/features/watch/tile-source';
 import { expect, test } from 'vitest';
-import { getTileSource, getWeatherProvider, readDevEnvironment } from './dev-environment';
+import { getWeatherProvider, readDevEnvironment } from './dev-environment';
 
 test('tiles come from OpenStreetMap by default, with its credit', () => {
   expect(getTileSource(readDevEnvironment({}))).toEqual({

@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
+import { TILE_VARIABLES } from '@boat-logging/server/features/watch/tile-source';
 import { trimEnd } from 'es-toolkit';
 import { Type, type Static } from 'typebox';
 import { envSchema } from 'env-schema';
-import type { TileSource } from './dev-api';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -22,14 +22,7 @@ const DevEnvironment = Type.Object({
   WEATHER_URL: Type.Optional(HttpUrl),
   MARINE_WEATHER_URL: Type.Optional(HttpUrl),
   WEATHER_API_KEY: Type.Optional(Type.String()),
-  TILE_URL: Type.String({
-    pattern: String.raw`^$|^https?://.*\{z\}`,
-    default: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
-  }),
-  TILE_ATTRIBUTION: Type.String({
-    default:
-      '© <a href="https://www.openstreetmap.org/copyright" target="_blank">OpenStreetMap</a> contributors',
-  }),
+  ...TILE_VARIABLES,
 });
 export type DevEnvironment = Static<typeof DevEnvironment>;
 
@@ -53,8 +46,4 @@ export function getWeatherProvider(environment: DevEnvironment): WeatherProvider
     marineUrl: trimEnd(MARINE_WEATHER_URL ?? WEATHER_URL, '/'),
     apiKey: WEATHER_API_KEY,
   };
-}
-
-export function getTileSource({ TILE_URL, TILE_ATTRIBUTION }: DevEnvironment): TileSource | null {
-  return TILE_URL === '' ? null : { urlTemplate: TILE_URL, attributionHtml: TILE_ATTRIBUTION };
 }

@@ -17,6 +17,7 @@ import type { WeatherProvider } from './dev-environment';
 import { registerDevRoutes } from './dev-routes';
 import { startMailCatcher } from './mail-catcher';
 import { loadSimulatedClock } from './simulated-clock';
+import { DEFAULT_WATCH_DIRECTORY } from './watch-bundler';
 
 /** Constant, so that sessions survive a restart. */
 const DEV_AUTH_SECRET = 'public-development-secret-not-for-production';
@@ -41,6 +42,8 @@ interface DevServerOptions {
   weatherProvider?: WeatherProvider;
   /** An exported web build, to be served from the API's origin. */
   webDirectory?: string;
+  /** The output directory of `buildWatchBundle`. */
+  watchDirectory?: string;
 }
 
 export interface DevServer {
@@ -72,7 +75,13 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       : new LocalWeatherSource(),
     fileStorage: createDiskFileStorage(options.storageDirectory),
     logger,
-    settings: { databaseUrl, authSecret: DEV_AUTH_SECRET, publicUrl: '' },
+    settings: {
+      databaseUrl,
+      authSecret: DEV_AUTH_SECRET,
+      publicUrl: '',
+      watchDirectory: options.watchDirectory ?? DEFAULT_WATCH_DIRECTORY,
+      tileSource,
+    },
   };
 
   const server = await buildServer(services);

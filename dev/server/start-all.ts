@@ -1,18 +1,16 @@
+import { getTileSource } from '@boat-logging/server/features/watch/tile-source';
 import { ensureDevDatabase } from './databases';
 import { DEV_PATHS } from './dev-api';
-import {
-  getTileSource,
-  getWeatherProvider,
-  LOOPBACK_HOST,
-  readDevEnvironment,
-} from './dev-environment';
+import { getWeatherProvider, LOOPBACK_HOST, readDevEnvironment } from './dev-environment';
 import { startDevServer } from './dev-server';
 import { requireFreePort } from './ports';
 import { runCommand } from './run-command';
+import { buildWatchBundle } from './watch-bundler';
 import { spawnMetro, waitForBundle } from './web-bundler';
 
 await runCommand(async (addCleanup) => {
   const environment = readDevEnvironment(process.env);
+  await buildWatchBundle();
   const server = await startDevServer({
     host: LOOPBACK_HOST,
     port: await requireFreePort(LOOPBACK_HOST, environment.PORT, 'PORT'),

@@ -1,12 +1,15 @@
+import { getTileSource } from '@boat-logging/server/features/watch/tile-source';
 import { ensureDevDatabase } from './databases';
 import { DEV_PATHS } from './dev-api';
-import { getTileSource, getWeatherProvider, readDevEnvironment } from './dev-environment';
+import { getWeatherProvider, readDevEnvironment } from './dev-environment';
 import { startDevServer } from './dev-server';
 import { requireFreePort } from './ports';
 import { runCommand } from './run-command';
+import { buildWatchBundle } from './watch-bundler';
 
 await runCommand(async (addCleanup) => {
   const environment = readDevEnvironment(process.env);
+  await buildWatchBundle();
   const server = await startDevServer({
     host: environment.HOST,
     port: await requireFreePort(environment.HOST, environment.PORT, 'PORT'),

@@ -2,13 +2,14 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { register } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { createTemporaryDatabase } from '@boat-logging/dev/server/databases.ts';
 import type { TileSource } from '@boat-logging/dev/server/dev-api.ts';
 import { startDevServer, type DevServer } from '@boat-logging/dev/server/dev-server.ts';
-import { getWebDirectory } from './global-setup';
+import { getWatchDirectory, getWebDirectory } from './global-setup';
 import type { Phone } from './phone';
 import { SimulatorPage } from './simulator-page';
+import { WatcherPage } from './watcher-page';
 
 // The server runs in this process, and imports places.json to draw a mail's chart.
 register('./json-import-hooks.ts', import.meta.url);
@@ -20,12 +21,31 @@ interface TestFixtures {
   simulator: SimulatorPage;
   /** "Phone 1": a fresh install, signed out, with no permission granted. */
   phone: Phone;
+  /** A phone-sized browser that shares no storage or session with the simulator. */
+  watcher: WatcherPage;
 }
 
 interface WorkerFixtures {
   /** The tests of a worker share its server, database, clock and mail, so each signs up anew. */
   server: DevServer;
   tileSource: TileSource | null;
+}
+
+/** Returns a function that asserts that no page failed or requested an outside host. */
+function monitorContext(context: BrowserContext) {
+  const pageErrors: string[] = [];
+  const outsideUrls: string[] = [];
+  context.on('weberror', (webError) => {
+    const { stack, message } = webError.error();
+    pageErrors.push(stack || message);
+  });
+  context.on('request', (request) => {
+    if (OUTSIDE_URL_PATTERN.test(request.url())) outsideUrls.push(request.url());
+  });
+  return () => {
+    expect(pageErrors, 'uncaught errors in a page or frame').toEqual([]);
+    expect(outsideUrls, 'requests to an outside host').toEqual([]);
+  };
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -43,6 +63,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
           tileSource,
           storageDirectory,
           webDirectory: getWebDirectory(),
+          watchDirectory: getWatchDirectory(),
         });
         await use(server);
         await server.close();
@@ -57,18 +78,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   baseURL: ({ server }, use) => use(server.url),
 
   context: async ({ context }, use) => {
-    const pageErrors: string[] = [];
-    const outsideUrls: string[] = [];
-    context.on('weberror', (webError) => {
-      const { stack, message } = webError.error();
-      pageErrors.push(stack || message);
-    });
-    context.on('request', (request) => {
-      if (OUTSIDE_URL_PATTERN.test(request.url())) outsideUrls.push(request.url());
-    });
+    const assertNoFaults = monitorContext(context);
     await use(context);
-    expect(pageErrors, 'uncaught errors in a page or frame').toEqual([]);
-    expect(outsideUrls, 'requests to an outside host').toEqual([]);
+    assertNoFaults();
   },
 
   simulator: async ({ page }, use) => {
@@ -77,6 +89,14 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
 
   phone: ({ simulator }, use) => use(simulator.getPhone('Phone 1')),
+
+  watcher: async ({ browser }, use) => {
+    const context = await browser.newContext({ viewport: { width: 375, height: 740 } });
+    const assertNoFaults = monitorContext(context);
+    await use(new WatcherPage(await context.newPage()));
+    await context.close();
+    assertNoFaults();
+  },
 });
 
 export { expect };

@@ -23,7 +23,7 @@ export interface ChartLabel extends Point {
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 /** An upper estimate for a regular sans-serif font, since core cannot measure text. */
-function estimateTextWidth(text: string): number {
+export function estimateTextWidth(text: string): number {
   const wideCharacterCount = text.match(/[A-Zmw]/g)?.length ?? 0;
   return CHART_FONT_SIZE * (0.55 * text.length + 0.25 * wideCharacterCount);
 }

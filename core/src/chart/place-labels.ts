@@ -16,6 +16,8 @@ const LABEL_OFFSETS = [PLACE_DOT_RADIUS + LABEL_MARGIN, 16, 24];
 /** Space around each name, which keeps a conurbation from taking all the labels. */
 const NAME_SPACING = 10;
 
+export type NamedPosition = Pick<Place, 'name' | 'lat' | 'lon'>;
+
 export interface ChartPlace {
   /** Null when a mark covers the position; the label then names the mark. */
   dot: Point | null;
@@ -49,7 +51,7 @@ function createLabelCandidates(name: string, { x, y }: Point, offset: number): C
 /** Greedy placement in the order of `candidates`. A name with no free position is omitted. */
 export function layoutPlaceLabels(
   { centre, project }: Projection,
-  candidates: Place[],
+  candidates: NamedPosition[],
   { viewport, marks, obstacles, polylines, maxLabelCount }: PlaceLabelOptions,
 ): ChartPlace[] {
   const frame = expandRectangle(viewport, -LABEL_MARGIN);

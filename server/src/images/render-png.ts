@@ -3,7 +3,10 @@ import { renderAsync } from '@resvg/resvg-js';
 import sharp from 'sharp';
 
 const require = createRequire(import.meta.url);
-const FONT_FILE = require.resolve('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf');
+const FONT_FILES = [
+  require.resolve('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf'),
+  require.resolve('@expo-google-fonts/barlow-semi-condensed/600SemiBold/BarlowSemiCondensed_600SemiBold.ttf'),
+];
 
 /** Barlow has no glyphs for the diacritics of transliterated names such as "Ḩadīd". */
 function removeUnsupportedDiacritics(text: string): string {
@@ -12,11 +15,11 @@ function removeUnsupportedDiacritics(text: string): string {
     .replace(/\p{Mark}/gu, '');
 }
 
-/** Renders on the thread pool. All text is set in the bundled font, since a server may have none. */
+/** Renders on the thread pool. All text is set in bundled fonts, since a server may have none. */
 export async function renderPng(svg: string, pixelWidth: number): Promise<Buffer> {
   const { pixels, width, height } = await renderAsync(removeUnsupportedDiacritics(svg), {
     fitTo: { mode: 'width', value: pixelWidth },
-    font: { loadSystemFonts: false, fontFiles: [FONT_FILE], defaultFontFamily: 'Barlow' },
+    font: { loadSystemFonts: false, fontFiles: FONT_FILES, defaultFontFamily: 'Barlow' },
   });
   // resvg's own PNG encoder is synchronous and would block the event loop.
   return sharp(pixels, { raw: { width, height, channels: 4, premultiplied: true } })
