@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
@@ -11,9 +12,10 @@ interface BannerProps {
   message?: string;
   isAlert?: boolean;
   actions?: { label: string; onPress: () => void }[];
+  trailing?: ReactNode;
 }
 
-export function Banner({ icon, title, message, isAlert, actions }: BannerProps) {
+export function Banner({ icon, title, message, isAlert, actions, trailing }: BannerProps) {
   const colors = useColors();
   const color = isAlert ? 'alert' : 'accent';
   const backgroundColor = isAlert ? colors.alertSurface : colors.accentSurface;
@@ -39,6 +41,7 @@ export function Banner({ icon, title, message, isAlert, actions }: BannerProps) 
           </Row>
         )}
       </Column>
+      {trailing}
     </Row>
   );
 }

@@ -16,6 +16,8 @@ interface ListRowProps {
   children?: ReactNode;
   /** What `trailing` and `children` say, for the accessible name of a row that can be pressed. */
   accessibilityDetail?: string;
+  /** Makes the row a radio button. */
+  isChecked?: boolean;
   onPress?: () => void;
 }
 
@@ -26,6 +28,7 @@ export function ListRow({
   trailing,
   children,
   accessibilityDetail,
+  isChecked,
   onPress,
 }: ListRowProps) {
   const colors = useColors();
@@ -51,10 +54,27 @@ export function ListRow({
 
   const label = [title, subtitle, accessibilityDetail].filter(Boolean).join(', ');
   return (
-    <Touchable label={label} onPress={onPress} style={style}>
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
+      label={label}
+      onPress={onPress}
+      style={style}
+    >
       {content}
     </Touchable>
   );
+}
+
+type RadioRowProps = Required<Pick<ListRowProps, 'title' | 'subtitle' | 'isChecked' | 'onPress'>>;
+
+export function RadioRow(row: RadioRowProps) {
+  const icon = row.isChecked ? (
+    <Icon name="radiobox-marked" color="accent" />
+  ) : (
+    <Icon name="radiobox-blank" />
+  );
+  return <ListRow {...row} leading={icon} trailing={null} />;
 }
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {

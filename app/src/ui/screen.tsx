@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, type HeaderProps } from './header';
+import { Column } from './layout';
 import { space, useColors } from './theme';
 
 export function ScreenFrame({ children }: { children: ReactNode }) {
@@ -26,6 +27,26 @@ export function ScreenScrollView({ children }: { children: ReactNode }) {
     >
       {children}
     </ScrollView>
+  );
+}
+
+/** Keeps a screen's main action in view below its scrolling content. */
+export function ScreenFooter({ children }: { children: ReactNode }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Column
+      gap="sm"
+      padding="lg"
+      style={{
+        paddingTop: space.md,
+        paddingBottom: insets.bottom + space.md,
+        borderTopWidth: 1,
+        borderColor: colors.border,
+      }}
+    >
+      {children}
+    </Column>
   );
 }
 

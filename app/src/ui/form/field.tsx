@@ -8,23 +8,30 @@ export interface FieldProps {
   error?: string;
 }
 
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+export function FieldMessage({ hint, error }: Omit<FieldProps, 'label'>) {
+  if (error !== undefined) {
+    return (
+      <Text role="alert" variant="caption" color="alert">
+        {error}
+      </Text>
+    );
+  }
+  if (hint === undefined) return null;
+  return (
+    <Text variant="caption" color="textMuted">
+      {hint}
+    </Text>
+  );
+}
+
+export function Field({ label, children, ...message }: FieldProps & { children: ReactNode }) {
   return (
     <Column gap="xs">
       <Text variant="label" color="textMuted">
         {label}
       </Text>
       {children}
-      {error !== undefined && (
-        <Text role="alert" variant="caption" color="alert">
-          {error}
-        </Text>
-      )}
-      {error === undefined && hint !== undefined && (
-        <Text variant="caption" color="textMuted">
-          {hint}
-        </Text>
-      )}
+      <FieldMessage {...message} />
     </Column>
   );
 }
