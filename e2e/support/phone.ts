@@ -39,6 +39,10 @@ export class Phone {
     return this.app.getByRole('textbox', { name, exact: true });
   }
 
+  getRadio(name: Name) {
+    return this.app.getByRole('radio', { name, exact: true });
+  }
+
   /** Skips the screens that stay mounted under the current one. */
   getText(text: Name) {
     return this.app
@@ -119,6 +123,13 @@ export class Phone {
     await this.startTrip();
     await this.controls.sailLeg(leg);
     await this.stopTrip();
+  }
+
+  /** Goes from Track to New Float Plan. */
+  async openFloatPlanForm() {
+    await this.getButton('Track Me').click();
+    await this.getRadio(/^Until I check in/).click();
+    await this.getButton('Write float plan').click();
   }
 
   /** Starts and ends on Track, during a trip. */

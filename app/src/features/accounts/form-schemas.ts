@@ -7,14 +7,18 @@ import {
 import { object, string } from 'yup';
 import { createTextSchema } from '../../ui/form/text-schema';
 
-const email = string()
-  .trim()
-  .required('Enter your email')
-  .test(
-    'email',
-    'Email must look like name@example.com',
-    (value) => value === '' || isValidEmail(value),
-  );
+export function createEmailSchema(requiredMessage: string) {
+  return string()
+    .trim()
+    .required(requiredMessage)
+    .test(
+      'email',
+      'Email must look like name@example.com',
+      (value) => value === '' || isValidEmail(value),
+    );
+}
+
+const email = createEmailSchema('Enter your email');
 
 const newPassword = string()
   .defined()

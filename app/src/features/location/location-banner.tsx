@@ -37,7 +37,7 @@ function WhileUsingWarning({ requestBackgroundAccess, onOpenSettings }: WhileUsi
       {disclosure.isOpen && (
         <ConfirmDialog
           title="Log with the app closed"
-          message="Boat Logging collects location data to log your trip even when the app is closed or not in use. It does so only after you start it."
+          message="Boat Logging collects location data to log your trip, and to show your position on links that you share, even when the app is closed or not in use. It does so only after you start it."
           confirmLabel="Continue"
           onConfirm={requestAccess}
           onClose={disclosure.close}

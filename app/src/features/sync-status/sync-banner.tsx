@@ -1,12 +1,13 @@
 import { formatCount } from '@boat-logging/core/format/count';
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useAccount, useUser } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useObservable } from '../../hooks/use-observable';
 import { Banner } from '../../ui/banner';
 
-/** Says why the account is not syncing. Renders nothing while it is. */
-export function SyncBanner() {
+/** Shows a sync problem that the user must act on. Without one it renders `fallback`. */
+export function SyncProblemBanner({ fallback }: { fallback?: ReactNode }) {
   const { sync, isSessionExpired$ } = useAccount();
   const { email } = useUser();
   const status = useObservable(sync.status$);
@@ -40,14 +41,18 @@ export function SyncBanner() {
       />
     );
   }
-  if (status && !status.isOnline) {
-    return (
-      <Banner
-        icon="cloud-off-outline"
-        title="Offline"
-        message="Your log is kept here and syncs when there's signal."
-      />
-    );
-  }
-  return null;
+  return fallback;
+}
+
+/** Says why the account is not syncing. Renders nothing while it is. */
+export function SyncBanner() {
+  const status = useObservable(useAccount().sync.status$);
+  const offlineBanner = status?.isOnline === false && (
+    <Banner
+      icon="cloud-off-outline"
+      title="Offline"
+      message="Your log is kept here and syncs when there's signal."
+    />
+  );
+  return <SyncProblemBanner fallback={offlineBanner} />;
 }

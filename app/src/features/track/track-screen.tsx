@@ -8,8 +8,11 @@ import { HeaderBar } from '../../ui/header';
 import { ScreenFrame, ScrollScreen } from '../../ui/screen';
 import { NoBoatsState } from '../boats/no-boats-state';
 import { observeBoat, observeSelectedBoat } from '../boats/queries';
+import { OpenFloatPlans } from '../float-plans/open-float-plans';
 import { LocationBanner } from '../location/location-banner';
 import { useLocationAccess } from '../location/use-location-access';
+import { PublishingStatus } from '../sharing/publishing-status';
+import { TrackMeButton } from '../sharing/track-me-button';
 import { AutoStopBanner } from './auto-stop-banner';
 import { BoatPicker } from './boat-picker';
 import { BoatTitle } from './boat-title';
@@ -48,7 +51,11 @@ export function TrackScreen() {
 
   return (
     <ScreenFrame>
-      <HeaderBar>{view.title}</HeaderBar>
+      <HeaderBar>
+        {view.title}
+        <TrackMeButton />
+      </HeaderBar>
+      <PublishingStatus />
       <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
         {trip?.hasSaveError && (
           <Banner
@@ -58,6 +65,7 @@ export function TrackScreen() {
             message="Free some space on this phone and keep the app open. Saving is retried."
           />
         )}
+        <OpenFloatPlans />
         <LocationBanner {...locationAccess} />
         {!trip && <AutoStopBanner />}
         {view.body}

@@ -12,6 +12,7 @@ import type { Synced } from '../../store/records';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section';
+import { CheckInOffer } from '../float-plans/check-in-offer';
 import { observeTripEntries } from '../log-entries/queries';
 import { PhotoViewer } from '../photos/photo-viewer';
 import { AuthorActions, AuthorOffer } from './author-actions';
@@ -38,6 +39,7 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
   const timeline = useMemo(() => buildTimeline(trip, entries ?? []), [trip, entries]);
   const photos = useMemo(() => getPhotos(entries ?? [], trip.timezone), [entries, trip.timezone]);
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
+  const openSharing = () => router.push(`/trips/${trip.id}/share`);
   const openEditor = () => router.push(`/trips/${trip.id}/edit`);
 
   return (
@@ -45,7 +47,12 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
       title="Trip"
       parentPath="/logbook"
       actions={
-        isAuthor && <IconButton label="Edit trip" icon="pencil-outline" onPress={openEditor} />
+        isAuthor && (
+          <>
+            <IconButton label="Share trip" icon="share-variant-outline" onPress={openSharing} />
+            <IconButton label="Edit trip" icon="pencil-outline" onPress={openEditor} />
+          </>
+        )
       }
     >
       <FlatList
@@ -56,7 +63,7 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         ListHeaderComponent={
           <>
-            {isAuthor && <AuthorOffer trip={trip} />}
+            {isAuthor && <CheckInOffer tripId={trip.id} fallback={<AuthorOffer trip={trip} />} />}
             <TripMap
               outline={trip.outline}
               points={points}

@@ -1,0 +1,113 @@
+import { formatDuration, formatTime } from '@boat-logging/core/format/time';
+import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import { router } from 'expo-router';
+import { useAccount } from '../../hooks/use-account';
+import { useAction } from '../../hooks/use-action';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { ConfirmButton } from '../../ui/confirm-button';
+import { IconButton } from '../../ui/icon-button';
+import { ListRow } from '../../ui/list-row';
+import { navigateBack } from '../../ui/navigate-back';
+import { Readout, ReadoutRow } from '../../ui/readout';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen';
+import { endShareLink } from '../sharing/actions';
+import { PublishingStatus } from '../sharing/publishing-status';
+import { sendLink } from '../sharing/send-link';
+import { formatDayTime, type LocalClock } from '../sharing/share-labels';
+import { useLocalClock } from '../sharing/use-local-clock';
+import { SyncProblemBanner } from '../sync-status/sync-banner';
+import { FloatPlanLoader } from './float-plan-loader';
+import { describeFloatPlan } from './float-plan-status';
+import type { FloatPlan } from './queries';
+
+function DueReadouts({ dueAt, clock }: { dueAt: number; clock: LocalClock }) {
+  return (
+    <ReadoutRow>
+      <Readout label="Due back" value={formatTime(dueAt, clock.timeZone)} />
+      <Readout
+        label={clock.now < dueAt ? 'Time left' : 'Late by'}
+        value={formatDuration(Math.abs(dueAt - clock.now))}
+      />
+    </ReadoutRow>
+  );
+}
+
+function FloatPlanActions({ plan }: { plan: FloatPlan }) {
+  const account = useAccount();
+  const [endPlan] = useAction(() => endShareLink(account, plan.id));
+  if (plan.endedAt !== null)
+    return <Button label="Close" variant="secondary" onPress={() => navigateBack('/')} />;
+  if (plan.syncState === 'rejected')
+    return <Button label="Remove plan" variant="destructive" onPress={endPlan} />;
+  return (
+    <>
+      <ConfirmButton
+        label="Check in"
+        icon="check"
+        confirmation={{
+          title: 'Back safely?',
+          message: 'This closes the float plan and ends its link.',
+          confirmLabel: "I'm back safely",
+          cancelLabel: 'Not yet',
+          isDestructive: false,
+        }}
+        onPress={endPlan}
+      />
+      <Button
+        label="Extend"
+        variant="secondary"
+        onPress={() => router.push(`/float-plans/${plan.id}/extend`)}
+      />
+    </>
+  );
+}
+
+function FloatPlanDetail({ plan }: { plan: FloatPlan }) {
+  const { services } = useAccount();
+  const clock = useLocalClock();
+  const [handleSend] = useAction(() => sendLink(services, plan));
+  const status = describeFloatPlan(plan, clock);
+  const { contactEmail, graceMinutes, peopleAboard, plan: planText } = plan.options;
+  const isActive = plan.endedAt === null && plan.syncState !== 'rejected';
+
+  return (
+    <Screen
+      title="Float Plan"
+      parentPath="/"
+      actions={
+        isActive && (
+          <IconButton label="Send link" icon="share-variant-outline" onPress={handleSend} />
+        )
+      }
+    >
+      <PublishingStatus />
+      <ScreenScrollView>
+        {isActive && plan.confirmedDueAt !== null && (
+          <DueReadouts dueAt={plan.confirmedDueAt} clock={clock} />
+        )}
+        <Banner {...status} icon={status.isAlert ? 'alert' : 'check-circle-outline'} />
+        <SyncProblemBanner />
+        <ListRow
+          title="Contact ashore"
+          subtitle={`${contactEmail}, alerted if you are ${formatDuration(graceMinutes * MINUTE_MS)} late`}
+        />
+        {plan.dueAt !== plan.confirmedDueAt && (
+          <ListRow
+            title="Due time waiting to be sent"
+            subtitle={formatDayTime(plan.dueAt, clock)}
+          />
+        )}
+        <ListRow title="People aboard" subtitle={String(peopleAboard)} />
+        {planText !== '' && <ListRow title="Plan" subtitle={planText} />}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <FloatPlanActions plan={plan} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+export function FloatPlanScreen() {
+  return <FloatPlanLoader render={(plan) => <FloatPlanDetail plan={plan} />} />;
+}

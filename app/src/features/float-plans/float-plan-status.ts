@@ -1,0 +1,56 @@
+import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import { formatDayTime, type LocalClock } from '../sharing/share-labels';
+import type { FloatPlan } from './queries';
+
+interface FloatPlanStatus {
+  title: string;
+  message: string;
+  isAlert: boolean;
+}
+
+const createAlert = (title: string, message: string) => ({ title, message, isAlert: true });
+
+/** Describes what the server will do, which differs from the phone's copy until that has synced. */
+export function describeFloatPlan(plan: FloatPlan, clock: LocalClock): FloatPlanStatus {
+  const { dueAt, confirmedDueAt, endedAt, syncState, options } = plan;
+  const alertAt = (confirmedDueAt ?? dueAt) + options.graceMinutes * MINUTE_MS;
+  const alertTime = formatDayTime(alertAt, clock);
+  const isOverdue = clock.now >= alertAt;
+  const consequence = isOverdue
+    ? `The alert to your contact was due at ${alertTime}.`
+    : `Your contact will be alerted at ${alertTime}.`;
+
+  if (syncState === 'rejected') {
+    return createAlert(
+      'Float plan refused',
+      `No one will be alerted. ${plan.syncError ?? ''}`.trim(),
+    );
+  }
+  if (endedAt !== null) {
+    return syncState === 'synced'
+      ? {
+          title: 'Checked in',
+          message: 'The plan is closed and its link has ended.',
+          isAlert: false,
+        }
+      : createAlert('Not checked in yet', `${consequence} Find signal, or tell them another way.`);
+  }
+  if (confirmedDueAt === null) {
+    return createAlert(
+      'Float plan not armed yet',
+      'No one will be alerted until it is sent. Find signal, or tell someone another way.',
+    );
+  }
+  if (confirmedDueAt !== dueAt) {
+    return createAlert('Not extended yet', `${consequence} Find signal, or tell them another way.`);
+  }
+  if (isOverdue)
+    return createAlert('You are overdue', `${consequence} Check in to send the all-clear.`);
+  if (clock.now >= dueAt)
+    return createAlert('You are due back', `${consequence} Check in or extend.`);
+  return {
+    title: 'Float plan armed',
+    message: `Check in by ${formatDayTime(dueAt, clock)}`,
+    isAlert: false,
+  };
+}

@@ -1,0 +1,9 @@
+import { Text } from '../../ui/text';
+
+export function SafetyNote() {
+  return (
+    <Text variant="caption" color="textMuted" isCentered>
+      Track Me supports your normal safety routines. It does not replace them.
+    </Text>
+  );
+}

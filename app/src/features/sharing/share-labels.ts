@@ -1,0 +1,58 @@
+import { formatDuration, formatTime } from '@boat-logging/core/format/time';
+import { getExpiryTime } from '@boat-logging/core/sharing/link-status';
+import type { ShareLink } from '@boat-logging/core/sharing/share-link';
+import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import { getLocalDate, getZonedDateTime } from '@boat-logging/core/time/time-zone';
+import type { Synced } from '../../store/records';
+
+export interface LocalClock {
+  now: number;
+  timeZone: string;
+}
+
+/** "16:00" today, and "Sun 25 Oct 16:00" on any other day. */
+export function formatDayTime(t: number, { now, timeZone }: LocalClock): string {
+  const time = formatTime(t, timeZone);
+  if (getLocalDate(t, timeZone) === getLocalDate(now, timeZone)) return time;
+  return `${getZonedDateTime(t, timeZone).toFormat('ccc d LLL')} ${time}`;
+}
+
+export function formatLastSent(lastSentAt: number | null, now: number): string {
+  if (lastSentAt === null) return 'nothing sent yet';
+  const ageMinutes = Math.floor((now - lastSentAt) / MINUTE_MS);
+  return ageMinutes < 1
+    ? 'last sent just now'
+    : `last sent ${formatDuration(ageMinutes * MINUTE_MS)} ago`;
+}
+
+export function describeLink(
+  link: ShareLink,
+  clock: LocalClock,
+): { title: string; subtitle: string } {
+  const { options } = link;
+  if (options.kind === 'trip') {
+    return {
+      title: options.isWholeTrack ? 'Trip, whole track' : 'Trip, ends hidden',
+      subtitle: `Shared ${formatDayTime(link.createdAt, clock)}`,
+    };
+  }
+  const expiresAt = getExpiryTime(link);
+  const contents = ['Position', options.showSpeed && 'speed', options.showWeather && 'weather'];
+  return {
+    title:
+      expiresAt === null ? 'Live for this trip' : `Live until ${formatDayTime(expiresAt, clock)}`,
+    subtitle: contents.filter(Boolean).join(', '),
+  };
+}
+
+/** What the server has not done yet, or null if it has confirmed the link as the phone has it. */
+export function getLinkWarning({
+  endedAt,
+  syncState,
+  syncError,
+}: Synced<ShareLink>): string | null {
+  if (syncState === 'synced') return null;
+  if (syncState === 'rejected') return `This link does not work. ${syncError ?? ''}`.trim();
+  const reason = syncState === 'failed' ? 'Could not sync.' : 'Waiting for a connection.';
+  return `${endedAt === null ? 'Not live yet.' : 'Not revoked yet.'} ${reason}`;
+}

@@ -1,0 +1,97 @@
+import { useAccount } from '../../hooks/use-account';
+import { useObservable, useQuery } from '../../hooks/use-observable';
+import { Button } from '../../ui/button';
+import { LoadingState } from '../../ui/empty-state';
+import { SwitchRow } from '../../ui/list-row';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { NoBoatsState } from '../boats/no-boats-state';
+import { observeSelectedBoat } from '../boats/queries';
+import { OpenFloatPlans } from '../float-plans/open-float-plans';
+import { observeOpenFloatPlans } from '../float-plans/queries';
+import { LocationBanner } from '../location/location-banner';
+import { useLocationAccess } from '../location/use-location-access';
+import { SyncProblemBanner } from '../sync-status/sync-banner';
+import { DurationSection } from './duration-section';
+import { PublishingStatus } from './publishing-status';
+import { observeShareLinks } from './queries';
+import { SafetyNote } from './safety-note';
+import { ShareLinkSection } from './share-link-section';
+import { useNewLink } from './use-new-link';
+
+function TrackMe({ boatId, tripId }: { boatId: string; tripId: string | undefined }) {
+  const locationAccess = useLocationAccess();
+  const links = useQuery(observeShareLinks) ?? [];
+  const plans = useQuery(observeOpenFloatPlans) ?? [];
+  const hasFloatPlan = plans.some((plan) => plan.endedAt === null && plan.syncState !== 'rejected');
+  const { duration, setDuration, contents, setContents, submitLink, isSubmitting } = useNewLink({
+    boatId,
+    tripId,
+    hasFloatPlan,
+    locationAccess,
+  });
+  const liveLinks = links.filter(
+    ({ options: { kind } }) => kind === 'timed' || kind === 'untilTripEnd',
+  );
+
+  return (
+    <>
+      {/* The key scrolls to the top, where a new link appears. */}
+      <ScreenScrollView key={liveLinks[0]?.id}>
+        <OpenFloatPlans />
+        <SyncProblemBanner />
+        <LocationBanner {...locationAccess} />
+        <ShareLinkSection title="Active links" links={liveLinks} />
+        <DurationSection
+          value={duration}
+          isRecording={tripId !== undefined}
+          hasFloatPlan={hasFloatPlan}
+          onChange={setDuration}
+        />
+        <Section title="On the link">
+          <SwitchRow
+            title="Show speed"
+            value={contents.showSpeed}
+            onChange={(showSpeed) => setContents({ ...contents, showSpeed })}
+          />
+          <SwitchRow
+            title="Show weather"
+            value={contents.showWeather}
+            onChange={(showWeather) => setContents({ ...contents, showWeather })}
+          />
+        </Section>
+        <ShareLinkSection
+          title="Links to past trips"
+          links={links.filter((link) => link.options.kind === 'trip')}
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={duration === 'floatPlan' ? 'Write float plan' : 'Share link'}
+          icon={duration === 'floatPlan' ? 'lifebuoy' : 'share-variant-outline'}
+          isBusy={isSubmitting}
+          onPress={submitLink}
+        />
+        <SafetyNote />
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function TrackMeScreen() {
+  const trip = useObservable(useAccount().recorder.activeTrip$);
+  const boat = useQuery(observeSelectedBoat);
+  const boatId = trip?.boatId ?? boat?.id;
+
+  function renderContent() {
+    if (trip === undefined || boat === undefined) return <LoadingState />;
+    return boatId ? <TrackMe boatId={boatId} tripId={trip?.tripId} /> : <NoBoatsState />;
+  }
+
+  return (
+    <Screen title="Track Me" parentPath="/">
+      <PublishingStatus />
+      {renderContent()}
+    </Screen>
+  );
+}

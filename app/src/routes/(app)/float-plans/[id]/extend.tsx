@@ -1,0 +1,1 @@
+export { ExtendFloatPlanScreen as default } from '../../../../features/float-plans/extend-float-plan-screen';

@@ -1,0 +1,1 @@
+export { FloatPlanScreen as default } from '../../../../features/float-plans/float-plan-screen';

@@ -1,0 +1,1 @@
+export { NewFloatPlanScreen as default } from '../../../features/float-plans/new-float-plan-screen';

@@ -1,0 +1,1 @@
+export { TrackMeScreen as default } from '../../features/sharing/track-me-screen';

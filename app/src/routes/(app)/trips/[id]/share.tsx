@@ -1,0 +1,1 @@
+export { ShareTripScreen as default } from '../../../../features/sharing/share-trip-screen';
