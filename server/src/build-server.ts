@@ -1,10 +1,13 @@
+import { maxHeaderSize } from 'node:http';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { PUSH_MAX_BYTES } from '@boat-logging/core/sync/routes';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { registerAccountRoutes } from './features/accounts/routes';
 import { authenticateUser } from './features/accounts/sessions';
 import { registerPhotoRoutes } from './features/photos/routes';
+import { registerPositionRoutes } from './features/positions/routes';
 import { registerUnsubscribeRoutes } from './features/reports/unsubscribe-routes';
+import { registerSharingRoutes } from './features/sharing/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerTripRoutes } from './features/trips/routes';
 import { registerWeatherRoutes } from './features/weather/routes';
@@ -26,6 +29,10 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
     bodyLimit: PUSH_MAX_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: services.settings.trustedProxies,
+    // Each route validates its own parameters, so the router refuses none for its length.
+    routerOptions: { maxParamLength: maxHeaderSize },
+    // The serializer validates only to choose a union's member, and does not know our formats.
+    serializerOpts: { ajv: { validateFormats: false } },
     frameworkErrors: handleError,
   });
   server.setErrorHandler(handleError);
@@ -45,5 +52,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   registerTripRoutes(registerRoute, services);
   registerPhotoRoutes(registerRoute, services);
   registerWeatherRoutes(registerRoute, services);
+  registerPositionRoutes(registerRoute, services);
+  registerSharingRoutes(registerRoute, services);
   return server;
 }

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { trimEnd } from 'es-toolkit/string';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
@@ -37,6 +38,9 @@ async function startServer(): Promise<void> {
       databaseUrl: environment.DATABASE_URL,
       authSecret: environment.AUTH_SECRET,
       publicUrl: trimEnd(environment.PUBLIC_URL, '/'),
+      watchDirectory: fileURLToPath(
+        new URL(/* @vite-ignore */ '../../watch/dist', import.meta.url),
+      ),
       trustedProxies: environment.TRUSTED_PROXIES,
     },
   };

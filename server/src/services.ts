@@ -16,6 +16,8 @@ interface ServerSettings {
   authSecret: string;
   /** The base of the links in emails, without a trailing slash. */
   publicUrl: string;
+  /** The absolute path of the built watcher page. */
+  watchDirectory: string;
   /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted. */
   trustedProxies?: string;
 }

@@ -129,6 +129,48 @@ async function canUseRecordings(
   return foreignRecording === undefined;
 }
 
+function canWriteRecording(context: MutationContext, { scopeId, entityId }: Target) {
+  return scopeId === context.userId && canUseRecordings(context, [entityId]);
+}
+
+async function findAuthorId(
+  { transaction }: MutationContext,
+  table: 'shareLinks' | 'trips',
+  id: string,
+) {
+  const record = await transaction
+    .selectFrom(table)
+    .select('userId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return record?.userId;
+}
+
+async function canCreateLink(
+  context: MutationContext,
+  { scopeId, entityId, fields }: Mutation<'shareLink.create'>,
+): Promise<boolean> {
+  const { transaction, userId } = context;
+  if (scopeId !== userId || fields.userId !== userId) return false;
+  // A re-sent create is allowed even if the boat has been deleted since.
+  const linkAuthorId = await findAuthorId(context, 'shareLinks', entityId);
+  if (linkAuthorId) return linkAuthorId === userId;
+  if (!(await isBoatMember(transaction, userId, fields.boatId))) return false;
+  if (!('tripId' in fields.options)) return true;
+  // The trip may still be in the phone's backlog. `findActiveLink` checks its author again.
+  const tripAuthorId = await findAuthorId(context, 'trips', fields.options.tripId);
+  return tripAuthorId === undefined || tripAuthorId === userId;
+}
+
+async function canUpdateLink(
+  context: MutationContext,
+  { scopeId, entityId }: Target,
+): Promise<boolean> {
+  if (scopeId !== context.userId) return false;
+  const authorId = await findAuthorId(context, 'shareLinks', entityId);
+  return authorId === undefined || authorId === context.userId;
+}
+
 const mutationRules: MutationRules = {
   'user.update': ({ userId }, { scopeId, entityId }) => scopeId === userId && entityId === userId,
 
@@ -140,8 +182,9 @@ const mutationRules: MutationRules = {
 
   'boat.delete': canCreateOrDeleteBoat,
 
-  'recording.appendChunk': (context, { scopeId, entityId }) =>
-    scopeId === context.userId && canUseRecordings(context, [entityId]),
+  'recording.appendChunk': canWriteRecording,
+
+  'recording.delete': canWriteRecording,
 
   'trip.create': async (context, mutation) => {
     const { userId, boatId, ranges } = mutation.fields;
@@ -162,6 +205,10 @@ const mutationRules: MutationRules = {
     canUseRecordings(context, [mutation.fields.recordingId]),
 
   'logEntry.delete': (context, target) => canDeleteRecord(context, 'logEntries', target),
+
+  'shareLink.create': canCreateLink,
+
+  'shareLink.update': canUpdateLink,
 };
 
 export async function canMutate<Name extends MutationName>(

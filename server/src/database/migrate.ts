@@ -9,6 +9,7 @@ import { tripsMigration } from './migrations/0006-trips';
 import { photosMigration } from './migrations/0007-photos';
 import { logEntriesMigration } from './migrations/0008-log-entries';
 import { mailMigration } from './migrations/0009-mail';
+import { sharingMigration } from './migrations/0010-sharing';
 
 // Listed statically because the server is bundled. They run in the order of their names.
 const migrations: Record<string, Migration> = {
@@ -21,6 +22,7 @@ const migrations: Record<string, Migration> = {
   '0007-photos': photosMigration,
   '0008-log-entries': logEntriesMigration,
   '0009-mail': mailMigration,
+  '0010-sharing': sharingMigration,
 };
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it migrates. */

@@ -1,7 +1,9 @@
 import type { UserSettings } from '@boat-logging/core/accounts/user';
 import type { ErrorBody } from '@boat-logging/core/api/route';
-import type { Boat } from '@boat-logging/core/boats/boat';
+import type { Boat, BoatDetails } from '@boat-logging/core/boats/boat';
 import type { LogEntry } from '@boat-logging/core/log-entries/log-entry';
+import type { Position } from '@boat-logging/core/positions/position';
+import type { ShareLink } from '@boat-logging/core/sharing/share-link';
 import type { EntityName } from '@boat-logging/core/sync/entities';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import type { QueuedMail } from '../features/mail-queue/queued-mail';
@@ -102,6 +104,23 @@ export interface TripMailRow {
   mailId: string | null;
 }
 
+export interface ShareLinkRow extends ShareLink {
+  tripId: string | null;
+  expiresAt: number | null;
+  /** The due time for which an overdue alert was last attempted. */
+  alertedDueAt: number | null;
+  /** Describes the boat of a float plan after that boat is deleted. */
+  boatSnapshot: BoatDetails;
+}
+
+interface TrailPointRow {
+  userId: string;
+  timeBucket: number;
+  t: number;
+  lat: number;
+  lon: number;
+}
+
 /** Names are snake case in PostgreSQL. Times are epoch milliseconds, taken from a `Clock`. */
 export interface Tables {
   users: UserRow;
@@ -123,4 +142,7 @@ export interface Tables {
   logEntries: LogEntry & { boatId: string; photoId: string | null };
   queuedMails: QueuedMail;
   tripMails: TripMailRow;
+  shareLinks: ShareLinkRow;
+  positions: Position & { userId: string };
+  trailPoints: TrailPointRow;
 }

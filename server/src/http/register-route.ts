@@ -19,6 +19,8 @@ interface HttpOptions {
   bodyLimit?: number;
   /** Never sent with an error. */
   successHeaders?: Record<string, string>;
+  /** Replaces the 400 for a request that does not match the route's schemas. */
+  createValidationError?: () => Error;
 }
 
 export type RegisterRoute = <R extends Route>(
@@ -68,15 +70,17 @@ export function createRouteRegistrar(
     request.setDecorator('userId', await authenticate(request.headers.authorization));
   }
 
-  return (route, handleRequest, { bodyLimit, successHeaders = {} } = {}) => {
+  return (route, handleRequest, { bodyLimit, successHeaders = {}, createValidationError } = {}) => {
     const routeOptions: RouteOptions = {
       method: route.method,
       url: route.url,
       schema: getFastifySchema(route),
       bodyLimit,
+      attachValidation: createValidationError !== undefined,
       // onRequest runs before the body is read, so an anonymous client costs no parsing.
       onRequest: route.isPublic ? [] : [requireUser],
       handler: async (request, reply) => {
+        if (createValidationError && request.validationError) throw createValidationError();
         const { params, query, body, ip: ipAddress } = request;
         const userId = request.getDecorator<string | null>('userId');
         const validated: unknown = { params, query, body, ipAddress, userId };

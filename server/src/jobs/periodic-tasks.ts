@@ -1,5 +1,6 @@
 import { sendQueuedMails } from '../features/mail-queue/send-queued-mails';
 import { purgePhotos } from '../features/photos/photo-files';
+import { purgePositions } from '../features/positions/trail';
 import { enqueueNightlyMails } from '../features/reports/nightly-schedule';
 import type { ServerServices } from '../services';
 import { purgeExpiredRows } from './purge-expired-rows';
@@ -11,6 +12,7 @@ type PeriodicTask = (services: ServerServices, signal?: AbortSignal) => Promise<
 const periodicTasks: Record<string, PeriodicTask> = {
   purgeExpiredRows,
   purgePhotos,
+  purgePositions,
   enqueueNightlyMails,
   sendQueuedMails,
 };

@@ -39,6 +39,13 @@ export function createParagraph(text: string): MailBlock {
   return { html: renderTextRow(renderLines(text), 'text', style), text };
 }
 
+/** The mail's main action. */
+export function createLink(label: string, url: string): MailBlock {
+  const style = `display:block;padding:12px;border-radius:6px;text-align:center;text-decoration:none;background:${COLORS.accent};${getTextStyle(17, 'surface', 600)}`;
+  const link = html`<a class="accent" href="${url}" style="${style}">${label}</a>`;
+  return { html: renderTextRow(link, 'text', 'padding:16px'), text: `${label}: ${url}` };
+}
+
 /** A code that the recipient types into the app. */
 export function createCode(code: string): MailBlock {
   const borders = `border-top:${HAIRLINE};border-bottom:${HAIRLINE}`;

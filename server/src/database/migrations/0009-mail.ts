@@ -10,13 +10,14 @@ export const mailMigration: Migration = {
         payload jsonb not null,
         idempotency_key text,
         status text not null check (status in ('pending', 'sent', 'skipped')),
+        is_urgent boolean not null,
         due_at bigint not null,
         lease_expires_at bigint not null,
         attempt_count integer not null,
         rejection_count integer not null,
         unique (user_id, kind, idempotency_key)
       );
-      create index on queued_mails (due_at) where status = 'pending';
+      create index on queued_mails (is_urgent desc, due_at) where status = 'pending';
 
       create table trip_mails (
         trip_id uuid primary key references trips on delete cascade,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@boat-logging/core/accounts/routes';
 import { DAY_MS } from '@boat-logging/core/time/durations';
+import { batchQueries } from '../../database/batch-queries';
 import type { Database, DatabaseTransaction } from '../../database/connect';
 import type { UserRow } from '../../database/tables';
 import { RequestError } from '../../http/request-error';
@@ -84,6 +85,16 @@ export async function revokeUserSessions(database: Database, userId: string): Pr
   await database.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
 
+const findSession = batchQueries(async (database, ids: readonly string[]) => {
+  const sessions = await database
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'expiresAt'])
+    .where('id', 'in', ids)
+    .execute();
+  const sessionsById = new Map(sessions.map((session) => [session.id, session]));
+  return ids.map((id) => sessionsById.get(id));
+});
+
 /** Returns the user's id. Reads the session on every request, so that revocation is immediate. */
 export async function authenticateUser(
   services: ServerServices,
@@ -93,12 +104,7 @@ export async function authenticateUser(
   const claims = accessToken ? await verifyAccessToken(services, accessToken) : null;
   if (!claims) throw createInvalidTokenError();
 
-  const session = await services.database
-    .selectFrom('sessions')
-    .select('userId')
-    .where('id', '=', claims.sid)
-    .where('expiresAt', '>', services.realClock.now())
-    .executeTakeFirst();
-  if (!session) throw createInvalidTokenError();
+  const session = await findSession(services.database, claims.sid);
+  if (!session || session.expiresAt <= services.realClock.now()) throw createInvalidTokenError();
   return session.userId;
 }

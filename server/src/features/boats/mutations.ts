@@ -1,4 +1,5 @@
 import { deleteLogEntries } from '../log-entries/mutations';
+import { endLinks } from '../sharing/mutations';
 import type { MutationHandlers } from '../sync/mutation-handlers';
 import { closeScope, recordChange } from '../sync/scopes';
 import { deleteTrips } from '../trips/mutations';
@@ -25,13 +26,17 @@ export const boatMutationHandlers = {
     await recordChange(transaction, { scopeId: boatId, entity: 'boat', entityId: boatId });
   },
 
-  async 'boat.delete'({ transaction }, { entityId: boatId }) {
+  async 'boat.delete'(context, { entityId: boatId }) {
+    const { transaction } = context;
     const memberRoles = await getMemberRoles(transaction, boatId);
     const isAlreadyDeleted = memberRoles.size === 0;
     if (isAlreadyDeleted) return;
+    // Sorted, because each call locks a user's scope.
+    const memberIds = [...memberRoles.keys()].sort();
+    for (const userId of memberIds) await endLinks(context, { userId, boatId });
     await deleteLogEntries(transaction, 'boatId', [boatId]);
     await deleteTrips(transaction, { boatId });
     await transaction.deleteFrom('boats').where('id', '=', boatId).execute();
-    await closeScope(transaction, boatId, [...memberRoles.keys()]);
+    await closeScope(transaction, boatId, memberIds);
   },
 } satisfies Partial<MutationHandlers>;

@@ -5,9 +5,12 @@ import type { MailKind, QueuedMail } from './queued-mail';
 /** Returns the new mail's id, or null if `idempotencyKey` is already used. */
 export async function enqueueMail<Kind extends MailKind>(
   database: Database,
-  mail: Pick<QueuedMail<Kind>, 'userId' | 'kind' | 'payload' | 'idempotencyKey' | 'dueAt'>,
+  mail: Pick<QueuedMail<Kind>, 'userId' | 'kind' | 'payload' | 'idempotencyKey' | 'dueAt'> & {
+    isUrgent?: boolean;
+  },
 ): Promise<string | null> {
   const row: QueuedMail = {
+    isUrgent: false,
     ...mail,
     id: randomUUID(),
     status: 'pending',

@@ -1,5 +1,8 @@
+export type FloatPlanMailKind =
+  'floatPlanDeparture' | 'floatPlanOverdue' | 'floatPlanExtension' | 'floatPlanAllClear';
+
 /** What each kind of mail needs in order to be composed when it is sent. */
-interface MailPayloads {
+interface MailPayloads extends Record<FloatPlanMailKind, { linkId: string; dueAt: number }> {
   nightlyReport: { date: string };
   monthlyReport: { month: string };
 }
@@ -15,6 +18,8 @@ export interface QueuedMail<Kind extends MailKind = MailKind> {
   /** Unique per user and kind, unless it is null. */
   idempotencyKey: string | null;
   status: 'pending' | 'sent' | 'skipped';
+  /** Sent ahead of all other mail that is due. */
+  isUrgent: boolean;
   /** The time of the next attempt, on `clock`. */
   dueAt: number;
   /** No other process attempts the mail before this time, on `realClock`. */

@@ -19,6 +19,7 @@ function leaseNextMail({
     .where('status', '=', 'pending')
     .where('dueAt', '<=', clock.now())
     .where('leaseExpiresAt', '<=', realClock.now())
+    .orderBy('isUrgent', 'desc')
     .orderBy('dueAt')
     .limit(1)
     .forUpdate()

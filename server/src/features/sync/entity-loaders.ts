@@ -3,6 +3,7 @@ import type { Database } from '../../database/connect';
 import { loadUsers } from '../accounts/users';
 import { loadBoats } from '../boats/queries';
 import { loadLogEntries } from '../log-entries/queries';
+import { loadShareLinks } from '../sharing/queries';
 import { loadTrips } from '../trips/queries';
 
 type EntityLoaders = {
@@ -15,4 +16,5 @@ export const entityLoaders: EntityLoaders = {
   boat: loadBoats,
   trip: loadTrips,
   logEntry: loadLogEntries,
+  shareLink: loadShareLinks,
 };

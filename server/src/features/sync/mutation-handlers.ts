@@ -3,6 +3,7 @@ import type { DatabaseTransaction } from '../../database/connect';
 import { userMutationHandlers } from '../accounts/mutations';
 import { boatMutationHandlers } from '../boats/mutations';
 import { logEntryMutationHandlers } from '../log-entries/mutations';
+import { shareLinkMutationHandlers } from '../sharing/mutations';
 import { recordingMutationHandlers } from '../track/mutations';
 import { tripMutationHandlers } from '../trips/mutations';
 
@@ -27,6 +28,7 @@ const mutationHandlers: MutationHandlers = {
   ...recordingMutationHandlers,
   ...tripMutationHandlers,
   ...logEntryMutationHandlers,
+  ...shareLinkMutationHandlers,
 };
 
 export function applyMutation<Name extends MutationName>(

@@ -51,10 +51,10 @@ export function recordDeletion(transaction: DatabaseTransaction, key: ChangeKey)
   return stampChange(transaction, { ...key, isDeleted: true });
 }
 
-/** True if the record is in the scope or was deleted from it. */
+/** True if the record is in the scope or was deleted from it. `isDeleted` selects one case. */
 export async function hasRecordedChange(
   transaction: DatabaseTransaction,
-  key: ChangeKey,
+  key: ChangeKey & { isDeleted?: boolean },
 ): Promise<boolean> {
   const change = await transaction
     .selectFrom('changes')

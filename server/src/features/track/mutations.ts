@@ -1,7 +1,8 @@
 import { ChunkFormatError, decodeChunk } from '@boat-logging/core/track/chunk-codec';
 import { createFieldError } from '../../http/request-error';
+import { deleteLogEntries } from '../log-entries/mutations';
 import type { MutationHandlers } from '../sync/mutation-handlers';
-import { claimRecording } from './recordings';
+import { claimRecording, deleteUnusedRecordings } from './recordings';
 
 function parseChunk(base64: string) {
   try {
@@ -38,5 +39,10 @@ export const recordingMutationHandlers = {
       const message = 'Data differs from the track that is already saved';
       throw createFieldError('data', message, { statusCode: 409, code: 'chunk_conflict' });
     }
+  },
+
+  async 'recording.delete'({ transaction }, { entityId }) {
+    const deletedIds = await deleteUnusedRecordings(transaction, [entityId]);
+    await deleteLogEntries(transaction, 'recordingId', deletedIds);
   },
 } satisfies Partial<MutationHandlers>;

@@ -5,6 +5,7 @@ import { getUserRow } from '../accounts/users';
 import { deleteLogEntries } from '../log-entries/mutations';
 import { scheduleMonthlyMails } from '../reports/monthly-schedule';
 import { scheduleNightlyMail } from '../reports/nightly-schedule';
+import { endLinks } from '../sharing/mutations';
 import type { MutationHandlers } from '../sync/mutation-handlers';
 import { hasRecordedChange, recordChange, recordDeletion } from '../sync/scopes';
 import { deleteUnusedRecordings, lockRecordings } from '../track/recordings';
@@ -57,12 +58,15 @@ export async function deleteTrips(
 }
 
 export const tripMutationHandlers = {
-  async 'trip.create'({ transaction, userId, now }, { scopeId, entityId, fields }) {
+  async 'trip.create'(context, { scopeId, entityId, fields }) {
+    const { transaction, userId, now } = context;
     // A re-sent create: the trip exists, or has been deleted.
     if (await hasRecordedChange(transaction, { scopeId, entity: 'trip', entityId })) return;
     if (fields.endedAt < fields.startedAt) {
       throw createFieldError('endedAt', "The end time can't be before the start time");
     }
+    // First, because a user's scope is always locked before a recording.
+    await endLinks(context, { userId, tripId: entityId }, ['untilTripEnd']);
     await validateRanges(transaction, fields);
 
     const { ranges, ...columns } = fields;
@@ -96,7 +100,9 @@ export const tripMutationHandlers = {
     await recordChange(transaction, { scopeId, entity: 'trip', entityId });
   },
 
-  async 'trip.delete'({ transaction }, { scopeId, entityId }) {
+  async 'trip.delete'(context, { scopeId, entityId }) {
+    const { transaction, userId } = context;
+    await endLinks(context, { userId, tripId: entityId });
     const { deletedCount } = await deleteTrips(transaction, { boatId: scopeId, id: entityId });
     if (deletedCount > 0) await recordDeletion(transaction, { scopeId, entity: 'trip', entityId });
   },

@@ -1,0 +1,96 @@
+import { createHeading, createLink, createParagraph } from '../../../mail/mail-blocks';
+import { renderMail, type MailContent } from '../../../mail/mail-layout';
+import type { LinkDetails } from '../../sharing/queries';
+import { getFloatPlan } from '../float-plan';
+import {
+  createLastFixSection,
+  createPlanFooter,
+  createPlanSection,
+  formatPlanTime,
+  getSkipperLabel,
+} from './plan-sections';
+
+const WATCH_LINK_LABEL = 'See where the boat is';
+const OVERDUE_STEPS = [
+  '1. Call the skipper and anyone else aboard. They may only be out of signal or battery.',
+  "2. If you can't reach them, call the emergency number (112 in Europe, 999 in the UK, 911 in North America) and ask for the coastguard.",
+  '3. Say that a boat is overdue. Read out its last position, the time of that position, and the plan.',
+].join('\n');
+
+export function renderDepartureMail(link: LinkDetails, watchUrl: string): MailContent {
+  const { dueAt, alertAt } = getFloatPlan(link);
+  const skipper = getSkipperLabel(link);
+  const dueTime = formatPlanTime(dueAt, link);
+  return renderMail(`Float plan for ${link.boat.name}: due back ${dueTime}`, {
+    title: `Float plan for ${link.boat.name}`,
+    subtitle: `Due back ${dueTime}`,
+    preheader: `${skipper} has named you as their shore contact.`,
+    sections: [
+      [
+        createParagraph(
+          `${skipper} has named you as their shore contact. If they have not checked in by ${formatPlanTime(alertAt, link)}, we will email you their last position.\n\nThe link always shows the current due time, and ends when they check in.`,
+        ),
+        createLink(WATCH_LINK_LABEL, watchUrl),
+      ],
+      createPlanSection(link),
+      [
+        createHeading('What to do', "If they don't check in, or sooner if you are worried"),
+        createParagraph(OVERDUE_STEPS),
+      ],
+    ],
+    footer: createPlanFooter(link),
+  });
+}
+
+export async function renderOverdueMail(link: LinkDetails, watchUrl: string): Promise<MailContent> {
+  const dueTime = formatPlanTime(getFloatPlan(link).dueAt, link);
+  const summary = `${getSkipperLabel(link)} was due back at ${dueTime}, and has not checked in.`;
+  return renderMail(`Overdue: ${link.boat.name} has not checked in`, {
+    title: `${link.boat.name} is overdue`,
+    subtitle: summary,
+    preheader: summary,
+    sections: [
+      [createHeading('What to do now'), createParagraph(OVERDUE_STEPS)],
+      [...(await createLastFixSection(link)), createLink(WATCH_LINK_LABEL, watchUrl)],
+      createPlanSection(link),
+    ],
+    footer: createPlanFooter(link),
+  });
+}
+
+export function renderExtensionMail(link: LinkDetails, watchUrl: string): MailContent {
+  const { dueAt, alertAt } = getFloatPlan(link);
+  const dueTime = formatPlanTime(dueAt, link);
+  const summary = `${getSkipperLabel(link)} has extended their float plan.`;
+  return renderMail(`New due time for ${link.boat.name}: ${dueTime}`, {
+    title: `${link.boat.name} has a new due time`,
+    subtitle: `Due back ${dueTime}`,
+    preheader: summary,
+    sections: [
+      [
+        createParagraph(
+          `${summary} If you have called the coastguard, tell them now.\n\nWe will email you when they check in, or if they have not by ${formatPlanTime(alertAt, link)}.`,
+        ),
+        createLink(WATCH_LINK_LABEL, watchUrl),
+      ],
+    ],
+    footer: createPlanFooter(link),
+  });
+}
+
+export function renderAllClearMail(link: LinkDetails, checkedInAt: number): MailContent {
+  const summary = `${getSkipperLabel(link)} checked in at ${formatPlanTime(checkedInAt, link)}.`;
+  return renderMail(`All clear: ${link.boat.name} has checked in`, {
+    title: 'All clear',
+    subtitle: `${link.boat.name} has checked in`,
+    preheader: summary,
+    sections: [
+      [
+        createParagraph(
+          `${summary} The float plan is closed.\n\nIf you have called the coastguard, tell them now.`,
+        ),
+      ],
+    ],
+    footer: createPlanFooter(link),
+  });
+}

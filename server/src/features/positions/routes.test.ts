@@ -1,0 +1,106 @@
+import { beforeEach, expect, test } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@boat-logging/core/time/durations';
+import { decodeOutline } from '@boat-logging/core/track/outline';
+import { runConcurrently } from '../../../test/api-client';
+import { getShare, signUpSharer } from '../../../test/sharing-client';
+import { useTestServer } from '../../../test/use-test-server';
+import { getTrailPoints, purgePositions } from './trail';
+
+const server = await useTestServer();
+const { clock, database } = server.services;
+let skipper;
+
+beforeEach(async () => {
+  skipper = await signUpSharer(server);
+});
+
+const getView = async (link) => (await getShare(server, link)).body;
+const getStoredPositions = () =>
+  database.selectFrom('positions').selectAll().where('userId', '=', skipper.userId).execute();
+
+async function getStoredLatitudes() {
+  return (await getTrailPoints(database, skipper.userId, 0, clock.now())).map(({ lat }) => lat);
+}
+
+async function publishEachMinute(...latitudes) {
+  for (const lat of latitudes) {
+    await skipper.publishPosition({ lat });
+    clock.advance(MINUTE_MS);
+  }
+}
+
+test('a position that nobody may see is not stored', async () => {
+  await skipper.endLink(await skipper.createLink());
+  await skipper.publishPosition();
+  expect(await getStoredPositions()).toEqual([]);
+});
+
+test('a late fix does not move the marker backwards', async () => {
+  const link = await skipper.createLink();
+  clock.advance(2 * MINUTE_MS);
+  await skipper.publishPosition({ lat: 51 });
+  await skipper.publishPosition({ lat: 50, updatedAt: clock.now() - MINUTE_MS });
+  expect((await getView(link)).lat).toBe(51);
+});
+
+test('a fix dated in the future does not freeze the marker', async () => {
+  const link = await skipper.createLink();
+  await skipper.publishPosition({ lat: 50, updatedAt: clock.now() + DAY_MS });
+  clock.advance(MINUTE_MS);
+  await skipper.publishPosition({ lat: 51 });
+  expect((await getView(link)).lat).toBe(51);
+});
+
+test('concurrent uploads leave each boat at its own latest fix', async () => {
+  const skippers = [skipper, await signUpSharer(server)];
+  const links = await Promise.all(skippers.map((user) => user.createLink()));
+  const startedAt = clock.now();
+  clock.advance(MINUTE_MS);
+  await runConcurrently(40, (index) =>
+    skippers[index % 2].publishPosition({ lat: index, updatedAt: startedAt + index }),
+  );
+  expect(await Promise.all(links.map(getView))).toMatchObject([{ lat: 38 }, { lat: 39 }]);
+});
+
+test('frequent uploads do not lengthen the stored trail', async () => {
+  await skipper.createLink();
+  for (let count = 0; count < 10; count++) {
+    await skipper.publishPosition();
+    clock.advance(SECOND_MS);
+  }
+  expect((await getStoredLatitudes()).length).toBeOneOf([1, 2]);
+});
+
+test('a new link does not show the position of an earlier link', async () => {
+  await skipper.createLink();
+  await publishEachMinute(50);
+  expect((await getView(await skipper.createLink())).status).toBe('waiting');
+});
+
+test("a link's trail starts with the link", async () => {
+  await skipper.createLink();
+  await publishEachMinute(50);
+  const link = await skipper.createLink();
+  await publishEachMinute(51, 52);
+  const [segment] = decodeOutline((await getView(link)).trail);
+  expect(segment.coordinates).toMatchObject([{ lat: 51 }, { lat: 52 }]);
+});
+
+test('the points that only an ended link showed are deleted', async () => {
+  const firstLink = await skipper.createLink();
+  await publishEachMinute(50);
+  await skipper.createLink();
+  await publishEachMinute(51);
+  await skipper.endLink(firstLink);
+  await purgePositions(server.services);
+  expect(await getStoredLatitudes()).toEqual([51]);
+});
+
+test('the position and the trail are deleted after the last link expires', async () => {
+  await skipper.createLink();
+  await publishEachMinute(50, 51);
+  clock.advance(HOUR_MS);
+  await purgePositions(server.services);
+  expect(await getStoredPositions()).toEqual([]);
+  expect(await getStoredLatitudes()).toEqual([]);
+});

@@ -1,0 +1,31 @@
+import { sharingRoutes } from '@boat-logging/core/sharing/routes';
+import type { RegisterRoute } from '../../http/register-route';
+import { RequestError } from '../../http/request-error';
+import type { ServerServices } from '../../services';
+import { getShareView } from './share-view';
+
+const PRIVATE_HEADERS = {
+  'cache-control': 'no-store',
+  'referrer-policy': 'no-referrer',
+  'x-robots-tag': 'noindex',
+};
+
+function createShareEndedError(): RequestError {
+  const body = { statusCode: 410, code: 'share_ended', message: 'This share has ended' };
+  return new RequestError(body, PRIVATE_HEADERS);
+}
+
+export function registerSharingRoutes(
+  registerRoute: RegisterRoute,
+  services: ServerServices,
+): void {
+  registerRoute(
+    sharingRoutes.getShare,
+    async ({ params }) => {
+      const view = await getShareView(services, params.token);
+      if (!view) throw createShareEndedError();
+      return view;
+    },
+    { successHeaders: PRIVATE_HEADERS, createValidationError: createShareEndedError },
+  );
+}
