@@ -10,6 +10,7 @@ import { registerUnsubscribeRoutes } from './features/reports/unsubscribe-routes
 import { registerSharingRoutes } from './features/sharing/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerTripRoutes } from './features/trips/routes';
+import { registerWatchRoutes } from './features/watch/routes';
 import { registerWeatherRoutes } from './features/weather/routes';
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
@@ -54,5 +55,6 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   registerWeatherRoutes(registerRoute, services);
   registerPositionRoutes(registerRoute, services);
   registerSharingRoutes(registerRoute, services);
+  registerWatchRoutes(server, registerRoute, services);
   return server;
 }

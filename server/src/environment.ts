@@ -1,6 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { envSchema } from 'env-schema';
 import { StringEnum } from '@boat-logging/core/api/primitives';
+import { TILE_VARIABLES } from './features/watch/tile-source';
 
 const LogLevel = StringEnum(['silent', 'error', 'warn', 'info', 'debug', 'trace']);
 
@@ -17,6 +18,7 @@ const Environment = Type.Object({
   WEATHER_URL: { ...BaseUrl, default: 'https://api.open-meteo.com' },
   MARINE_WEATHER_URL: { ...BaseUrl, default: 'https://marine-api.open-meteo.com' },
   WEATHER_API_KEY: Type.Optional(Type.String()),
+  ...TILE_VARIABLES,
   HOST: Type.String({ default: '0.0.0.0' }),
   PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 3000 }),
   TRUSTED_PROXIES: Type.Optional(Type.String()),

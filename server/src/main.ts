@@ -6,6 +6,7 @@ import { buildServer } from './build-server';
 import { connectDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
 import { readEnvironment } from './environment';
+import { getTileSource } from './features/watch/tile-source';
 import { createOpenMeteoSource } from './features/weather/open-meteo-source';
 import { startJobs } from './jobs/start-jobs';
 import { createLogger } from './logger';
@@ -41,6 +42,7 @@ async function startServer(): Promise<void> {
       watchDirectory: fileURLToPath(
         new URL(/* @vite-ignore */ '../../watch/dist', import.meta.url),
       ),
+      tileSource: getTileSource(environment),
       trustedProxies: environment.TRUSTED_PROXIES,
     },
   };

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { TileSource } from '@boat-logging/core/sharing/map-scene';
 import type { WeatherSource } from '@boat-logging/core/weather/weather';
 import type { Database } from './database/connect';
 import type { Mailer } from './mail/mailer';
@@ -18,6 +19,8 @@ interface ServerSettings {
   publicUrl: string;
   /** The absolute path of the built watcher page. */
   watchDirectory: string;
+  /** Null makes the watcher page draw only the grid chart. */
+  tileSource: TileSource | null;
   /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted. */
   trustedProxies?: string;
 }

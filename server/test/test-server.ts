@@ -44,6 +44,8 @@ export async function startTestServer() {
       publicUrl: '',
       databaseUrl: temporaryDatabase.url,
       authSecret: 'test-secret-of-at-least-32-characters',
+      watchDirectory: join(import.meta.dirname, '../../watch/dist'),
+      tileSource: null,
       // Lets a test choose its client address with X-Forwarded-For.
       trustedProxies: '127.0.0.1',
     },
