@@ -76,6 +76,57 @@ describe('showNotification', () => {
   });
 });
 
+describe('setScheduledNotifications', () => {
+  const triggersById = new Map();
+  const createReminder = (id, delayMs) => ({ ...NOTIFICATION, id, showAt: Date.now() + delayMs });
+
+  beforeEach(() => {
+    triggersById.clear();
+    Notifications.getAllScheduledNotificationsAsync.mockImplementation(async () =>
+      [...triggersById.keys()].map((identifier) => ({ identifier })),
+    );
+    Notifications.scheduleNotificationAsync.mockImplementation(async ({ identifier, trigger }) =>
+      triggersById.set(identifier, trigger),
+    );
+    Notifications.cancelScheduledNotificationAsync.mockImplementation(async (id) =>
+      triggersById.delete(id),
+    );
+  });
+
+  test('schedules a notification for its time', async () => {
+    const reminder = createReminder('first', 60_000);
+
+    await service.setScheduledNotifications([reminder]);
+
+    expect(triggersById.get('first')).toMatchObject({ type: 'date', date: reminder.showAt });
+  });
+
+  testOnAndroid('uses a channel that exists', async () => {
+    await service.setScheduledNotifications([createReminder('first', 60_000)]);
+
+    expect(channelIds).toContain(triggersById.get('first').channelId);
+  });
+
+  test('cancels what is no longer listed', async () => {
+    await service.setScheduledNotifications([createReminder('first', 60_000)]);
+
+    await service.setScheduledNotifications([createReminder('second', 60_000)]);
+
+    expect([...triggersById.keys()]).toEqual(['second']);
+  });
+
+  test('neither repeats nor cancels a notification whose time has passed', async () => {
+    triggersById.set('delayed', {});
+
+    await service.setScheduledNotifications([
+      createReminder('delayed', -1),
+      createReminder('shown', -1),
+    ]);
+
+    expect([...triggersById.keys()]).toEqual(['delayed']);
+  });
+});
+
 describe('openedPath$', () => {
   test('emits the path of each tapped notification', () => {
     const paths = collectValues(service.openedPath$);

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { shareSheet } from './share-sheet';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -22,4 +23,12 @@ test('sharing a name again shares the new content', async () => {
 
   const [uri] = shareAsync.mock.lastCall;
   expect(await new File(uri).text()).toBe('Île de Groix');
+});
+
+test('a link is shared inside the message', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await shareSheet.shareText('Follow Tern: https://example.com/w/token');
+
+  expect(share).toHaveBeenCalledWith({ message: 'Follow Tern: https://example.com/w/token' });
 });

@@ -8,14 +8,14 @@ export function getDependencyIds(entry: OutboxRow): string[] {
   return [entry.entity_id, entry.scope_id, ...getDeclaredIds(entry, 'getDependencyIds')];
 }
 
-/** The first of `suspendedEntries` without which `entry` must not be pushed. */
-export function findBlockingEntry(entry: OutboxRow, suspendedEntries: OutboxRow[]) {
+/** The first of `unappliedEntries` without which `entry` must not be pushed. */
+export function findBlockingEntry(entry: OutboxRow, unappliedEntries: OutboxRow[]) {
   const dependencyIds = getDependencyIds(entry);
-  return suspendedEntries.find((suspended) => {
-    if (suspended.sequence > entry.sequence) return false;
+  return unappliedEntries.find((unapplied) => {
+    if (unapplied.sequence > entry.sequence) return false;
     // An edit blocks only later edits of its record, which its retry would overwrite.
-    if (isEdit(suspended)) return isEdit(entry) && suspended.entity_id === entry.entity_id;
-    const blockedIds = [suspended.entity_id, ...getDeclaredIds(suspended, 'getOwnedIds')];
+    if (isEdit(unapplied)) return isEdit(entry) && unapplied.entity_id === entry.entity_id;
+    const blockedIds = [unapplied.entity_id, ...getDeclaredIds(unapplied, 'getOwnedIds')];
     return blockedIds.some((id) => dependencyIds.includes(id));
   });
 }

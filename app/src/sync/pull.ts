@@ -6,11 +6,15 @@ import type { AccountContext } from '../runtime/account-context';
 import { ENTITY_NAMES } from '../store/entity-definitions';
 import { isDeletion, type ServerRecord } from '../store/entity-row';
 import { defineLocalValue } from '../store/local-value';
-import { deleteEntries, finalizeDeletions, requeueEntries } from '../store/outbox';
+import { deleteEntries, finalizeDeletions } from '../store/outbox';
 import { saveServerRecords } from '../store/replica';
 import { schema } from '../store/schema';
 import type { Transaction } from '../store/transaction';
-import { requeueUnblockedLogEntries, resendMissingRecords } from './recovery';
+import {
+  requeueAppliedEntries,
+  requeueUnblockedLogEntries,
+  resendMissingRecords,
+} from './recovery';
 
 type Page = RouteResponse<typeof syncRoutes.pull>;
 
@@ -23,7 +27,7 @@ interface PullState {
   isRecovering: boolean;
 }
 
-const pullState = defineLocalValue<PullState>('pullState', {
+export const pullState = defineLocalValue<PullState>('pullState', {
   epoch: null,
   cursors: [],
   schemaVersion: schema.version,
@@ -55,12 +59,11 @@ export async function pullPage(context: AccountContext) {
   };
 
   await store.runTransaction(async (transaction) => {
-    // The restored backup may predate these entries.
-    if (hasEpochChanged) await requeueEntries(transaction, 'applied');
+    if (hasEpochChanged) await requeueAppliedEntries(transaction);
     for (const entity of ENTITY_NAMES) await saveChanges(transaction, entity, page);
     pullState.setValue(transaction, nextState);
   });
-  if (page.hasMore) return { hasMore: true, isRecovering: nextState.isRecovering };
+  if (page.hasMore) return { hasMore: true };
 
   await store.runTransaction(async (transaction) => {
     if (nextState.isRecovering) {
@@ -71,7 +74,7 @@ export async function pullPage(context: AccountContext) {
     await deleteAppliedEntries(transaction);
     hasPulled.setValue(transaction, true);
   });
-  return { hasMore: false, isRecovering: false };
+  return { hasMore: false };
 }
 
 async function saveChanges(transaction: Transaction, entity: EntityName, page: Page) {

@@ -1,11 +1,15 @@
 import { PUSH_MAX_ENTRIES } from '@boat-logging/core/sync/routes';
+import type { Trip } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
-import { isDeletion } from '../store/entity-row';
-import { finalizeDeletions, putEntries } from '../store/outbox';
+import type { AccountContext } from '../runtime/account-context';
+import { getRecordingIds } from '../store/chunks';
+import { isDeletion, parseValue } from '../store/entity-row';
+import { finalizeDeletions, putEntries, queueMutations, type UuidSource } from '../store/outbox';
 import type { OutboxRow } from '../store/schema';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { findBlockingEntry, getDependencyIds } from './dependencies';
+import { getUrgentEntries } from './urgent-entries';
 
 /** The JSON around an entry's fields: three UUIDs, a name and the keys. */
 const ENTRY_OVERHEAD_LENGTH = 200;
@@ -16,21 +20,42 @@ export function getBatchLength(entries: OutboxRow[]): number {
   return entries.reduce((sum, entry) => sum + entry.fields.length + ENTRY_OVERHEAD_LENGTH, 0);
 }
 
-/** The next entries to push: as many as fit in `maxLength`, and at least one unless none is left. */
-export async function getNextBatch(store: Store, maxLength: number): Promise<OutboxRow[]> {
+/**
+ * The next entries to push: as many as fit in `maxLength`, and at least one unless none is left.
+ * Urgent entries come first, in a batch of their own.
+ */
+export async function getNextBatch(
+  context: AccountContext,
+  maxLength: number,
+): Promise<OutboxRow[]> {
+  const { store } = context;
   for (;;) {
     const batch = await store.runTransaction(async (transaction) => {
-      const entries = await getQueuedEntries(store, maxLength);
-      const hasBlockedEntries = await suspendBlockedEntries(store, transaction, entries);
+      const urgentEntries = await getUrgentEntries(store);
+      const candidates =
+        urgentEntries.length > 0 ? urgentEntries : await getQueuedEntries(store, maxLength);
+      const entries = limitBatch(candidates, maxLength);
+      const hasBlockedEntries = await suspendBlockedEntries(context, transaction, entries);
       return hasBlockedEntries ? null : entries;
     });
     if (batch) return batch;
   }
 }
 
+function limitBatch(entries: OutboxRow[], maxLength: number): OutboxRow[] {
+  const batch: OutboxRow[] = [];
+  let length = 0;
+  for (const entry of entries.slice(0, PUSH_MAX_ENTRIES)) {
+    length += getBatchLength([entry]);
+    if (length > maxLength && batch.length > 0) break;
+    batch.push(entry);
+  }
+  return batch;
+}
+
+/** Reads the start of the queue, until there is enough to fill a batch. */
 async function getQueuedEntries(store: Store, maxLength: number): Promise<OutboxRow[]> {
   const entries: OutboxRow[] = [];
-  let length = 0;
   for (;;) {
     const page = await store.getRows(
       'outbox',
@@ -39,18 +64,18 @@ async function getQueuedEntries(store: Store, maxLength: number): Promise<Outbox
       Q.skip(entries.length),
       Q.take(READ_PAGE_SIZE),
     );
-    for (const entry of page) {
-      length += getBatchLength([entry]);
-      if (length > maxLength && entries.length > 0) return entries;
-      entries.push(entry);
-      if (entries.length === PUSH_MAX_ENTRIES) return entries;
-    }
-    if (page.length < READ_PAGE_SIZE) return entries;
+    entries.push(...page);
+    const isFull = entries.length >= PUSH_MAX_ENTRIES || getBatchLength(entries) >= maxLength;
+    if (isFull || page.length < READ_PAGE_SIZE) return entries;
   }
 }
 
 /** Removes from the queue those of `entries` that a suspended entry blocks. True if there were any. */
-async function suspendBlockedEntries(store: Store, transaction: Transaction, entries: OutboxRow[]) {
+async function suspendBlockedEntries(
+  { store, services }: AccountContext,
+  transaction: Transaction,
+  entries: OutboxRow[],
+) {
   const suspendedEntries = await store.getRows(
     'outbox',
     Q.or(
@@ -66,7 +91,34 @@ async function suspendBlockedEntries(store: Store, transaction: Transaction, ent
     if (blocking) blockedEntries.push({ ...entry, status: blocking.status, error: blocking.error });
   }
   await putEntries(transaction, blockedEntries);
-  // A deletion is blocked only if its record never reached the server, so it needs no push.
-  await finalizeDeletions(transaction, blockedEntries.filter(isDeletion));
+  await finalizeBlockedDeletions(transaction, services, blockedEntries.filter(isDeletion));
   return blockedEntries.length > 0;
+}
+
+/**
+ * A deletion is blocked only if its record never reached the server, so it needs no push.
+ * A trip's chunks may have, because they precede it.
+ */
+async function finalizeBlockedDeletions(
+  transaction: Transaction,
+  uuids: UuidSource,
+  deletions: OutboxRow[],
+) {
+  const ids = deletions.map((entry) => entry.entity_id);
+  const trips = (await transaction.getRowsBy('trip', 'id', ids)).map(
+    (row) => parseValue(row) as Trip,
+  );
+  await finalizeDeletions(transaction, deletions);
+  for (const trip of trips) {
+    await queueMutations(
+      transaction,
+      uuids,
+      getRecordingIds(trip).map((entityId) => ({
+        name: 'recording.delete',
+        scopeId: trip.userId,
+        entityId,
+        fields: {},
+      })),
+    );
+  }
 }

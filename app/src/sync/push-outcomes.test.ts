@@ -99,6 +99,21 @@ describe('a rejected entry', () => {
     }
   });
 
+  test('leaves no chunk on the server when the user deletes its trip', async () => {
+    const { phone, trip } = await recordOnDeletedBoat();
+    const chunks = database
+      .selectFrom('chunks')
+      .selectAll()
+      .where('recordingId', '=', trip.ranges[0].recordingId);
+    await phone.runSync();
+    expect(await chunks.execute()).toHaveLength(1);
+
+    await deleteTrip(phone.account, trip.id);
+    await phone.runSync();
+
+    expect(await chunks.execute()).toEqual([]);
+  });
+
   test("restores a boat's trips when it is the boat's deletion", async () => {
     const { phone, boatId } = await signUpWithBoat();
     const { trip } = await recordTrip(phone, boatId);

@@ -134,3 +134,12 @@ test('an accepted trip stays visible when the link drops before the next pull', 
 
   expect(await phone.getTrips()).toMatchObject([{ id: trip.id, syncState: 'synced' }]);
 });
+
+test('a trip is uploaded although every pull fails', async () => {
+  const { phone, email, trip } = await recordOffline(0.5);
+  phone.interceptRequests('/sync/pull', loseResponse);
+
+  await phone.runSync();
+
+  expect(await (await signInOnNewPhone(email)).getTrips()).toMatchObject([{ id: trip.id }]);
+});

@@ -1,6 +1,7 @@
 import { PUSH_MAX_BYTES, syncRoutes, type PushOutcome } from '@boat-logging/core/sync/routes';
+import { firstValueFrom } from 'rxjs';
 import type { ApiClient } from '../api/api-client';
-import { hasStatusCode } from '../api/errors';
+import { hasStatusCode, type ApiError } from '../api/errors';
 import type { AccountContext } from '../runtime/account-context';
 import { parseFields } from '../store/entity-row';
 import type { OutboxRow } from '../store/schema';
@@ -9,11 +10,11 @@ import { saveOutcomes } from './push-outcomes';
 
 /** A code unit takes at most 3 bytes in UTF-8. A 24 h trip fits in two batches. */
 const MAX_BATCH_LENGTH = PUSH_MAX_BYTES / 8;
+/** About one chunk. The failure of a smaller request says nothing about the link's speed. */
+const SMALL_BATCH_LENGTH = 8000;
 
-/** `stalled`: the first entry failed on the server and is to be retried after a delay. */
-type PushResult = 'empty' | 'pushed' | 'stalled';
-
-export function createPusher({ services, store, api }: AccountContext) {
+export function createPusher(context: AccountContext) {
+  const { services, store, api } = context;
   let maxBatchLength = MAX_BATCH_LENGTH;
   const shownMessages = new Set<string>();
 
@@ -26,10 +27,14 @@ export function createPusher({ services, store, api }: AccountContext) {
   }
 
   /** Returns false if the queue is stalled. */
-  async function pushBatch(batch: OutboxRow[]): Promise<boolean> {
-    const outcomes = await sendBatch(api, batch).catch((error: unknown) => {
-      // Halving finds a size that a slow link sends within the timeout.
-      maxBatchLength = getBatchLength(batch) / 2;
+  async function pushBatch(batch: OutboxRow[], epoch: string | null): Promise<boolean> {
+    const outcomes = await sendBatch(api, batch, epoch).catch(async (error: unknown) => {
+      const length = getBatchLength(batch);
+      // Halving isolates an invalid entry, or finds a size that a slow link sends within the timeout.
+      const isOnline = await firstValueFrom(services.network.isOnline$);
+      if (isInvalidRequest(error) || (isOnline && length > SMALL_BATCH_LENGTH)) {
+        maxBatchLength = length / 2;
+      }
       throw error;
     });
     const remainingEntries = await store.runTransaction((transaction) =>
@@ -42,22 +47,26 @@ export function createPusher({ services, store, api }: AccountContext) {
     return !outcomes.some((outcome) => outcome.status === 'failed' && isQueued(outcome));
   }
 
-  async function pushOutbox(): Promise<PushResult> {
-    let batch = await getNextBatch(store, maxBatchLength);
-    const result = batch.length === 0 ? 'empty' : 'pushed';
+  /** Returns false if the first entry failed on the server and is to be retried after a delay. */
+  async function pushOutbox(epoch: string | null): Promise<boolean> {
+    let batch = await getNextBatch(context, maxBatchLength);
     while (batch.length > 0) {
-      if (!(await pushBatch(batch))) return 'stalled';
-      batch = await getNextBatch(store, maxBatchLength);
+      if (!(await pushBatch(batch, epoch))) return false;
+      batch = await getNextBatch(context, maxBatchLength);
     }
     maxBatchLength = MAX_BATCH_LENGTH;
     shownMessages.clear();
-    return result;
+    return true;
   }
 
   return { pushOutbox };
 }
 
-async function sendBatch(api: ApiClient, batch: OutboxRow[]): Promise<PushOutcome[]> {
+async function sendBatch(
+  api: ApiClient,
+  batch: OutboxRow[],
+  epoch: string | null,
+): Promise<PushOutcome[]> {
   const entries = batch.map((entry) => ({
     id: entry.id,
     scopeId: entry.scope_id,
@@ -66,10 +75,14 @@ async function sendBatch(api: ApiClient, batch: OutboxRow[]): Promise<PushOutcom
     fields: parseFields(entry),
   }));
   try {
-    return (await api.sendRequest(syncRoutes.push, { body: { entries } })).outcomes;
+    return (await api.sendRequest(syncRoutes.push, { body: { epoch, entries } })).outcomes;
   } catch (error) {
     // Halving has isolated an entry that invalidates its whole request.
-    if (!hasStatusCode(error, 400, 413) || batch.length > 1) throw error;
+    if (!isInvalidRequest(error) || batch.length > 1) throw error;
     return batch.map(({ id }) => ({ id, status: 'failed', error: error.body }));
   }
+}
+
+function isInvalidRequest(error: unknown): error is ApiError {
+  return hasStatusCode(error, 400, 413);
 }

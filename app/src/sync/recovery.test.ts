@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { addPhoto, getEntries, getPhotoUri, waitForUploads } from '../../test/test-log';
 import { BOAT_DETAILS, setUpTestPhones } from '../../test/test-phone';
+import { getShareLinks, startTimedLink } from '../../test/test-sharing';
 import { createFixes, getExpectedPoints, recordTrip } from '../../test/test-voyages';
 import { createBoat } from '../features/boats/actions';
 import { updateTrip } from '../features/trips/actions';
@@ -198,4 +199,30 @@ test("a second phone's photo is sent once the first phone has restored its trip"
   for (const nextPhone of [secondPhone, phone, secondPhone, phone]) await nextPhone.runSync();
 
   expect(await getEntries(phone, trip.id, 'photo')).toHaveLength(1);
+});
+
+test('a link that a restored server lacks is removed, not resent', async () => {
+  const { phone, boatId } = await signUpWithBoat();
+  const restoreBackup = await createBackup();
+  await startTimedLink(phone, boatId);
+  await syncAndDisconnectPhone(phone);
+
+  await restoreBackup();
+  await phone.runSync();
+
+  expect(await getShareLinks(phone)).toEqual([]);
+});
+
+test('a link that was accepted but not yet pulled is not resent', async () => {
+  const { phone, boatId } = await signUpWithBoat();
+  const restoreBackup = await createBackup();
+  const restorePull = phone.interceptRequests('/sync/pull', () => Promise.reject(new TypeError()));
+  await startTimedLink(phone, boatId);
+  await syncAndDisconnectPhone(phone);
+
+  await restoreBackup();
+  restorePull();
+  await phone.runSync();
+
+  expect(await getShareLinks(phone)).toEqual([]);
 });

@@ -6,7 +6,13 @@ import type { AccountContext } from '../runtime/account-context';
 import { getChunks, getRecordingIds, getTripChunks } from '../store/chunks';
 import { ENTITY_NAMES, getEntityDefinition } from '../store/entity-definitions';
 import { parseServerRecord, parseValue, type ServerRecord } from '../store/entity-row';
-import { createChunkMutation, prependMutations, putEntries } from '../store/outbox';
+import {
+  createChunkMutation,
+  deleteEntries,
+  prependMutations,
+  putEntries,
+  requeueEntries,
+} from '../store/outbox';
 import { queuePhotoChecks } from '../store/photo-queues';
 import { getRecord } from '../store/records';
 import { saveServerRecords } from '../store/replica';
@@ -16,6 +22,18 @@ import type { Transaction } from '../store/transaction';
 import { findBlockingEntry } from './dependencies';
 
 const MISSING_TRACK_MESSAGE = 'Open the app on the phone that recorded this trip to restore it';
+
+/** Runs on an epoch change, because the restored backup may predate these entries. */
+export async function requeueAppliedEntries(transaction: Transaction) {
+  const entries = await transaction.getRowsBy('outbox', 'status', ['applied']);
+  await deleteEntries(transaction, entries.filter(isNeverResent));
+  await requeueEntries(transaction, 'applied');
+}
+
+function isNeverResent(entry: OutboxRow): boolean {
+  const { entity, operation } = mutations[entry.name];
+  return operation === 'create' && getEntityDefinition(entity).isNeverResent === true;
+}
 
 /**
  * Runs once everything has been pulled in a new `epoch`. The restored server lacks the records
@@ -58,7 +76,8 @@ function getOwnCreation(entity: EntityName, record: ServerRecord, userId: string
   const name = `${entity}.create`;
   const value = record.value as { id: string } | null;
   if (!value || !(name in mutations)) return null;
-  if (getEntityDefinition(entity).getAuthorId(value) !== userId) return null;
+  const definition = getEntityDefinition(entity);
+  if (definition.isNeverResent || definition.getAuthorId(value) !== userId) return null;
   const { id, ...fields } = value;
   return { name, scopeId: record.scopeId, entityId: id, fields } as Mutation;
 }

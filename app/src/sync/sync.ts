@@ -16,14 +16,14 @@ import {
   withLatestFrom,
   type Observable,
 } from 'rxjs';
-import { UserFacingError } from '../api/errors';
+import { ApiError, UserFacingError } from '../api/errors';
 import type { AccountContext } from '../runtime/account-context';
 import { logFailure } from '../runtime/log-failure';
 import { requeueEntries } from '../store/outbox';
 import type { OutboxRow } from '../store/schema';
 import type { Store } from '../store/store';
 import { getRetryDelayMs } from './backoff';
-import { hasPulled, pullPage } from './pull';
+import { hasPulled, pullPage, pullState } from './pull';
 import { createPusher } from './push';
 
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
@@ -57,15 +57,25 @@ export function startSync(context: AccountContext): Sync {
   let nextAttempt: Promise<void> | null = null;
   let failureCount = 0;
 
+  /** Returns false if the server failed. A restored server gets nothing until it has been pulled. */
+  async function pushChanges(): Promise<boolean> {
+    const { epoch, isRecovering } = await pullState.getValue(store);
+    if (isRecovering) return true;
+    return pushOutbox(epoch).catch((error: unknown) => {
+      if (error instanceof ApiError) return error.body.code === 'epoch_changed';
+      throw error;
+    });
+  }
+
   /** Returns false if entries are left to retry. */
   async function exchangeChanges(): Promise<boolean> {
     for (;;) {
-      // Pulling first detects a restored server before it can reject edits of records it lacks.
-      const { hasMore, isRecovering } = await pullPage(context);
-      if (isRecovering) continue;
-      const pushResult = await pushOutbox();
-      if (pushResult === 'stalled') return false;
-      if (pushResult === 'empty' && !hasMore) return true;
+      // The push is first, so that a failing pull delays no upload.
+      const isPushComplete = await pushChanges();
+      const { hasMore } = await pullPage(context);
+      if (!isPushComplete) return false;
+      const queuedCount = await store.countRows('outbox', Q.where('status', 'queued'));
+      if (!hasMore && queuedCount === 0) return true;
     }
   }
 

@@ -94,3 +94,19 @@ test('a distant playback loaded later in a trip waits for the next trip', async 
   phone.startLocationUpdates();
   expect(phone.boat.getRemainingMs()).toBe(DISTANT_PLAYBACK.durationMs);
 });
+
+test('a scheduled notification is posted once at its time, although the app is killed', async () => {
+  const { phone, advanceTime } = createRecordingPhone();
+  phone.store.setState({ notificationPermission: 'granted' });
+  phone.setScheduledNotifications([{ id: 'id', title: 'Due', showAt: START_TIME + 2 * MINUTE_MS }]);
+  phone.killApp();
+
+  const postedCounts = [];
+  for (let minute = 1; minute <= 3; minute++) {
+    await advanceTime(MINUTE_MS);
+    phone.postDueNotifications();
+    postedCounts.push(phone.store.getState().notifications.length);
+  }
+
+  expect(postedCounts).toEqual([0, 1, 1]);
+});

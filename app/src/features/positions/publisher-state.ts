@@ -1,5 +1,6 @@
 import { PUBLISH_INTERVAL_MS, type Position } from '@boat-logging/core/positions/position';
 import { isGapBetween } from '@boat-logging/core/track/gaps';
+import { STILL_SPEED_KN } from '@boat-logging/core/track/kinematics';
 import {
   createRecorderState,
   getRecorderReadout,
@@ -73,8 +74,10 @@ export function getDuePublication(
 }
 
 function getPosition(recorder: RecorderState, now: number): Position | null {
-  const { lastFix, sogKn, cogDeg } = getRecorderReadout(recorder, now);
+  const { lastFix, sogKn, cogDeg, stillSince } = getRecorderReadout(recorder, now);
   // A fix dated in the future would make every real one after it count as late.
   if (!lastFix || isGapBetween({ t: now }, lastFix)) return null;
-  return { lat: lastFix.lat, lon: lastFix.lon, sogKn, cogDeg, updatedAt: lastFix.t };
+  const isStill = stillSince !== null || (sogKn !== null && sogKn < STILL_SPEED_KN);
+  const velocity = isStill ? { sogKn: 0, cogDeg: null } : { sogKn, cogDeg };
+  return { lat: lastFix.lat, lon: lastFix.lon, ...velocity, updatedAt: lastFix.t };
 }

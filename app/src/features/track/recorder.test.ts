@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@boat-logging/core/time/durations';
 import { LIVE_TRACK_MAX_POINTS } from '@boat-logging/core/track/live-track';
 import { firstValueFrom } from 'rxjs';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -133,6 +134,17 @@ describe('recording', () => {
     await phone.deliverFixes(createFixes(startedAt));
 
     expect((await recorder.stopTrip()).timezone).toBe('Europe/London');
+  });
+
+  test('a trip is recorded on a phone whose clock is an hour ahead of its receiver', async () => {
+    const { phone, recorder } = await startTrip();
+
+    for (const fix of createFixes(phone.device.now, { movingMinutes: 3 })) {
+      phone.device.now = fix.t;
+      await phone.deliverFixes([{ ...fix, t: fix.t - HOUR_MS }]);
+    }
+
+    expect((await recorder.stopTrip()).distanceNm).toBeCloseTo(0.3, 1);
   });
 
   test('stopping turns location updates off', async () => {

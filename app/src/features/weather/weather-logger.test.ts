@@ -39,6 +39,15 @@ test('a 65 min trip has weather at the start, 30 min, 60 min and the end', async
   );
 });
 
+test('the start weather is taken when fixes arrive one at a time', async () => {
+  const { phone, startedAt } = await signUpAndStartTrip();
+
+  for (const fix of createFixes(startedAt, { movingMinutes: 3 })) await phone.deliverFixes([fix]);
+  await stopTrip(phone);
+
+  expect((await getObservations(phone))[0]).toEqual({ minute: 0, ...TAKEN });
+});
+
 test('offline, only the barometer is logged, and the weather is not filled in later', async () => {
   const { phone, startedAt } = await signUpAndStartTrip();
   const fixes = createFixes(startedAt, { movingMinutes: 10 });
