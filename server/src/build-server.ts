@@ -1,4 +1,3 @@
-import { maxHeaderSize } from 'node:http';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { PUSH_MAX_BYTES } from '@boat-logging/core/sync/routes';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
@@ -7,7 +6,7 @@ import { authenticateUser } from './features/accounts/sessions';
 import { registerPhotoRoutes } from './features/photos/routes';
 import { registerPositionRoutes } from './features/positions/routes';
 import { registerUnsubscribeRoutes } from './features/reports/unsubscribe-routes';
-import { registerSharingRoutes } from './features/sharing/routes';
+import { getShareUrlError, registerSharingRoutes } from './features/sharing/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerTripRoutes } from './features/trips/routes';
 import { registerWatchRoutes } from './features/watch/routes';
@@ -30,11 +29,10 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
     bodyLimit: PUSH_MAX_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: services.settings.trustedProxies,
-    // Each route validates its own parameters, so the router refuses none for its length.
-    routerOptions: { maxParamLength: maxHeaderSize },
     // The serializer validates only to choose a union's member, and does not know our formats.
     serializerOpts: { ajv: { validateFormats: false } },
-    frameworkErrors: handleError,
+    frameworkErrors: (error, request, reply) =>
+      handleError(getShareUrlError(request.url) ?? error, request, reply),
   });
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {

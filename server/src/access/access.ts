@@ -3,6 +3,7 @@ import type { Trip } from '@boat-logging/core/trips/trip';
 import type { Database } from '../database/connect';
 import { getMemberRoles } from '../features/boats/queries';
 import type { MutationContext } from '../features/sync/mutation-handlers';
+import { canCreateLink, canUpdateLink } from './link-access';
 
 /** The record that a mutation names, and the scope that the client claims it is in. */
 type Target = Pick<Mutation, 'scopeId' | 'entityId'>;
@@ -131,44 +132,6 @@ async function canUseRecordings(
 
 function canWriteRecording(context: MutationContext, { scopeId, entityId }: Target) {
   return scopeId === context.userId && canUseRecordings(context, [entityId]);
-}
-
-async function findAuthorId(
-  { transaction }: MutationContext,
-  table: 'shareLinks' | 'trips',
-  id: string,
-) {
-  const record = await transaction
-    .selectFrom(table)
-    .select('userId')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return record?.userId;
-}
-
-async function canCreateLink(
-  context: MutationContext,
-  { scopeId, entityId, fields }: Mutation<'shareLink.create'>,
-): Promise<boolean> {
-  const { transaction, userId } = context;
-  if (scopeId !== userId || fields.userId !== userId) return false;
-  // A re-sent create is allowed even if the boat has been deleted since.
-  const linkAuthorId = await findAuthorId(context, 'shareLinks', entityId);
-  if (linkAuthorId) return linkAuthorId === userId;
-  if (!(await isBoatMember(transaction, userId, fields.boatId))) return false;
-  if (!('tripId' in fields.options)) return true;
-  // The trip may still be in the phone's backlog. `findActiveLink` checks its author again.
-  const tripAuthorId = await findAuthorId(context, 'trips', fields.options.tripId);
-  return tripAuthorId === undefined || tripAuthorId === userId;
-}
-
-async function canUpdateLink(
-  context: MutationContext,
-  { scopeId, entityId }: Target,
-): Promise<boolean> {
-  if (scopeId !== context.userId) return false;
-  const authorId = await findAuthorId(context, 'shareLinks', entityId);
-  return authorId === undefined || authorId === context.userId;
 }
 
 const mutationRules: MutationRules = {

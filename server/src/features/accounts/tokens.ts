@@ -1,4 +1,5 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes, subtle } from 'node:crypto';
+import { memoize } from 'es-toolkit/function';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import type { ServerServices } from '../../services';
@@ -25,12 +26,19 @@ export function signAccessToken(
     .sign(Buffer.from(settings.authSecret));
 }
 
+/** Given raw bytes, jose would import the key again for every request. */
+const importVerificationKey = memoize((secret: string) =>
+  subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, [
+    'verify',
+  ]),
+);
+
 /** Returns null if `accessToken` is malformed, forged or expired. */
 export async function verifyAccessToken(
   { settings, realClock }: ServerServices,
   accessToken: string,
 ): Promise<AccessTokenClaims | null> {
-  const key = Buffer.from(settings.authSecret);
+  const key = await importVerificationKey(settings.authSecret);
   const options = { algorithms: [JWT_ALGORITHM], currentDate: new Date(realClock.now()) };
   try {
     return (await jwtVerify<AccessTokenClaims>(accessToken, key, options)).payload;

@@ -121,6 +121,7 @@ test.each([
   ['unknown', 'a'.repeat(32)],
   ['truncated', 'abc'],
   ['too long', 'a'.repeat(500)],
+  ['badly encoded', '%zz'],
   ['not storable', '%00'],
 ])('a token that is %s answers 410', async (_description, token) => {
   expect((await sendRequest(server, `/share/${token}`)).status).toBe(410);

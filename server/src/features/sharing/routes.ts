@@ -15,6 +15,11 @@ function createShareEndedError(): RequestError {
   return new RequestError(body, PRIVATE_HEADERS);
 }
 
+/** The error for a share URL that the router refuses: too long or badly encoded. Else null. */
+export function getShareUrlError(url: string): RequestError | null {
+  return url.startsWith('/share/') ? createShareEndedError() : null;
+}
+
 export function registerSharingRoutes(
   registerRoute: RegisterRoute,
   services: ServerServices,

@@ -15,7 +15,7 @@ const OVERDUE_STEPS = [
   '1. Call the skipper and anyone else aboard. They may only be out of signal or battery.',
   "2. If you can't reach them, call the emergency number (112 in Europe, 999 in the UK, 911 in North America) and ask for the coastguard.",
   '3. Say that a boat is overdue. Read out its last position, the time of that position, and the plan.',
-].join('\n');
+].join('\n\n');
 
 export function renderDepartureMail(link: LinkDetails, watchUrl: string): MailContent {
   const { dueAt, alertAt } = getFloatPlan(link);

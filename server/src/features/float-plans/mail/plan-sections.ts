@@ -55,7 +55,7 @@ async function describeNearestPlace(position: Position): Promise<string | null> 
   const place = await findNearestPlace(position);
   if (!place) return null;
   const distance = joinMeasurement(formatDistance(place.distanceNm, 'nautical'));
-  return `${distance} from ${place.name}, bearing ${formatBearing(place.bearingDeg)} from there`;
+  return `${distance}, ${formatBearing(place.bearingDeg)} from ${place.name}`;
 }
 
 export async function createLastFixSection(link: LinkDetails): Promise<MailBlock[]> {
