@@ -16,7 +16,7 @@ function removeUnsupportedDiacritics(text: string): string {
 }
 
 /** Renders on the thread pool. All text is set in bundled fonts, since a server may have none. */
-export async function renderPng(svg: string, pixelWidth: number): Promise<Buffer> {
+export async function renderPng(svg: string, pixelWidth: number): Promise<Buffer<ArrayBuffer>> {
   const { pixels, width, height } = await renderAsync(removeUnsupportedDiacritics(svg), {
     fitTo: { mode: 'width', value: pixelWidth },
     font: { loadSystemFonts: false, fontFiles: FONT_FILES, defaultFontFamily: 'Barlow' },

@@ -4,8 +4,8 @@ import * as Leaflet from 'leaflet';
 const FIT_OPTIONS: Leaflet.FitBoundsOptions = {
   // Clears the zoom buttons and the scale bar.
   padding: [76, 48],
-  // Keeps some shoreline in view around a single position.
-  maxZoom: 14,
+  // Keeps shoreline and place names in view around a single position.
+  maxZoom: 13,
   animate: false,
 };
 

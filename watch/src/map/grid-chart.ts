@@ -8,6 +8,8 @@ import type { LatLon, MapScene } from '@boat-logging/core/sharing/map-scene';
 import * as Leaflet from 'leaflet';
 
 const MARKER_RADIUS = 12;
+/** The bottom right corner that the zoom buttons cover. */
+const CONTROLS_SIZE = { x: 64, y: 128 };
 
 function createSvgElement(name: string, attributes: Record<string, string | number>): SVGElement {
   const element = Leaflet.SVG.create(name);
@@ -34,11 +36,12 @@ function layoutView(map: Leaflet.Map, scene: MapScene) {
   const project = ([lat, lon]: LatLon) => projection.project({ lat, lon });
 
   const marks = scene.markers.map(({ position }) => createSquare(project(position), MARKER_RADIUS));
+  const controls = { ...viewport, left: size.x - CONTROLS_SIZE.x, top: size.y - CONTROLS_SIZE.y };
   const scaleBar = layoutScaleBar(projection, viewport, scene.units);
   const places = layoutPlaceLabels(projection, scene.places, {
     viewport,
     marks,
-    obstacles: [scaleBar.bounds],
+    obstacles: [scaleBar.bounds, controls],
     polylines: scene.lines.map(({ positions }) => positions.map(project)),
   });
   const obstacles = [scaleBar.bounds, ...marks, ...places.flatMap(getPlaceObstacles)];

@@ -13,9 +13,9 @@ import {
 } from '@boat-logging/core/weather/weather-labels';
 import { buildScene } from './build-scene';
 import {
-  BOAT_STATUSES,
   formatAge,
   formatShareTime,
+  getBoatStatus,
   getDisconnectedStatus,
   getOverdueStatus,
 } from './live-status';
@@ -112,7 +112,7 @@ export async function buildLivePage(
     heading: renderBoatHeading(view.boat, view.skipperName),
     status: html`<div class="if-disconnected">${renderStatus(getDisconnectedStatus(view))}</div>
       ${overdueStatus && renderStatus(overdueStatus)}
-      <div class="if-connected">${renderStatus(BOAT_STATUSES[view.status])}</div>`,
+      <div class="if-connected">${renderStatus(getBoatStatus(view))}</div>`,
     summary: html`<dl class="rows">${renderPosition(view)}</dl>
       <div class="if-connected">${renderReadouts(getReadouts(view))}</div>`,
     details: html`<dl class="rows">

@@ -8,7 +8,7 @@ import {
 } from '@boat-logging/core/time/time-zone';
 import type { Status } from './page-parts';
 
-export const BOAT_STATUSES: Record<ShareView['status'], Status> = {
+const BOAT_STATUSES: Record<ShareView['status'], Status> = {
   waiting: {
     tone: 'neutral',
     icon: 'clock',
@@ -26,7 +26,7 @@ export const BOAT_STATUSES: Record<ShareView['status'], Status> = {
     tone: 'warning',
     icon: 'warning',
     heading: 'No signal from the boat',
-    text: 'The phone may be out of range or switched off, which is common at sea.',
+    text: 'The phone may be out of range or switched off.',
   },
 };
 
@@ -62,6 +62,13 @@ export function getOverdueStatus(view: ShareView): Status | null {
     heading: 'Overdue',
     text: `${missedCheckIn} Call them. If you can’t reach them, call the coastguard and read out this page.`,
   };
+}
+
+export function getBoatStatus(view: ShareView): Status {
+  const status = BOAT_STATUSES[view.status];
+  // Reassurance would contradict a missed check-in.
+  if (view.status !== 'noSignal' || getOverdueStatus(view)) return status;
+  return { ...status, text: `${status.text} This is common at sea.` };
 }
 
 /** Part of every live page, and hidden until the page's script fails to refresh it. */

@@ -48,7 +48,11 @@ header, .readouts { background: var(--panel); color: var(--on-panel); --muted: v
 .alarm { background: var(--signal); color: var(--on-signal); --icon: var(--on-signal) }
 .neutral { --icon: var(--muted) }
 .disconnected .if-connected, body:not(.disconnected) .if-disconnected { display: none }
-#map { height: 36vh; min-height: 220px; background: var(--water) }
+#map { position: relative; height: 36vh; min-height: 220px; background: var(--water) }
+#map:empty::before {
+  content: "Loading the map. Reload if it does not appear.";
+  display: block; padding: 16px; color: var(--muted);
+}
 main:not(:has(#map)) { max-width: 480px; margin: auto }
 @media (min-width: 720px) {
   main { width: 380px }

@@ -1,7 +1,6 @@
 import { fastifyCompress } from '@fastify/compress';
 import { fastifyStatic } from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import type { TileSource } from '@boat-logging/core/sharing/map-scene';
 import { sharingRoutes } from '@boat-logging/core/sharing/routes';
 import type { RegisterRoute, RouteRequest } from '../../http/register-route';
 import { createFieldError, createNotFoundError } from '../../http/request-error';
@@ -19,11 +18,8 @@ const PAGE_RENDERERS = { '/w/:token': renderDocument, '/w/:token/panel': renderP
 const IMAGE_HEADERS = { 'content-type': 'image/png', 'cache-control': 'no-store' };
 
 /** Null for a link that has ended or never existed. */
-async function loadPage(
-  services: ServerServices,
-  token: string,
-  tileSource: TileSource | null,
-): Promise<WatchPage | null> {
+async function loadPage(services: ServerServices, token: string): Promise<WatchPage | null> {
+  const { tileSource } = services.settings;
   const shareView = await getShareView(services, token);
   if (shareView) return buildLivePage(shareView, tileSource);
 
@@ -36,7 +32,7 @@ async function loadPage(
 async function getTripImage(
   services: ServerServices,
   { userId, params, query }: RouteRequest<typeof sharingRoutes.getTripImage>,
-): Promise<Buffer> {
+): Promise<Buffer<ArrayBuffer>> {
   const view = await loadTripView(services, {
     userId,
     tripId: params.id,
@@ -58,7 +54,7 @@ export function registerWatchRoutes(
   registerRoute: RegisterRoute,
   services: ServerServices,
 ): void {
-  const { watchDirectory, tileSource = null } = services.settings;
+  const { watchDirectory, tileSource } = services.settings;
   const pageHeaders = getPageHeaders(tileSource);
 
   void server.register(async (scope) => {
@@ -66,7 +62,7 @@ export function registerWatchRoutes(
     await scope.register(fastifyStatic, { root: watchDirectory, prefix: BUNDLE_PATH });
     for (const [url, renderPage] of Object.entries(PAGE_RENDERERS)) {
       scope.get<{ Params: { token: string } }>(url, async ({ params }, reply) => {
-        const page = await loadPage(services, params.token, tileSource);
+        const page = await loadPage(services, params.token);
         return reply
           .code(page ? 200 : 410)
           .headers(pageHeaders)

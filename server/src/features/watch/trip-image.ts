@@ -48,7 +48,7 @@ function renderReadout({ label, value, unit }: Readout, index: number): SafeHtml
 export async function renderTripImage(
   { boat, date, units }: TripView,
   trip: SharedTrip,
-): Promise<Buffer> {
+): Promise<Buffer<ArrayBuffer>> {
   const chart = renderChartSvg({
     width: WIDTH,
     height: READOUTS_TOP - HEADER_HEIGHT,

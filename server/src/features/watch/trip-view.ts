@@ -1,4 +1,6 @@
 import { createHmac } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
 import type { UnitSystem } from '@boat-logging/core/accounts/user';
 import { formatDuration } from '@boat-logging/core/format/time';
 import { formatDistance, formatSpeed } from '@boat-logging/core/format/units';
@@ -9,11 +11,11 @@ import {
   type SharedTrip,
   type TrimSecret,
 } from '@boat-logging/core/sharing/shared-trip';
+import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { decodeChunk } from '@boat-logging/core/track/chunk-codec';
 import type { TrackPoint } from '@boat-logging/core/track/types';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { formatTripDate } from '@boat-logging/core/trips/trip-labels';
-import { setImmediate } from 'node:timers/promises';
 import type { Database } from '../../database/connect';
 import type { ServerServices } from '../../services';
 import { loadUsers } from '../accounts/users';
@@ -38,6 +40,12 @@ interface TripShare {
   isWholeTrack: boolean;
 }
 
+interface SharedTripInput {
+  services: ServerServices;
+  trip: Trip;
+  isWholeTrack: boolean;
+}
+
 /** Keyed, so that a trip's id reveals nothing. Constant, so that shares cannot be averaged. */
 function getTrimSecret(authSecret: string, tripId: string): TrimSecret {
   const digest = createHmac('sha256', authSecret).update(`trim:${tripId}`).digest();
@@ -58,18 +66,42 @@ async function loadTripPoints(database: Database, trip: Trip): Promise<TrackPoin
   return points.sort((first, second) => first.t - second.t);
 }
 
+async function loadSharedTrip({ services, trip, isWholeTrack }: SharedTripInput) {
+  const gazetteer = await loadGazetteer();
+  return buildSharedTrip({
+    trip,
+    points: await loadTripPoints(services.database, trip),
+    isWholeTrack,
+    secret: getTrimSecret(services.settings.authSecret, trip.id),
+    getPlaceName: (position) => gazetteer.findNearestPlace(position)?.name ?? null,
+  });
+}
+
+/** A posted link is opened by many people at once, and a week's track takes a second to measure. */
+const sharedTrips = new LRUCache<string, Pick<TripView, 'sharedTrip'>, SharedTripInput>({
+  max: 500,
+  ttl: 5 * MINUTE_MS,
+  ttlAutopurge: true,
+  ignoreFetchAbort: true,
+  fetchMethod: async (_key, _staleValue, { context }) => ({
+    sharedTrip: await loadSharedTrip(context),
+  }),
+});
+
 /** Null unless the trip exists and `userId` is its author. */
 export async function loadTripView(
-  { database, settings }: ServerServices,
+  services: ServerServices,
   { userId, tripId, isWholeTrack }: TripShare,
 ): Promise<TripView | null> {
+  const { database } = services;
   const [trip] = await loadTrips(database, [tripId]);
   if (trip?.userId !== userId) return null;
-  const [[boat], [author], points, gazetteer] = await Promise.all([
+
+  const cacheKey = JSON.stringify([trip.id, trip.title, trip.ranges, isWholeTrack]);
+  const [[boat], [author], { sharedTrip }] = await Promise.all([
     loadBoats(database, [trip.boatId]),
     loadUsers(database, [userId]),
-    loadTripPoints(database, trip),
-    loadGazetteer(),
+    sharedTrips.forceFetch(cacheKey, { context: { services, trip, isWholeTrack } }),
   ]);
   if (!boat || !author) return null;
 
@@ -78,13 +110,7 @@ export async function loadTripView(
     date: formatTripDate(trip),
     units: author.units,
     isWholeTrack,
-    sharedTrip: buildSharedTrip({
-      trip,
-      points,
-      isWholeTrack,
-      secret: getTrimSecret(settings.authSecret, trip.id),
-      getPlaceName: (position) => gazetteer.findNearestPlace(position)?.name ?? null,
-    }),
+    sharedTrip,
   };
 }
 

@@ -1,0 +1,55 @@
+import type { Request } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+
+const BOAT_NAME = '<img src=x onerror=alert(1)>';
+
+async function getTransferredBytes(requests: Request[]) {
+  const sizes = await Promise.all(requests.map((request) => request.sizes()));
+  return sizes.reduce((sum, size) => sum + size.responseHeadersSize + size.responseBodySize, 0);
+}
+
+test('a watcher on a poor connection follows a boat until the share ends', async ({
+  phone,
+  watcher,
+}) => {
+  const { page } = watcher;
+  await phone.setUpAccount(BOAT_NAME);
+  await phone.getButton('Track Me').click();
+  await phone.getButton('Share link').click();
+  await expect(phone.getText(/^Sharing your position, last sent/)).toBeVisible();
+  await page.clock.install();
+
+  await test.step('the page is at most 70 KB in 5 requests', async () => {
+    const requests: Request[] = [];
+    page.on('request', (request) => requests.push(request));
+    await page.goto(await phone.controls.getLatestSharedUrl());
+    await expect(watcher.getMarker('Boat')).toBeInViewport();
+    expect(requests.length).toBeLessThanOrEqual(5);
+    expect(await getTransferredBytes(requests)).toBeLessThanOrEqual(70_000);
+  });
+
+  await test.step("the boat's name is only text", async () => {
+    await expect(watcher.getHeading(BOAT_NAME)).toBeVisible();
+  });
+
+  await test.step('without a connection, the position stays and the speed goes', async () => {
+    await page.context().setOffline(true);
+    await expect(watcher.getHeading('This page is offline')).toBeVisible();
+    await expect(watcher.getValue('Position')).toBeVisible();
+    await expect(watcher.getValue('Speed')).toBeHidden();
+    await watcher.captureScreen('watch-offline');
+
+    await page.context().setOffline(false);
+    await expect(watcher.getValue('Speed')).toBeVisible();
+  });
+
+  await test.step('the page ends without a reload', async () => {
+    await phone.getButton('Revoke').click();
+    await expect(phone.getHeading('Active links')).toBeHidden();
+    await page.clock.fastForward('00:30');
+    await expect(watcher.getHeading('This share has ended')).toBeVisible();
+    await expect(watcher.map).toBeHidden();
+    await expect(watcher.getValue('Position')).toBeHidden();
+    await watcher.captureScreen('watch-ended');
+  });
+});
