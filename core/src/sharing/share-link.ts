@@ -27,6 +27,8 @@ const FloatPlan = StrictObject({
   kind: Type.Literal('floatPlan'),
   graceMinutes: Type.Integer({ minimum: GRACE_MINUTES.min, maximum: GRACE_MINUTES.max }),
   contactEmail: Type.String({ format: 'email-address' }),
+  /** Set by the server when the mail server permanently refuses `contactEmail`. */
+  isContactRefused: Type.Optional(Type.Boolean()),
   peopleAboard: Type.Integer({ minimum: PEOPLE_ABOARD.min, maximum: PEOPLE_ABOARD.max }),
   plan: Type.String({ maxLength: PLAN_MAX_LENGTH }),
   ...liveOptions,

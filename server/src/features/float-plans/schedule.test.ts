@@ -242,3 +242,13 @@ test("markup in a boat's name is text in every mail", async () => {
     expect(html).not.toContain('<img');
   }
 });
+
+test("a contact address that is refused is reported to the skipper's phones", async () => {
+  contactEmail = 'mistyped@example.invalid';
+
+  const plan = await armPlan();
+
+  const { body } = await skipper.request('/sync/pull', { epoch: null, cursors: [] });
+  const link = body.scopes[0].changes.find(({ id }) => id === plan.entityId).data;
+  expect(link.options.isContactRefused).toBe(true);
+});

@@ -7,6 +7,7 @@ import {
   composeExtensionMail,
   composeOverdueMail,
 } from '../float-plans/compose-mails';
+import { flagRefusedContact } from '../float-plans/refused-contact';
 import { composeMonthlyMail, composeNightlyMail } from '../reports/compose-mails';
 import type { MailKind, QueuedMail } from './queued-mail';
 
@@ -23,6 +24,7 @@ type MailKinds = {
     /** Runs before every attempt. Null cancels the mail and frees its idempotency key. */
     composeMail: (services: ServerServices, queuedMail: QueuedMail<Kind>) => Promise<Mail | null>;
     retryPolicy: RetryPolicy;
+    onRecipientRefused?: (services: ServerServices, queuedMail: QueuedMail<Kind>) => Promise<void>;
   };
 };
 
@@ -32,17 +34,20 @@ const REPORT_RETRY_POLICY: RetryPolicy = {
   maxDelayMs: 30 * MINUTE_MS,
 };
 
-const FLOAT_PLAN_RETRY_POLICY: RetryPolicy = {
-  maxRetriesAfterRejection: Infinity,
-  firstDelayMs: MINUTE_MS,
-  maxDelayMs: 10 * MINUTE_MS,
+const FLOAT_PLAN_DELIVERY = {
+  retryPolicy: {
+    maxRetriesAfterRejection: Infinity,
+    firstDelayMs: MINUTE_MS,
+    maxDelayMs: 10 * MINUTE_MS,
+  },
+  onRecipientRefused: flagRefusedContact,
 };
 
 export const mailKinds: MailKinds = {
   nightlyReport: { composeMail: composeNightlyMail, retryPolicy: REPORT_RETRY_POLICY },
   monthlyReport: { composeMail: composeMonthlyMail, retryPolicy: REPORT_RETRY_POLICY },
-  floatPlanDeparture: { composeMail: composeDepartureMail, retryPolicy: FLOAT_PLAN_RETRY_POLICY },
-  floatPlanOverdue: { composeMail: composeOverdueMail, retryPolicy: FLOAT_PLAN_RETRY_POLICY },
-  floatPlanExtension: { composeMail: composeExtensionMail, retryPolicy: FLOAT_PLAN_RETRY_POLICY },
-  floatPlanAllClear: { composeMail: composeAllClearMail, retryPolicy: FLOAT_PLAN_RETRY_POLICY },
+  floatPlanDeparture: { composeMail: composeDepartureMail, ...FLOAT_PLAN_DELIVERY },
+  floatPlanOverdue: { composeMail: composeOverdueMail, ...FLOAT_PLAN_DELIVERY },
+  floatPlanExtension: { composeMail: composeExtensionMail, ...FLOAT_PLAN_DELIVERY },
+  floatPlanAllClear: { composeMail: composeAllClearMail, ...FLOAT_PLAN_DELIVERY },
 };

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
-import { MailRejectedError } from '../../mail/mailer';
+import { MailRejectedError, RecipientRefusedError } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
 import { mailKinds, type RetryPolicy } from './mail-kinds';
 import type { MailKind, QueuedMail } from './queued-mail';
@@ -52,18 +52,19 @@ function getRetryDelayMs({ firstDelayMs, maxDelayMs }: RetryPolicy, attemptCount
   return Math.min(firstDelayMs * 2 ** (attemptCount - 1), maxDelayMs);
 }
 
-async function recordFailure(
+async function recordFailure<Kind extends MailKind>(
   services: ServerServices,
-  queuedMail: QueuedMail,
+  queuedMail: QueuedMail<Kind>,
   err: unknown,
 ): Promise<void> {
   const { id: mailId, kind, attemptCount } = queuedMail;
-  const { retryPolicy } = mailKinds[kind];
+  const { retryPolicy, onRecipientRefused } = mailKinds[kind];
   const rejectionCount = queuedMail.rejectionCount + (err instanceof MailRejectedError ? 1 : 0);
   const status = rejectionCount > retryPolicy.maxRetriesAfterRejection ? 'skipped' : 'pending';
   const dueAt = services.clock.now() + getRetryDelayMs(retryPolicy, attemptCount);
   services.logger.error({ err, mailId, kind, attemptCount, status }, 'Queued mail failed');
   await releaseLease(services, queuedMail, { status, rejectionCount, dueAt });
+  if (err instanceof RecipientRefusedError) await onRecipientRefused?.(services, queuedMail);
 }
 
 async function sendQueuedMail<Kind extends MailKind>(
