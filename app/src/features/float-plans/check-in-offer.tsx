@@ -7,6 +7,7 @@ import type { Account } from '../../runtime/account';
 import { OfferBanner } from '../offers/offer-banner';
 import { endShareLink } from '../sharing/actions';
 import { lastStartedTripId } from '../track/active-recording';
+import { canCheckIn } from './float-plan-status';
 import { observeOpenFloatPlans } from './queries';
 
 const observeLastStartedTripId = ({ store }: Account) => lastStartedTripId.observeValue(store);
@@ -22,7 +23,7 @@ export function CheckInOffer({ tripId, fallback }: { tripId: string; fallback: R
   });
   const lastTripId = useQuery(observeLastStartedTripId);
   if (!plans || lastTripId === undefined) return null;
-  const plan = plans.find(({ endedAt, syncState }) => endedAt === null && syncState !== 'rejected');
+  const plan = plans.find(canCheckIn);
   if (!plan || tripId !== lastTripId) return fallback;
   return (
     <OfferBanner

@@ -1,5 +1,5 @@
-import { formatDuration } from '@boat-logging/core/format/time';
 import { DateTimeField } from '../../ui/form/date-time-field';
+import { formatLongDuration } from '../sharing/share-labels';
 import { useLocalClock } from '../sharing/use-local-clock';
 import { getMaxDueTime } from './form-schemas';
 
@@ -12,6 +12,8 @@ interface DueTimeFieldProps {
 export function DueTimeField(field: DueTimeFieldProps) {
   const { now } = useLocalClock();
   const hint =
-    field.value > now ? `${formatDuration(field.value - now)} from now` : 'This time has passed';
+    field.value > now
+      ? `${formatLongDuration(field.value - now)} from now`
+      : 'This time has passed';
   return <DateTimeField {...field} label="Due" hint={hint} min={now} max={getMaxDueTime(now)} />;
 }

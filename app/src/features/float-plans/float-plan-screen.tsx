@@ -14,11 +14,11 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen';
 import { endShareLink } from '../sharing/actions';
 import { PublishingStatus } from '../sharing/publishing-status';
 import { sendLink } from '../sharing/send-link';
-import { formatDayTime, type LocalClock } from '../sharing/share-labels';
+import { formatDayTime, formatLongDuration, type LocalClock } from '../sharing/share-labels';
 import { useLocalClock } from '../sharing/use-local-clock';
 import { SyncProblemBanner } from '../sync-status/sync-banner';
 import { FloatPlanLoader } from './float-plan-loader';
-import { describeFloatPlan } from './float-plan-status';
+import { canCheckIn, describeFloatPlan } from './float-plan-status';
 import type { FloatPlan } from './queries';
 
 function DueReadouts({ dueAt, clock }: { dueAt: number; clock: LocalClock }) {
@@ -27,7 +27,7 @@ function DueReadouts({ dueAt, clock }: { dueAt: number; clock: LocalClock }) {
       <Readout label="Due back" value={formatTime(dueAt, clock.timeZone)} />
       <Readout
         label={clock.now < dueAt ? 'Time left' : 'Late by'}
-        value={formatDuration(Math.abs(dueAt - clock.now))}
+        value={formatLongDuration(Math.abs(dueAt - clock.now))}
       />
     </ReadoutRow>
   );
@@ -69,7 +69,8 @@ function FloatPlanDetail({ plan }: { plan: FloatPlan }) {
   const [handleSend] = useAction(() => sendLink(services, plan));
   const status = describeFloatPlan(plan, clock);
   const { contactEmail, graceMinutes, peopleAboard, plan: planText } = plan.options;
-  const isActive = plan.endedAt === null && plan.syncState !== 'rejected';
+  const grace = formatDuration(graceMinutes * MINUTE_MS);
+  const isActive = canCheckIn(plan);
 
   return (
     <Screen
@@ -90,9 +91,9 @@ function FloatPlanDetail({ plan }: { plan: FloatPlan }) {
         <SyncProblemBanner />
         <ListRow
           title="Contact ashore"
-          subtitle={`${contactEmail}, alerted if you are ${formatDuration(graceMinutes * MINUTE_MS)} late`}
+          subtitle={isActive ? `${contactEmail}, alerted if you are ${grace} late` : contactEmail}
         />
-        {plan.dueAt !== plan.confirmedDueAt && (
+        {isActive && plan.dueAt !== plan.confirmedDueAt && (
           <ListRow
             title="Due time waiting to be sent"
             subtitle={formatDayTime(plan.dueAt, clock)}

@@ -10,6 +10,10 @@ interface FloatPlanStatus {
 
 const createAlert = (title: string, message: string) => ({ title, message, isAlert: true });
 
+export function canCheckIn({ endedAt, syncState }: FloatPlan): boolean {
+  return endedAt === null && syncState !== 'rejected';
+}
+
 /** Describes what the server will do, which differs from the phone's copy until that has synced. */
 export function describeFloatPlan(plan: FloatPlan, clock: LocalClock): FloatPlanStatus {
   const { dueAt, confirmedDueAt, endedAt, syncState, options } = plan;

@@ -74,7 +74,7 @@ function FloatPlanForm({ boatId, previousPlan, ...contents }: FloatPlanFormProps
         name="contactEmail"
         {...EMAIL_INPUT_PROPS}
         label="Contact's email"
-        hint="Someone ashore. They get the plan and the link now."
+        hint="Someone ashore. They get the plan and its link."
         autoComplete="off"
       />
       <Controller

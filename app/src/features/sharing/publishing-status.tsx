@@ -1,26 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useObservable } from '../../hooks/use-observable';
-import { IconLabel, type IconLabelProps } from '../../ui/icon-label';
+import { IconLabel } from '../../ui/icon-label';
 import { Row } from '../../ui/layout';
 import { space, useColors } from '../../ui/theme';
-import { formatLastSent } from './share-labels';
+import { describePublishing, type PublishingState } from './share-labels';
 import { useLocalClock } from './use-local-clock';
 
-interface StatusLineProps {
-  isOffline: boolean;
-  lastSentAt: number | null;
-}
-
-function StatusLine({ isOffline, lastSentAt }: StatusLineProps) {
+function StatusLine(state: PublishingState) {
   const colors = useColors();
-  const lastSent = formatLastSent(lastSentAt, useLocalClock().now);
-  const label: IconLabelProps = isOffline
-    ? { icon: 'access-point-off', text: `Offline, ${lastSent}`, color: 'signal' }
-    : { icon: 'access-point', text: `Sharing your position, ${lastSent}`, color: 'onPanelAccent' };
+  const { text, isAlert } = describePublishing(state, useLocalClock().now);
   return (
     <Row style={[styles.line, { backgroundColor: colors.panel }]}>
-      <IconLabel {...label} />
+      <IconLabel
+        text={text}
+        icon={isAlert ? 'access-point-off' : 'access-point'}
+        color={isAlert ? 'signal' : 'onPanelAccent'}
+      />
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { Text } from '../../ui/text';
 export function SafetyNote() {
   return (
     <Text variant="caption" color="textMuted" isCentered>
-      Track Me supports your normal safety routines. It does not replace them.
+      {'Track Me supports your normal safety routines.\nIt does not replace them.'}
     </Text>
   );
 }

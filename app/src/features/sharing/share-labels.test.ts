@@ -1,6 +1,11 @@
 import { HOUR_MS, SECOND_MS } from '@boat-logging/core/time/durations';
 import { expect, test } from 'vitest';
-import { formatDayTime, formatLastSent, getLinkWarning } from './share-labels';
+import {
+  describePublishing,
+  formatDayTime,
+  formatLongDuration,
+  getLinkWarning,
+} from './share-labels';
 
 const NOW = Date.parse('2026-06-06T12:00Z');
 
@@ -11,17 +16,23 @@ test('a time names its day only after local midnight', () => {
   expect(formatDayTime(NOW + 2 * HOUR_MS, clock)).toBe('Sun 7 Jun 00:00');
 });
 
+test('a duration is given in days from 48 h', () => {
+  expect(formatLongDuration(47 * HOUR_MS)).toBe('47 h');
+  expect(formatLongDuration(48 * HOUR_MS)).toBe('2 days');
+});
+
 test.each([
-  ['nothing sent yet', null],
-  ['last sent just now', NOW - 59 * SECOND_MS],
-  ['last sent 5 min ago', NOW - 350 * SECOND_MS],
-])('the age of the last position reads "%s"', (expected, lastSentAt) => {
-  expect(formatLastSent(lastSentAt, NOW)).toBe(expected);
+  ['Sharing your position, last sent just now', false, NOW - 59 * SECOND_MS],
+  ['No new position, last sent 1 h ago', false, NOW - HOUR_MS],
+  ['Offline, nothing sent yet', true, null],
+  ['Offline, last sent 5 min ago', true, NOW - 350 * SECOND_MS],
+])('the publishing status reads "%s"', (expected, isOffline, lastSentAt) => {
+  expect(describePublishing({ isOffline, lastSentAt }, NOW).text).toBe(expected);
 });
 
 test.each([
   ['synced', null, null],
-  ['pending', null, 'Not live yet. Waiting for a connection.'],
+  ['pending', null, 'Not live yet. Waiting to sync.'],
   ['failed', NOW, 'Not revoked yet. Could not sync.'],
   ['rejected', null, 'This link does not work. Too many links'],
 ])('a %s link with endedAt %s has the warning %j', (syncState, endedAt, expected) => {

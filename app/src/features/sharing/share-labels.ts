@@ -1,9 +1,12 @@
 import { formatDuration, formatTime } from '@boat-logging/core/format/time';
+import { PUBLISH_INTERVAL_MS } from '@boat-logging/core/positions/position';
 import { getExpiryTime } from '@boat-logging/core/sharing/link-status';
 import type { ShareLink } from '@boat-logging/core/sharing/share-link';
-import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import { DAY_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import { getLocalDate, getZonedDateTime } from '@boat-logging/core/time/time-zone';
 import type { Synced } from '../../store/records';
+
+const MAX_SENT_AGE_MS = 3 * PUBLISH_INTERVAL_MS;
 
 export interface LocalClock {
   now: number;
@@ -17,12 +20,34 @@ export function formatDayTime(t: number, { now, timeZone }: LocalClock): string 
   return `${getZonedDateTime(t, timeZone).toFormat('ccc d LLL')} ${time}`;
 }
 
-export function formatLastSent(lastSentAt: number | null, now: number): string {
+/** Like `formatDuration`, but rounds to days from two days up. */
+export function formatLongDuration(durationMs: number): string {
+  return durationMs < 2 * DAY_MS
+    ? formatDuration(durationMs)
+    : `${Math.round(durationMs / DAY_MS)} days`;
+}
+
+function formatLastSent(lastSentAt: number | null, now: number): string {
   if (lastSentAt === null) return 'nothing sent yet';
   const ageMinutes = Math.floor((now - lastSentAt) / MINUTE_MS);
   return ageMinutes < 1
     ? 'last sent just now'
     : `last sent ${formatDuration(ageMinutes * MINUTE_MS)} ago`;
+}
+
+export interface PublishingState {
+  isOffline: boolean;
+  lastSentAt: number | null;
+}
+
+export function describePublishing({ isOffline, lastSentAt }: PublishingState, now: number) {
+  const lastSent = formatLastSent(lastSentAt, now);
+  if (isOffline) return { text: `Offline, ${lastSent}`, isAlert: true };
+  // Without GPS there is nothing to send, even with a connection.
+  if (lastSentAt !== null && now - lastSentAt > MAX_SENT_AGE_MS) {
+    return { text: `No new position, ${lastSent}`, isAlert: true };
+  }
+  return { text: `Sharing your position, ${lastSent}`, isAlert: false };
 }
 
 export function describeLink(
@@ -53,6 +78,6 @@ export function getLinkWarning({
 }: Synced<ShareLink>): string | null {
   if (syncState === 'synced') return null;
   if (syncState === 'rejected') return `This link does not work. ${syncError ?? ''}`.trim();
-  const reason = syncState === 'failed' ? 'Could not sync.' : 'Waiting for a connection.';
+  const reason = syncState === 'failed' ? 'Could not sync.' : 'Waiting to sync.';
   return `${endedAt === null ? 'Not live yet.' : 'Not revoked yet.'} ${reason}`;
 }

@@ -7,6 +7,7 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { NoBoatsState } from '../boats/no-boats-state';
 import { observeSelectedBoat } from '../boats/queries';
+import { canCheckIn } from '../float-plans/float-plan-status';
 import { OpenFloatPlans } from '../float-plans/open-float-plans';
 import { observeOpenFloatPlans } from '../float-plans/queries';
 import { LocationBanner } from '../location/location-banner';
@@ -23,7 +24,7 @@ function TrackMe({ boatId, tripId }: { boatId: string; tripId: string | undefine
   const locationAccess = useLocationAccess();
   const links = useQuery(observeShareLinks) ?? [];
   const plans = useQuery(observeOpenFloatPlans) ?? [];
-  const hasFloatPlan = plans.some((plan) => plan.endedAt === null && plan.syncState !== 'rejected');
+  const hasFloatPlan = plans.some(canCheckIn);
   const { duration, setDuration, contents, setContents, submitLink, isSubmitting } = useNewLink({
     boatId,
     tripId,

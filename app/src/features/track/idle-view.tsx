@@ -1,6 +1,6 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { EMPTY } from 'rxjs';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
@@ -16,9 +16,10 @@ import { TrackLayout } from './track-layout';
 interface IdleViewProps {
   boat: Boat;
   locationAccess: LocationAccessState;
+  banners: ReactNode;
 }
 
-export function IdleView({ boat, locationAccess }: IdleViewProps) {
+export function IdleView({ boat, locationAccess, banners }: IdleViewProps) {
   const { recorder, services } = useAccount();
   const { access, requestForegroundAccess } = locationAccess;
   const canWatchPosition = useIsFocused() && access && !getLocationProblem(access);
@@ -37,9 +38,13 @@ export function IdleView({ boat, locationAccess }: IdleViewProps) {
   });
 
   return (
-    <TrackLayout segments={[]} markers={markers}>
-      <Column gap="lg" padding="lg">
-        <PositionLine position={fix} />
+    <TrackLayout
+      segments={[]}
+      markers={markers}
+      banners={banners}
+      instruments={<PositionLine position={fix} />}
+    >
+      <Column padding="lg">
         <Button
           label="Start"
           icon="play"

@@ -4,7 +4,7 @@ import { formatElapsed } from '@boat-logging/core/format/time';
 import { formatDistance, formatSpeed } from '@boat-logging/core/format/units';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import { getRecorderReadout, type RecorderReadout } from '@boat-logging/core/track/recorder';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useUser } from '../../hooks/use-account';
 import { useNow } from '../../hooks/use-now';
 import { IconLabel, type IconLabelProps } from '../../ui/icon-label';
@@ -13,6 +13,9 @@ import { NO_VALUE, Readout, ReadoutRow } from '../../ui/readout';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import type { ActiveTrip } from './active-trip';
+
+/** On a shorter screen, large figures leave no room for the map. */
+const MIN_HEIGHT_FOR_LARGE_FIGURES = 700;
 
 function describeStatus(
   { status, stillSince }: RecorderReadout,
@@ -33,6 +36,8 @@ function describeStatus(
 export function LiveReadouts({ trip }: { trip: ActiveTrip }) {
   const user = useUser();
   const now = useNow(SECOND_MS);
+  const size =
+    useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_FIGURES ? 'figure' : 'figureLarge';
   const readout = getRecorderReadout(trip.state, now);
   const { sogKn, cogDeg, distanceNm, lastFix } = readout;
   const speed = sogKn === null ? { value: NO_VALUE } : formatSpeed(sogKn, user.units);
@@ -47,8 +52,8 @@ export function LiveReadouts({ trip }: { trip: ActiveTrip }) {
         )}
       </Row>
       <ReadoutRow>
-        <Readout label="Speed" size="figureLarge" {...speed} />
-        <Readout label="Distance" size="figureLarge" {...formatDistance(distanceNm, user.units)} />
+        <Readout label="Speed" size={size} {...speed} />
+        <Readout label="Distance" size={size} {...formatDistance(distanceNm, user.units)} />
       </ReadoutRow>
       <ReadoutRow>
         <Readout label="Course" value={cogDeg === null ? NO_VALUE : formatBearing(cogDeg)} />

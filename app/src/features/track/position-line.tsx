@@ -10,7 +10,7 @@ export function PositionLine({ position }: { position: Coordinates | undefined }
   const place = position && gazetteer?.findNearestPlace(position);
   const placeLabel = place ? `Near ${place.name}` : 'Your position';
   return (
-    <Row gap="md">
+    <Row gap="md" padding="lg" style={{ paddingBottom: 0 }}>
       <Icon name={position ? 'crosshairs-gps' : 'crosshairs'} color="onPanelAccent" />
       <Column isFlexible>
         <Text variant="heading" color="onPanel" numberOfLines={1}>

@@ -1,6 +1,6 @@
 import { getRecorderReadout } from '@boat-logging/core/track/recorder';
 import { router } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
@@ -20,7 +20,7 @@ function createMarkers({ state, segments, startedAt }: ActiveTrip) {
   return lastFix ? [...departureMarkers, createBoatMarker(lastFix, cogDeg)] : departureMarkers;
 }
 
-export function RecordingView({ trip }: { trip: ActiveTrip }) {
+export function RecordingView({ trip, banners }: { trip: ActiveTrip; banners: ReactNode }) {
   const { recorder, services } = useAccount();
   const markers = useMemo(() => createMarkers(trip), [trip]);
   useEffect(() => services.acquireWakeLock(), [services]);
@@ -32,9 +32,17 @@ export function RecordingView({ trip }: { trip: ActiveTrip }) {
   });
 
   return (
-    <TrackLayout segments={trip.segments} markers={markers}>
-      <LiveReadouts trip={trip} />
-      <CurrentWeather />
+    <TrackLayout
+      segments={trip.segments}
+      markers={markers}
+      banners={banners}
+      instruments={
+        <>
+          <LiveReadouts trip={trip} />
+          <CurrentWeather />
+        </>
+      }
+    >
       <Row gap="sm" padding="md" style={styles.buttons}>
         <AddPhotoButton tripId={trip.tripId} label="Photo" variant="panel" style={styles.button} />
         <Button

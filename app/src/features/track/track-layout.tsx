@@ -1,21 +1,28 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { MapProps } from '../../services/tile-map';
 import { useColors } from '../../ui/theme';
 import { TrackMap } from '../maps/track-map';
 
-const MIN_MAP_HEIGHT = 150;
+const MIN_MAP_HEIGHT = 100;
 
-/** The map, above an instrument panel that holds `children`. */
-export function TrackLayout({
-  children,
-  ...content
-}: Omit<MapProps, 'insets'> & { children: ReactNode }) {
-  const colors = useColors();
+interface TrackLayoutProps extends Omit<MapProps, 'insets'> {
+  banners: ReactNode;
+  instruments: ReactNode;
+  /** The buttons, which stay in view when the rest has to scroll. */
+  children: ReactNode;
+}
+
+export function TrackLayout({ banners, instruments, children, ...content }: TrackLayoutProps) {
+  const panelStyle = { backgroundColor: useColors().panel };
   return (
     <>
-      <TrackMap {...content} style={{ flex: 1, minHeight: MIN_MAP_HEIGHT }} />
-      <View style={{ backgroundColor: colors.panel }}>{children}</View>
+      <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+        {banners}
+        <TrackMap {...content} style={{ flex: 1, minHeight: MIN_MAP_HEIGHT }} />
+        <View style={panelStyle}>{instruments}</View>
+      </ScrollView>
+      <View style={panelStyle}>{children}</View>
     </>
   );
 }

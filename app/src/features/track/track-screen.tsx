@@ -1,4 +1,3 @@
-import { ScrollView } from 'react-native';
 import { useQuery } from '../../hooks/use-observable';
 import type { Account } from '../../runtime/account';
 import { observeInForeground } from '../../runtime/observe-in-foreground';
@@ -35,11 +34,29 @@ export function TrackScreen() {
   const locationAccess = useLocationAccess();
 
   if (trip === undefined || boat === undefined) return <LoadingState />;
+  const banners = (
+    <>
+      {trip?.hasSaveError && (
+        <Banner
+          isAlert
+          icon="harddisk-remove"
+          title="Your trip is not being saved"
+          message="Free some space on this phone and keep the app open. Saving is retried."
+        />
+      )}
+      <OpenFloatPlans />
+      <LocationBanner {...locationAccess} />
+      {!trip && <AutoStopBanner />}
+    </>
+  );
   const view = trip
-    ? { title: <RecordingTitle boatId={trip.boatId} />, body: <RecordingView trip={trip} /> }
+    ? {
+        title: <RecordingTitle boatId={trip.boatId} />,
+        body: <RecordingView trip={trip} banners={banners} />,
+      }
     : boat && {
         title: <BoatPicker selectedBoat={boat} />,
-        body: <IdleView boat={boat} locationAccess={locationAccess} />,
+        body: <IdleView boat={boat} locationAccess={locationAccess} banners={banners} />,
       };
   if (!view) {
     return (
@@ -56,20 +73,7 @@ export function TrackScreen() {
         <TrackMeButton />
       </HeaderBar>
       <PublishingStatus />
-      <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
-        {trip?.hasSaveError && (
-          <Banner
-            isAlert
-            icon="harddisk-remove"
-            title="Your trip is not being saved"
-            message="Free some space on this phone and keep the app open. Saving is retried."
-          />
-        )}
-        <OpenFloatPlans />
-        <LocationBanner {...locationAccess} />
-        {!trip && <AutoStopBanner />}
-        {view.body}
-      </ScrollView>
+      {view.body}
     </ScreenFrame>
   );
 }

@@ -9,7 +9,7 @@ import { space, useColors } from '../../ui/theme';
 import { observeActiveEntries } from '../log-entries/queries';
 import { WeatherText } from './weather-text';
 
-/** The running trip's latest observation. */
+/** The running trip's latest observation. The barometer is shown only when there is no weather. */
 export function CurrentWeather() {
   const colors = useColors();
   const { clock } = useServices();
@@ -36,7 +36,7 @@ export function CurrentWeather() {
         <WeatherText
           isOnPanel
           weather={observation?.weather ?? null}
-          barometerReadingsHpa={[observation?.barometerHpa ?? null]}
+          barometerReadingsHpa={observation?.weather === null ? [observation.barometerHpa] : []}
           missingText={observation ? 'No weather available' : 'Waiting for the weather'}
         />
       </Column>

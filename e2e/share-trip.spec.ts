@@ -1,0 +1,28 @@
+import { expect, test } from './support/fixtures';
+import { captureScreen } from './support/screenshots';
+
+test('a trip is shared as an image, then as a link that works until it is revoked', async ({
+  phone,
+  simulator,
+  request,
+}) => {
+  await phone.setUpAccount();
+  await phone.recordTrip({ distanceNm: 1.5, speedKn: 15 });
+  await phone.getButton('Share trip').click();
+  await captureScreen(phone, 'share-trip');
+
+  await phone.getButton('Share image').click();
+  await expect(simulator.panel.getByRole('link', { name: /\.png/ })).toBeVisible();
+
+  await phone.getRadio(/^Link/).click();
+  await phone.getButton('Share link').click();
+
+  await expect(phone.getText('Trip, ends hidden')).toBeVisible();
+  const url = await phone.controls.getLatestSharedUrl();
+  const getStatus = async () => (await request.get(url)).status();
+  await expect.poll(getStatus).toBe(200);
+  await captureScreen(phone, 'share-trip-link');
+
+  await phone.getButton('Revoke').click();
+  await expect.poll(getStatus).toBe(410);
+});
