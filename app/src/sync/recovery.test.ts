@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { addPhoto, getEntries, getPhotoUri, waitForUploads } from '../../test/test-log';
 import { BOAT_DETAILS, setUpTestPhones } from '../../test/test-phone';
-import { getShareLinks, startTimedLink } from '../../test/test-sharing';
+import { getSentPositions, getShareLinks, startTimedLink } from '../../test/test-sharing';
 import { createFixes, getExpectedPoints, recordTrip } from '../../test/test-voyages';
 import { createBoat } from '../features/boats/actions';
 import { updateTrip } from '../features/trips/actions';
@@ -209,8 +209,10 @@ test('a link that a restored server lacks is removed, not resent', async () => {
 
   await restoreBackup();
   await phone.runSync();
+  await phone.deliverFixes(createFixes(phone.device.now));
 
   expect(await getShareLinks(phone)).toEqual([]);
+  expect(getSentPositions(phone)).toEqual([]);
 });
 
 test('a link that was accepted but not yet pulled is not resent', async () => {
@@ -223,6 +225,8 @@ test('a link that was accepted but not yet pulled is not resent', async () => {
   await restoreBackup();
   restorePull();
   await phone.runSync();
+  await phone.deliverFixes(createFixes(phone.device.now));
 
   expect(await getShareLinks(phone)).toEqual([]);
+  expect(getSentPositions(phone)).toEqual([]);
 });

@@ -57,13 +57,13 @@ export function startSync(context: AccountContext): Sync {
   let nextAttempt: Promise<void> | null = null;
   let failureCount = 0;
 
-  /** Returns false if the server failed. A restored server gets nothing until it has been pulled. */
+  /** Returns false if the push failed. A restored server gets nothing until it has been pulled. */
   async function pushChanges(): Promise<boolean> {
     const { epoch, isRecovering } = await pullState.getValue(store);
     if (isRecovering) return true;
     return pushOutbox(epoch).catch((error: unknown) => {
-      if (error instanceof ApiError) return error.body.code === 'epoch_changed';
-      throw error;
+      if (!(error instanceof UserFacingError)) throw error;
+      return error instanceof ApiError && error.body.code === 'epoch_changed';
     });
   }
 

@@ -54,7 +54,7 @@ export function startPublisher(
     state = nextState;
     const { lastSentAt = null, hasFailed = false } = nextState ?? {};
     status$.next({ isPublishing: nextState !== null, lastSentAt, hasFailed });
-    if (!hasChanged || subscription.closed) return;
+    if (!hasChanged) return;
     await store
       .runTransaction((transaction) => storedState.setValue(transaction, nextState))
       .catch(logFailure('Saving publisherState'));
