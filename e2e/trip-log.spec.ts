@@ -25,7 +25,7 @@ test('the weather missed while offline is one line with the barometer', async ({
   await phone.recordTrip({ minutes: 65, speedKn: 5 });
 
   const rows = phone.app.getByRole('listitem', { name: /weather at/i });
-  await expect(rows).toHaveText([/No weather, \d\d:\d\d to \d\d:\d\d.*Barometer \d+\.\d/]);
+  await expect(rows).toHaveText([/No weather, \d\d:\d\d to \d\d:\d\d.*Barometer\s\d+\.\d/]);
 });
 
 test('typed engine hours replace the estimate', async ({ phone }) => {

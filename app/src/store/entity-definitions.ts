@@ -58,6 +58,8 @@ const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]
     getAuthorId: (link) => link.userId,
     // Another phone may have revoked it, and a float plan would mail its contact again.
     isNeverResent: true,
+    // The user must see that a link which they have already sent does not work.
+    isKeptWhenRejected: true,
     getDependencyIds: ({ boatId, options }) =>
       options.kind === 'trip' ? [boatId, options.tripId] : [boatId],
   },

@@ -55,3 +55,9 @@ test("a refused plan gives the server's reason", () => {
 
   expect(status.message).toBe('No one will be alerted. Too many plans');
 });
+
+test("a plan whose contact's address was refused does not claim to be armed", () => {
+  const status = describeAt('12:00', { options: { graceMinutes: 60, isContactRefused: true } });
+
+  expect(status).toMatchObject({ title: "Your contact can't be emailed", isAlert: true });
+});

@@ -39,6 +39,12 @@ export function describeFloatPlan(plan: FloatPlan, clock: LocalClock): FloatPlan
         }
       : createAlert('Not checked in yet', `${consequence} Find signal, or tell them another way.`);
   }
+  if (options.isContactRefused) {
+    return createAlert(
+      "Your contact can't be emailed",
+      `${options.contactEmail} was refused. Check in, then make a plan with the right address.`,
+    );
+  }
   if (confirmedDueAt === null) {
     return createAlert(
       'Float plan not armed yet',

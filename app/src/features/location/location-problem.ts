@@ -14,14 +14,14 @@ export function getLocationProblem({
   if (!isEnabled) {
     return {
       title: 'Location is switched off',
-      message: "A trip is logged from your position. Switch location on in your phone's settings.",
+      message: "Boat Logging needs your position. Switch location on in your phone's settings.",
     };
   }
   if (permission === 'denied' || permission === 'undetermined') {
     return {
       title: 'Location is not allowed',
       message:
-        "A trip is logged from your position. Allow Boat Logging to use location in your phone's settings.",
+        "Boat Logging needs your position. Allow it to use location in your phone's settings.",
     };
   }
   if (!isPrecise) {

@@ -1,3 +1,4 @@
+import { SHARE_HOURS } from '@boat-logging/core/sharing/share-link';
 import { HOUR_MS } from '@boat-logging/core/time/durations';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -132,5 +133,28 @@ describe('signing out', () => {
     const { email, floatPlan } = await signOutWhileSharing();
 
     expect(await getShareLinks(await signInOnNewPhone(email))).toMatchObject([floatPlan]);
+  });
+});
+
+describe('a link that the server rejects', () => {
+  async function startRejectedLink() {
+    const { phone, boatId } = await signUpWithBoat();
+    const link = await startTimedLink(phone, boatId, SHARE_HOURS.max + 1);
+    await phone.account.sync.requestSync();
+    return { phone, link };
+  }
+
+  test('stays listed as rejected', async () => {
+    const { phone } = await startRejectedLink();
+
+    expect(await getShareLinks(phone)).toMatchObject([{ syncState: 'rejected' }]);
+  });
+
+  test('leaves the list when it is ended', async () => {
+    const { phone, link } = await startRejectedLink();
+
+    await endShareLink(phone.account, link.id);
+
+    expect(await getShareLinks(phone)).toEqual([]);
   });
 });

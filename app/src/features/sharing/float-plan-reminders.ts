@@ -3,7 +3,7 @@ import { combineLatest, concatMap, type Subscription } from 'rxjs';
 import type { AccountContext } from '../../runtime/account-context';
 import { logFailure } from '../../runtime/log-failure';
 import type { ScheduledNotification } from '../../services/services';
-import { observeRecords } from '../../store/records';
+import { observeRecords, type Synced } from '../../store/records';
 
 /** Keeps a notification scheduled for the due time of each open float plan. */
 export function startFloatPlanReminders({ store, services }: AccountContext): Subscription {
@@ -19,13 +19,20 @@ export function startFloatPlanReminders({ store, services }: AccountContext): Su
     .subscribe({ error: logFailure('startFloatPlanReminders') });
 }
 
-function createReminder({ id, dueAt, endedAt, options }: ShareLink): ScheduledNotification | null {
+function createReminder({
+  id,
+  dueAt,
+  endedAt,
+  options,
+  syncState,
+}: Synced<ShareLink>): ScheduledNotification | null {
   if (options.kind !== 'floatPlan' || dueAt === null || endedAt !== null) return null;
+  if (syncState === 'rejected') return null;
   return {
     id: `float-plan-${id}-${dueAt}`,
     showAt: dueAt,
     title: 'Time to check in',
     body: `Check in or extend your float plan, or your shore contact is alerted ${options.graceMinutes} min after it was due.`,
-    path: '/track-me',
+    path: `/float-plans/${id}`,
   };
 }

@@ -15,6 +15,7 @@ const localLinkIds = defineLocalValue<string[]>('localLinkIds', []);
 async function getActiveLocalLinks(reader: RowReader, now: number) {
   const rows = await reader.getRowsBy('shareLink', 'id', await localLinkIds.getValue(reader));
   return rows
+    .filter((row) => row.sync_state !== 'rejected')
     .map((row) => ({
       ...(parseValue(row) as ShareLink),
       isConfirmed: row.sync_state === 'synced' || parseServerRecord(row).value !== null,

@@ -9,7 +9,7 @@ import { WeatherCredit } from './weather-credit';
 function describeBarometer(readingsHpa: number[]): string[] {
   const ends = [...readingsHpa.slice(0, 1), ...readingsHpa.slice(-1)];
   const range = uniq(ends.map((hpa) => hpa.toFixed(1))).join(' to ');
-  return range === '' ? [] : [`Barometer ${range} hPa`];
+  return range === '' ? [] : [`Barometer\u00a0${range} hPa`];
 }
 
 interface WeatherTextProps {

@@ -248,7 +248,6 @@ test("a contact address that is refused is reported to the skipper's phones", as
 
   const plan = await armPlan();
 
-  const { body } = await skipper.request('/sync/pull', { epoch: null, cursors: [] });
-  const link = body.scopes[0].changes.find(({ id }) => id === plan.entityId).data;
+  const link = await skipper.pullRecord(plan.entityId);
   expect(link.options.isContactRefused).toBe(true);
 });
