@@ -11,7 +11,7 @@ interface EntityDefinition<Value> {
     { type: 'string' | 'number'; getValue: (value: Value) => string | number }
   >;
   /** The user whose phones resend the record if a restored server lacks it. */
-  getAuthorId: (value: Value) => string;
+  getAuthorId?: (value: Value) => string;
   /** Whether the record stays lost if a restored server lacks it. */
   isNeverResent?: boolean;
   /** The records and recordings that must reach the server first, apart from the scope. */
@@ -62,6 +62,12 @@ const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]
     isKeptWhenRejected: true,
     getDependencyIds: ({ boatId, options }) =>
       options.kind === 'trip' ? [boatId, options.tripId] : [boatId],
+  },
+  member: {},
+  invitation: {},
+  cost: {
+    indexedColumns: { date: { type: 'string', getValue: (cost) => cost.date } },
+    getAuthorId: (cost) => cost.authorId,
   },
 };
 

@@ -67,7 +67,7 @@ async function getOwnPhotoIds(store: Store, userId: string): Promise<string[]> {
     const { getPhotoIds, getAuthorId } = getEntityDefinition(entity);
     if (!getPhotoIds) continue;
     const values = (await store.getRows(entity)).map(parseValue);
-    ownIds.push(values.filter((value) => getAuthorId(value) === userId).flatMap(getPhotoIds));
+    ownIds.push(values.filter((value) => getAuthorId?.(value) === userId).flatMap(getPhotoIds));
   }
   return ownIds.flat();
 }
@@ -77,7 +77,7 @@ function getOwnCreation(entity: EntityName, record: ServerRecord, userId: string
   const value = record.value as { id: string } | null;
   if (!value || !(name in mutations)) return null;
   const definition = getEntityDefinition(entity);
-  if (definition.isNeverResent || definition.getAuthorId(value) !== userId) return null;
+  if (definition.isNeverResent || definition.getAuthorId?.(value) !== userId) return null;
   const { id, ...fields } = value;
   return { name, scopeId: record.scopeId, entityId: id, fields } as Mutation;
 }

@@ -8,6 +8,7 @@ import {
   Timestamp,
   Uuid,
 } from '../api/primitives';
+import { Weights } from '../costs/cost';
 
 export const BOAT_TYPES = ['sail', 'power', 'speedboat', 'kayak', 'jetski', 'other'] as const;
 export type BoatType = (typeof BOAT_TYPES)[number];
@@ -30,10 +31,16 @@ export const BoatDetails = StrictObject({
 });
 export type BoatDetails = Static<typeof BoatDetails>;
 
+export const BoatEdit = StrictObject({
+  ...BoatDetails.properties,
+  /** The members' percentages. They are equal until someone sets them. */
+  shares: Type.Optional(Nullable(Weights)),
+});
+
 export const Boat = StrictObject({
   id: Uuid,
   ownerId: Uuid,
   createdAt: Timestamp,
-  ...BoatDetails.properties,
+  ...BoatEdit.properties,
 });
 export type Boat = Static<typeof Boat>;

@@ -1,6 +1,8 @@
 import type { User } from '../accounts/user';
 import type { Boat } from '../boats/boat';
+import type { Cost } from '../costs/cost';
 import type { LogEntry } from '../log-entries/log-entry';
+import type { Invitation, Member } from '../members/member';
 import type { ShareLink } from '../sharing/share-link';
 import type { Trip } from '../trips/trip';
 
@@ -11,6 +13,9 @@ export interface Entities {
   trip: Trip;
   logEntry: LogEntry;
   shareLink: ShareLink;
+  member: Member;
+  invitation: Invitation;
+  cost: Cost;
 }
 
 export type EntityName = keyof Entities;

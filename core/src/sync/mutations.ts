@@ -1,7 +1,8 @@
 import type { Static, TSchema } from 'typebox';
 import { UserSettings } from '../accounts/user';
 import { EmptyObject, StrictObject, StrictPartial, Timestamp, WithoutId } from '../api/primitives';
-import { Boat, BoatDetails } from '../boats/boat';
+import { Boat, BoatEdit } from '../boats/boat';
+import { Cost, CostDetails } from '../costs/cost';
 import { LogEntry } from '../log-entries/log-entry';
 import { ShareLink } from '../sharing/share-link';
 import { Chunk, Trip, TripDetails } from '../trips/trip';
@@ -25,7 +26,7 @@ export const mutations = {
     isUrgent: true,
   },
   'boat.create': { entity: 'boat', operation: 'create', fields: WithoutId(Boat) },
-  'boat.update': { entity: 'boat', operation: 'update', fields: StrictPartial(BoatDetails) },
+  'boat.update': { entity: 'boat', operation: 'update', fields: StrictPartial(BoatEdit) },
   'boat.delete': { entity: 'boat', operation: 'delete', fields: EmptyObject },
   // A recording belongs to its author's scope, so losing access to a boat never rejects points.
   'recording.appendChunk': {
@@ -51,6 +52,9 @@ export const mutations = {
     fields: StrictPartial(StrictObject({ dueAt: Timestamp, endedAt: Timestamp })),
     isUrgent: true,
   },
+  'cost.create': { entity: 'cost', operation: 'create', fields: WithoutId(Cost) },
+  'cost.update': { entity: 'cost', operation: 'update', fields: StrictPartial(CostDetails) },
+  'cost.delete': { entity: 'cost', operation: 'delete', fields: EmptyObject },
 } as const satisfies Record<string, MutationDefinition>;
 
 export type MutationName = keyof typeof mutations;
