@@ -1,7 +1,7 @@
 import { createSquare } from '@boat-logging/core/chart/geometry';
 import { layoutGraticule } from '@boat-logging/core/chart/graticule';
 import type { ChartLabel } from '@boat-logging/core/chart/label';
-import { getPlaceObstacles, layoutPlaceLabels } from '@boat-logging/core/chart/place-labels';
+import { layoutPlaceLabels } from '@boat-logging/core/chart/place-labels';
 import { fitProjection } from '@boat-logging/core/chart/projection';
 import { layoutScaleBar } from '@boat-logging/core/chart/scale-bar';
 import type { LatLon, MapScene } from '@boat-logging/core/sharing/map-scene';
@@ -38,14 +38,17 @@ function layoutView(map: Leaflet.Map, scene: MapScene) {
   const marks = scene.markers.map(({ position }) => createSquare(project(position), MARKER_RADIUS));
   const controls = { ...viewport, left: size.x - CONTROLS_SIZE.x, top: size.y - CONTROLS_SIZE.y };
   const scaleBar = layoutScaleBar(projection, viewport, scene.units);
+  const graticule = layoutGraticule(projection, {
+    canvas: viewport,
+    viewport,
+    obstacles: [scaleBar.bounds, ...marks],
+  });
   const places = layoutPlaceLabels(projection, scene.places, {
     viewport,
     marks,
-    obstacles: [scaleBar.bounds, controls],
+    obstacles: [scaleBar.bounds, controls, ...graticule.labels.map((label) => label.bounds)],
     polylines: scene.lines.map(({ positions }) => positions.map(project)),
   });
-  const obstacles = [scaleBar.bounds, ...marks, ...places.flatMap(getPlaceObstacles)];
-  const graticule = layoutGraticule(projection, { canvas: viewport, viewport, obstacles });
   return { scaleBar, places, graticule };
 }
 

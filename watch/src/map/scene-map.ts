@@ -11,7 +11,6 @@ const MAP_OPTIONS: Leaflet.MapOptions = {
   zoom: 2,
   minZoom: 1,
   maxZoom: 18,
-  zoomSnap: 0.5,
   zoomControl: false,
   // The grid chart is redrawn for each view, so it cannot follow an animated zoom.
   zoomAnimation: false,
