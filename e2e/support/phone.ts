@@ -9,7 +9,7 @@ interface Credentials {
   password: string;
 }
 
-function createCredentials(): Credentials {
+export function createCredentials(): Credentials {
   return { email: `skipper-${randomUUID().slice(0, 8)}@example.com`, password: 'correct-horse-42' };
 }
 

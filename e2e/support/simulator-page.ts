@@ -65,8 +65,7 @@ export class SimulatorPage {
 
   /** The one-time code in the newest message to `email`. */
   async getLatestCode(email: string) {
-    await expect(this.getMailRows(email).first()).toBeVisible();
-    // The panel can be one message behind the server.
+    await expect.poll(() => this.getMessages(email)).not.toEqual([]);
     const messages = await this.getMessages(email);
     return messages.at(-1).text.match(/\d{6}/)[0];
   }

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import type { Fix } from '@boat-logging/core/track/types';
+import { QueryClient } from '@tanstack/react-query';
 import {
   distinctUntilChanged,
   filter,
@@ -34,6 +35,8 @@ const TICK_INTERVAL_MS = 15 * SECOND_MS;
 /** Everything that belongs to the signed-in user. Only `api` and `sync` need valid tokens. */
 export interface Account extends AccountContext {
   sync: Sync;
+  /** Caches the server data that sync does not replicate. */
+  queryClient: QueryClient;
   recorder: Recorder;
   publisher: Publisher;
   locationUpdates: LocationUpdates;
@@ -58,6 +61,7 @@ export function openAccount(options: AccountOptions): Account {
   const { userId, services, store, tokens$, recording } = options;
   const context = { userId, services, store, api: createApiClient(services.network, tokens$) };
   const sync = startSync(context);
+  const queryClient = new QueryClient();
   const backgroundWork = createBackgroundWork(sync, [startWeatherLogger(context)]);
   const getAudiences = () => getLinkAudiences(context);
   const isLocationNeeded = async () =>
@@ -94,6 +98,7 @@ export function openAccount(options: AccountOptions): Account {
   return {
     ...context,
     sync,
+    queryClient,
     recorder,
     publisher,
     locationUpdates,
@@ -113,6 +118,7 @@ export function openAccount(options: AccountOptions): Account {
       for (const subscription of subscriptions) subscription.unsubscribe();
       publisher.stopPublisher();
       sync.stopSync();
+      queryClient.clear();
       context.api.closeClient();
       tokens$.complete();
     },

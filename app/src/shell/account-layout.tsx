@@ -7,6 +7,7 @@ import { useRuntime, useServices } from '../hooks/use-runtime';
 import { LoadingState } from '../ui/empty-state';
 import { ErrorScreen } from './error-screen';
 import { ScreenStack } from './root-layout';
+import { ServerQueryProvider } from './server-query-provider';
 
 function SignedInStack() {
   const { notifications } = useServices();
@@ -35,7 +36,9 @@ export function AccountLayout() {
   if (state.status === 'error') return <ErrorScreen retry={state.retry} />;
   return (
     <SignedInAccountContext key={state.account.userId} value={state.account}>
-      <SignedInStack />
+      <ServerQueryProvider>
+        <SignedInStack />
+      </ServerQueryProvider>
     </SignedInAccountContext>
   );
 }

@@ -1,0 +1,25 @@
+import type { Member } from './member';
+
+/**
+ * Sorts a boat's present and former members in joining order, and gives each a distinct `name`.
+ * A member without a display name is numbered, because others must not see their address.
+ */
+export function assignMemberNames<
+  Value extends Pick<Member, 'userId' | 'displayName' | 'joinedAt'>,
+>(members: Value[]): (Value & { name: string })[] {
+  const usedNames = new Set<string>();
+  return [...members]
+    .sort(
+      (first, second) =>
+        first.joinedAt - second.joinedAt || (first.userId < second.userId ? -1 : 1),
+    )
+    .map((member, index) => {
+      const baseName = member.displayName.trim() || `Skipper ${index + 1}`;
+      let name = baseName;
+      for (let suffix = 2; usedNames.has(name.toLowerCase()); suffix++) {
+        name = `${baseName} (${suffix})`;
+      }
+      usedNames.add(name.toLowerCase());
+      return { ...member, name };
+    });
+}
