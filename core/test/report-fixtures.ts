@@ -12,6 +12,6 @@ export function createTrip(departure, legs, overrides = {}) {
   return { ...recordTrip(fixes).trip, id: randomUUID(), boatId: SAIL_BOAT.id, ...overrides };
 }
 
-export function buildReport(trips, { month = '2026-10', timeZone = 'UTC' } = {}) {
-  return buildMonthReport({ month, timeZone, trips, boats: [SAIL_BOAT, POWER_BOAT] });
+export function buildReport(trips, { month = '2026-10', timeZone = 'UTC', costs = [] } = {}) {
+  return buildMonthReport({ month, timeZone, trips, costs, boats: [SAIL_BOAT, POWER_BOAT] });
 }

@@ -4,11 +4,12 @@ import { Nullable, StrictObject, StringEnum, Timestamp, Uuid } from '../api/prim
 export const MAX_MEMBER_COUNT = 50;
 export const COST_NOTE_MAX_LENGTH = 200;
 export const SPENDING_CATEGORIES = ['fuel', 'mooring', 'maintenance', 'other'] as const;
+export type SpendingCategory = (typeof SPENDING_CATEGORIES)[number];
 
 const Decimal = Type.String({ pattern: '^\\d{1,12}(\\.\\d{1,4})?$' });
 const LocalDate = Type.String({ pattern: '^\\d{4}-\\d{2}-\\d{2}$' });
 
-/** Relative weights: 1 each for an equal split, percentages for shares, hours for use. */
+/** Relative weights: 1 each if equal, percentages for shares that are set, logged seconds for use. */
 export const Weights = Type.Array(StrictObject({ userId: Uuid, weight: Decimal }), {
   minItems: 1,
   maxItems: MAX_MEMBER_COUNT,

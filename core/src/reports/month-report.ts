@@ -1,9 +1,11 @@
 import { groupBy, orderBy, sortBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Boat } from '../boats/boat';
+import type { Cost } from '../costs/cost';
 import { addMonths, getMonthDays, getMonthStart, type TimeRange } from '../time/calendar';
 import type { Trip } from '../trips/trip';
 import { groupIntoOutings } from './outings';
+import { getSpending, type Spending } from './spending';
 import { getTripShares } from './trip-shares';
 import { sumUsage, type Usage } from './usage';
 
@@ -22,6 +24,8 @@ export interface MonthReport {
   days: (Usage & { date: string })[];
   /** Every trip in order of departure, with what it adds to `totals`. */
   trips: (Usage & { trip: Trip; boat: Boat })[];
+  /** One entry for each boat and currency that has costs, whether or not the boat was used. */
+  spending: (Spending & { boat: Boat })[];
 }
 
 interface MonthReportSource {
@@ -29,6 +33,8 @@ interface MonthReportSource {
   timeZone: string;
   /** Trips outside the month, and those of a boat that is not in `boats`, are ignored. */
   trips: readonly Trip[];
+  /** Costs are ignored on the same conditions. */
+  costs: readonly Cost[];
   boats: readonly Boat[];
 }
 
@@ -41,6 +47,7 @@ export function buildMonthReport({
   month,
   timeZone,
   trips,
+  costs,
   boats,
 }: MonthReportSource): MonthReport {
   const range = getMonthRange(month, timeZone);
@@ -67,12 +74,19 @@ export function buildMonthReport({
   const tripRows = usedBoats.flatMap(({ boat, boatTrips }) =>
     boatTrips.map((trip) => ({ trip, boat, ...sumUsage(sharesByTripId[trip.id] ?? []) })),
   );
+  const monthCosts = costs.filter((cost) => cost.date.startsWith(month));
+  const spending = boats.flatMap((boat) => {
+    const boatCosts = monthCosts.filter((cost) => cost.boatId === boat.id);
+    const durationMs = boatRows.find((row) => row.boat === boat)?.durationMs ?? 0;
+    return getSpending(boatCosts, durationMs).map((entry) => ({ boat, ...entry }));
+  });
   return {
     month,
     totals: { tripCount: sumBy(boatRows, (row) => row.tripCount), ...sumUsage(boatRows) },
     boats: orderBy(boatRows, ['durationMs', (row) => row.boat.name], ['desc', 'asc']),
     days: days.map(({ date }) => ({ date, ...sumUsage(sharesByDate[date] ?? []) })),
     trips: sortBy(tripRows, [(row) => row.trip.startedAt]),
+    spending,
   };
 }
 

@@ -1,0 +1,40 @@
+import { groupBy, sortBy } from 'es-toolkit/array';
+import { SPENDING_CATEGORIES, type CostDetails, type SpendingCategory } from '../costs/cost';
+import { sumDecimals, toAmount } from '../costs/money';
+import { HOUR_MS } from '../time/durations';
+
+/** What was spent on one boat in one currency. */
+export interface Spending {
+  currency: string;
+  total: string;
+  /** The categories that have a cost, largest first. */
+  categories: { category: SpendingCategory; amount: string }[];
+  /** Null if the boat logged no time. */
+  costPerHour: string | null;
+}
+
+/** `costs` and `durationMs` belong to one boat. Repayments are not spending. */
+export function getSpending(costs: readonly CostDetails[], durationMs: number): Spending[] {
+  const expenses = costs.filter((cost) => cost.category !== 'repayment');
+  const spending = Object.entries(groupBy(expenses, (cost) => cost.currency)).map(
+    ([currency, currencyCosts]) => getCurrencySpending(currency, currencyCosts, durationMs),
+  );
+  return sortBy(spending, ['currency']);
+}
+
+function getCurrencySpending(currency: string, costs: CostDetails[], durationMs: number): Spending {
+  const subtotals = SPENDING_CATEGORIES.map((category) => {
+    const categoryCosts = costs.filter((cost) => cost.category === category);
+    return { category, value: sumDecimals(categoryCosts.map((cost) => cost.amount)) };
+  });
+  const total = sumDecimals(subtotals.map(({ value }) => value));
+  return {
+    currency,
+    total: toAmount(total, currency),
+    categories: subtotals
+      .filter(({ value }) => value.gt(0))
+      .sort((first, second) => second.value.cmp(first.value))
+      .map(({ category, value }) => ({ category, amount: toAmount(value, currency) })),
+    costPerHour: durationMs > 0 ? toAmount(total.times(HOUR_MS).div(durationMs), currency) : null,
+  };
+}
