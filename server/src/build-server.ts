@@ -3,6 +3,8 @@ import { PUSH_MAX_BYTES } from '@boat-logging/core/sync/routes';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { registerAccountRoutes } from './features/accounts/routes';
 import { authenticateUser } from './features/accounts/sessions';
+import { registerCostRoutes } from './features/costs/routes';
+import { registerMemberRoutes } from './features/members/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
 import { registerPositionRoutes } from './features/positions/routes';
 import { registerUnsubscribeRoutes } from './features/reports/unsubscribe-routes';
@@ -48,6 +50,8 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   );
   registerAccountRoutes(registerRoute, services);
   registerSyncRoutes(registerRoute, services);
+  registerMemberRoutes(registerRoute, services);
+  registerCostRoutes(registerRoute, services);
   registerTripRoutes(registerRoute, services);
   registerPhotoRoutes(registerRoute, services);
   registerWeatherRoutes(registerRoute, services);

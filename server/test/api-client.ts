@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { addMember } from '../src/features/members/member-rows';
 import { buildBoatCreate, buildRecording, buildTripCreate } from './entries';
 
 export const PASSWORD = 'correct horse battery';
@@ -8,10 +9,16 @@ export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/** A POST if there is a `body`, else a GET. A string `body` is sent as it is. */
-export async function sendRequest(server, path, body?, headers = {}) {
+/** By default a POST if there is a `body`, else a GET. A string `body` is sent as it is. */
+export async function sendRequest(
+  server,
+  path,
+  body?,
+  headers = {},
+  method = body === undefined ? 'GET' : 'POST',
+) {
   const response = await fetch(server.url + path, {
-    method: body === undefined ? 'GET' : 'POST',
+    method,
     headers: { 'content-type': 'application/json', ...headers },
     body: typeof body === 'string' ? body : JSON.stringify(body),
   });
@@ -21,8 +28,8 @@ export async function sendRequest(server, path, body?, headers = {}) {
 /** Calls the API as the user of `session`. */
 export function createClient(server, session) {
   const userId = session.user.id;
-  const request = (path, body?) =>
-    sendRequest(server, path, body, { authorization: `Bearer ${session.accessToken}` });
+  const request = (path, body?, method?) =>
+    sendRequest(server, path, body, { authorization: `Bearer ${session.accessToken}` }, method);
 
   async function pushEntries(...entries) {
     return (await request('/sync/push', { entries })).body.outcomes;
@@ -77,13 +84,18 @@ export async function signUp(server, email = generateEmail()) {
   return createClient(server, response.body);
 }
 
-/** Writes the membership directly: no route adds a co-owner. */
+/** Writes the membership without an invitation, so the co-owner stays unconfirmed and has no mail. */
 export async function signUpCoowner(server, boat) {
   const coowner = await signUp(server);
-  await server.services.database
-    .insertInto('boatMembers')
-    .values({ boatId: boat.entityId, userId: coowner.userId, role: 'coowner' })
-    .execute();
+  const { database, clock } = server.services;
+  const member = {
+    boatId: boat.entityId,
+    userId: coowner.userId,
+    role: 'coowner',
+    invitationId: null,
+    joinedAt: clock.now(),
+  };
+  await database.transaction().execute((transaction) => addMember(transaction, member));
   return coowner;
 }
 

@@ -1,6 +1,6 @@
 import type { Mutation } from '@boat-logging/core/sync/mutations';
-import { getMemberRoles } from '../features/boats/queries';
 import type { MutationContext } from '../features/sync/mutation-handlers';
+import { isBoatMember } from './boat-access';
 
 async function findAuthorId(
   { transaction }: MutationContext,
@@ -24,7 +24,7 @@ export async function canCreateLink(
   // A re-sent create is allowed even if the boat has been deleted since.
   const linkAuthorId = await findAuthorId(context, 'shareLinks', entityId);
   if (linkAuthorId) return linkAuthorId === userId;
-  if (!(await getMemberRoles(transaction, fields.boatId)).has(userId)) return false;
+  if (!(await isBoatMember(transaction, userId, fields.boatId))) return false;
   if (!('tripId' in fields.options)) return true;
   // The trip may still be in the phone's backlog. `findActiveLink` checks its author again.
   const tripAuthorId = await findAuthorId(context, 'trips', fields.options.tripId);

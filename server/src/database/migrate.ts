@@ -10,6 +10,8 @@ import { photosMigration } from './migrations/0007-photos';
 import { logEntriesMigration } from './migrations/0008-log-entries';
 import { mailMigration } from './migrations/0009-mail';
 import { sharingMigration } from './migrations/0010-sharing';
+import { invitationsMigration } from './migrations/0011-invitations';
+import { costsMigration } from './migrations/0012-costs';
 
 // Listed statically because the server is bundled. They run in the order of their names.
 const migrations: Record<string, Migration> = {
@@ -23,6 +25,8 @@ const migrations: Record<string, Migration> = {
   '0008-log-entries': logEntriesMigration,
   '0009-mail': mailMigration,
   '0010-sharing': sharingMigration,
+  '0011-invitations': invitationsMigration,
+  '0012-costs': costsMigration,
 };
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it migrates. */

@@ -1,7 +1,10 @@
+import type { JSONColumnType } from 'kysely';
 import type { UserSettings } from '@boat-logging/core/accounts/user';
 import type { ErrorBody } from '@boat-logging/core/api/route';
 import type { Boat, BoatDetails } from '@boat-logging/core/boats/boat';
+import type { Cost, Weights } from '@boat-logging/core/costs/cost';
 import type { LogEntry } from '@boat-logging/core/log-entries/log-entry';
+import type { Invitation, Member } from '@boat-logging/core/members/member';
 import type { Position } from '@boat-logging/core/positions/position';
 import type { ShareLink } from '@boat-logging/core/sharing/share-link';
 import type { EntityName } from '@boat-logging/core/sync/entities';
@@ -31,7 +34,8 @@ interface SessionRow {
 
 export interface OneTimeCodeRow {
   email: string;
-  purpose: 'signIn' | 'confirmEmail';
+  /** An invitation's purpose ends with the id of its boat. */
+  purpose: 'signIn' | 'confirmEmail' | `invitation:${string}`;
   codeHash: Buffer;
   attemptCount: number;
   expiresAt: number;
@@ -57,6 +61,23 @@ interface PushOutcomeRow {
   entryId: string;
   /** Null if the entry was applied. */
   error: ErrorBody | null;
+}
+
+interface BoatTable extends Omit<Boat, 'ownerId' | 'shares'> {
+  /** Written as JSON text, because pg encodes an array parameter as a PostgreSQL array. */
+  shares: JSONColumnType<Weights | null, string | null | undefined, string | null>;
+}
+
+export interface MemberRow extends Omit<Member, 'displayName'> {
+  role: 'owner' | 'coowner';
+  /** The invitation that the member last accepted. Null if they only created the boat. */
+  invitationId: string | null;
+}
+
+interface CostTable extends Omit<Cost, 'authorId' | 'weights'> {
+  /** The author. */
+  userId: string;
+  weights: JSONColumnType<Weights>;
 }
 
 interface RecordingRow {
@@ -132,8 +153,10 @@ export interface Tables {
   changes: ChangeRow;
   scopeRemovals: { userId: string; scopeId: string };
   pushOutcomes: PushOutcomeRow;
-  boats: Omit<Boat, 'ownerId'>;
-  boatMembers: { boatId: string; userId: string; role: 'owner' | 'coowner' };
+  boats: BoatTable;
+  boatMembers: MemberRow;
+  invitations: Invitation & { inviterId: string };
+  costs: CostTable;
   recordings: RecordingRow;
   chunks: ChunkRow;
   trips: Omit<Trip, 'ranges'>;

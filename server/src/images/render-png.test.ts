@@ -20,3 +20,18 @@ test('a letter that the font lacks is drawn without its diacritic', async () => 
     await renderPng(createSvg('Hadīd'), 200),
   );
 });
+
+test.each([
+  ['Greek', 'Θάλασσα', 'Γοργόνα'],
+  ['Cyrillic', 'Чайка', 'Волна'],
+])('%s names of equal length are drawn differently', async (_, first, second) => {
+  expect(await renderPng(createSvg(first), 200)).not.toEqual(
+    await renderPng(createSvg(second), 200),
+  );
+});
+
+test('text that no font can draw is omitted', async () => {
+  expect(await renderPng(createSvg('Maru海⛵'), 200)).toEqual(
+    await renderPng(createSvg('Maru'), 200),
+  );
+});

@@ -21,21 +21,27 @@ export const sharingMigration: Migration = {
       create index on share_links (user_id);
 
       create table positions (
-        user_id uuid primary key references users on delete cascade,
+        user_id uuid not null references users on delete cascade,
+        boat_id uuid not null,
         lat double precision not null,
         lon double precision not null,
         sog_kn double precision,
         cog_deg double precision,
-        updated_at bigint not null
+        updated_at bigint not null,
+        reported_at bigint not null,
+        primary key (user_id, boat_id)
       );
 
       create table trail_points (
-        user_id uuid not null references positions on delete cascade,
+        user_id uuid not null,
+        boat_id uuid not null,
         time_bucket bigint not null,
         t bigint not null,
+        reported_at bigint not null,
         lat double precision not null,
         lon double precision not null,
-        primary key (user_id, time_bucket)
+        primary key (user_id, boat_id, time_bucket),
+        foreign key (user_id, boat_id) references positions on delete cascade
       );
     `.execute(database);
   },

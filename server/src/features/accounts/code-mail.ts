@@ -1,7 +1,7 @@
 import { createCode, createParagraph } from '../../mail/mail-blocks';
 import { renderMail } from '../../mail/mail-layout';
 import type { Mail } from '../../mail/mailer';
-import type { CodeTarget } from './one-time-codes';
+import type { AccountCodeTarget } from './one-time-codes';
 
 const WORDING = {
   signIn: { codeName: 'sign-in code', action: 'sign in' },
@@ -10,7 +10,7 @@ const WORDING = {
 
 /** Contains no user input, so it cannot carry a message to a third party. */
 export function buildCodeMail(
-  { email, purpose }: CodeTarget,
+  { email, purpose }: AccountCodeTarget,
   code: string,
   lifetimeMinutes: number,
 ): Mail {

@@ -1,8 +1,10 @@
+import { recordNameChange } from '../members/member-rows';
 import type { MutationHandlers } from '../sync/mutation-handlers';
 import { updateUser } from './users';
 
 export const userMutationHandlers = {
   async 'user.update'({ transaction, now }, { entityId, fields }) {
     await updateUser(transaction, entityId, fields, now);
+    if (fields.displayName !== undefined) await recordNameChange(transaction, entityId);
   },
 } satisfies Partial<MutationHandlers>;

@@ -12,6 +12,7 @@ import { buildCodeMail } from './code-mail';
 
 /** A code proves control of the address it was mailed to, so it is keyed by address, not user. */
 export type CodeTarget = Pick<OneTimeCodeRow, 'email' | 'purpose'>;
+export type AccountCodeTarget = CodeTarget & { purpose: 'signIn' | 'confirmEmail' };
 
 const CODE_LIFETIME_MINUTES = 15;
 const MAX_ATTEMPTS_PER_CODE = 5;
@@ -28,7 +29,8 @@ function hashCode({ settings }: ServerServices, target: CodeTarget, code: string
     .digest();
 }
 
-async function sendCodeMail({ mailer, logger }: ServerServices, mail: Mail): Promise<void> {
+/** Bypasses the mail queue, which would store the code in plain text. */
+export async function sendCodeMail({ mailer, logger }: ServerServices, mail: Mail): Promise<void> {
   try {
     await mailer.sendMail(mail);
   } catch (err) {
@@ -41,25 +43,38 @@ async function sendCodeMail({ mailer, logger }: ServerServices, mail: Mail): Pro
   }
 }
 
-/** Mails a new code, which replaces any earlier one for `target`. */
-export async function issueCode(
+export function generateCode(): string {
+  return String(randomInt(10 ** ONE_TIME_CODE_LENGTH)).padStart(ONE_TIME_CODE_LENGTH, '0');
+}
+
+/** Replaces any earlier code for `target`. */
+export async function storeCode(
   services: ServerServices,
   target: CodeTarget,
-  ipAddress: string,
+  code: string,
+  lifetimeMs: number,
 ): Promise<void> {
-  await countAttempt(services, getCodeMailLimits(target, ipAddress));
-
-  const code = String(randomInt(10 ** ONE_TIME_CODE_LENGTH)).padStart(ONE_TIME_CODE_LENGTH, '0');
   const values = {
     codeHash: hashCode(services, target, code),
     attemptCount: 0,
-    expiresAt: services.realClock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS,
+    expiresAt: services.realClock.now() + lifetimeMs,
   };
   await services.database
     .insertInto('oneTimeCodes')
     .values({ ...target, ...values })
     .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(values))
     .execute();
+}
+
+/** Stores a new code and mails it. */
+export async function issueCode(
+  services: ServerServices,
+  target: AccountCodeTarget,
+  ipAddress: string,
+): Promise<void> {
+  await countAttempt(services, getCodeMailLimits(target, ipAddress));
+  const code = generateCode();
+  await storeCode(services, target, code, CODE_LIFETIME_MINUTES * MINUTE_MS);
   await sendCodeMail(services, buildCodeMail(target, code, CODE_LIFETIME_MINUTES));
 }
 

@@ -1,4 +1,7 @@
+import { validateShares } from '../costs/validation';
 import { deleteLogEntries } from '../log-entries/mutations';
+import { addMember } from '../members/member-rows';
+import { enqueueDeletionNotices } from '../members/notices';
 import { endLinks } from '../sharing/mutations';
 import type { MutationHandlers } from '../sync/mutation-handlers';
 import { closeScope, recordChange } from '../sync/scopes';
@@ -6,23 +9,33 @@ import { deleteTrips } from '../trips/mutations';
 import { getMemberRoles } from './queries';
 
 export const boatMutationHandlers = {
-  async 'boat.create'({ transaction, isNewScope }, { entityId: boatId, fields }) {
+  async 'boat.create'({ transaction, isNewScope, now }, { entityId: boatId, fields }) {
     // A re-sent create: the boat exists, or has been deleted.
     if (!isNewScope) return;
-    const { ownerId, ...columns } = fields;
+    const { ownerId, shares, ...columns } = fields;
+    if (shares) validateShares(shares);
     await transaction
       .insertInto('boats')
-      .values({ ...columns, id: boatId })
-      .execute();
-    await transaction
-      .insertInto('boatMembers')
-      .values({ boatId, userId: ownerId, role: 'owner' })
+      .values({ ...columns, id: boatId, shares: shares && JSON.stringify(shares) })
       .execute();
     await recordChange(transaction, { scopeId: boatId, entity: 'boat', entityId: boatId });
+    await addMember(transaction, {
+      boatId,
+      userId: ownerId,
+      role: 'owner',
+      invitationId: null,
+      joinedAt: now,
+    });
   },
 
   async 'boat.update'({ transaction }, { entityId: boatId, fields }) {
-    await transaction.updateTable('boats').set(fields).where('id', '=', boatId).execute();
+    const { shares, ...columns } = fields;
+    if (shares) validateShares(shares);
+    await transaction
+      .updateTable('boats')
+      .set({ ...columns, shares: shares && JSON.stringify(shares) })
+      .where('id', '=', boatId)
+      .execute();
     await recordChange(transaction, { scopeId: boatId, entity: 'boat', entityId: boatId });
   },
 
@@ -31,6 +44,7 @@ export const boatMutationHandlers = {
     const memberRoles = await getMemberRoles(transaction, boatId);
     const isAlreadyDeleted = memberRoles.size === 0;
     if (isAlreadyDeleted) return;
+    await enqueueDeletionNotices(context, boatId);
     // Sorted, because each call locks a user's scope.
     const memberIds = [...memberRoles.keys()].sort();
     for (const userId of memberIds) await endLinks(context, { userId, boatId });

@@ -3,22 +3,35 @@ import type { ServerServices } from '../../services';
 import type { FloatPlanMailKind, QueuedMail } from '../mail-queue/queued-mail';
 import { lockScope, recordChange } from '../sync/scopes';
 
-/** Flags the plan, so that the skipper's phones warn that no alert can be delivered. */
-export function flagRefusedContact(
+type PlanMail = QueuedMail<FloatPlanMailKind>;
+
+function setContactRefused(
   { database }: ServerServices,
-  { userId, payload }: QueuedMail<FloatPlanMailKind>,
+  { userId, payload }: PlanMail,
+  isContactRefused: boolean,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockScope(transaction, userId);
-    await transaction
+    const { numUpdatedRows } = await transaction
       .updateTable('shareLinks')
-      .set({ options: sql`options || '{"isContactRefused": true}'` })
+      .set({ options: sql`options || ${JSON.stringify({ isContactRefused })}::jsonb` })
       .where('id', '=', payload.linkId)
-      .execute();
+      .where(sql`(options @> '{"isContactRefused": true}')`, '!=', isContactRefused)
+      .executeTakeFirst();
+    if (numUpdatedRows === 0n) return;
     await recordChange(transaction, {
       scopeId: userId,
       entity: 'shareLink',
       entityId: payload.linkId,
     });
   });
+}
+
+/** Flags the plan, so that the skipper's phones warn that no alert can be delivered. */
+export function flagRefusedContact(services: ServerServices, mail: PlanMail): Promise<void> {
+  return setContactRefused(services, mail, true);
+}
+
+export function clearRefusedContact(services: ServerServices, mail: PlanMail): Promise<void> {
+  return setContactRefused(services, mail, false);
 }

@@ -251,3 +251,13 @@ test("a contact address that is refused is reported to the skipper's phones", as
   const link = await skipper.pullRecord(plan.entityId);
   expect(link.options.isContactRefused).toBe(true);
 });
+
+test('a mail that is accepted later clears the refusal', async () => {
+  contactEmail = 'restored@example.invalid';
+  const plan = await armPlan();
+
+  await runTasks('17:00', { mailer: { sendMail: async () => {} } });
+
+  const link = await skipper.pullRecord(plan.entityId);
+  expect(link.options.isContactRefused).toBe(false);
+});

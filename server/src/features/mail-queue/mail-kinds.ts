@@ -8,6 +8,7 @@ import {
   composeOverdueMail,
 } from '../float-plans/compose-mails';
 import { flagRefusedContact } from '../float-plans/refused-contact';
+import { composeNoticeMail } from '../members/notices';
 import { composeMonthlyMail, composeNightlyMail } from '../reports/compose-mails';
 import type { MailKind, QueuedMail } from './queued-mail';
 
@@ -28,7 +29,7 @@ type MailKinds = {
   };
 };
 
-const REPORT_RETRY_POLICY: RetryPolicy = {
+const DEFAULT_RETRY_POLICY: RetryPolicy = {
   maxRetriesAfterRejection: 3,
   firstDelayMs: 5 * MINUTE_MS,
   maxDelayMs: 30 * MINUTE_MS,
@@ -44,8 +45,9 @@ const FLOAT_PLAN_DELIVERY = {
 };
 
 export const mailKinds: MailKinds = {
-  nightlyReport: { composeMail: composeNightlyMail, retryPolicy: REPORT_RETRY_POLICY },
-  monthlyReport: { composeMail: composeMonthlyMail, retryPolicy: REPORT_RETRY_POLICY },
+  nightlyReport: { composeMail: composeNightlyMail, retryPolicy: DEFAULT_RETRY_POLICY },
+  monthlyReport: { composeMail: composeMonthlyMail, retryPolicy: DEFAULT_RETRY_POLICY },
+  memberNotice: { composeMail: composeNoticeMail, retryPolicy: DEFAULT_RETRY_POLICY },
   floatPlanDeparture: { composeMail: composeDepartureMail, ...FLOAT_PLAN_DELIVERY },
   floatPlanOverdue: { composeMail: composeOverdueMail, ...FLOAT_PLAN_DELIVERY },
   floatPlanExtension: { composeMail: composeExtensionMail, ...FLOAT_PLAN_DELIVERY },

@@ -1,3 +1,5 @@
+import type { MemberNotice } from '../members/mail/notice-mail';
+
 export type FloatPlanMailKind =
   'floatPlanDeparture' | 'floatPlanOverdue' | 'floatPlanExtension' | 'floatPlanAllClear';
 
@@ -5,6 +7,7 @@ export type FloatPlanMailKind =
 interface MailPayloads extends Record<FloatPlanMailKind, { linkId: string; dueAt: number }> {
   nightlyReport: { date: string };
   monthlyReport: { month: string };
+  memberNotice: MemberNotice;
 }
 
 export type MailKind = keyof MailPayloads;

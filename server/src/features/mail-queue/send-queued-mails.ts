@@ -72,7 +72,8 @@ async function sendQueuedMail<Kind extends MailKind>(
   queuedMail: QueuedMail<Kind>,
 ): Promise<void> {
   const { database, mailer, settings } = services;
-  const mail = await mailKinds[queuedMail.kind].composeMail(services, queuedMail);
+  const { composeMail, onSent } = mailKinds[queuedMail.kind];
+  const mail = await composeMail(services, queuedMail);
   if (mail === null) {
     await database.deleteFrom('queuedMails').where('id', '=', queuedMail.id).execute();
     return;
@@ -80,6 +81,10 @@ async function sendQueuedMail<Kind extends MailKind>(
   const messageId = `<${queuedMail.id}@${new URL(settings.publicUrl).hostname}>`;
   await mailer.sendMail({ ...mail, messageId });
   await releaseLease(services, queuedMail, { status: 'sent' });
+  // Only logged, because a rejection would queue the mail again.
+  await onSent?.(services, queuedMail).catch((err: unknown) =>
+    services.logger.error({ err, mailId: queuedMail.id }, 'onSent failed'),
+  );
 }
 
 async function drainQueue(services: ServerServices, signal?: AbortSignal): Promise<void> {

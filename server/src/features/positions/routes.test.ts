@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@boat-logging/core/time/durations';
 import { decodeOutline } from '@boat-logging/core/track/outline';
 import { runConcurrently } from '../../../test/api-client';
@@ -19,7 +19,8 @@ const getStoredPositions = () =>
   database.selectFrom('positions').selectAll().where('userId', '=', skipper.userId).execute();
 
 async function getStoredLatitudes() {
-  return (await getTrailPoints(database, skipper.userId, 0, clock.now())).map(({ lat }) => lat);
+  const link = { userId: skipper.userId, boatId: skipper.boat.entityId, createdAt: 0 };
+  return (await getTrailPoints(database, link, clock.now())).map(({ lat }) => lat);
 }
 
 async function publishEachMinute(...latitudes) {
@@ -103,4 +104,48 @@ test('the position and the trail are deleted after the last link expires', async
   await purgePositions(server.services);
   expect(await getStoredPositions()).toEqual([]);
   expect(await getStoredLatitudes()).toEqual([]);
+});
+
+test("each of a user's boats has its own position and trail", async () => {
+  const boatId = (await skipper.createBoat()).entityId;
+  const yachtLink = await skipper.createLink();
+  const kayakLink = await skipper.createLink(undefined, { boatId });
+  for (const lat of [50, 51]) {
+    await skipper.publishPosition({ boatId, lat: lat - 10 });
+    await publishEachMinute(lat);
+  }
+  const getTrail = async (link) => decodeOutline((await getView(link)).trail)[0].coordinates;
+  expect(await getTrail(yachtLink)).toMatchObject([{ lat: 50 }, { lat: 51 }]);
+  expect(await getTrail(kayakLink)).toMatchObject([{ lat: 40 }, { lat: 41 }]);
+});
+
+test('the position of a boat without a link is not stored', async () => {
+  await skipper.createLink();
+  await skipper.publishPosition({ boatId: (await skipper.createBoat()).entityId });
+  expect(await getStoredPositions()).toEqual([]);
+});
+
+describe('with a phone clock that is 10 min slow', () => {
+  const getPhoneTime = () => clock.now() - 10 * MINUTE_MS;
+  const createLink = () => skipper.createLink(undefined, { createdAt: getPhoneTime() });
+  const publishFix = (ageMs) =>
+    skipper.publishPosition({ updatedAt: getPhoneTime() - ageMs, sentAt: getPhoneTime() });
+
+  test("a fix is dated by the server's clock and keeps its age", async () => {
+    const link = await createLink();
+    clock.advance(MINUTE_MS);
+    await publishFix(SECOND_MS);
+    expect(await getView(link)).toMatchObject({
+      status: 'moving',
+      updatedAt: clock.now() - SECOND_MS,
+    });
+  });
+
+  test('a fix from before the link is not shown', async () => {
+    await createLink();
+    clock.advance(MINUTE_MS);
+    const link = await createLink();
+    await publishFix(SECOND_MS);
+    expect((await getView(link)).status).toBe('waiting');
+  });
 });

@@ -1,7 +1,16 @@
 import { positionRoutes } from '@boat-logging/core/positions/routes';
+import { SECOND_MS } from '@boat-logging/core/time/durations';
 import type { RegisterRoute } from '../../http/register-route';
 import type { ServerServices } from '../../services';
 import { storePosition } from './store-position';
+
+/** A shorter lag is attributed to the network, not to the phone's clock. */
+const MIN_CLOCK_LAG_MS = 30 * SECOND_MS;
+
+function getClockLagMs(sentAt: number, receivedAt: number): number {
+  const lagMs = receivedAt - sentAt;
+  return lagMs >= MIN_CLOCK_LAG_MS ? lagMs : 0;
+}
 
 export function registerPositionRoutes(
   registerRoute: RegisterRoute,
@@ -9,9 +18,11 @@ export function registerPositionRoutes(
 ): void {
   registerRoute(positionRoutes.publishPosition, async ({ userId, body }) => {
     const receivedAt = clock.now();
+    const { sentAt = receivedAt, ...fix } = body;
     // A fix dated in the future would make every later one look late.
-    const updatedAt = Math.min(body.updatedAt, receivedAt);
-    await storePosition(database, { ...body, userId, updatedAt, receivedAt });
+    const reportedAt = Math.min(fix.updatedAt, receivedAt);
+    const updatedAt = Math.min(reportedAt + getClockLagMs(sentAt, receivedAt), receivedAt);
+    await storePosition(database, { ...fix, userId, updatedAt, reportedAt, receivedAt });
     return {};
   });
 }

@@ -7,6 +7,7 @@ import type { Mail } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
 import { getUserRow } from '../accounts/users';
 import { loadBoats, selectMemberBoatIds } from '../boats/queries';
+import { selectCosts } from '../costs/queries';
 import { selectLogEntries } from '../log-entries/queries';
 import type { QueuedMail } from '../mail-queue/queued-mail';
 import { selectTrips } from '../trips/queries';
@@ -16,12 +17,12 @@ import { renderNightlyMail } from './mail/nightly-mail';
 import { shouldMailTrip } from './nightly-schedule';
 import { getUnsubscribeUrl } from './unsubscribe-token';
 
-function loadTripBoats(database: Database, trips: Trip[]) {
-  return loadBoats(database, [...new Set(trips.map((trip) => trip.boatId))]);
+function loadRecordBoats(database: Database, records: { boatId: string }[]) {
+  return loadBoats(database, [...new Set(records.map((record) => record.boatId))]);
 }
 
 async function loadTripLogs(database: Database, trips: Trip[]) {
-  const boats = await loadTripBoats(database, trips);
+  const boats = await loadRecordBoats(database, trips);
   const recordingIds = trips.flatMap((trip) => trip.ranges.map((range) => range.recordingId));
   const entries = await selectLogEntries(database)
     .where('recordingId', '=', matchAnyId(recordingIds))
@@ -70,8 +71,12 @@ export async function composeMonthlyMail(
     .execute();
   if (trips.length === 0) return null;
 
-  const boats = await loadTripBoats(database, trips);
-  const report = buildMonthReport({ month, timeZone, trips, boats });
+  const costs = await selectCosts(database)
+    .where('boatId', 'in', selectMemberBoatIds(database, userId))
+    .where('date', 'like', `${month}-%`)
+    .execute();
+  const boats = await loadRecordBoats(database, [...trips, ...costs]);
+  const report = buildMonthReport({ month, timeZone, trips, costs, boats });
   const unsubscribeUrl = getUnsubscribeUrl(services, userId);
   const content = await renderMonthlyMail({ report, units, unsubscribeUrl });
   return { ...content, to: email, unsubscribeUrl };

@@ -7,10 +7,28 @@ import { enqueueMail } from '../mail-queue/enqueue-mail';
 import type { QueuedMail } from '../mail-queue/queued-mail';
 import { getMonthlyDueAt, SYNC_DELAY_MS } from './due-times';
 
-/** The months in which `trip` starts or ends in any time zone, since a user's zone can change. */
-function getCandidateMonths({ startedAt, endedAt }: Trip): Set<string> {
+/** The months in which a period starts or ends in any time zone, since a user's zone can change. */
+function getCandidateMonths({
+  startedAt,
+  endedAt,
+}: Pick<Trip, 'startedAt' | 'endedAt'>): Set<string> {
   const times = [startedAt, endedAt].flatMap((t) => [t - DAY_MS, t + DAY_MS]);
   return new Set(times.map((t) => getLocalMonth(t, 'UTC')));
+}
+
+async function enqueueMonthlyMail(
+  transaction: DatabaseTransaction,
+  userId: string,
+  month: string,
+  dueAt: number,
+): Promise<void> {
+  await enqueueMail(transaction, {
+    userId,
+    kind: 'monthlyReport',
+    payload: { month },
+    idempotencyKey: month,
+    dueAt,
+  });
 }
 
 /**
@@ -27,19 +45,26 @@ export async function scheduleMonthlyMails(
     .innerJoin('users', 'users.id', 'boatMembers.userId')
     .select(['userId', 'timezone'])
     .where('boatId', '=', trip.boatId)
+    .where('leftAt', 'is', null)
     .orderBy('userId')
     .execute();
   for (const { userId, timezone } of members) {
     for (const month of getCandidateMonths(trip)) {
       const dueAt = Math.max(getMonthlyDueAt(month, timezone), now + SYNC_DELAY_MS);
-      await enqueueMail(transaction, {
-        userId,
-        kind: 'monthlyReport',
-        payload: { month },
-        idempotencyKey: month,
-        dueAt,
-      });
+      await enqueueMonthlyMail(transaction, userId, month, dueAt);
     }
+  }
+}
+
+/** Queues the report of the month in which `user` joins a boat, whose trips may all be earlier. */
+export async function scheduleJoiningMonthMail(
+  transaction: DatabaseTransaction,
+  user: UserRow,
+  now: number,
+): Promise<void> {
+  for (const month of getCandidateMonths({ startedAt: now, endedAt: now })) {
+    const dueAt = getMonthlyDueAt(month, user.timezone);
+    if (dueAt > now) await enqueueMonthlyMail(transaction, user.id, month, dueAt);
   }
 }
 

@@ -1,3 +1,6 @@
+import type { UnitSystem } from '@boat-logging/core/accounts/user';
+import { formatBearing } from '@boat-logging/core/format/coordinates';
+import { formatDistance, joinMeasurement } from '@boat-logging/core/format/units';
 import { getBearingDeg, getDistanceNm, type Coordinates } from '@boat-logging/core/geo/coordinates';
 import { loadGazetteer } from '@boat-logging/core/places/gazetteer';
 import type { ShareView } from '@boat-logging/core/sharing/share-view';
@@ -17,4 +20,13 @@ export async function findNearestPlace(position: Coordinates): Promise<ShareView
     };
   }
   return undefined;
+}
+
+export function describeNearestPlace(
+  place: ShareView['nearestPlace'],
+  units: UnitSystem,
+): string | null {
+  if (!place) return null;
+  const distance = joinMeasurement(formatDistance(place.distanceNm, units));
+  return `${distance}, bearing ${formatBearing(place.bearingDeg)} from ${place.name}`;
 }

@@ -4,12 +4,12 @@ import type { Position } from '@boat-logging/core/positions/position';
 import type { ShareLink } from '@boat-logging/core/sharing/share-link';
 import type { ShareView } from '@boat-logging/core/sharing/share-view';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import { STILL_SPEED_KN } from '@boat-logging/core/track/kinematics';
 import { encodeOutline } from '@boat-logging/core/track/outline';
 import type { Database } from '../../database/connect';
 import { getTrailPoints } from '../positions/trail';
 import { findNearestPlace } from './nearest-place';
 
-const MIN_MOVING_SOG_KN = 0.5;
 /** Between consecutive positions. GPS noise and a swing at anchor stay below it. */
 const MIN_MOVING_DISTANCE_M = 50;
 
@@ -29,12 +29,12 @@ async function summarizePosition({
   position,
 }: SummaryInput): Promise<PositionSummary> {
   const { updatedAt, ...fix } = position;
-  const earlierPoints = await getTrailPoints(database, link.userId, link.createdAt, updatedAt);
+  const earlierPoints = await getTrailPoints(database, link, updatedAt);
   const displacementM = getDistanceM(earlierPoints.at(-1) ?? fix, fix);
   const points = [...earlierPoints, { ...fix, t: updatedAt }];
   return {
     isMoving:
-      fix.sogKn === null ? displacementM >= MIN_MOVING_DISTANCE_M : fix.sogKn >= MIN_MOVING_SOG_KN,
+      fix.sogKn === null ? displacementM >= MIN_MOVING_DISTANCE_M : fix.sogKn >= STILL_SPEED_KN,
     trail: encodeOutline(
       points.map((point) => ({ ...point, sogKn: null, cogDeg: null, accuracyM: null })),
     ),

@@ -33,7 +33,8 @@ function selectLinkDetails(database: Database) {
           .selectFrom('positions')
           .select(['lat', 'lon', 'sogKn', 'cogDeg', 'updatedAt'])
           .whereRef('positions.userId', '=', 'link.userId')
-          .whereRef('updatedAt', '>=', 'link.createdAt'),
+          .whereRef('positions.boatId', '=', 'link.boatId')
+          .whereRef('reportedAt', '>=', 'link.createdAt'),
       ).as('position'),
     ]);
 }
@@ -72,7 +73,7 @@ export async function findActiveLink(
 export function selectLiveLinks(database: Database, now: number) {
   return database
     .selectFrom('shareLinks')
-    .select(['userId', 'createdAt'])
+    .select(['userId', 'boatId', 'createdAt'])
     .where('endedAt', 'is', null)
     .where((eb) => eb('expiresAt', 'is', null).or('expiresAt', '>', now))
     .where(sql`options->>'kind'`, '!=', 'trip');

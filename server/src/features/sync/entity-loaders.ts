@@ -2,7 +2,9 @@ import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
 import type { Database } from '../../database/connect';
 import { loadUsers } from '../accounts/users';
 import { loadBoats } from '../boats/queries';
+import { loadCosts } from '../costs/queries';
 import { loadLogEntries } from '../log-entries/queries';
+import { loadInvitations, loadMembers } from '../members/queries';
 import { loadShareLinks } from '../sharing/queries';
 import { loadTrips } from '../trips/queries';
 
@@ -17,4 +19,7 @@ export const entityLoaders: EntityLoaders = {
   trip: loadTrips,
   logEntry: loadLogEntries,
   shareLink: loadShareLinks,
+  member: loadMembers,
+  invitation: loadInvitations,
+  cost: loadCosts,
 };

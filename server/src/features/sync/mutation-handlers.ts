@@ -2,6 +2,7 @@ import type { Mutation, MutationName } from '@boat-logging/core/sync/mutations';
 import type { DatabaseTransaction } from '../../database/connect';
 import { userMutationHandlers } from '../accounts/mutations';
 import { boatMutationHandlers } from '../boats/mutations';
+import { costMutationHandlers } from '../costs/mutations';
 import { logEntryMutationHandlers } from '../log-entries/mutations';
 import { shareLinkMutationHandlers } from '../sharing/mutations';
 import { recordingMutationHandlers } from '../track/mutations';
@@ -29,6 +30,7 @@ const mutationHandlers: MutationHandlers = {
   ...tripMutationHandlers,
   ...logEntryMutationHandlers,
   ...shareLinkMutationHandlers,
+  ...costMutationHandlers,
 };
 
 export function applyMutation<Name extends MutationName>(

@@ -1,6 +1,6 @@
 import type { RouteResponse } from '@boat-logging/core/api/route';
 import type { Change, syncRoutes } from '@boat-logging/core/sync/routes';
-import { getReadableScopes, getRemovedScopeIds } from '../../access/access';
+import { getReadableScopes, getRemovedScopeIds } from '../../access/scope-access';
 import type { Database } from '../../database/connect';
 import type { ChangeRow } from '../../database/tables';
 import type { RouteRequest } from '../../http/register-route';
@@ -20,7 +20,7 @@ async function loadChanges(snapshot: Database, rows: ChangeRow[]): Promise<Chang
   for (const entity of new Set(liveRows.map((row) => row.entity))) {
     const ids = liveRows.filter((row) => row.entity === entity).map((row) => row.entityId);
     for (const record of await entityLoaders[entity](snapshot, ids)) {
-      records.set(`${entity}:${record.id}`, record);
+      records.set(`${entity}:${record.id}`, { ...record });
     }
   }
   return rows.map(({ entity, entityId }) => ({

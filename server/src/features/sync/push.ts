@@ -2,7 +2,7 @@ import type { ErrorBody } from '@boat-logging/core/api/route';
 import { mutations, type Mutation } from '@boat-logging/core/sync/mutations';
 import type { OutboxEntry, PushOutcome } from '@boat-logging/core/sync/routes';
 import { canMutate } from '../../access/access';
-import type { Database } from '../../database/connect';
+import type { Database, DatabaseTransaction } from '../../database/connect';
 import {
   createFieldError,
   createForbiddenError,
@@ -11,6 +11,7 @@ import {
 } from '../../http/request-error';
 import { compileJsonValidator } from '../../http/validation';
 import type { ServerServices } from '../../services';
+import { lockMemberBoats, lockMemberships } from '../members/member-locks';
 import { applyMutation } from './mutation-handlers';
 import { lockScope } from './scopes';
 
@@ -56,6 +57,17 @@ async function getStoredOutcome(
   return error ? { id: entryId, status: 'rejected', error } : { id: entryId, status: 'applied' };
 }
 
+/** Locks the entry's scope, after the locks that its handler needs and that must precede it. */
+async function lockEntryScopes(
+  transaction: DatabaseTransaction,
+  userId: string,
+  { name, scopeId, fields }: OutboxEntry,
+): Promise<{ isNewScope: boolean }> {
+  if (name === 'boat.create') await lockMemberships(transaction, userId);
+  if (name === 'user.update' && 'displayName' in fields) await lockMemberBoats(transaction, userId);
+  return lockScope(transaction, scopeId);
+}
+
 /** The outcome and the change commit together, which makes a push exactly-once. */
 function applyEntry(
   { database, clock }: ServerServices,
@@ -63,7 +75,7 @@ function applyEntry(
   entry: OutboxEntry,
 ): Promise<PushOutcome> {
   return database.transaction().execute(async (transaction) => {
-    const { isNewScope } = await lockScope(transaction, entry.scopeId);
+    const { isNewScope } = await lockEntryScopes(transaction, userId, entry);
     const isNewEntry = await insertOutcome(transaction, { userId, entryId: entry.id, error: null });
     if (!isNewEntry) return getStoredOutcome(transaction, userId, entry.id);
 

@@ -6,6 +6,8 @@ type ChangeKey = Pick<ChangeRow, 'scopeId' | 'entity' | 'entityId'>;
 /**
  * Locks the scope until the transaction ends, creating it if needed. Writers of a scope therefore
  * commit in version order, and a cursor never passes a change that is still uncommitted.
+ *
+ * To prevent deadlocks, a transaction locks boat scopes before user scopes, each kind in id order.
  */
 export async function lockScope(
   transaction: DatabaseTransaction,
@@ -64,6 +66,19 @@ export async function hasRecordedChange(
   return change !== undefined;
 }
 
+/** Makes the next pull by each of `userIds` report the scope as removed. */
+export async function recordScopeRemoval(
+  transaction: DatabaseTransaction,
+  scopeId: string,
+  userIds: string[],
+): Promise<void> {
+  await transaction
+    .insertInto('scopeRemovals')
+    .values(userIds.map((userId) => ({ userId, scopeId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 /** Reports the scope as removed to `userIds`. Its row remains, so that its id is never reused. */
 export async function closeScope(
   transaction: DatabaseTransaction,
@@ -71,9 +86,5 @@ export async function closeScope(
   userIds: string[],
 ): Promise<void> {
   await transaction.deleteFrom('changes').where('scopeId', '=', scopeId).execute();
-  await transaction
-    .insertInto('scopeRemovals')
-    .values(userIds.map((userId) => ({ userId, scopeId })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await recordScopeRemoval(transaction, scopeId, userIds);
 }

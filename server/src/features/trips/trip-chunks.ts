@@ -1,6 +1,6 @@
 import { decodeChunk, encodeChunk } from '@boat-logging/core/track/chunk-codec';
 import type { Chunk, RecordingRange } from '@boat-logging/core/trips/trip';
-import { getTrackAccess } from '../../access/access';
+import { getTrackAccess } from '../../access/track-access';
 import type { Database } from '../../database/connect';
 import type { ChunkRow } from '../../database/tables';
 import { createNotFoundError } from '../../http/request-error';

@@ -1,7 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { formatBearing, formatCoordinates } from '@boat-logging/core/format/coordinates';
 import { formatCount } from '@boat-logging/core/format/count';
-import { formatDistance, formatSpeed, joinMeasurement } from '@boat-logging/core/format/units';
+import { formatSpeed, joinMeasurement } from '@boat-logging/core/format/units';
 import type { Coordinates } from '@boat-logging/core/geo/coordinates';
 import type { TileSource } from '@boat-logging/core/sharing/map-scene';
 import type { ShareView } from '@boat-logging/core/sharing/share-view';
@@ -11,6 +11,7 @@ import {
   describeWeatherSource,
   formatWind,
 } from '@boat-logging/core/weather/weather-labels';
+import { describeNearestPlace } from '../sharing/nearest-place';
 import { buildScene } from './build-scene';
 import {
   formatAge,
@@ -51,12 +52,6 @@ function getReadouts(view: ShareView): Readout[] {
   return readouts;
 }
 
-function describeNearestPlace({ nearestPlace, units }: ShareView): string | null {
-  if (!nearestPlace) return null;
-  const distance = joinMeasurement(formatDistance(nearestPlace.distanceNm, units));
-  return `${distance}, bearing ${formatBearing(nearestPlace.bearingDeg)} from ${nearestPlace.name}`;
-}
-
 function renderPosition(view: ShareView): SafeHtml | null {
   const position = getPosition(view);
   if (!position || view.updatedAt === undefined) return null;
@@ -64,7 +59,7 @@ function renderPosition(view: ShareView): SafeHtml | null {
   return renderRow(
     view.status === 'noSignal' ? 'Last known position' : 'Position',
     html`<strong>${formatCoordinates(position)}</strong>
-      <p>${describeNearestPlace(view)}</p>
+      <p>${describeNearestPlace(view.nearestPlace, view.units)}</p>
       <p>Last update ${age} at ${formatShareTime(view.updatedAt, view)}</p>`,
   );
 }

@@ -1,11 +1,7 @@
-import { formatDate, formatDuration, formatTime } from '@boat-logging/core/format/time';
+import { formatDate, formatDuration, formatZonedTime } from '@boat-logging/core/format/time';
 import type { ShareView } from '@boat-logging/core/sharing/share-view';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
-import {
-  getLocalDate,
-  getTimeZoneLabel,
-  getZonedDateTime,
-} from '@boat-logging/core/time/time-zone';
+import { getLocalDate } from '@boat-logging/core/time/time-zone';
 import type { Status } from './page-parts';
 
 const BOAT_STATUSES: Record<ShareView['status'], Status> = {
@@ -32,7 +28,7 @@ const BOAT_STATUSES: Record<ShareView['status'], Status> = {
 
 /** "14:05 BST" in the skipper's time zone, followed by its date unless that is today. */
 export function formatShareTime(t: number, { now, timezone }: ShareView): string {
-  const time = `${formatTime(t, timezone)} ${getTimeZoneLabel(getZonedDateTime(t, timezone))}`;
+  const time = formatZonedTime(t, timezone);
   const date = getLocalDate(t, timezone);
   return date === getLocalDate(now, timezone) ? time : `${time} on ${formatDate(date)}`;
 }

@@ -3,7 +3,7 @@ import { loadGazetteer } from '@boat-logging/core/places/gazetteer';
 import type { SharedTrip } from '@boat-logging/core/sharing/shared-trip';
 import { CHART_FONT_SIZE, estimateTextWidth } from '@boat-logging/core/chart/label';
 import { renderChartSvg } from '../../images/chart-svg';
-import { renderPng } from '../../images/render-png';
+import { removeUndrawableCharacters, renderPng } from '../../images/render-png';
 import { COLORS } from '../../mail/mail-theme';
 import type { Readout } from './page-parts';
 import { getTripReadouts, type TripView } from './trip-view';
@@ -18,12 +18,9 @@ const CELL_HEIGHT = 58;
 const READOUTS_TOP = HEIGHT - 2 * CELL_HEIGHT;
 const DISPLAY_FONT = html`font-family="Barlow Semi Condensed" font-weight="600"`;
 
-/** XML forbids control characters, and the bundled fonts have no emoji. */
-const UNDRAWABLE_PATTERN = /[\p{C}\p{Extended_Pictographic}\p{Emoji_Presentation}]/gu;
-
 /** Reduces the font size until the text fits between the margins. */
 function renderFittedText(text: string, y: number, maxFontSize: number): SafeHtml {
-  const drawableText = text.replace(UNDRAWABLE_PATTERN, '');
+  const drawableText = removeUndrawableCharacters(text);
   const fittedSize = (CHART_FONT_SIZE * (WIDTH - 2 * MARGIN)) / estimateTextWidth(drawableText);
   const fontSize = Math.min(maxFontSize, fittedSize);
   return html`<text x="${MARGIN}" y="${y}" font-size="${fontSize}">${drawableText}</text>`;

@@ -34,7 +34,7 @@ export interface TripView {
   sharedTrip: SharedTrip | null;
 }
 
-interface TripShare {
+interface TripSelection {
   userId: string;
   tripId: string;
   isWholeTrack: boolean;
@@ -91,7 +91,7 @@ const sharedTrips = new LRUCache<string, Pick<TripView, 'sharedTrip'>, SharedTri
 /** Null unless the trip exists and `userId` is its author. */
 export async function loadTripView(
   services: ServerServices,
-  { userId, tripId, isWholeTrack }: TripShare,
+  { userId, tripId, isWholeTrack }: TripSelection,
 ): Promise<TripView | null> {
   const { database } = services;
   const [trip] = await loadTrips(database, [tripId]);

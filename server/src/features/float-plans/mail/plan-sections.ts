@@ -1,13 +1,9 @@
 import { describeBoat } from '@boat-logging/core/boats/boat-labels';
 import { formatBearing, formatCoordinates } from '@boat-logging/core/format/coordinates';
-import { formatDate, formatTime } from '@boat-logging/core/format/time';
-import { formatDistance, formatSpeed, joinMeasurement } from '@boat-logging/core/format/units';
+import { formatDate, formatZonedTime } from '@boat-logging/core/format/time';
+import { formatSpeed, joinMeasurement } from '@boat-logging/core/format/units';
 import type { Position } from '@boat-logging/core/positions/position';
-import {
-  getLocalDate,
-  getTimeZoneLabel,
-  getZonedDateTime,
-} from '@boat-logging/core/time/time-zone';
+import { getLocalDate } from '@boat-logging/core/time/time-zone';
 import {
   createFootnote,
   createHeading,
@@ -15,7 +11,7 @@ import {
   type MailBlock,
 } from '../../../mail/mail-blocks';
 import { createDetails } from '../../../mail/table-blocks';
-import { findNearestPlace } from '../../sharing/nearest-place';
+import { describeNearestPlace, findNearestPlace } from '../../sharing/nearest-place';
 import type { LinkDetails } from '../../sharing/queries';
 import { getFloatPlan } from '../float-plan';
 
@@ -25,8 +21,7 @@ export function getSkipperLabel({ skipperName, skipperEmail }: LinkDetails): str
 
 /** "16:00 BST, Sat 5 Jun 2027". The contact may be in another time zone, or read it days later. */
 export function formatPlanTime(t: number, { timezone }: LinkDetails): string {
-  const zoneLabel = getTimeZoneLabel(getZonedDateTime(t, timezone));
-  return `${formatTime(t, timezone)} ${zoneLabel}, ${formatDate(getLocalDate(t, timezone))}`;
+  return `${formatZonedTime(t, timezone)}, ${formatDate(getLocalDate(t, timezone))}`;
 }
 
 function createDetailsWithValues(valuesByLabel: Record<string, string | null>): MailBlock {
@@ -50,14 +45,6 @@ export function createPlanSection(link: LinkDetails): MailBlock[] {
   ];
 }
 
-/** In nautical miles whatever the skipper's units, because it is read out to a coastguard. */
-async function describeNearestPlace(position: Position): Promise<string | null> {
-  const place = await findNearestPlace(position);
-  if (!place) return null;
-  const distance = joinMeasurement(formatDistance(place.distanceNm, 'nautical'));
-  return `${distance}, ${formatBearing(place.bearingDeg)} from ${place.name}`;
-}
-
 export async function createLastFixSection(link: LinkDetails): Promise<MailBlock[]> {
   const { position } = link;
   const heading = createHeading('Last known position');
@@ -70,7 +57,8 @@ export async function createLastFixSection(link: LinkDetails): Promise<MailBlock
     createDetailsWithValues({
       Position: formatCoordinates(position),
       Time: formatPlanTime(position.updatedAt, link),
-      Near: await describeNearestPlace(position),
+      // In nautical miles whatever the skipper's units, because it is read out to a coastguard.
+      Near: describeNearestPlace(await findNearestPlace(position), 'nautical'),
       Course: cogDeg === null ? null : formatBearing(cogDeg),
       Speed: hasSpeed ? joinMeasurement(formatSpeed(sogKn, 'nautical')) : null,
     }),

@@ -8,6 +8,7 @@ import { formatTripDate, getTripTitle } from '@boat-logging/core/trips/trip-labe
 import { createFootnote, createHeading, type MailBlock } from '../../../mail/mail-blocks';
 import { renderMail, type MailContent } from '../../../mail/mail-layout';
 import { createBarChart, createList, createReadouts } from '../../../mail/table-blocks';
+import { createSpendingSections } from './spending-sections';
 import { createTripChart } from './trip-chart';
 import { createUnsubscribeFooter } from './unsubscribe-footer';
 
@@ -95,6 +96,7 @@ export async function renderMonthlyMail(options: MonthlyMailOptions): Promise<Ma
     sections: [
       [createTotals(report.totals, units)],
       [createHeading('Boats'), createBoatList(report, units)],
+      ...createSpendingSections(report),
       [createHeading('Hours per day'), createDayChart(report)],
       ...(await createLongestTripSections(report, units)),
     ],

@@ -2,14 +2,15 @@ import type { UnitSystem } from '@boat-logging/core/accounts/user';
 import type { BoatDetails } from '@boat-logging/core/boats/boat';
 import { BOAT_TYPE_LABELS } from '@boat-logging/core/boats/boat-labels';
 import { formatCount } from '@boat-logging/core/format/count';
-import { formatDate, formatDuration, formatTime } from '@boat-logging/core/format/time';
+import {
+  formatDate,
+  formatDuration,
+  formatTime,
+  formatZonedTime,
+} from '@boat-logging/core/format/time';
 import { formatDistance, formatSpeed } from '@boat-logging/core/format/units';
 import type { LogEntry, WeatherObservation } from '@boat-logging/core/log-entries/log-entry';
-import {
-  getLocalDate,
-  getTimeZoneLabel,
-  getZonedDateTime,
-} from '@boat-logging/core/time/time-zone';
+import { getLocalDate } from '@boat-logging/core/time/time-zone';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { getTripEndpoints, getTripTitle } from '@boat-logging/core/trips/trip-labels';
 import { summarizeWeather } from '@boat-logging/core/weather/weather-labels';
@@ -30,7 +31,7 @@ export function getObservations(entries: LogEntry[]): WeatherObservation[] {
 
 /** "14:05 BST", followed by its date unless that is `mailDate`. */
 function formatTripTime(t: number, timeZone: string, mailDate: string): string {
-  const time = `${formatTime(t, timeZone)} ${getTimeZoneLabel(getZonedDateTime(t, timeZone))}`;
+  const time = formatZonedTime(t, timeZone);
   const date = getLocalDate(t, timeZone);
   return date === mailDate ? time : `${time}, ${formatDate(date)}`;
 }

@@ -1,0 +1,57 @@
+import type { Invitation, Member } from '@boat-logging/core/members/member';
+import type { ReceivedInvitation } from '@boat-logging/core/members/routes';
+import type { Database } from '../../database/connect';
+
+function selectMembers(database: Database) {
+  return database
+    .selectFrom('boatMembers')
+    .innerJoin('users', 'users.id', 'boatMembers.userId')
+    .select(['boatMembers.id', 'boatId', 'userId', 'displayName', 'joinedAt', 'leftAt']);
+}
+
+export function loadMembers(database: Database, ids: string[]): Promise<Member[]> {
+  return selectMembers(database).where('boatMembers.id', 'in', ids).execute();
+}
+
+/** Present and former members, in joining order. */
+export function getBoatMembers(database: Database, boatId: string): Promise<Member[]> {
+  return selectMembers(database).where('boatId', '=', boatId).orderBy('joinedAt').execute();
+}
+
+/** The user's present and former memberships, in the lock order of their boats. */
+export function getMemberships(database: Database, userId: string) {
+  return database
+    .selectFrom('boatMembers')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('boatId')
+    .execute();
+}
+
+function selectInvitations(database: Database) {
+  return database.selectFrom('invitations').select(['id', 'boatId', 'email', 'createdAt']);
+}
+
+export function loadInvitations(database: Database, ids: string[]): Promise<Invitation[]> {
+  return selectInvitations(database).where('id', 'in', ids).execute();
+}
+
+export function findInvitation(database: Database, id: string): Promise<Invitation | undefined> {
+  return selectInvitations(database).where('id', '=', id).executeTakeFirst();
+}
+
+export function getReceivedInvitations(
+  database: Database,
+  userId: string,
+): Promise<ReceivedInvitation[]> {
+  return database
+    .selectFrom('invitations')
+    .innerJoin('users as invitee', 'invitee.email', 'invitations.email')
+    .innerJoin('users as inviter', 'inviter.id', 'invitations.inviterId')
+    .innerJoin('boats', 'boats.id', 'invitations.boatId')
+    .select(['invitations.id', 'boats.name as boatName', 'boats.type as boatType'])
+    .select('inviter.displayName as inviterName')
+    .where('invitee.id', '=', userId)
+    .orderBy('invitations.createdAt')
+    .execute();
+}

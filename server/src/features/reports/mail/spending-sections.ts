@@ -1,0 +1,26 @@
+import { capitalize } from 'es-toolkit/string';
+import { formatMoney } from '@boat-logging/core/costs/money';
+import type { MonthReport } from '@boat-logging/core/reports/month-report';
+import type { Spending } from '@boat-logging/core/reports/spending';
+import { createHeading, type MailBlock } from '../../../mail/mail-blocks';
+import { createList } from '../../../mail/table-blocks';
+
+function describeSpending({ currency, categories, costPerHour }: Spending): string {
+  const lines = categories.map(
+    ({ category, amount }) => `${capitalize(category)} ${formatMoney({ amount, currency })}`,
+  );
+  if (costPerHour !== null) {
+    lines.push(`${formatMoney({ amount: costPerHour, currency })} per hour under way`);
+  }
+  return lines.join('\n');
+}
+
+/** One section, or none for a month without spending. */
+export function createSpendingSections({ spending }: MonthReport): MailBlock[][] {
+  if (spending.length === 0) return [];
+  const items = spending.map((entry) => ({
+    label: `${entry.boat.name} · ${formatMoney({ amount: entry.total, currency: entry.currency })}`,
+    value: describeSpending(entry),
+  }));
+  return [[createHeading('Spending'), createList(items)]];
+}
