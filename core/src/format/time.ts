@@ -35,6 +35,11 @@ export function formatTime(t: number, timeZone: string): string {
   return getZonedDateTime(t, timeZone).toFormat(TIME_FORMAT);
 }
 
+/** "14:05 BST". */
+export function formatZonedTime(t: number, timeZone: string): string {
+  return `${formatTime(t, timeZone)} ${getTimeZoneLabel(getZonedDateTime(t, timeZone))}`;
+}
+
 /** Both times carry their zone label when the UTC offset changes between `from` and `to`. */
 export function formatTimeRange(
   from: number,

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../time/durations';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import type { ShareLink } from './share-link';
 
 /** Null for a link that lasts until it is ended. */
@@ -14,6 +14,11 @@ export function isLinkActive(
   now: number,
 ): boolean {
   return link.endedAt === null && now < (getExpiryTime(link) ?? Infinity);
+}
+
+/** When the contact of a float plan is alerted. */
+export function getAlertTime(dueAt: number, graceMinutes: number): number {
+  return dueAt + graceMinutes * MINUTE_MS;
 }
 
 export function getWatchUrl(serverUrl: string, token: string): string {

@@ -35,7 +35,7 @@ const FloatPlan = StrictObject({
 });
 
 /** A finished trip. It never shows the live position. */
-const TripShare = StrictObject({
+const FinishedTripShare = StrictObject({
   kind: Type.Literal('trip'),
   tripId: Uuid,
   isWholeTrack: Type.Boolean(),
@@ -52,6 +52,6 @@ export const ShareLink = StrictObject({
   dueAt: Nullable(Timestamp),
   /** When the link was revoked, its trip ended, or the skipper checked in. It is never cleared. */
   endedAt: Nullable(Timestamp),
-  options: Type.Union([TimedShare, UntilTripEndShare, FloatPlan, TripShare]),
+  options: Type.Union([TimedShare, UntilTripEndShare, FloatPlan, FinishedTripShare]),
 });
 export type ShareLink = Static<typeof ShareLink>;

@@ -134,8 +134,14 @@ export interface ShareLinkRow extends ShareLink {
   boatSnapshot: BoatDetails;
 }
 
-interface TrailPointRow {
+export interface PositionOrigin {
   userId: string;
+  boatId: string;
+  /** The fix's time by the phone's clock, which also dates the start of a link. */
+  reportedAt: number;
+}
+
+interface TrailPointRow extends PositionOrigin {
   timeBucket: number;
   t: number;
   lat: number;
@@ -166,6 +172,6 @@ export interface Tables {
   queuedMails: QueuedMail;
   tripMails: TripMailRow;
   shareLinks: ShareLinkRow;
-  positions: Position & { userId: string };
+  positions: Position & PositionOrigin;
   trailPoints: TrailPointRow;
 }

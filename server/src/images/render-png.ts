@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { renderAsync } from '@resvg/resvg-js';
-import { openSync, type Font } from 'fontkit';
+import { create as parseFont, type Font } from 'fontkit';
 import sharp from 'sharp';
 
 const require = createRequire(import.meta.url);
@@ -11,8 +12,8 @@ const FONT_FILES = [
   require.resolve('@expo-google-fonts/noto-sans/500Medium/NotoSans_500Medium.ttf'),
 ];
 const DRAWABLE_CHARACTERS = new Set(
-  FONT_FILES.flatMap((file) => (openSync(file) as Font).characterSet).map((codePoint) =>
-    String.fromCodePoint(codePoint),
+  FONT_FILES.flatMap((file) => (parseFont(readFileSync(file)) as Font).characterSet).map(
+    (codePoint) => String.fromCodePoint(codePoint),
   ),
 );
 

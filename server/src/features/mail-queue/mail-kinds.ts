@@ -7,7 +7,7 @@ import {
   composeExtensionMail,
   composeOverdueMail,
 } from '../float-plans/compose-mails';
-import { flagRefusedContact } from '../float-plans/refused-contact';
+import { clearRefusedContact, flagRefusedContact } from '../float-plans/refused-contact';
 import { composeNoticeMail } from '../members/notices';
 import { composeMonthlyMail, composeNightlyMail } from '../reports/compose-mails';
 import type { MailKind, QueuedMail } from './queued-mail';
@@ -26,6 +26,7 @@ type MailKinds = {
     composeMail: (services: ServerServices, queuedMail: QueuedMail<Kind>) => Promise<Mail | null>;
     retryPolicy: RetryPolicy;
     onRecipientRefused?: (services: ServerServices, queuedMail: QueuedMail<Kind>) => Promise<void>;
+    onSent?: (services: ServerServices, queuedMail: QueuedMail<Kind>) => Promise<void>;
   };
 };
 
@@ -42,6 +43,7 @@ const FLOAT_PLAN_DELIVERY = {
     maxDelayMs: 10 * MINUTE_MS,
   },
   onRecipientRefused: flagRefusedContact,
+  onSent: clearRefusedContact,
 };
 
 export const mailKinds: MailKinds = {
