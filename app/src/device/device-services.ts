@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { createServerWeatherSource } from '../features/weather/server-weather-source';
 import type { Services } from '../services/services';
 import { isForeground$ } from './app-state';
@@ -41,6 +41,7 @@ export function createDeviceServices(): Services {
     secureStore,
     files,
     photoPicker,
+    openAppSettings: () => Linking.openSettings(),
     shareSheet,
     createWeatherSource: createServerWeatherSource,
     readBarometerHpa,

@@ -41,7 +41,13 @@ export function createNotificationService(): NotificationService {
   Notifications.setNotificationHandler({
     handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR),
   });
-  return { requestPermission, showNotification, setScheduledNotifications, openedPath$ };
+  return {
+    requestPermission,
+    hasPermission,
+    showNotification,
+    setScheduledNotifications,
+    openedPath$,
+  };
 }
 
 async function requestPermission(): Promise<boolean> {
@@ -49,6 +55,10 @@ async function requestPermission(): Promise<boolean> {
   await createChannels();
   const { granted } = await Notifications.requestPermissionsAsync();
   return granted;
+}
+
+async function hasPermission(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
 }
 
 function createContent({ title, body, path }: LocalNotification) {

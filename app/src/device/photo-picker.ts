@@ -1,6 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 import type { PhotoPicker, PickedPhoto } from '../services/photo-picker';
 import { compressPhoto } from './compress-photo';
+import { readEachPhoto } from './read-each-photo';
 import { UnreadablePhotoError } from './unreadable-photo-error';
 
 /** A quality of 1 leaves the compression to `compressPhoto`. */
@@ -21,13 +22,11 @@ function getTakenAt({ exif }: ImagePicker.ImagePickerAsset): string | null {
   return time.replace(EXIF_TIME_PATTERN, '$1-$2-$3T$4') + offset;
 }
 
-async function readPhotos({ assets }: ImagePicker.ImagePickerResult): Promise<PickedPhoto[]> {
-  const photos: PickedPhoto[] = [];
-  // One at a time, because a decoded photo can take 200 MB.
-  for (const asset of assets ?? []) {
-    photos.push({ ...(await compressPhoto(asset)), takenAt: getTakenAt(asset) });
-  }
-  return photos;
+function readPhotos({ assets }: ImagePicker.ImagePickerResult): Promise<PickedPhoto[]> {
+  return readEachPhoto(assets ?? [], async (asset) => ({
+    ...(await compressPhoto(asset)),
+    takenAt: getTakenAt(asset),
+  }));
 }
 
 /** The system's picker runs outside the app, so it needs no permission. */

@@ -19,6 +19,7 @@ import { startPhotoUploads } from '../features/photos/photo-uploads';
 import { startPublisher, type Publisher } from '../features/positions/publisher';
 import { startFloatPlanReminders } from '../features/sharing/float-plan-reminders';
 import { getLinkAudiences } from '../features/sharing/local-links';
+import { createLinkRetry, hasUnconfirmedLink } from '../features/sharing/unconfirmed-links';
 import { activeRecording, type Recording } from '../features/track/active-recording';
 import { createBackgroundWork, waitWithinTaskTimeout } from '../features/track/background-work';
 import { createRecorder, type Recorder } from '../features/track/recorder';
@@ -65,10 +66,13 @@ export function openAccount(options: AccountOptions): Account {
   const backgroundWork = createBackgroundWork(sync, [startWeatherLogger(context)]);
   const getAudiences = () => getLinkAudiences(context);
   const isLocationNeeded = async () =>
-    (await activeRecording.getValue(store)) !== null || (await getAudiences()).length > 0;
+    (await activeRecording.getValue(store)) !== null ||
+    (await getAudiences()).length > 0 ||
+    (await hasUnconfirmedLink(context));
   const locationUpdates = createLocationUpdates(services.location, isLocationNeeded);
   const recorder = createRecorder(context, locationUpdates, backgroundWork, recording);
   const publisher = startPublisher(context, sync, getAudiences);
+  const retryUnconfirmedLinks = createLinkRetry(context, sync);
   const photoDownloads = createPhotoDownloads(context);
 
   function handleForeground() {
@@ -111,6 +115,7 @@ export function openAccount(options: AccountOptions): Account {
       await Promise.all([
         recorder.recordFixes(fixes),
         waitWithinTaskTimeout(publisher.updatePosition(fixes)),
+        waitWithinTaskTimeout(retryUnconfirmedLinks()),
       ]);
       await locationUpdates.stopUnusedUpdates();
     },

@@ -9,6 +9,7 @@ export interface PickedPhoto {
   takenAt: string | null;
 }
 
+/** A pick of which only some files are readable rejects with an `IncompletePickError`. */
 export interface PhotoPicker {
   /** Empty if the user cancels. Rejects with a `UserFacingError` for a file that is no image. */
   pickPhotos: (source: PhotoSource, maxCount: number) => Promise<PickedPhoto[] | 'denied'>;

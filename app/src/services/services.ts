@@ -52,6 +52,8 @@ export interface ScheduledNotification extends LocalNotification {
 export interface NotificationService {
   /** Prompts if the user has not yet answered. Resolves to whether notifications are allowed. */
   requestPermission: () => Promise<boolean>;
+  /** Never prompts. */
+  hasPermission: () => Promise<boolean>;
   showNotification: (notification: LocalNotification) => Promise<void>;
   /**
    * Replaces the schedule, which the system keeps while the app is not running. A notification
@@ -76,6 +78,8 @@ export interface Services {
   secureStore: SecureStore;
   files: FileStore;
   photoPicker: PhotoPicker;
+  /** Opens the app's page in the system settings. */
+  openAppSettings: () => Promise<void>;
   shareSheet: ShareSheet;
   createWeatherSource: (api: ApiClient) => WeatherSource;
   /** Null without a sensor or a timely reading. Never rejects. */

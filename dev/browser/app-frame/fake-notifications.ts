@@ -17,6 +17,7 @@ export function createFakeNotifications(
       }
       return getState().notificationPermission === 'granted';
     },
+    hasPermission: () => Promise.resolve(getState().notificationPermission === 'granted'),
     showNotification(content) {
       phone.postNotification(content);
       return Promise.resolve();

@@ -1,3 +1,4 @@
+import { readEachPhoto } from '@boat-logging/app/src/device/read-each-photo';
 import { UnreadablePhotoError } from '@boat-logging/app/src/device/unreadable-photo-error';
 import type {
   PhotoPicker,
@@ -40,7 +41,7 @@ export function createFakePhotoPicker(
         setState({ photoRequest: { source, onPick } }),
       );
       setState({ photoRequest: null });
-      return Promise.all(files.slice(0, maxCount).map(compressPhoto));
+      return readEachPhoto(files.slice(0, maxCount), compressPhoto);
     },
     // As on iOS, killing the app also closes its picker.
     getInterruptedPick: () => Promise.resolve([]),

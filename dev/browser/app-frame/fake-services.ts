@@ -34,6 +34,10 @@ export function createFakeServices(
     secureStore: createFakeSecureStore(phone.id),
     files: createFakeFileStore(phone.id),
     photoPicker: createFakePhotoPicker(phone, state$),
+    openAppSettings() {
+      phone.store.setState({ screen: 'settings' });
+      return Promise.resolve();
+    },
     shareSheet: {
       shareFile(file) {
         phone.addSharedFile(file);

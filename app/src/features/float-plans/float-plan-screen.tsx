@@ -20,6 +20,7 @@ import { SyncProblemBanner } from '../sync-status/sync-banner';
 import { FloatPlanLoader } from './float-plan-loader';
 import { canCheckIn, describeFloatPlan } from './float-plan-status';
 import type { FloatPlan } from './queries';
+import { ReminderWarning } from './reminder-warning';
 
 function DueReadouts({ dueAt, clock }: { dueAt: number; clock: LocalClock }) {
   return (
@@ -89,6 +90,7 @@ function FloatPlanDetail({ plan }: { plan: FloatPlan }) {
         )}
         <Banner {...status} icon={status.isAlert ? 'alert' : 'check-circle-outline'} />
         <SyncProblemBanner />
+        {isActive && <ReminderWarning />}
         <ListRow
           title="Contact ashore"
           subtitle={isActive ? `${contactEmail}, alerted if you are ${grace} late` : contactEmail}

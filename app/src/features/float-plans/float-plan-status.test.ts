@@ -61,3 +61,15 @@ test("a plan whose contact's address was refused does not claim to be armed", ()
 
   expect(status).toMatchObject({ title: "Your contact can't be emailed", isAlert: true });
 });
+
+test.each([
+  ['Not extended yet', '15:00', { syncState: 'pending', dueAt: parseTime('19:00') }],
+  ['You are overdue', '17:00', {}],
+])('a refused contact is named under "%s"', (title, time, fields) => {
+  const options = { graceMinutes: 60, contactEmail: 'sam@example.com', isContactRefused: true };
+
+  expect(describeAt(time, { ...fields, options })).toMatchObject({
+    title,
+    message: expect.stringContaining('sam@example.com was refused'),
+  });
+});

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import { getAlertTime } from '@boat-logging/core/sharing/link-status';
 import { formatDayTime, type LocalClock } from '../sharing/share-labels';
 import type { FloatPlan } from './queries';
 
@@ -17,12 +17,15 @@ export function canCheckIn({ endedAt, syncState }: FloatPlan): boolean {
 /** Describes what the server will do, which differs from the phone's copy until that has synced. */
 export function describeFloatPlan(plan: FloatPlan, clock: LocalClock): FloatPlanStatus {
   const { dueAt, confirmedDueAt, endedAt, syncState, options } = plan;
-  const alertAt = (confirmedDueAt ?? dueAt) + options.graceMinutes * MINUTE_MS;
+  const alertAt = getAlertTime(confirmedDueAt ?? dueAt, options.graceMinutes);
   const alertTime = formatDayTime(alertAt, clock);
   const isOverdue = clock.now >= alertAt;
-  const consequence = isOverdue
+  const alertNotice = isOverdue
     ? `The alert to your contact was due at ${alertTime}.`
     : `Your contact will be alerted at ${alertTime}.`;
+  const consequence = options.isContactRefused
+    ? `${options.contactEmail} was refused, so the alert may not arrive.`
+    : alertNotice;
 
   if (syncState === 'rejected') {
     return createAlert(
@@ -39,12 +42,6 @@ export function describeFloatPlan(plan: FloatPlan, clock: LocalClock): FloatPlan
         }
       : createAlert('Not checked in yet', `${consequence} Find signal, or tell them another way.`);
   }
-  if (options.isContactRefused) {
-    return createAlert(
-      "Your contact can't be emailed",
-      `${options.contactEmail} was refused. Check in, then make a plan with the right address.`,
-    );
-  }
   if (confirmedDueAt === null) {
     return createAlert(
       'Float plan not armed yet',
@@ -58,6 +55,12 @@ export function describeFloatPlan(plan: FloatPlan, clock: LocalClock): FloatPlan
     return createAlert('You are overdue', `${consequence} Check in to send the all-clear.`);
   if (clock.now >= dueAt)
     return createAlert('You are due back', `${consequence} Check in or extend.`);
+  if (options.isContactRefused) {
+    return createAlert(
+      "Your contact can't be emailed",
+      `${options.contactEmail} was refused. Check in, then make a plan with the right address.`,
+    );
+  }
   return {
     title: 'Float plan armed',
     message: `Check in by ${formatDayTime(dueAt, clock)}`,

@@ -42,14 +42,16 @@ test("revoking a link leaves a trip's updates running", async () => {
   expect(phone.device.isUpdatingLocation).toBe(true);
 });
 
-test('without a trip, updates run until the link is revoked', async () => {
+test('without a trip, updates run until the server confirms the revocation', async () => {
   const { phone, boatId } = await signUpWithBoat();
   const { id } = await startTimedLink(phone, boatId);
   expect(phone.device.isUpdatingLocation).toBe(true);
 
   await endShareLink(phone.account, id);
+  await phone.runSync();
+  vi.advanceTimersByTime(MINUTE_MS);
 
-  expect(phone.device.isUpdatingLocation).toBe(false);
+  await expect.poll(() => phone.device.isUpdatingLocation).toBe(false);
 });
 
 test('updates stop in the background when the link expires', async () => {

@@ -1,7 +1,5 @@
-import { useMemo } from 'react';
-import { filter, merge, Subject, switchMap } from 'rxjs';
+import { useAccount } from '../../hooks/use-account';
 import { useObservable } from '../../hooks/use-observable';
-import { useServices } from '../../hooks/use-runtime';
 import type { LocationAccess } from '../../services/location';
 
 export interface LocationAccessState {
@@ -13,24 +11,16 @@ export interface LocationAccessState {
 }
 
 export function useLocationAccess(): LocationAccessState {
-  const { location, isForeground$ } = useServices();
-  const { promptResult$, access$ } = useMemo(() => {
-    const promptResult$ = new Subject<LocationAccess>();
-    // The user may have changed the system settings while the app was in the background.
-    const resumedAccess$ = isForeground$.pipe(
-      filter(Boolean),
-      switchMap(() => location.getAccess()),
-    );
-    return { promptResult$, access$: merge(promptResult$, resumedAccess$) };
-  }, [location, isForeground$]);
+  const { services, locationUpdates } = useAccount();
+  const { location } = services;
 
-  function publishAccess(access: LocationAccess) {
-    promptResult$.next(access);
+  async function publishAccess(access: LocationAccess) {
+    await locationUpdates.refreshAccess();
     return access;
   }
 
   return {
-    access: useObservable(access$),
+    access: useObservable(locationUpdates.access$),
     requestForegroundAccess: () => location.requestForegroundAccess().then(publishAccess),
     requestBackgroundAccess: () => location.requestBackgroundAccess().then(publishAccess),
   };

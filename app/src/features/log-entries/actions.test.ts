@@ -145,3 +145,16 @@ describe('a rejected trip', () => {
     await expectNothingLeft(phone);
   });
 });
+
+test('the notes and photos of a trip without a fix go into the next trip', async () => {
+  const { phone, boatId, tripId, startedAt } = await signUpAndStartTrip();
+  await addNote(phone.account, 'Fog', startedAt);
+  await addPhoto(phone, tripId);
+  await phone.account.recorder.stopTrip();
+  phone.device.now += MINUTE_MS;
+
+  const { trip } = await recordTrip(phone, boatId);
+
+  expect(await getEntries(phone, trip.id, 'note')).toMatchObject([{ t: trip.startedAt }]);
+  expect(await getEntries(phone, trip.id, 'photo')).toMatchObject([{ t: trip.startedAt }]);
+});

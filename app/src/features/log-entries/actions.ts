@@ -3,7 +3,7 @@ import { UserFacingError } from '../../api/errors';
 import type { Account } from '../../runtime/account';
 import { deleteRecord } from '../../store/edit-record';
 import { lastStartedTripId } from '../track/active-recording';
-import { deleteDraftsBy, saveLogEntries } from './drafts';
+import { deleteDraft, saveLogEntries } from './drafts';
 
 /** Adds a note, begun at `t`, to the running trip or to the one that finished meanwhile. */
 export async function addNote(account: Account, text: string, t: number): Promise<void> {
@@ -25,7 +25,7 @@ export async function addNote(account: Account, text: string, t: number): Promis
 
 export function deleteLogEntry({ store, services }: Account, id: string): Promise<void> {
   return store.runTransaction(async (transaction) => {
-    await deleteDraftsBy(transaction, 'id', id);
+    await deleteDraft(transaction, id);
     await deleteRecord(transaction, services, { name: 'logEntry.delete', entityId: id });
   });
 }

@@ -45,12 +45,16 @@ export async function queueDrafts(transaction: Transaction, uuids: UuidSource, t
   await queuePhotoChecks(transaction, drafts.flatMap(getEntryPhotoIds));
 }
 
-export async function deleteDraftsBy(
-  transaction: Transaction,
-  column: 'id' | 'trip_id',
-  value: string,
-) {
-  const rows = await transaction.getRowsBy('draft_entry', column, [value]);
+export async function moveDrafts(transaction: Transaction, fromTripId: string, toTripId: string) {
+  const rows = await transaction.getRowsBy('draft_entry', 'trip_id', [fromTripId]);
+  transaction.putRows(
+    'draft_entry',
+    rows.map((row) => ({ ...row, trip_id: toTripId })),
+  );
+}
+
+export async function deleteDraft(transaction: Transaction, id: string) {
+  const rows = await transaction.getRowsBy('draft_entry', 'id', [id]);
   transaction.deleteRows('draft_entry', rows);
   queuePhotoDeletions(transaction, rows.map(parseDraft).flatMap(getEntryPhotoIds));
 }

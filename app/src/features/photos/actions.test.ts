@@ -10,6 +10,7 @@ import {
 } from '../../../test/test-log';
 import { setUpTestPhones } from '../../../test/test-phone';
 import { createFixes } from '../../../test/test-voyages';
+import { readEachPhoto } from '../../device/read-each-photo';
 import { addPhotos } from './actions';
 
 const { signUpAndStartTrip } = await setUpTestPhones();
@@ -97,4 +98,19 @@ test('a pick that Android interrupted is added at launch, at the time of the pic
   await stopTrip(relaunched);
 
   await expect.poll(() => getPhotoMinutes(relaunched)).toEqual([20]);
+});
+
+test('an unreadable photo is reported, and the rest of its pick is added', async () => {
+  const { phone, tripId } = await startVoyage();
+  await stopTrip(phone);
+  phone.device.services.photoPicker.pickPhotos = () =>
+    readEachPhoto(['first.jpg', 'corrupt.jpg', 'last.jpg'], (name) =>
+      name === 'corrupt.jpg' ? Promise.reject(new Error('Decoding failed')) : createPickedPhoto(),
+    );
+
+  await expect(addPhotos(phone.account, { tripId, source: 'library' })).rejects.toThrow(
+    '1 photo could not be read',
+  );
+
+  expect(await getPhotoMinutes(phone)).toEqual([20, 20]);
 });

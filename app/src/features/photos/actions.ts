@@ -1,6 +1,7 @@
 import { getCaptureTime } from '@boat-logging/core/log-entries/entry-times';
 import { UserFacingError } from '../../api/errors';
 import type { AccountContext } from '../../runtime/account-context';
+import { IncompletePickError } from '../../services/incomplete-pick-error';
 import type { PhotoSource, PickedPhoto } from '../../services/photo-picker';
 import { defineLocalValue } from '../../store/local-value';
 import { getRecord } from '../../store/records';
@@ -29,7 +30,11 @@ export async function addPhotos(
   await context.store.runTransaction((transaction) =>
     lastPick.setValue(transaction, { tripId, source, pickedAt: clock.now() }),
   );
-  const photos = await photoPicker.pickPhotos(source, MAX_PHOTOS_PER_PICK);
+  const photos = await photoPicker
+    .pickPhotos(source, MAX_PHOTOS_PER_PICK)
+    .catch((error: unknown) =>
+      handlePickError(context, { tripId, source, pickedAt: clock.now() }, error),
+    );
   if (photos === 'denied') return 'denied';
   await saveTripPhotos(context, { tripId, source, pickedAt: clock.now() }, photos);
   return photos.length > 0 ? 'added' : 'cancelled';
@@ -38,7 +43,20 @@ export async function addPhotos(
 export async function recoverInterruptedPick(context: AccountContext): Promise<void> {
   const pick = await lastPick.getValue(context.store);
   if (!pick) return;
-  await saveTripPhotos(context, pick, await context.services.photoPicker.getInterruptedPick());
+  const photos = await context.services.photoPicker
+    .getInterruptedPick()
+    .catch((error: unknown) => handlePickError(context, pick, error));
+  await saveTripPhotos(context, pick, photos);
+}
+
+/** Saves the readable photos of a failed pick, then rethrows `error`. */
+async function handlePickError(
+  context: AccountContext,
+  pick: PhotoPick,
+  error: unknown,
+): Promise<never> {
+  if (error instanceof IncompletePickError) await saveTripPhotos(context, pick, error.photos);
+  throw error;
 }
 
 /** A photo that cannot be saved rejects the result, and the others are still saved. */

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/use-action';
+import { useServices } from '../../hooks/use-runtime';
 import type { PhotoSource } from '../../services/photo-picker';
 import { Banner } from '../../ui/banner';
 import { LoadingState } from '../../ui/empty-state';
@@ -24,6 +25,8 @@ interface PhotoSourceSheetProps {
 }
 
 export function PhotoSourceSheet({ pickPhotos, onClose }: PhotoSourceSheetProps) {
+  const services = useServices();
+  const [openSettings] = useAction(() => services.openAppSettings());
   const [deniedSource, setDeniedSource] = useState<PhotoSource>();
   // The sheet stays open during the pick: iOS cannot present a picker while a modal is closing.
   const [selectSource, isPicking] = useAction(async (source: PhotoSource) => {
@@ -33,7 +36,14 @@ export function PhotoSourceSheet({ pickPhotos, onClose }: PhotoSourceSheetProps)
 
   return (
     <Sheet title="Add photos" onClose={onClose}>
-      {deniedSource && <Banner isAlert icon="camera-off-outline" {...DENIAL_TEXTS[deniedSource]} />}
+      {deniedSource && (
+        <Banner
+          isAlert
+          icon="camera-off-outline"
+          {...DENIAL_TEXTS[deniedSource]}
+          actions={[{ label: 'Open settings', onPress: openSettings }]}
+        />
+      )}
       {isPicking ? (
         <LoadingState message="Preparing photos" />
       ) : (

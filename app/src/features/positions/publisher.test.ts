@@ -205,3 +205,11 @@ test('offline, the status reports the failure and the time of the last success',
     hasFailed: true,
   });
 });
+
+test("a position carries the phone's time", async () => {
+  const { phone, fixes } = await startSharing();
+
+  await phone.deliverFixes([fixes[0]]);
+
+  expect(getSentPositions(phone)).toMatchObject([{ sentAt: phone.device.now }]);
+});

@@ -77,7 +77,8 @@ export function startPublisher(
     if (audiences.some(({ isConfirmed }) => !isConfirmed)) void sync.requestSync();
     try {
       for (const boatId of uniq(recipients.map((audience) => audience.boatId))) {
-        await api.sendRequest(positionRoutes.publishPosition, { body: { boatId, ...position } });
+        const body = { boatId, ...position, sentAt: Math.floor(clock.now()) };
+        await api.sendRequest(positionRoutes.publishPosition, { body });
         await patchState({ lastSentAt: clock.now(), hasFailed: false });
       }
     } catch {

@@ -86,7 +86,14 @@ export function TrackMeScreen() {
 
   function renderContent() {
     if (trip === undefined || boat === undefined) return <LoadingState />;
-    return boatId ? <TrackMe boatId={boatId} tripId={trip?.tripId} /> : <NoBoatsState />;
+    if (boatId) return <TrackMe boatId={boatId} tripId={trip?.tripId} />;
+    // A float plan outlives its boat.
+    return (
+      <ScreenScrollView>
+        <OpenFloatPlans />
+        <NoBoatsState />
+      </ScreenScrollView>
+    );
   }
 
   return (

@@ -13,7 +13,11 @@ export function createAutoStopNotification(
   trip: Trip | null,
 ): LocalNotification {
   if (!trip) {
-    return { title: TITLE, body: 'There was no GPS signal, so nothing was recorded.', path: '/' };
+    return {
+      title: TITLE,
+      body: 'There was no GPS signal, so nothing was recorded. Any photos and notes go into your next trip.',
+      path: '/',
+    };
   }
   const reason = cause === 'noFixes' ? 'The GPS signal was lost.' : 'Your boat stopped moving.';
   return {

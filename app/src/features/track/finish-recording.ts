@@ -6,7 +6,7 @@ import type { AccountContext } from '../../runtime/account-context';
 import { logFailure } from '../../runtime/log-failure';
 import { deleteRecordings } from '../../store/chunks';
 import { queueMutations } from '../../store/outbox';
-import { deleteDraftsBy, queueDrafts } from '../log-entries/drafts';
+import { queueDrafts } from '../log-entries/drafts';
 import { endLinksOfTrip } from '../sharing/local-links';
 import { scheduleObservations } from '../weather/pending-observations';
 import { getChunkPoints, saveRecording, type Recording } from './active-recording';
@@ -23,8 +23,8 @@ export async function finishRecording(
     await saveRecording(context, transaction, recording);
     await endLinksOfTrip(transaction, context.services, recording.tripId);
     if (!trip) {
+      // The drafts remain, and `startRecording` moves them to the next trip.
       await deleteRecordings(transaction, [recording.recordingId]);
-      await deleteDraftsBy(transaction, 'trip_id', recording.tripId);
       return;
     }
     const { id, ...fields } = trip;

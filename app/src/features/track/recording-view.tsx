@@ -28,7 +28,11 @@ export function RecordingView({ trip, banners }: { trip: ActiveTrip; banners: Re
   const [stopTrip, isStopping] = useAction(async () => {
     const finishedTrip = await recorder.stopTrip();
     if (finishedTrip) router.push(`/trips/${finishedTrip.id}`);
-    else services.showToast({ kind: 'error', message: 'No GPS, so nothing logged' });
+    else
+      services.showToast({
+        kind: 'error',
+        message: 'No GPS, so nothing logged. Any photos and notes go into your next trip.',
+      });
   });
 
   return (

@@ -3,6 +3,7 @@ import { UserFacingError } from '../../api/errors';
 import type { AccountContext } from '../../runtime/account-context';
 import { getRecord } from '../../store/records';
 import { selectedBoatId } from '../boats/selected-boat';
+import { moveDrafts } from '../log-entries/drafts';
 import { lastStartedTripId, saveRecording, type Recording } from './active-recording';
 import { autoStoppedTripId } from './auto-stop-notice';
 
@@ -27,6 +28,8 @@ export async function startRecording(context: AccountContext, boatId: string): P
     }
     selectedBoatId.setValue(transaction, boatId);
     autoStoppedTripId.setValue(transaction, null);
+    const previousTripId = await lastStartedTripId.getValue(transaction);
+    if (previousTripId) await moveDrafts(transaction, previousTripId, recording.tripId);
     lastStartedTripId.setValue(transaction, recording.tripId);
     return saveRecording(context, transaction, recording);
   });

@@ -25,8 +25,8 @@ export function startWeatherLogger(context: AccountContext): RecordingListener {
 
   async function takeReadings({ lat, lon }: Coordinates, t: number): Promise<WeatherObservation> {
     const [weather, barometerHpa] = await Promise.all([
-      getTimelyResult(source.getWeather(lat, lon, Math.floor(t))),
-      getTimelyResult(services.readBarometerHpa()),
+      getResultWithinTimeout(source.getWeather(lat, lon, Math.floor(t))),
+      getResultWithinTimeout(services.readBarometerHpa()),
     ]);
     return { kind: 'weather', weather, barometerHpa };
   }
@@ -53,7 +53,7 @@ export function startWeatherLogger(context: AccountContext): RecordingListener {
 }
 
 /** Null if `reading` fails or is late. */
-async function getTimelyResult<Value>(reading: Promise<Value>): Promise<Value | null> {
+async function getResultWithinTimeout<Value>(reading: Promise<Value>): Promise<Value | null> {
   const startedAt = Date.now();
   const result$ = from(reading).pipe(timeout(READING_TIMEOUT_MS));
   const value = await firstValueFrom(result$).catch(() => null);
