@@ -1,10 +1,15 @@
 import type { MapScene } from '@boat-logging/core/sharing/map-scene';
-import { startPolling } from './poll-panel';
+import { reloadWhenReachable, startPolling } from './poll-panel';
 
 const mapContainer = document.getElementById('map');
 // The map is most of the page's weight, so the text updates without waiting for it.
-const mapPromise =
-  mapContainer && import('./map/scene-map').then((module) => module.createSceneMap(mapContainer));
+const mapPromise = mapContainer && loadMap(mapContainer);
+
+async function loadMap(container: HTMLElement) {
+  // A browser caches a failed import for the life of the page, so only a reload can retry it.
+  const module = await import('./map/scene-map').catch(reloadWhenReachable);
+  return module?.createSceneMap(container);
+}
 
 async function updateMap(): Promise<void> {
   const map = await mapPromise;

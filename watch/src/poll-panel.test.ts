@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@boat-logging/core/time/durations';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { POLL_INTERVAL_MS, startPolling } from './poll-panel';
+import { POLL_INTERVAL_MS, reloadWhenReachable, startPolling } from './poll-panel';
 
 beforeEach(() => {
   vi.useFakeTimers();
@@ -58,4 +58,15 @@ test('a slow connection gets one request at a time', async () => {
   const { fetchMock } = startPoller(neverRespond);
   await vi.advanceTimersByTimeAsync(2 * POLL_INTERVAL_MS);
   expect(fetchMock).toHaveBeenCalledOnce();
+});
+
+test('a reload waits until the server responds', async () => {
+  const reload = vi.fn();
+  vi.stubGlobal('location', { pathname: '/w/token', reload });
+  vi.stubGlobal('fetch', vi.fn(respondWith(200)).mockRejectedValueOnce(new TypeError()));
+  reloadWhenReachable();
+  await vi.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+  expect(reload).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+  expect(reload).toHaveBeenCalledOnce();
 });

@@ -55,3 +55,12 @@ export function startPolling(url: string, handlers: PollHandlers) {
   const timer = setInterval(refreshPanel, POLL_INTERVAL_MS);
   return { refreshPanel };
 }
+
+/** Waits for the server, because a reload while offline would replace the page with an error. */
+export function reloadWhenReachable(): void {
+  startPolling(location.pathname, {
+    onPanel: () => location.reload(),
+    onOutdated: () => undefined,
+    onEnded: () => undefined,
+  });
+}
