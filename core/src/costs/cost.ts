@@ -5,9 +5,14 @@ export const MAX_MEMBER_COUNT = 50;
 export const COST_NOTE_MAX_LENGTH = 200;
 export const SPENDING_CATEGORIES = ['fuel', 'mooring', 'maintenance', 'other'] as const;
 export type SpendingCategory = (typeof SPENDING_CATEGORIES)[number];
+export const SPLIT_METHODS = ['equal', 'share', 'hours'] as const;
 
 const Decimal = Type.String({ pattern: '^\\d{1,12}(\\.\\d{1,4})?$' });
 const LocalDate = Type.String({ pattern: '^\\d{4}-\\d{2}-\\d{2}$' });
+
+/** Both dates are included. */
+const Period = StrictObject({ from: LocalDate, to: LocalDate });
+export type Period = Static<typeof Period>;
 
 /** Relative weights: 1 each if equal, percentages for shares that are set, logged seconds for use. */
 export const Weights = Type.Array(StrictObject({ userId: Uuid, weight: Decimal }), {
@@ -24,9 +29,9 @@ export const CostDetails = StrictObject({
   category: StringEnum([...SPENDING_CATEGORIES, 'repayment']),
   date: LocalDate,
   note: Type.String({ maxLength: COST_NOTE_MAX_LENGTH }),
-  split: StringEnum(['equal', 'share', 'hours']),
-  /** The inclusive dates of a split by hours. */
-  period: Nullable(StrictObject({ from: LocalDate, to: LocalDate })),
+  split: StringEnum(SPLIT_METHODS),
+  /** The dates of a split by hours. */
+  period: Nullable(Period),
   /** As they were when the cost was entered. Later changes of members or shares do not alter them. */
   weights: Weights,
 });

@@ -77,8 +77,8 @@ export function buildMonthReport({
   const monthCosts = costs.filter((cost) => cost.date.startsWith(month));
   const spending = boats.flatMap((boat) => {
     const boatCosts = monthCosts.filter((cost) => cost.boatId === boat.id);
-    const durationMs = boatRows.find((row) => row.boat === boat)?.durationMs ?? 0;
-    return getSpending(boatCosts, durationMs).map((entry) => ({ boat, ...entry }));
+    const movingMs = boatRows.find((row) => row.boat === boat)?.movingMs ?? 0;
+    return getSpending(boatCosts, movingMs).map((entry) => ({ boat, ...entry }));
   });
   return {
     month,

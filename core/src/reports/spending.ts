@@ -9,20 +9,20 @@ export interface Spending {
   total: string;
   /** The categories that have a cost, largest first. */
   categories: { category: SpendingCategory; amount: string }[];
-  /** Null if the boat logged no time. */
+  /** Per hour under way. Null if the boat did not move. */
   costPerHour: string | null;
 }
 
-/** `costs` and `durationMs` belong to one boat. Repayments are not spending. */
-export function getSpending(costs: readonly CostDetails[], durationMs: number): Spending[] {
+/** `costs` and `movingMs` belong to one boat. Repayments are not spending. */
+export function getSpending(costs: readonly CostDetails[], movingMs: number): Spending[] {
   const expenses = costs.filter((cost) => cost.category !== 'repayment');
   const spending = Object.entries(groupBy(expenses, (cost) => cost.currency)).map(
-    ([currency, currencyCosts]) => getCurrencySpending(currency, currencyCosts, durationMs),
+    ([currency, currencyCosts]) => getCurrencySpending(currency, currencyCosts, movingMs),
   );
   return sortBy(spending, ['currency']);
 }
 
-function getCurrencySpending(currency: string, costs: CostDetails[], durationMs: number): Spending {
+function getCurrencySpending(currency: string, costs: CostDetails[], movingMs: number): Spending {
   const subtotals = SPENDING_CATEGORIES.map((category) => {
     const categoryCosts = costs.filter((cost) => cost.category === category);
     return { category, value: sumDecimals(categoryCosts.map((cost) => cost.amount)) };
@@ -35,6 +35,6 @@ function getCurrencySpending(currency: string, costs: CostDetails[], durationMs:
       .filter(({ value }) => value.gt(0))
       .sort((first, second) => second.value.cmp(first.value))
       .map(({ category, value }) => ({ category, amount: toAmount(value, currency) })),
-    costPerHour: durationMs > 0 ? toAmount(total.times(HOUR_MS).div(durationMs), currency) : null,
+    costPerHour: movingMs > 0 ? toAmount(total.times(HOUR_MS).div(movingMs), currency) : null,
   };
 }

@@ -53,7 +53,7 @@ export function getTripShares(
       : estimateEngineMsUntil(span, range.to) - estimateEngineMsUntil(span, range.from);
     const usage = {
       durationMs: range.to - range.from,
-      distanceNm: measureRange(span.activity, range).distanceNm,
+      ...measureRange(span.activity, range),
       engineMs,
       isEngineEstimate: !isTyped && engineMs > 0,
     };
@@ -75,7 +75,13 @@ function getZeroDurationShares(
 ): TripShare[] {
   const { engineMs, isEstimate } = getEngineTime(trip, boatType);
   const isEngineEstimate = isEstimate && engineMs > 0;
-  const usage = { durationMs: 0, distanceNm: trip.distanceNm, engineMs, isEngineEstimate };
+  const usage = {
+    durationMs: 0,
+    movingMs: 0,
+    distanceNm: trip.distanceNm,
+    engineMs,
+    isEngineEstimate,
+  };
   const day = days.find(({ from, to }) => from <= trip.startedAt && trip.startedAt < to);
   return day ? [{ trip, date: day.date, ...usage }] : [];
 }

@@ -19,13 +19,24 @@ import { HoursSection } from './hours-section';
 import { MonthSwitcher } from './month-switcher';
 import { MonthTotals } from './month-totals';
 import { observeMonthReport } from './queries';
+import { SpendingSection } from './spending-section';
 
 function ReportContent({ report }: { report: MonthReport }) {
   const account = useAccount();
   const { units } = useUser();
   const [exportCsv, isExporting] = useAction(() => exportMonthCsv(account, report, units));
 
-  if (report.totals.tripCount === 0) {
+  const hasTrips = report.totals.tripCount > 0;
+
+  if (!hasTrips && report.spending.length > 0) {
+    return (
+      <>
+        <MonthTotals totals={report.totals} />
+        <SpendingSection spending={report.spending} />
+      </>
+    );
+  }
+  if (!hasTrips) {
     return (
       <EmptyState
         illustration={<Icon name="calendar-blank-outline" size={72} color="accent" />}
@@ -43,6 +54,7 @@ function ReportContent({ report }: { report: MonthReport }) {
           <BoatUsageRow key={usage.boat.id} usage={usage} />
         ))}
       </Section>
+      <SpendingSection spending={report.spending} />
       <Column padding="lg">
         <Button
           label="Export CSV"

@@ -20,7 +20,13 @@ export function observeMonthReport(
     Q.where('started_at', Q.lt(to)),
     Q.where('ended_at', Q.gte(from)),
   );
-  return combineLatest([trips$, observeBoats(account)]).pipe(
-    map(([trips, boats]) => buildMonthReport({ month, timeZone, trips, boats })),
+  const costs$ = observeRecords(
+    account.store,
+    'cost',
+    Q.where('date', Q.gte(`${month}-01`)),
+    Q.where('date', Q.lte(`${month}-31`)),
+  );
+  return combineLatest([trips$, costs$, observeBoats(account)]).pipe(
+    map(([trips, costs, boats]) => buildMonthReport({ month, timeZone, trips, costs, boats })),
   );
 }

@@ -1,0 +1,126 @@
+import type { Cost } from '@boat-logging/core/costs/cost';
+import {
+  CATEGORY_LABELS,
+  describeSplit,
+  getCostTitle,
+  getMemberName,
+} from '@boat-logging/core/costs/cost-labels';
+import { formatAmount, formatMoney } from '@boat-logging/core/costs/money';
+import { formatDate } from '@boat-logging/core/format/time';
+import { router } from 'expo-router';
+import { useAccount } from '../../hooks/use-account';
+import { useAction } from '../../hooks/use-action';
+import { ConfirmButton } from '../../ui/confirm-button';
+import { Icon } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { IconLabel } from '../../ui/icon-label';
+import { Column, Row } from '../../ui/layout';
+import { navigateBack } from '../../ui/navigate-back';
+import { Readout, ReadoutRow } from '../../ui/readout';
+import { ScrollScreen } from '../../ui/screen';
+import { Section, SectionBody } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { SyncStateLabel } from '../sync-status/sync-state-label';
+import { deleteCost } from './actions';
+import { CATEGORY_ICONS } from './category-icon';
+import { CostLoader } from './loaders';
+import { PartsList } from './parts-list';
+import type { SyndicateCost } from './queries';
+
+function DeleteCostButton({ cost }: { cost: Cost }) {
+  const account = useAccount();
+  const noun = cost.category === 'repayment' ? 'repayment' : 'cost';
+  const [handleDelete] = useAction(async () => {
+    await deleteCost(account, cost.id);
+    account.services.showToast({ kind: 'success', message: `Deleted the ${noun}` });
+    navigateBack(`/boats/${cost.boatId}/costs`);
+  });
+  return (
+    <ConfirmButton
+      label={`Delete ${noun}`}
+      variant="destructive"
+      confirmation={{
+        title: `Delete this ${noun}?`,
+        message: `This takes ${formatMoney(cost)} out of the ledger and its balances. It cannot be undone.`,
+        confirmLabel: 'Delete',
+      }}
+      onPress={handleDelete}
+    />
+  );
+}
+
+function CostSummary({ cost, syndicate: { members } }: SyndicateCost) {
+  const colors = useColors();
+  return (
+    <>
+      <Row gap="lg" padding="lg" style={{ backgroundColor: colors.panel }}>
+        <Column isFlexible>
+          <Text role="heading" variant="title" color="onPanel">
+            {getCostTitle(cost, members)}
+          </Text>
+          <Text color="onPanelMuted">{`${CATEGORY_LABELS[cost.category]} · ${formatDate(cost.date)}`}</Text>
+        </Column>
+        <Icon name={CATEGORY_ICONS[cost.category]} size={44} color="onPanelAccent" />
+      </Row>
+      <ReadoutRow>
+        <Readout
+          label={`Paid by ${getMemberName(members, cost.payerId)}`}
+          value={formatAmount(cost)}
+          unit={cost.currency}
+          size="figureLarge"
+        />
+      </ReadoutRow>
+    </>
+  );
+}
+
+function CostDetail({ cost, syndicate }: SyndicateCost) {
+  const { members } = syndicate;
+  const isAuthor = cost.authorId === useAccount().userId;
+  const isRepayment = cost.category === 'repayment';
+  return (
+    <ScrollScreen
+      title={isRepayment ? 'Repayment' : 'Cost'}
+      parentPath={`/boats/${cost.boatId}/costs`}
+      actions={
+        isAuthor && (
+          <IconButton
+            label="Edit"
+            icon="pencil-outline"
+            onPress={() => router.push(`/costs/${cost.id}/edit`)}
+          />
+        )
+      }
+    >
+      <CostSummary cost={cost} syndicate={syndicate} />
+      {isRepayment && cost.note !== '' && (
+        <SectionBody>
+          <Text>{cost.note}</Text>
+        </SectionBody>
+      )}
+      {!isRepayment && members.length > 1 && (
+        <Section title={`Split ${describeSplit(cost)}`}>
+          <PartsList cost={cost} members={members} />
+        </Section>
+      )}
+      <Column gap="lg" padding="lg">
+        {isAuthor ? (
+          <>
+            <SyncStateLabel syncState={cost.syncState} />
+            <DeleteCostButton cost={cost} />
+          </>
+        ) : (
+          <IconLabel
+            icon="lock-outline"
+            text={`Only ${getMemberName(members, cost.authorId)}, who entered this, can change it`}
+          />
+        )}
+      </Column>
+    </ScrollScreen>
+  );
+}
+
+export function CostDetailScreen() {
+  return <CostLoader render={(record) => <CostDetail {...record} />} />;
+}

@@ -1,0 +1,1 @@
+export { AddCostScreen as default } from '../../../../../features/costs/add-cost-screen';

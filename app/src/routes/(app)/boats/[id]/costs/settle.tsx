@@ -1,0 +1,1 @@
+export { SettleUpScreen as default } from '../../../../../features/costs/settle-up-screen';

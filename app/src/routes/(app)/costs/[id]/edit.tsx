@@ -1,0 +1,1 @@
+export { EditCostScreen as default } from '../../../../features/costs/edit-cost-screen';

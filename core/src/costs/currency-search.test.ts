@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { getLocalCurrency, searchCurrencies } from './currency-search';
+
+test.each([
+  ['Europe/London', 'GBP'],
+  ['Europe/Oslo', 'NOK'],
+  ['Europe/Zagreb', 'EUR'],
+  ['Asia/Calcutta', 'INR'],
+  ['UTC', 'USD'],
+])('the local currency in %s is %s', (timeZone, expected) => {
+  expect(getLocalCurrency(timeZone)).toBe(expected);
+});
+
+test.each([
+  ['', 'SEK'],
+  [' jod ', 'JOD'],
+  ['pound', 'GBP'],
+  ['norw', 'NOK'],
+])('with SEK preferred, the first match for "%s" is %s', (query, expected) => {
+  expect(searchCurrencies(query, ['SEK'])[0].code).toBe(expected);
+});
