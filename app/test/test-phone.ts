@@ -99,11 +99,16 @@ export async function setUpTestPhones() {
   const createPhone = (configureDevice?: ConfigureDevice) =>
     launchPhone(server.url, mkdtempSync(join(rootDirectory, 'phone-')), configureDevice);
 
-  /** A new user's phone, with one boat that has synced. */
-  async function signUpWithBoat() {
+  async function signUp(displayName?: string) {
     const phone = createPhone();
     const email = generateEmail();
-    await phone.auth.signUp({ email, password: PASSWORD });
+    await phone.auth.signUp({ email, password: PASSWORD, displayName });
+    return { phone, email };
+  }
+
+  /** A new user's phone, with one boat that has synced. */
+  async function signUpWithBoat() {
+    const { phone, email } = await signUp();
     const boatId = await createBoat(phone.account, BOAT_DETAILS);
     await phone.runSync();
     phone.device.requests.length = 0;
@@ -113,6 +118,7 @@ export async function setUpTestPhones() {
   return {
     server,
     createPhone,
+    signUp,
     signUpWithBoat,
     async signUpAndStartTrip() {
       const { phone, email, boatId } = await signUpWithBoat();
@@ -129,6 +135,10 @@ export async function setUpTestPhones() {
     },
   };
 }
+
+/** An interceptor: the request never reaches the server. */
+export const failRequest: Interceptor = () =>
+  Promise.reject(new TypeError('Network request failed'));
 
 /** An interceptor: the server handles the request, and its response never arrives. */
 export const loseResponse: Interceptor = async (_request, forward) => {

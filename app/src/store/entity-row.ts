@@ -46,9 +46,13 @@ export function buildEntityRow(
   const value = entries.reduce(applyEntry, server.value);
   if (value === null) return null;
 
+  // A record that the server lacks can be queued again for another scope.
+  const creation = server.value
+    ? undefined
+    : entries.find((entry) => getOperation(entry) === 'create');
   return {
     id: server.id,
-    scope_id: server.scopeId,
+    scope_id: creation?.scope_id ?? server.scopeId,
     value: JSON.stringify(value),
     server_value: value === server.value ? null : JSON.stringify(server.value),
     is_deleted: entries.some(isDeletion) ? 1 : 0,

@@ -60,7 +60,7 @@ export async function pullPage(context: AccountContext) {
 
   await store.runTransaction(async (transaction) => {
     if (hasEpochChanged) await requeueAppliedEntries(transaction);
-    for (const entity of ENTITY_NAMES) await saveChanges(transaction, entity, page);
+    await savePage(transaction, page);
     pullState.setValue(transaction, nextState);
   });
   if (page.hasMore) return { hasMore: true };
@@ -75,6 +75,13 @@ export async function pullPage(context: AccountContext) {
     hasPulled.setValue(transaction, true);
   });
   return { hasMore: false };
+}
+
+async function savePage(transaction: Transaction, page: Page) {
+  const uploads = await transaction.getRowsBy('photo_upload', 'status', ['queued']);
+  for (const entity of ENTITY_NAMES) await saveChanges(transaction, entity, page);
+  // A purge must not cancel uploads: the remaining members still have the photos' log entries.
+  if (page.removedScopeIds.length > 0) transaction.putRows('photo_upload', uploads);
 }
 
 async function saveChanges(transaction: Transaction, entity: EntityName, page: Page) {

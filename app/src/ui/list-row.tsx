@@ -6,7 +6,7 @@ import { Text } from './text';
 import { space, useColors } from './theme';
 import { Touchable } from './touchable';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
@@ -18,6 +18,7 @@ interface ListRowProps {
   accessibilityDetail?: string;
   /** Makes the row a radio button. */
   isChecked?: boolean;
+  isExpanded?: boolean;
   onPress?: () => void;
 }
 
@@ -29,6 +30,7 @@ export function ListRow({
   children,
   accessibilityDetail,
   isChecked,
+  isExpanded,
   onPress,
 }: ListRowProps) {
   const colors = useColors();
@@ -57,6 +59,7 @@ export function ListRow({
     <Touchable
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-checked={isChecked}
+      aria-expanded={isExpanded}
       label={label}
       onPress={onPress}
       style={style}

@@ -7,15 +7,17 @@ import {
 import { object, string } from 'yup';
 import { createTextSchema } from '../../ui/form/text-schema';
 
+export const optionalEmail = string()
+  .trim()
+  .defined()
+  .test(
+    'email',
+    'Email must look like name@example.com',
+    (value) => value === '' || isValidEmail(value),
+  );
+
 export function createEmailSchema(requiredMessage: string) {
-  return string()
-    .trim()
-    .required(requiredMessage)
-    .test(
-      'email',
-      'Email must look like name@example.com',
-      (value) => value === '' || isValidEmail(value),
-    );
+  return optionalEmail.required(requiredMessage);
 }
 
 const email = createEmailSchema('Enter your email');
@@ -27,7 +29,7 @@ const newPassword = string()
 
 const displayName = createTextSchema('Name', DISPLAY_NAME_MAX_LENGTH);
 
-const code = string()
+export const oneTimeCode = string()
   .defined()
   .transform(normalizeCode)
   .length(ONE_TIME_CODE_LENGTH, `Code must be the ${ONE_TIME_CODE_LENGTH} digits in the email`);
@@ -35,6 +37,6 @@ const code = string()
 export const emailSchema = object({ email });
 export const signInSchema = object({ email, password: string().required('Enter your password') });
 export const signUpSchema = object({ displayName, email, password: newPassword });
-export const codeSchema = object({ code, newPassword: string().defined() });
-export const codeWithPasswordSchema = object({ code, newPassword });
+export const codeSchema = object({ code: oneTimeCode, newPassword: string().defined() });
+export const codeWithPasswordSchema = object({ code: oneTimeCode, newPassword });
 export const displayNameSchema = object({ displayName });

@@ -8,6 +8,13 @@ export const EMAIL_INPUT_PROPS = {
   autoCorrect: false,
 } as const;
 
+export const CODE_INPUT_PROPS = {
+  label: 'Code',
+  inputMode: 'numeric',
+  autoComplete: 'one-time-code',
+  autoFocus: true,
+} as const;
+
 export const NEW_PASSWORD_INPUT_PROPS = {
   hint: `At least ${PASSWORD_LENGTH.min} characters`,
   secureTextEntry: true,

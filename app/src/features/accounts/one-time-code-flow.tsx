@@ -8,7 +8,7 @@ import { useSubmitForm } from '../../ui/form/use-submit-form';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { codeSchema, codeWithPasswordSchema, emailSchema } from './form-schemas';
-import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './input-props';
+import { CODE_INPUT_PROPS, EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './input-props';
 
 interface OneTimeCodeFlowProps {
   introduction: string;
@@ -75,14 +75,7 @@ function CodeStep(props: OneTimeCodeFlowProps & { onEditEmail: () => void }) {
       <Text>
         Look for our email to <Text variant="strong">{email}</Text> and type its code here.
       </Text>
-      <FormTextField
-        control={form.control}
-        name="code"
-        label="Code"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-      />
+      <FormTextField control={form.control} name="code" {...CODE_INPUT_PROPS} />
       {setsPassword && (
         <FormTextField
           control={form.control}

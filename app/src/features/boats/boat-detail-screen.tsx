@@ -1,68 +1,25 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
 import { describeBoat } from '@boat-logging/core/boats/boat-labels';
-import { formatCount } from '@boat-logging/core/format/count';
 import { formatDistance } from '@boat-logging/core/format/units';
 import { HOUR_MS } from '@boat-logging/core/time/durations';
-import { formatTripDate } from '@boat-logging/core/trips/trip-labels';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
-import { useAccount, useUser } from '../../hooks/use-account';
-import { useAction } from '../../hooks/use-action';
+import { useUser } from '../../hooks/use-account';
 import { useQuery } from '../../hooks/use-observable';
-import { ConfirmButton } from '../../ui/confirm-button';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
-import { navigateBack } from '../../ui/navigate-back';
 import { Readout, ReadoutRow } from '../../ui/readout';
 import { ScrollScreen } from '../../ui/screen';
-import { Section, SectionBody } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { observeBoatTotals, observeTrips } from '../trips/queries';
-import { TripRow } from '../trips/trip-row';
-import { deleteBoat } from './actions';
+import { CostsRow } from '../costs/costs-row';
+import { CoOwnersSection } from '../members/co-owners-section';
+import { LeaveBoatButton } from '../members/leave-boat-button';
+import { UnsentInvitationBanners } from '../members/unsent-invitation-banners';
+import { observeBoatTotals } from '../trips/queries';
 import { BoatLoader } from './boat-loader';
 import { BoatProfile } from './boat-profile';
-
-const RECENT_TRIP_COUNT = 5;
-
-function RecentTrips({ boatId }: { boatId: string }) {
-  const filter = useMemo(() => ({ boatId, limit: RECENT_TRIP_COUNT }), [boatId]);
-  const trips = useQuery(observeTrips, filter);
-  return (
-    <Section title="Recent trips">
-      {trips?.map((trip) => (
-        <TripRow key={trip.id} trip={trip} context={formatTripDate(trip)} />
-      ))}
-      {trips?.length === 0 && (
-        <SectionBody>
-          <Text color="textMuted">No trips yet. Tap Start on the Track tab as you cast off.</Text>
-        </SectionBody>
-      )}
-    </Section>
-  );
-}
-
-function DeleteBoatButton({ boat, tripCount }: { boat: Boat; tripCount: number }) {
-  const account = useAccount();
-  const [handleDelete] = useAction(async () => {
-    await deleteBoat(account, boat.id);
-    account.services.showToast({ kind: 'success', message: 'Boat deleted' });
-    navigateBack('/boats');
-  });
-  return (
-    <ConfirmButton
-      label="Delete boat"
-      variant="destructive"
-      confirmation={{
-        title: `Delete ${boat.name}?`,
-        message: `This deletes the boat and its ${formatCount(tripCount, 'trip')} from every phone. It cannot be undone.`,
-        confirmLabel: 'Delete',
-      }}
-      onPress={handleDelete}
-    />
-  );
-}
+import { DeleteBoatButton } from './delete-boat-button';
+import { RecentTrips } from './recent-trips';
 
 function BoatDetail({ boat }: { boat: Boat }) {
   const colors = useColors();
@@ -96,12 +53,17 @@ function BoatDetail({ boat }: { boat: Boat }) {
           <Readout label="Distance" {...formatDistance(totals.distanceNm, user.units)} />
         </ReadoutRow>
       )}
+      <UnsentInvitationBanners boat={boat} />
+      <CostsRow boat={boat} />
       <RecentTrips boatId={boat.id} />
-      {totals && boat.ownerId === user.id && (
-        <Column padding="lg">
-          <DeleteBoatButton boat={boat} tripCount={totals.tripCount} />
-        </Column>
-      )}
+      <CoOwnersSection boat={boat} />
+      <Column padding="lg">
+        {boat.ownerId === user.id ? (
+          <DeleteBoatButton boat={boat} />
+        ) : (
+          <LeaveBoatButton boat={boat} />
+        )}
+      </Column>
     </ScrollScreen>
   );
 }

@@ -6,15 +6,16 @@ import {
   type HomePort,
 } from '@boat-logging/core/boats/boat';
 import { parseBoatLengthM } from '@boat-logging/core/boats/boat-length';
-import { mixed, object, string, type InferType } from 'yup';
+import { array, mixed, object, string, type InferType } from 'yup';
 import { createTextSchema } from '../../ui/form/text-schema';
+import { createInviteeEmailSchema } from '../members/form-schemas';
 
 function isValidLength(text: string): boolean {
   const lengthM = parseBoatLengthM(text);
   return text === '' || (lengthM >= BOAT_LENGTH_M.min && lengthM <= BOAT_LENGTH_M.max);
 }
 
-export const boatFormSchema = object({
+const detailsSchema = object({
   name: createTextSchema('Name', BOAT_NAME_MAX_LENGTH).required("Enter your boat's name"),
   type: string().oneOf(BOAT_TYPES).required(),
   lengthM: string()
@@ -28,12 +29,21 @@ export const boatFormSchema = object({
   homePort: mixed<HomePort>().defined().nullable(),
 });
 
-type BoatFormValues = InferType<typeof boatFormSchema>;
-
-export function toBoatFormValues({ name, type, lengthM, homePort }: BoatDetails): BoatFormValues {
-  return { name, type, lengthM: lengthM?.toString() ?? '', homePort };
+export function createBoatFormSchema(ownEmail: string) {
+  const invitee = object({ email: createInviteeEmailSchema(ownEmail) });
+  return detailsSchema.shape({ invitees: array(invitee).required() });
 }
 
-export function toBoatDetails({ lengthM, ...values }: BoatFormValues): BoatDetails {
-  return { ...values, lengthM: lengthM === '' ? null : parseBoatLengthM(lengthM) };
+export type BoatFormValues = InferType<ReturnType<typeof createBoatFormSchema>>;
+
+export function toBoatFormValues({ name, type, lengthM, homePort }: BoatDetails): BoatFormValues {
+  return { name, type, lengthM: lengthM?.toString() ?? '', homePort, invitees: [{ email: '' }] };
+}
+
+export function toBoatDetails({ name, type, lengthM, homePort }: BoatFormValues): BoatDetails {
+  return { name, type, lengthM: lengthM === '' ? null : parseBoatLengthM(lengthM), homePort };
+}
+
+export function getInviteeEmails({ invitees }: BoatFormValues): string[] {
+  return invitees.map(({ email }) => email).filter((email) => email !== '');
 }

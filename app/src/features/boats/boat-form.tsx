@@ -1,34 +1,56 @@
 import type { BoatDetails } from '@boat-logging/core/boats/boat';
+import { formatCount } from '@boat-logging/core/format/count';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { useServices } from '../../hooks/use-runtime';
+import { useAccount, useUser } from '../../hooks/use-account';
 import { FormScreen } from '../../ui/form/form-screen';
 import { FormTextField } from '../../ui/form/text-field';
 import { useSubmitForm } from '../../ui/form/use-submit-form';
 import { navigateBack } from '../../ui/navigate-back';
-import { boatFormSchema, toBoatDetails, toBoatFormValues } from './boat-form-values';
+import { inviteMembers } from '../members/actions';
+import {
+  createBoatFormSchema,
+  getInviteeEmails,
+  toBoatDetails,
+  toBoatFormValues,
+} from './boat-form-values';
 import { BoatTypeField } from './boat-type-field';
 import { HomePortField } from './home-port-field';
+import { InviteeFields } from './invitee-fields';
 
 interface BoatFormProps {
   title: string;
   initialDetails: BoatDetails;
-  saveBoat: (details: BoatDetails) => Promise<unknown>;
+  banner?: ReactNode;
+  canInvite: boolean;
+  /** Resolves to the boat's id. */
+  saveBoat: (details: BoatDetails) => Promise<string>;
 }
 
-export function BoatForm({ title, initialDetails, saveBoat }: BoatFormProps) {
-  const { showToast } = useServices();
+export function BoatForm({ title, initialDetails, banner, canInvite, saveBoat }: BoatFormProps) {
+  const account = useAccount();
+  const user = useUser();
   const form = useSubmitForm({
-    schema: boatFormSchema,
+    schema: createBoatFormSchema(user.email),
     defaultValues: toBoatFormValues(initialDetails),
     onSubmit: async (values) => {
-      await saveBoat(toBoatDetails(values));
-      showToast({ kind: 'success', message: 'Boat saved' });
+      const boatId = await saveBoat(toBoatDetails(values));
+      const { sentCount } = await inviteMembers(account, boatId, getInviteeEmails(values));
+      const message =
+        sentCount > 0 ? `Saved, ${formatCount(sentCount, 'invitation')} sent` : 'Boat saved';
+      account.services.showToast({ kind: 'success', message });
       navigateBack('/boats');
     },
   });
 
   return (
-    <FormScreen title={title} parentPath="/boats" form={form} submitLabel="Save boat">
+    <FormScreen
+      title={title}
+      parentPath="/boats"
+      banner={banner}
+      form={form}
+      submitLabel="Save boat"
+    >
       <FormTextField
         control={form.control}
         name="name"
@@ -52,6 +74,7 @@ export function BoatForm({ title, initialDetails, saveBoat }: BoatFormProps) {
         name="homePort"
         render={({ field }) => <HomePortField value={field.value} onChange={field.onChange} />}
       />
+      {canInvite && <InviteeFields control={form.control} />}
     </FormScreen>
   );
 }

@@ -4,6 +4,9 @@ import { useQuery } from '../../hooks/use-observable';
 import { LoadingState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
+import { FormerBalances } from '../costs/former-balances';
+import { ReceivedInvitations } from '../members/received-invitations';
+import { UnsentInvitationBanners } from '../members/unsent-invitation-banners';
 import { SyncBanner } from '../sync-status/sync-banner';
 import { usePullToSync } from '../sync-status/use-pull-to-sync';
 import { BoatRow } from './boat-row';
@@ -25,10 +28,17 @@ export function BoatsScreen() {
         {...pullToSync}
         data={boats}
         renderItem={({ item }) => (
-          <BoatRow boat={item} onPress={() => router.push(`/boats/${item.id}`)} />
+          <>
+            <BoatRow boat={item} onPress={() => router.push(`/boats/${item.id}`)} />
+            <UnsentInvitationBanners boat={item} />
+          </>
         )}
         contentContainerStyle={{ flexGrow: 1 }}
+        // Taps in an invitation's code sheet pass through this list.
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<ReceivedInvitations />}
         ListEmptyComponent={boats ? NoBoatsState : LoadingState}
+        ListFooterComponent={<FormerBalances />}
       />
     </Screen>
   );

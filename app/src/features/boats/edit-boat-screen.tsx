@@ -1,4 +1,4 @@
-import type { Boat } from '@boat-logging/core/boats/boat';
+import type { Boat, BoatDetails } from '@boat-logging/core/boats/boat';
 import { useState } from 'react';
 import { useAccount } from '../../hooks/use-account';
 import { getChangedFields } from '../../ui/form/changed-fields';
@@ -9,11 +9,18 @@ import { BoatLoader } from './boat-loader';
 function EditBoatForm({ boat }: { boat: Boat }) {
   const account = useAccount();
   const [initialBoat] = useState(boat);
+
+  async function saveBoat(details: BoatDetails) {
+    await updateBoat(account, boat.id, getChangedFields(initialBoat, details));
+    return boat.id;
+  }
+
   return (
     <BoatForm
       title="Edit Boat"
       initialDetails={initialBoat}
-      saveBoat={(details) => updateBoat(account, boat.id, getChangedFields(initialBoat, details))}
+      canInvite={boat.ownerId === account.userId}
+      saveBoat={saveBoat}
     />
   );
 }

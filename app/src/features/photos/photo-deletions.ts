@@ -1,3 +1,4 @@
+import { Q } from '@nozbe/watermelondb';
 import { concatMap, type Subscription } from 'rxjs';
 import type { AccountContext } from '../../runtime/account-context';
 import { logFailure } from '../../runtime/log-failure';
@@ -11,6 +12,12 @@ export function startPhotoDeletions(
 ): Subscription {
   const { store } = context;
 
+  /** A photo whose upload is still queued keeps its file until that has ended. */
+  async function getDueDeletions() {
+    const uploads = await store.getRowsBy('photo_upload', 'status', ['queued']);
+    return store.getRows('photo_deletion', Q.where('id', Q.notIn(uploads.map(({ id }) => id))));
+  }
+
   async function deletePhotos(rows: { id: string }[]) {
     if (rows.length === 0) return;
     for (const { id } of rows) {
@@ -18,11 +25,14 @@ export function startPhotoDeletions(
       await downloads.waitForDownloads(id);
       await deletePhotoFiles(context, id);
     }
-    await store.runTransaction((transaction) => transaction.deleteRows('photo_deletion', rows));
+    await store.runTransaction((transaction) => {
+      transaction.deleteRows('photo_deletion', rows);
+      transaction.deleteRows('photo_upload', rows);
+    });
   }
 
   return store
-    .observeTables(['photo_deletion'], () => store.getRows('photo_deletion'))
+    .observeTables(['photo_deletion', 'photo_upload'], getDueDeletions)
     .pipe(concatMap((rows) => deletePhotos(rows).catch(logFailure('deletePhotos'))))
     .subscribe();
 }

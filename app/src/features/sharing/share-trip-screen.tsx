@@ -10,7 +10,7 @@ import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { TrackThumbnail } from '../maps/track-thumbnail';
 import { SyncProblemBanner } from '../sync-status/sync-banner';
-import { TripLoader } from '../trips/trip-loader';
+import { OwnTripLoader } from '../trips/trip-loader';
 import { shareTripImage, shareTripLink } from './actions';
 import { observeShareLinks } from './queries';
 import { sendLink } from './send-link';
@@ -81,5 +81,5 @@ function ShareTrip({ trip }: { trip: Trip }) {
 }
 
 export function ShareTripScreen() {
-  return <TripLoader render={(trip) => <ShareTrip trip={trip} />} />;
+  return <OwnTripLoader render={(trip) => <ShareTrip trip={trip} />} />;
 }

@@ -19,7 +19,7 @@ import { createTextSchema } from '../../ui/form/text-schema';
 import { useSubmitForm } from '../../ui/form/use-submit-form';
 import { navigateBack } from '../../ui/navigate-back';
 import { updateTrip } from './actions';
-import { TripLoader } from './trip-loader';
+import { OwnTripLoader } from './trip-loader';
 
 function createSchema(trip: Trip) {
   return object({
@@ -83,5 +83,5 @@ function EditTripForm({ trip }: { trip: Trip }) {
 }
 
 export function EditTripScreen() {
-  return <TripLoader render={(trip) => <EditTripForm trip={trip} />} />;
+  return <OwnTripLoader render={(trip) => <EditTripForm trip={trip} />} />;
 }

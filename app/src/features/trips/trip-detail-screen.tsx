@@ -16,6 +16,7 @@ import { CheckInOffer } from '../float-plans/check-in-offer';
 import { observeTripEntries } from '../log-entries/queries';
 import { PhotoViewer } from '../photos/photo-viewer';
 import { AuthorActions, AuthorOffer } from './author-actions';
+import { RejectedTripBanner } from './rejected-trip-banner';
 import { SpeedChart } from './speed-chart';
 import { TimelineItemView } from './timeline-item-view';
 import { TripLoader } from './trip-loader';
@@ -63,6 +64,7 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         ListHeaderComponent={
           <>
+            {trip.syncState === 'rejected' && <RejectedTripBanner trip={trip} />}
             {isAuthor && <CheckInOffer tripId={trip.id} fallback={<AuthorOffer trip={trip} />} />}
             <TripMap
               outline={trip.outline}

@@ -6,6 +6,7 @@ import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { SectionHeader } from '../../ui/section';
 import { observeBoats } from '../boats/queries';
+import { observeMembersByBoatId } from '../members/skipper-names';
 import { usePullToSync } from '../sync-status/use-pull-to-sync';
 import { TripRow } from './trip-row';
 import { useLogbook } from './use-logbook';
@@ -24,6 +25,7 @@ function NoTripsState() {
 export function TripList() {
   const { days, loadNextPage } = useLogbook();
   const boats = useQuery(observeBoats);
+  const membersByBoatId = useQuery(observeMembersByBoatId);
   const pullToSync = usePullToSync();
   return (
     <SectionList
@@ -31,7 +33,11 @@ export function TripList() {
       sections={days ?? []}
       renderSectionHeader={({ section }) => <SectionHeader title={formatDate(section.key)} />}
       renderItem={({ item }) => (
-        <TripRow trip={item} context={boats?.find((boat) => boat.id === item.boatId)?.name} />
+        <TripRow
+          trip={item}
+          context={boats?.find((boat) => boat.id === item.boatId)?.name}
+          members={membersByBoatId?.[item.boatId]}
+        />
       )}
       onEndReached={loadNextPage}
       stickySectionHeadersEnabled={false}

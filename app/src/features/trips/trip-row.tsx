@@ -6,29 +6,40 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useUser } from '../../hooks/use-account';
 import type { Synced } from '../../store/records';
+import { IconLabel } from '../../ui/icon-label';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { TrackThumbnail } from '../maps/track-thumbnail';
+import type { BoatMember } from '../members/queries';
+import { getSkipperName } from '../members/skipper-names';
 import { SYNC_STATE_LABELS, SyncStateLabel } from '../sync-status/sync-state-label';
 
 interface TripRowProps {
   trip: Synced<Trip>;
   /** What the surrounding list does not already say, such as the boat or the date. */
   context: string | undefined;
+  /** The members of the trip's boat. */
+  members: BoatMember[] | undefined;
 }
 
-export function TripRow({ trip, context }: TripRowProps) {
+export function TripRow({ trip, context, members }: TripRowProps) {
   const distance = formatDistance(trip.distanceNm, useUser().units);
   const details = [
     context,
     formatTime(trip.startedAt, trip.timezone),
     formatDuration(trip.endedAt - trip.startedAt),
   ];
+  const skipperName = getSkipperName(trip, members);
+  const accessibilityDetails = [
+    skipperName && `Skipper: ${skipperName}`,
+    joinMeasurement(distance),
+    SYNC_STATE_LABELS[trip.syncState].text,
+  ];
   return (
     <ListRow
       title={getTripTitle(trip)}
       subtitle={details.filter(Boolean).join(' · ')}
-      accessibilityDetail={`${joinMeasurement(distance)}, ${SYNC_STATE_LABELS[trip.syncState].text}`}
+      accessibilityDetail={accessibilityDetails.filter(Boolean).join(', ')}
       leading={<TrackThumbnail outline={trip.outline} />}
       trailing={
         <View style={{ alignItems: 'flex-end' }}>
@@ -40,6 +51,7 @@ export function TripRow({ trip, context }: TripRowProps) {
       }
       onPress={() => router.push(`/trips/${trip.id}`)}
     >
+      {skipperName !== undefined && <IconLabel icon="ship-wheel" text={skipperName} />}
       {trip.syncState !== 'synced' && <SyncStateLabel syncState={trip.syncState} />}
     </ListRow>
   );

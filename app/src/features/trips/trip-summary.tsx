@@ -7,11 +7,14 @@ import { Column, Row } from '../../ui/layout';
 import { SectionBody } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { observeBoat } from '../boats/queries';
+import { observeMembers } from '../members/queries';
+import { getSkipperName } from '../members/skipper-names';
 import { SyncStateLabel } from '../sync-status/sync-state-label';
 import { TripFigures } from './trip-figures';
 
 export function TripSummary({ trip }: { trip: Synced<Trip> }) {
   const boat = useQuery(observeBoat, trip.boatId);
+  const skipperName = getSkipperName(trip, useQuery(observeMembers, trip.boatId));
   const date = formatTripDate(trip);
   return (
     <>
@@ -23,10 +26,13 @@ export function TripSummary({ trip }: { trip: Synced<Trip> }) {
           <Text color="textMuted">{boat ? `${date} · ${boat.name}` : date}</Text>
         </Column>
         <Row gap="md" style={{ flexWrap: 'wrap' }}>
+          {skipperName !== undefined && (
+            <IconLabel icon="ship-wheel" text={`Skipper: ${skipperName}`} />
+          )}
           <SyncStateLabel syncState={trip.syncState} />
           {trip.endReason === 'autostop' && <IconLabel icon="anchor" text="Ended by Auto-Stop" />}
         </Row>
-        {trip.syncError !== null && (
+        {trip.syncState === 'failed' && (
           <Text variant="caption" color="alert">
             {trip.syncError}
           </Text>

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '../confirm-dialog';
 import { Column } from '../layout';
 import { ScrollScreen, type ScreenProps } from '../screen';
@@ -10,16 +10,19 @@ import type { FormStatus } from './use-submit-form';
 interface FormScreenProps extends ScreenProps {
   form: FormStatus;
   submitLabel: string;
+  /** Shown edge to edge above the fields. */
+  banner?: ReactNode;
 }
 
 /** A form's fields and submit button. Leaving with unsaved changes requires confirmation. */
-export function FormScreen({ form, submitLabel, children, ...header }: FormScreenProps) {
+export function FormScreen({ form, submitLabel, banner, children, ...header }: FormScreenProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(form.hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
   return (
     <ScrollScreen {...header}>
+      {banner}
       <Column gap="xl" padding="lg">
         {children}
         <SubmitButton label={submitLabel} form={form} />

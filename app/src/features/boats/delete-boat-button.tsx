@@ -1,0 +1,45 @@
+import type { Boat } from '@boat-logging/core/boats/boat';
+import { useAccount } from '../../hooks/use-account';
+import { useQuery } from '../../hooks/use-observable';
+import { ConfirmActionButton } from '../../ui/confirm-action-button';
+import { Column } from '../../ui/layout';
+import { navigateBack } from '../../ui/navigate-back';
+import { Text } from '../../ui/text';
+import { observeLedgerSummary } from '../costs/queries';
+import { observeMembers } from '../members/queries';
+import { observeBoatTotals } from '../trips/queries';
+import { deleteBoat } from './actions';
+import { describeBoatDeletion } from './deletion-message';
+
+export function DeleteBoatButton({ boat }: { boat: Boat }) {
+  const account = useAccount();
+  const totals = useQuery(observeBoatTotals, boat.id);
+  const ledger = useQuery(observeLedgerSummary, boat.id);
+  const members = useQuery(observeMembers, boat.id);
+  if (!totals || !ledger || !members) return null;
+
+  const coOwnerCount = members.filter(({ isActive, isSelf }) => isActive && !isSelf).length;
+  return (
+    <Column gap="sm">
+      <ConfirmActionButton
+        label="Delete boat"
+        variant="destructive"
+        confirmation={{
+          title: `Delete ${boat.name}?`,
+          message: describeBoatDeletion({ ...ledger, tripCount: totals.tripCount, coOwnerCount }),
+          confirmLabel: 'Delete',
+        }}
+        runAction={async () => {
+          await deleteBoat(account, boat.id);
+          navigateBack('/boats');
+        }}
+        successMessage="Boat deleted"
+      />
+      {coOwnerCount > 0 && (
+        <Text variant="caption" color="textMuted" isCentered>
+          To leave instead, first hand over ownership to a co-owner.
+        </Text>
+      )}
+    </Column>
+  );
+}

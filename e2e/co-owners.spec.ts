@@ -1,0 +1,86 @@
+import { expect, test } from './support/fixtures';
+import { createCredentials } from './support/phone';
+import { captureScreen } from './support/screenshots';
+import { setUpSyndicate } from './support/syndicate';
+
+test('a newcomer who was invited offline joins by code, reads a trip and leaves', async ({
+  simulator,
+  phone: owner,
+}) => {
+  const credentials = createCredentials();
+  await owner.controls.setPermissions({ location: 'Always', notifications: 'Allowed' });
+  await owner.signUp();
+  await owner.controls.setAirplaneMode(true);
+  await owner.getField(/^Co-owner's email/).fill(credentials.email);
+  await owner.getButton('Save boat').scrollIntoViewIfNeeded();
+  await captureScreen(owner, 'add-boat-invitees');
+  await owner.saveBoat('Petrel');
+  await expect(owner.getText(`Not invited yet: ${credentials.email}`)).toBeVisible();
+  await captureScreen(owner, 'unsent-invitation');
+
+  await owner.controls.setAirplaneMode(false);
+  await owner.getButton('Send invitation').click();
+  await owner.openTab('Track');
+  await owner.recordTrip({ distanceNm: 0.5, speedKn: 6 });
+  await expect(owner.getText('Synced')).toBeVisible();
+
+  const newcomer = await simulator.addPhone();
+  await newcomer.signUp(credentials);
+  await expect(newcomer.getHeading('Join Petrel?')).toBeVisible();
+  await captureScreen(newcomer, 'received-invitation');
+  await newcomer.getButton('Accept').click();
+  await newcomer.getField('Code').fill(await simulator.getLatestCode(credentials.email));
+  await captureScreen(newcomer, 'invitation-code');
+  await newcomer.getButton('Join boat').click();
+
+  await newcomer.getButton(/^Petrel/).click();
+  await newcomer.getButton(/Skipper: Skipper 1/).click();
+  await expect(newcomer.getText('Skipper: Skipper 1')).toBeVisible();
+  await expect(newcomer.getButton(/^(Edit|Share|Delete) trip$/)).toHaveCount(0);
+  await captureScreen(newcomer, 'co-owner-trip');
+
+  await newcomer.getButton('Back').click();
+  await captureScreen(newcomer, 'shared-boat');
+  await newcomer.getButton('Leave boat').click();
+  await captureScreen(newcomer, 'leave-boat');
+  await newcomer.getButton('Leave').click();
+  await expect(newcomer.getHeading('Add your first boat')).toBeVisible();
+});
+
+test('a co-owner who is removed while offline moves their trip to another boat', async ({
+  simulator,
+}) => {
+  const { ada, ben } = await setUpSyndicate(simulator);
+  await ben.controls.setPermissions({ location: 'Always', notifications: 'Allowed' });
+  await ben.controls.setAirplaneMode(true);
+  await ben.openTab('Track');
+  await ben.recordTrip({ distanceNm: 0.5, speedKn: 6 });
+
+  await ada.getButton(/^Petrel/).click();
+  await ada.getButton(/^Invite a co-owner/).click();
+  await ada.getField('Email').fill(createCredentials().email);
+  await captureScreen(ada, 'invite');
+  await ada.getButton('Send invitation').click();
+  await expect(ada.getButton(/Invited, waiting for an answer$/)).toBeVisible();
+  await ada.getButton('Ben, Co-owner').click();
+  await ada.getButton('Delete boat').scrollIntoViewIfNeeded();
+  await captureScreen(ada, 'co-owners');
+  await ada.getButton('Remove from boat').click();
+  await captureScreen(ada, 'remove-co-owner');
+  await ada.getButton('Remove').click();
+  await expect(ada.getText('Ben')).toBeHidden();
+
+  await ben.controls.setAirplaneMode(false);
+  await expect(ben.getText(/^You are no longer a co-owner/)).toBeVisible();
+  await captureScreen(ben, 'rejected-trip');
+  await ben.getButton('Move to another boat').click();
+  await ben.getButton('Add a boat').click();
+  await ben.getField('Name').fill('Tern');
+  await ben.getButton('Save boat').click();
+  await ben.getButton('Move to another boat').click();
+  await captureScreen(ben, 'move-trip');
+  await ben.getButton(/^Tern/).click();
+
+  await expect(ben.getText(/ · Tern$/)).toBeVisible();
+  await expect(ben.getText('Synced')).toBeVisible();
+});
