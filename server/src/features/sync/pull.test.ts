@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { runConcurrently, signUp, signUpCoowner } from '../../../test/api-client';
 import { buildEntry, buildRecording, buildTripCreate } from '../../../test/entries';
 import { useTestServer } from '../../../test/use-test-server';
+import { getMemberships } from '../members/queries';
 import { PULL_PAGE_SIZE } from './pull';
 
 const server = await useTestServer();
@@ -22,7 +23,16 @@ test('a second phone receives the user, boat and trip exactly as they were sent'
   const trip = await client.createTrip(boat);
   expect((await client.pullPage()).changes).toEqual([
     { entity: 'user', id: client.userId, data: client.user },
-    { entity: 'boat', id: boat.entityId, data: { id: boat.entityId, ...boat.fields } },
+    {
+      entity: 'boat',
+      id: boat.entityId,
+      data: { id: boat.entityId, ...boat.fields, shares: null },
+    },
+    {
+      entity: 'member',
+      id: expect.any(String),
+      data: expect.objectContaining({ userId: client.userId }),
+    },
     { entity: 'trip', id: trip.entityId, data: { id: trip.entityId, ...trip.fields } },
   ]);
 });
@@ -106,7 +116,13 @@ test('pages span scopes, and hold each record exactly once', async () => {
   expect(firstPage.changes).toHaveLength(PULL_PAGE_SIZE);
   expect([firstPage.hasMore, secondPage.hasMore]).toEqual([true, false]);
   const pulledIds = [...firstPage.changes, ...secondPage.changes].map(({ id }) => id);
-  const expectedIds = [client.userId, ...boats.map(({ entityId }) => entityId), ...tripIds.flat()];
+  const memberships = await getMemberships(server.services.database, client.userId);
+  const expectedIds = [
+    client.userId,
+    ...boats.map(({ entityId }) => entityId),
+    ...memberships.map(({ id }) => id),
+    ...tripIds.flat(),
+  ];
   expect(pulledIds.sort()).toEqual(expectedIds.sort());
 });
 

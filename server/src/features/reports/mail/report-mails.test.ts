@@ -97,7 +97,13 @@ describe('the nightly mail', () => {
 
 describe('the monthly mail', () => {
   function renderMonth(trips = [TRIP]) {
-    const report = buildMonthReport({ month: '2026-06', timeZone: 'UTC', trips, boats: [BOAT] });
+    const report = buildMonthReport({
+      month: '2026-06',
+      timeZone: 'UTC',
+      trips,
+      costs: [],
+      boats: [BOAT],
+    });
     return renderMonthlyMail({ report, units: 'nautical', unsubscribeUrl });
   }
 

@@ -1,4 +1,4 @@
-import { capitalize } from 'es-toolkit/string';
+import { CATEGORY_LABELS } from '@boat-logging/core/costs/cost-labels';
 import { formatMoney } from '@boat-logging/core/costs/money';
 import type { MonthReport } from '@boat-logging/core/reports/month-report';
 import type { Spending } from '@boat-logging/core/reports/spending';
@@ -7,7 +7,7 @@ import { createList } from '../../../mail/table-blocks';
 
 function describeSpending({ currency, categories, costPerHour }: Spending): string {
   const lines = categories.map(
-    ({ category, amount }) => `${capitalize(category)} ${formatMoney({ amount, currency })}`,
+    ({ category, amount }) => `${CATEGORY_LABELS[category]} ${formatMoney({ amount, currency })}`,
   );
   if (costPerHour !== null) {
     lines.push(`${formatMoney({ amount: costPerHour, currency })} per hour under way`);
