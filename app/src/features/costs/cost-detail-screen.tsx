@@ -9,8 +9,7 @@ import { formatAmount, formatMoney } from '@boat-logging/core/costs/money';
 import { formatDate } from '@boat-logging/core/format/time';
 import { router } from 'expo-router';
 import { useAccount } from '../../hooks/use-account';
-import { useAction } from '../../hooks/use-action';
-import { ConfirmButton } from '../../ui/confirm-button';
+import { ConfirmActionButton } from '../../ui/confirm-action-button';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { IconLabel } from '../../ui/icon-label';
@@ -31,13 +30,8 @@ import type { SyndicateCost } from './queries';
 function DeleteCostButton({ cost }: { cost: Cost }) {
   const account = useAccount();
   const noun = cost.category === 'repayment' ? 'repayment' : 'cost';
-  const [handleDelete] = useAction(async () => {
-    await deleteCost(account, cost.id);
-    account.services.showToast({ kind: 'success', message: `Deleted the ${noun}` });
-    navigateBack(`/boats/${cost.boatId}/costs`);
-  });
   return (
-    <ConfirmButton
+    <ConfirmActionButton
       label={`Delete ${noun}`}
       variant="destructive"
       confirmation={{
@@ -45,7 +39,11 @@ function DeleteCostButton({ cost }: { cost: Cost }) {
         message: `This takes ${formatMoney(cost)} out of the ledger and its balances. It cannot be undone.`,
         confirmLabel: 'Delete',
       }}
-      onPress={handleDelete}
+      successMessage={`Deleted the ${noun}`}
+      runAction={async () => {
+        await deleteCost(account, cost.id);
+        navigateBack(`/boats/${cost.boatId}/costs`);
+      }}
     />
   );
 }

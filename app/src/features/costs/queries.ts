@@ -5,7 +5,8 @@ import { getLocalCurrency } from '@boat-logging/core/costs/currency-search';
 import { getHourWeights, getPeriodRange } from '@boat-logging/core/costs/weights';
 import { Q } from '@nozbe/watermelondb';
 import { maxBy, orderBy } from 'es-toolkit/array';
-import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
+import { memoize } from 'es-toolkit/function';
+import { combineLatest, map, of, shareReplay, switchMap, type Observable } from 'rxjs';
 import type { Account } from '../../runtime/account';
 import { observeRecord, observeRecords, type Synced } from '../../store/records';
 import { observeBoat } from '../boats/queries';
@@ -27,12 +28,23 @@ export interface Syndicate {
   activeMemberIds: string[];
 }
 
-export function observeLedger({ store }: Account, boatId: string): Observable<Ledger> {
+const ledgerCaches = new WeakMap<Account, (boatId: string) => Observable<Ledger>>();
+
+/** Boat Detail and Costs are mounted together, and share one read of all the boat's costs. */
+export function observeLedger(account: Account, boatId: string): Observable<Ledger> {
+  const observeCachedLedger =
+    ledgerCaches.get(account) ?? memoize((id: string) => createLedgerObservable(account, id));
+  ledgerCaches.set(account, observeCachedLedger);
+  return observeCachedLedger(boatId);
+}
+
+function createLedgerObservable({ store }: Account, boatId: string): Observable<Ledger> {
   return observeRecords(store, 'cost', Q.where('scope_id', boatId)).pipe(
     map((costs) => ({
       costs: orderBy(costs, ['date', 'createdAt', 'id'], ['desc']),
       balances: getBalances(costs),
     })),
+    shareReplay({ bufferSize: 1, refCount: true }),
   );
 }
 

@@ -1,0 +1,28 @@
+import { getPartRow, openCosts } from '../support/costs';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+import { setUpSyndicate } from '../support/syndicate';
+
+test('of 100.00 that Ada paid for three, Ben and Cy owe 33.33 and Ada carries 33.34', async ({
+  simulator,
+}) => {
+  const { ada, ben, cy } = await setUpSyndicate(simulator);
+  for (const phone of [ada, ben, cy]) await openCosts(phone);
+  await captureScreen(ada, 'costs-empty');
+
+  await ada.getButton('Add cost').click();
+  await ada.getField('Amount').fill('100.00');
+  await expect(getPartRow(ada, 'Ada')).toContainText('33.34 GBP');
+  await captureScreen(ada, 'cost-form');
+  await ada.getButton('Save cost').click();
+
+  for (const phone of [ada, ben, cy]) {
+    await expect(phone.getText('Ben owes Ada 33.33 GBP')).toBeVisible();
+    await expect(phone.getText('Cy owes Ada 33.33 GBP')).toBeVisible();
+  }
+  await ben.getButton(/^Fuel, Ada paid, 100\.00 GBP/).click();
+  await expect(getPartRow(ben, 'Ada')).toContainText('33.34 GBP');
+  await expect(ben.getButton(/^(Edit|Delete cost)$/)).toHaveCount(0);
+  await captureScreen(ben, 'cost-read-only');
+  await captureScreen(ada, 'costs-balances');
+});

@@ -1,0 +1,35 @@
+import { fillShares, getPartRow, openCosts } from '../support/costs';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+import { setUpSyndicate } from '../support/syndicate';
+
+test('shares of 50/30/10 are blocked until they total 100%', async ({ simulator }) => {
+  const { ada, ben } = await setUpSyndicate(simulator);
+
+  await openCosts(ada);
+  await ada.getButton('Shares').click();
+  await fillShares(ada, { Ada: '50', Ben: '30', Cy: '10' });
+  await ada.getButton('Save shares').click();
+  await expect(ada.getText('Shares must total 100%')).toBeVisible();
+  await captureScreen(ada, 'shares-blocked');
+  await ada.getButton('Make equal').click();
+  await expect(ada.getField("Cy's share")).toHaveValue('');
+  await ada.getButton('Save shares').click();
+
+  await openCosts(ben);
+  await ben.getButton('Add cost').click();
+  await ben.getField('Amount').fill('200');
+  await ben.getRadio('By share').click();
+  await fillShares(ben, { Ada: '50', Ben: '30', Cy: '10' });
+  await ben.getButton('Save cost').click();
+  await expect(ben.getText('Shares must total 100%')).toBeVisible();
+
+  await fillShares(ben, { Cy: '20' });
+  await expect(getPartRow(ben, 'Cy')).toContainText('40.00 GBP');
+  await captureScreen(ben, 'cost-form-shares');
+  await ben.getButton('Save cost').click();
+
+  await expect(ada.getText('Ada owes Ben 100.00 GBP')).toBeVisible();
+  await ada.getButton('Shares').click();
+  await expect(ada.getField("Cy's share")).toHaveValue('20');
+});
