@@ -1,7 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { formatBearing, formatCoordinates } from '@boat-logging/core/format/coordinates';
 import { formatCount } from '@boat-logging/core/format/count';
-import { formatSpeed, joinMeasurement } from '@boat-logging/core/format/units';
+import { formatSpeed } from '@boat-logging/core/format/units';
 import type { Coordinates } from '@boat-logging/core/geo/coordinates';
 import type { TileSource } from '@boat-logging/core/sharing/map-scene';
 import type { ShareView } from '@boat-logging/core/sharing/share-view';

@@ -2,7 +2,6 @@ import { describeBoat } from '@boat-logging/core/boats/boat-labels';
 import { formatBearing, formatCoordinates } from '@boat-logging/core/format/coordinates';
 import { formatDate, formatZonedTime } from '@boat-logging/core/format/time';
 import { formatSpeed, joinMeasurement } from '@boat-logging/core/format/units';
-import type { Position } from '@boat-logging/core/positions/position';
 import { getLocalDate } from '@boat-logging/core/time/time-zone';
 import {
   createFootnote,
