@@ -1,0 +1,8 @@
+import type { Static } from 'typebox';
+import { Nullable, StrictObject } from '../api/primitives';
+import { Profile } from '../profiles/profile';
+import { Position } from './position';
+
+/** A user's boat on a map. `id` is the user's. */
+export const Vessel = StrictObject({ ...Profile.properties, position: Nullable(Position) });
+export type Vessel = Static<typeof Vessel>;
