@@ -10,12 +10,8 @@ import { createServerWeatherSource } from '../src/features/weather/server-weathe
 import type { FileStore, SharedFile } from '../src/services/files';
 import type { LocationAccess } from '../src/services/location';
 import type { PickedPhoto } from '../src/services/photo-picker';
-import type {
-  LocalNotification,
-  ScheduledNotification,
-  Services,
-  Toast,
-} from '../src/services/services';
+import type { LocalNotification, ScheduledNotification } from '../src/services/notifications';
+import type { Services, Toast } from '../src/services/services';
 
 logger.silence();
 

@@ -1,3 +1,4 @@
+import { DEFAULT_FLAGS, type Flags } from '@boat-logging/core/flags/flags';
 import { buildServer } from '@boat-logging/server/build-server';
 import { connectDatabase } from '@boat-logging/server/database/connect';
 import { migrateDatabase } from '@boat-logging/server/database/migrate';
@@ -22,6 +23,7 @@ import { DEFAULT_WATCH_DIRECTORY } from './watch-bundler';
 /** Constant, so that sessions survive a restart. */
 const DEV_AUTH_SECRET = 'public-development-secret-not-for-production';
 const MAIL_FROM = 'Boat Logging <log@example.com>';
+const OPERATOR_EMAIL = 'operator@example.com';
 
 /** Metro serves the page from another port. No other site may read the caught sign-in codes. */
 const CORS_OPTIONS: FastifyCorsOptions = {
@@ -38,6 +40,7 @@ interface DevServerOptions {
   port: number;
   tileSource: TileSource | null;
   storageDirectory: string;
+  flags?: Flags;
   /** Without one, the weather is estimated by `LocalWeatherSource`. */
   weatherProvider?: WeatherProvider;
   /** An exported web build, to be served from the API's origin. */
@@ -81,6 +84,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       publicUrl: '',
       watchDirectory: options.watchDirectory ?? DEFAULT_WATCH_DIRECTORY,
       tileSource,
+      flags: options.flags ?? { ...DEFAULT_FLAGS },
+      operatorEmail: OPERATOR_EMAIL,
     },
   };
 

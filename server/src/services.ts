@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { Flags } from '@boat-logging/core/flags/flags';
 import type { TileSource } from '@boat-logging/core/sharing/map-scene';
 import type { WeatherSource } from '@boat-logging/core/weather/weather';
 import type { Database } from './database/connect';
@@ -23,6 +24,9 @@ interface ServerSettings {
   tileSource: TileSource | null;
   /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted. */
   trustedProxies?: string;
+  flags: Flags;
+  /** Receives the reports of abuse. */
+  operatorEmail: string;
 }
 
 /** Everything outside the server. Entry points pass an implementation to `buildServer`. */

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { DEFAULT_FLAGS } from '@boat-logging/core/flags/flags';
 import { createTemporaryDatabase } from '../../dev/server/databases';
 import { startMailCatcher } from '../../dev/server/mail-catcher';
 import { buildServer } from '../src/build-server';
@@ -46,6 +47,8 @@ export async function startTestServer() {
       authSecret: 'test-secret-of-at-least-32-characters',
       watchDirectory: join(import.meta.dirname, '../../watch/dist'),
       tileSource: null,
+      flags: { ...DEFAULT_FLAGS },
+      operatorEmail: 'operator@example.com',
       // Lets a test choose its client address with X-Forwarded-For.
       trustedProxies: '127.0.0.1',
     },

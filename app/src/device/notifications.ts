@@ -5,7 +5,7 @@ import type {
   LocalNotification,
   NotificationService,
   ScheduledNotification,
-} from '../services/services';
+} from '../services/notifications';
 
 const TRIP_CHANNEL_ID = 'trips';
 const REMINDER_CHANNEL_ID = 'reminders';

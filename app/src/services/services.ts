@@ -6,6 +6,7 @@ import type { Observable } from 'rxjs';
 import type { ApiClient } from '../api/api-client';
 import type { FileStore, ShareSheet } from './files';
 import type { LocationService } from './location';
+import type { NotificationService } from './notifications';
 import type { PhotoPicker } from './photo-picker';
 import type { TileMap } from './tile-map';
 
@@ -35,33 +36,6 @@ export interface SecureStore {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   deleteItem: (key: string) => Promise<void>;
-}
-
-export interface LocalNotification {
-  title: string;
-  body: string;
-  /** The route to open when the notification is tapped. */
-  path: string;
-}
-
-export interface ScheduledNotification extends LocalNotification {
-  id: string;
-  showAt: number;
-}
-
-export interface NotificationService {
-  /** Prompts if the user has not yet answered. Resolves to whether notifications are allowed. */
-  requestPermission: () => Promise<boolean>;
-  /** Never prompts. */
-  hasPermission: () => Promise<boolean>;
-  showNotification: (notification: LocalNotification) => Promise<void>;
-  /**
-   * Replaces the schedule, which the system keeps while the app is not running. A notification
-   * whose `showAt` has passed is neither added nor cancelled.
-   */
-  setScheduledNotifications: (notifications: ScheduledNotification[]) => Promise<void>;
-  /** The `path` of each tapped notification, including the one that launched the app. */
-  openedPath$: Observable<string>;
 }
 
 export interface Toast {

@@ -1,4 +1,4 @@
-import type { NotificationService } from '@boat-logging/app/src/services/services';
+import type { NotificationService } from '@boat-logging/app/src/services/notifications';
 import { filter, tap, type Observable } from 'rxjs';
 import type { PhoneState } from '../simulator/phone-state';
 import type { SimulatedPhone } from '../simulator/simulated-phone';

@@ -4,7 +4,7 @@ import type { PhotoSource } from '@boat-logging/app/src/services/photo-picker';
 import type {
   LocalNotification,
   ScheduledNotification,
-} from '@boat-logging/app/src/services/services';
+} from '@boat-logging/app/src/services/notifications';
 import type { Fix } from '@boat-logging/core/track/types';
 import { pick } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';

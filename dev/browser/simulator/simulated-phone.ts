@@ -2,7 +2,7 @@ import type { SharedFile } from '@boat-logging/app/src/services/files';
 import type {
   LocalNotification,
   ScheduledNotification,
-} from '@boat-logging/app/src/services/services';
+} from '@boat-logging/app/src/services/notifications';
 import { getDistanceM } from '@boat-logging/core/geo/coordinates';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import type { Fix } from '@boat-logging/core/track/types';

@@ -2,7 +2,7 @@ import type { ShareLink } from '@boat-logging/core/sharing/share-link';
 import { combineLatest, concatMap, type Subscription } from 'rxjs';
 import type { AccountContext } from '../../runtime/account-context';
 import { logFailure } from '../../runtime/log-failure';
-import type { ScheduledNotification } from '../../services/services';
+import type { ScheduledNotification } from '../../services/notifications';
 import { observeRecords, type Synced } from '../../store/records';
 
 /** Keeps a notification scheduled for the due time of each open float plan. */

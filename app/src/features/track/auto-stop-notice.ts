@@ -1,6 +1,6 @@
 import type { FinishEffect } from '@boat-logging/core/track/recorder';
 import type { Trip } from '@boat-logging/core/trips/trip';
-import type { LocalNotification } from '../../services/services';
+import type { LocalNotification } from '../../services/notifications';
 import { defineLocalValue } from '../../store/local-value';
 
 const TITLE = 'Trip ended by Auto-Stop';
