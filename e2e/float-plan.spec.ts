@@ -41,3 +41,27 @@ test('arming, extending and checking in each show as not done until the server c
   await phone.openFloatPlanForm();
   await expect(phone.getField("Contact's email")).toHaveValue(CONTACT_EMAIL);
 });
+
+test('a plan warns that notifications are off, and outlives the last boat', async ({ phone }) => {
+  await phone.setUpAccount();
+  await phone.controls.setPermissions({ notifications: 'Never' });
+  await phone.openFloatPlanForm();
+  await phone.getField("Contact's email").fill(CONTACT_EMAIL);
+  await phone.getButton('Arm float plan').click();
+  await expect(phone.getText("You won't be reminded")).toBeVisible();
+  await captureScreen(phone, 'float-plan-no-reminder');
+
+  await phone.getButton('Back').click();
+  await phone.getButton('Back').click();
+  await phone.openTab('Boats');
+  await phone.getButton(/^Petrel/).click();
+  await phone.getButton('Delete boat').click();
+  await phone.getButton('Delete').click();
+  await phone.openTab('Track');
+  await captureScreen(phone, 'float-plan-no-boat');
+
+  await phone.getButton(/^Float plan armed/).click();
+  await phone.getButton('Check in').click();
+  await phone.getButton("I'm back safely").click();
+  await expect(phone.getText('Checked in')).toBeVisible();
+});

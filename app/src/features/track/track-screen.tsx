@@ -61,6 +61,7 @@ export function TrackScreen() {
   if (!view) {
     return (
       <ScrollScreen title="Track">
+        <PublishingStatus />
         <OpenFloatPlans />
         <NoBoatsState />
       </ScrollScreen>
