@@ -1,0 +1,7 @@
+import type { RegisterRoute } from '../../http/register-route';
+import type { ServerServices } from '../../services';
+
+export function registerNearbyRoutes(
+  registerRoute: RegisterRoute,
+  services: ServerServices,
+): void {}
