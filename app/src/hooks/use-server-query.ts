@@ -6,7 +6,7 @@ import { useAccount } from './use-account';
 
 const MAX_RETRY_COUNT = 3;
 
-function shouldRetry(failureCount: number, error: Error): boolean {
+export function shouldRetry(failureCount: number, error: Error): boolean {
   const isRefusal = error instanceof ApiError && error.body.statusCode < 500;
   return !isRefusal && failureCount < MAX_RETRY_COUNT;
 }

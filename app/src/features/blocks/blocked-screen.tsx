@@ -1,0 +1,40 @@
+import { blockRoutes } from '@boat-logging/core/blocks/routes';
+import { getProfileName, type Profile } from '@boat-logging/core/profiles/profile';
+import { useServerQuery } from '../../hooks/use-server-query';
+import { EmptyState } from '../../ui/empty-state';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { QueryState } from '../../ui/query-state';
+import { ScrollScreen } from '../../ui/screen';
+import { MemberBadge } from '../members/member-badge';
+import { BlockButton } from './block-button';
+
+function BlockedList({ profiles }: { profiles: Profile[] }) {
+  if (profiles.length === 0) {
+    return (
+      <EmptyState
+        illustration={<Icon name="account-cancel-outline" size={56} />}
+        title="No one is blocked"
+        message="You can block anyone from their chat or their profile."
+      />
+    );
+  }
+  return profiles.map((profile) => (
+    <ListRow
+      key={profile.id}
+      title={getProfileName(profile)}
+      subtitle={profile.boat?.name}
+      leading={<MemberBadge name={getProfileName(profile)} />}
+      trailing={<BlockButton profile={profile} isBlocked />}
+    />
+  ));
+}
+
+export function BlockedScreen() {
+  const query = useServerQuery(blockRoutes.getBlockedUsers, {});
+  return (
+    <ScrollScreen title="Blocked people" parentPath="/settings">
+      <QueryState query={query}>{({ profiles }) => <BlockedList profiles={profiles} />}</QueryState>
+    </ScrollScreen>
+  );
+}

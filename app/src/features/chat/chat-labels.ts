@@ -1,0 +1,24 @@
+import { formatDate, formatTime } from '@boat-logging/core/format/time';
+import { getProfileName, type Profile } from '@boat-logging/core/profiles/profile';
+import { getLocalDate } from '@boat-logging/core/time/local-time';
+
+/** "Ada · Petrel", or "Skipper of Petrel" for a user without a name. */
+export function formatNameAndBoat(profile: Profile): string {
+  const { displayName, boat } = profile;
+  return displayName && boat ? `${displayName} · ${boat.name}` : getProfileName(profile);
+}
+
+export function isSameDay(t: number, otherT: number, timeZone: string): boolean {
+  return getLocalDate(t, timeZone) === getLocalDate(otherT, timeZone);
+}
+
+/** "Today", "Sun 25 Oct" or, in another year, "Sun 25 Oct 2026". */
+export function formatDay(t: number, now: number, timeZone: string): string {
+  if (isSameDay(t, now, timeZone)) return 'Today';
+  const currentYear = getLocalDate(now, timeZone).slice(0, 4);
+  return formatDate(getLocalDate(t, timeZone)).replace(` ${currentYear}`, '');
+}
+
+export function formatInboxTime(t: number, now: number, timeZone: string): string {
+  return isSameDay(t, now, timeZone) ? formatTime(t, timeZone) : formatDay(t, now, timeZone);
+}
