@@ -12,6 +12,7 @@ import { compileJsonValidator, compileUrlValidator } from './validation';
 export type RouteRequest<R extends Route> = RouteInput<R> & {
   ipAddress: string;
   userId: R extends { isPublic: true } ? null : string;
+  sessionId: R extends { isPublic: true } ? null : string;
 };
 
 interface HttpOptions {
@@ -29,8 +30,15 @@ export type RegisterRoute = <R extends Route>(
   options?: HttpOptions,
 ) => void;
 
-/** Resolves to the user's id, or rejects with a 401. */
-type Authenticate = (authorizationHeader: string | undefined) => Promise<string>;
+export interface Identity {
+  userId: string;
+  sessionId: string;
+}
+
+const ANONYMOUS = { userId: null, sessionId: null };
+
+/** Rejects with a 401 unless the header belongs to a live session. */
+type Authenticate = (authorizationHeader: string | undefined) => Promise<Identity>;
 
 const BYTES_RESPONSE = { content: { '*/*': { schema: Bytes } } };
 
@@ -55,7 +63,7 @@ export function createRouteRegistrar(
   server: FastifyInstance,
   authenticate: Authenticate,
 ): RegisterRoute {
-  server.decorateRequest('userId', null);
+  server.decorateRequest('identity', null);
   server.setValidatorCompiler<object>(({ schema, httpPart }) => {
     if (schema === Bytes) return () => true;
     const validate =
@@ -67,7 +75,7 @@ export function createRouteRegistrar(
   });
 
   async function requireUser(request: FastifyRequest): Promise<void> {
-    request.setDecorator('userId', await authenticate(request.headers.authorization));
+    request.setDecorator('identity', await authenticate(request.headers.authorization));
   }
 
   return (route, handleRequest, { bodyLimit, successHeaders = {}, createValidationError } = {}) => {
@@ -82,8 +90,8 @@ export function createRouteRegistrar(
       handler: async (request, reply) => {
         if (createValidationError && request.validationError) throw createValidationError();
         const { params, query, body, ip: ipAddress } = request;
-        const userId = request.getDecorator<string | null>('userId');
-        const validated: unknown = { params, query, body, ipAddress, userId };
+        const identity = request.getDecorator<Identity | null>('identity') ?? ANONYMOUS;
+        const validated: unknown = { params, query, body, ipAddress, ...identity };
         const response = await handleRequest(validated as RouteRequest<typeof route>);
         return reply.headers(successHeaders).send(response);
       },

@@ -4,8 +4,10 @@ import { DAY_MS } from '@boat-logging/core/time/durations';
 import { batchQueries } from '../../database/batch-queries';
 import type { Database, DatabaseTransaction } from '../../database/connect';
 import type { UserRow } from '../../database/tables';
+import type { Identity } from '../../http/register-route';
 import { RequestError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
+import { publishEvent } from '../realtime/publish-event';
 import {
   createRefreshToken,
   deriveNextRefreshToken,
@@ -75,14 +77,17 @@ export async function refreshSession(
 
 export async function revokeSession(database: Database, refreshToken: string): Promise<void> {
   const tokenHash = hashRefreshToken(refreshToken);
-  await database
+  const session = await database
     .deleteFrom('sessions')
     .where((eb) => eb.or({ tokenHash, previousTokenHash: tokenHash }))
-    .execute();
+    .returning('userId')
+    .executeTakeFirst();
+  if (session) await publishEvent(database, { type: 'accessChanged', userIds: [session.userId] });
 }
 
 export async function revokeUserSessions(database: Database, userId: string): Promise<void> {
   await database.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await publishEvent(database, { type: 'accessChanged', userIds: [userId] });
 }
 
 const findSession = batchQueries(async (database, ids: readonly string[]) => {
@@ -95,16 +100,16 @@ const findSession = batchQueries(async (database, ids: readonly string[]) => {
   return ids.map((id) => sessionsById.get(id));
 });
 
-/** Returns the user's id. Reads the session on every request, so that revocation is immediate. */
+/** Reads the session on every request, so that revocation is immediate. */
 export async function authenticateUser(
   services: ServerServices,
   authorizationHeader = '',
-): Promise<string> {
+): Promise<Identity> {
   const accessToken = /^Bearer (\S+)$/i.exec(authorizationHeader)?.[1];
   const claims = accessToken ? await verifyAccessToken(services, accessToken) : null;
   if (!claims) throw createInvalidTokenError();
 
   const session = await findSession(services.database, claims.sid);
   if (!session || session.expiresAt <= services.realClock.now()) throw createInvalidTokenError();
-  return session.userId;
+  return { userId: session.userId, sessionId: session.id };
 }
