@@ -15,7 +15,8 @@ test('a newcomer who was invited offline joins by code, reads a trip and leaves'
   await owner.getButton('Save boat').scrollIntoViewIfNeeded();
   await captureScreen(owner, 'add-boat-invitees');
   await owner.saveBoat('Petrel');
-  await expect(owner.getText(`Not invited yet: ${credentials.email}`)).toBeVisible();
+  await expect(owner.getText(credentials.email)).toBeVisible();
+  await expect(owner.getText(/^Not invited yet/)).toBeVisible();
   await captureScreen(owner, 'unsent-invitation');
 
   await owner.controls.setAirplaneMode(false);
@@ -34,8 +35,8 @@ test('a newcomer who was invited offline joins by code, reads a trip and leaves'
   await newcomer.getButton('Join boat').click();
 
   await newcomer.getButton(/^Petrel/).click();
-  await newcomer.getButton(/Skipper: Skipper 1/).click();
-  await expect(newcomer.getText('Skipper: Skipper 1')).toBeVisible();
+  await newcomer.getButton(/Skipper: Member 1/).click();
+  await expect(newcomer.getText('Skipper: Member 1')).toBeVisible();
   await expect(newcomer.getButton(/^(Edit|Share|Delete) trip$/)).toHaveCount(0);
   await captureScreen(newcomer, 'co-owner-trip');
 

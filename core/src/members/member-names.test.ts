@@ -15,7 +15,7 @@ test('members are listed in joining order', () => {
 });
 
 test('members without a name are numbered in joining order', () => {
-  expect(getNames('', 'Ben', '  ')).toEqual(['Skipper 1', 'Ben', 'Skipper 3']);
+  expect(getNames('', 'Ben', '  ')).toEqual(['Member 1', 'Ben', 'Member 3']);
 });
 
 test('equal names get a suffix, whatever their case', () => {
@@ -23,5 +23,5 @@ test('equal names get a suffix, whatever their case', () => {
 });
 
 test('a chosen name that equals a generated one stays distinct', () => {
-  expect(getNames('Skipper 2', '')).toEqual(['Skipper 2', 'Skipper 2 (2)']);
+  expect(getNames('Member 2', '')).toEqual(['Member 2', 'Member 2 (2)']);
 });

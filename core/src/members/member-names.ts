@@ -14,7 +14,7 @@ export function assignMemberNames<
         first.joinedAt - second.joinedAt || (first.userId < second.userId ? -1 : 1),
     )
     .map((member, index) => {
-      const baseName = member.displayName.trim() || `Skipper ${index + 1}`;
+      const baseName = member.displayName.trim() || `Member ${index + 1}`;
       let name = baseName;
       for (let suffix = 2; usedNames.has(name.toLowerCase()); suffix++) {
         name = `${baseName} (${suffix})`;

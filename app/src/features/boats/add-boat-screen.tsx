@@ -1,6 +1,7 @@
 import { useAccount } from '../../hooks/use-account';
 import { useQuery } from '../../hooks/use-observable';
 import { navigateBack } from '../../ui/navigate-back';
+import { SectionHeader } from '../../ui/section';
 import { ReceivedInvitations } from '../members/received-invitations';
 import { createBoat } from './actions';
 import { BoatForm } from './boat-form';
@@ -12,7 +13,14 @@ export function AddBoatScreen() {
   return (
     <BoatForm
       title="Add Boat"
-      banner={hasNoBoats && <ReceivedInvitations onJoin={() => navigateBack('/boats')} />}
+      banner={
+        hasNoBoats && (
+          <ReceivedInvitations
+            footer={<SectionHeader title="Or add your own boat" />}
+            onJoin={() => navigateBack('/boats')}
+          />
+        )
+      }
       initialDetails={{ name: '', type: 'sail', lengthM: null, homePort: null }}
       canInvite
       saveBoat={(details) => createBoat(account, details)}

@@ -37,7 +37,7 @@ export function DeleteBoatButton({ boat }: { boat: Boat }) {
       />
       {coOwnerCount > 0 && (
         <Text variant="caption" color="textMuted" isCentered>
-          To leave instead, first hand over ownership to a co-owner.
+          To leave instead, hand over ownership first.
         </Text>
       )}
     </Column>

@@ -15,7 +15,7 @@ export function LeaveBoatButton({ boat }: { boat: Boat }) {
       confirmation={{
         title: `Leave ${boat.name}?`,
         message:
-          'Your unsent changes are sent first. Its costs and trips, yours too, then stay with the co-owners and go from your phone. You still see your balance. To come back you need a new invitation.',
+          'You will no longer see its costs or trips, even those you logged. Anything unsent syncs first, and you still see your balance. To come back you need a new invitation.',
         confirmLabel: 'Leave',
       }}
       runAction={async () => {

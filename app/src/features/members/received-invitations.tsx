@@ -1,4 +1,5 @@
 import { memberRoutes, type ReceivedInvitation } from '@boat-logging/core/members/routes';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount, useUser } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
@@ -73,12 +74,22 @@ function InvitationBanner({ invitation, onJoin }: InvitationBannerProps) {
   );
 }
 
+interface ReceivedInvitationsProps extends Pick<InvitationBannerProps, 'onJoin'> {
+  footer?: ReactNode;
+}
+
 /** Renders nothing until the server has reported an invitation. */
-export function ReceivedInvitations({ onJoin }: Pick<InvitationBannerProps, 'onJoin'>) {
+export function ReceivedInvitations({ onJoin, footer }: ReceivedInvitationsProps) {
   const { data } = useServerQuery(memberRoutes.getReceivedInvitations, {});
-  return data?.invitations.map((invitation) => (
-    <InvitationBanner key={invitation.id} invitation={invitation} onJoin={onJoin} />
-  ));
+  if (!data?.invitations.length) return null;
+  return (
+    <>
+      {data.invitations.map((invitation) => (
+        <InvitationBanner key={invitation.id} invitation={invitation} onJoin={onJoin} />
+      ))}
+      {footer}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ banner: { borderBottomWidth: 1 }, button: { flex: 1 } });

@@ -29,8 +29,8 @@ function UnsentInvitationBanner({
     <Banner
       isAlert
       icon="email-alert-outline"
-      title={`Not invited yet: ${email}`}
-      message={error ?? undefined}
+      title={email}
+      message={error === null ? 'Not invited yet' : `Not invited yet. ${error}`}
       actions={[
         { label: 'Send invitation', onPress: sendInvitation },
         { label: "Don't invite", onPress: discardInvitation },
