@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { getPartRow, openCosts } from './support/costs';
+import { getPartRow, openCosts, waitUntilSynced } from './support/costs';
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenshots';
 import { setUpSyndicate } from './support/syndicate';
@@ -53,7 +53,12 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
   });
 
   await test.step('both phones sync', async () => {
-    for (const phone of [ben, ada]) await phone.controls.setAirplaneMode(false);
+    await ada.controls.setAirplaneMode(false);
+    await waitUntilSynced(ada, 'Ben paid Ada');
+    await ada.getButton('Back').click();
+    await ben.controls.setAirplaneMode(false);
+    await waitUntilSynced(ben, 'Fuel');
+    await ada.getButton(/^Costs/).click();
     for (const phone of [ben, ada]) {
       await expect(phone.getText('Ben owes Ada 11.50 EUR')).toBeVisible();
       await expect(phone.getText('Ada owes Cy 30.00 GBP')).toBeVisible();

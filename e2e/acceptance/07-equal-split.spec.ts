@@ -1,4 +1,4 @@
-import { getPartRow, openCosts } from '../support/costs';
+import { getPartRow, openCosts, waitUntilSynced } from '../support/costs';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 import { setUpSyndicate } from '../support/syndicate';
@@ -7,7 +7,7 @@ test('of 100.00 that Ada paid for three, Ben and Cy owe 33.33 and Ada carries 33
   simulator,
 }) => {
   const { ada, ben, cy } = await setUpSyndicate(simulator);
-  for (const phone of [ada, ben, cy]) await openCosts(phone);
+  await openCosts(ada);
   await captureScreen(ada, 'costs-empty');
 
   await ada.getButton('Add cost').click();
@@ -15,7 +15,9 @@ test('of 100.00 that Ada paid for three, Ben and Cy owe 33.33 and Ada carries 33
   await expect(getPartRow(ada, 'Ada')).toContainText('33.34 GBP');
   await captureScreen(ada, 'cost-form');
   await ada.getButton('Save cost').click();
+  await waitUntilSynced(ada, 'Fuel');
 
+  for (const phone of [ben, cy]) await openCosts(phone);
   for (const phone of [ada, ben, cy]) {
     await expect(phone.getText('Ben owes Ada 33.33 GBP')).toBeVisible();
     await expect(phone.getText('Cy owes Ada 33.33 GBP')).toBeVisible();

@@ -1,4 +1,4 @@
-import { fillShares, getPartRow, openCosts } from '../support/costs';
+import { fillShares, getPartRow, openCosts, waitUntilSynced } from '../support/costs';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 import { setUpSyndicate } from '../support/syndicate';
@@ -15,6 +15,8 @@ test('shares of 50/30/10 are blocked until they total 100%', async ({ simulator 
   await ada.getButton('Make equal').click();
   await expect(ada.getField("Cy's share")).toHaveValue('');
   await ada.getButton('Save shares').click();
+  await expect(ada.getButton('Add cost')).toBeVisible();
+  await ada.getButton('Back').click();
 
   await openCosts(ben);
   await ben.getButton('Add cost').click();
@@ -28,7 +30,9 @@ test('shares of 50/30/10 are blocked until they total 100%', async ({ simulator 
   await expect(getPartRow(ben, 'Cy')).toContainText('40.00 GBP');
   await captureScreen(ben, 'cost-form-shares');
   await ben.getButton('Save cost').click();
+  await waitUntilSynced(ben, 'Fuel');
 
+  await ada.getButton(/^Costs/).click();
   await expect(ada.getText('Ada owes Ben 100.00 GBP')).toBeVisible();
   await ada.getButton('Shares').click();
   await expect(ada.getField("Cy's share")).toHaveValue('20');

@@ -1,4 +1,4 @@
-import { data as isoCurrencies } from 'currency-codes';
+import { data as isoEntries } from 'currency-codes';
 import { sortBy, uniqBy } from 'es-toolkit/array';
 
 export interface Currency {
@@ -7,6 +7,9 @@ export interface Currency {
   /** The decimal places of the minor unit: 2 for USD, 0 for JPY, 3 for JOD. */
   decimalCount: number;
 }
+
+/** ISO 4217 lists metals, bond units and test codes under placeholder countries such as "Zz08_Gold". */
+const isoCurrencies = isoEntries.filter(({ countries }) => !countries[0]?.startsWith('Zz'));
 
 /** Added to ISO 4217 after the edition that `currency-codes` carries. */
 const RECENT_CURRENCIES = [{ code: 'XCG', currency: 'Caribbean Guilder', digits: 2 }];

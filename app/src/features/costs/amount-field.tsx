@@ -62,7 +62,7 @@ export function AmountField({
           inputMode="decimal"
           autoFocus={value === ''}
           placeholder={formatAmount({ amount: '0', currency })}
-          placeholderTextColor={colors.controlBorder}
+          placeholderTextColor={colors.textMuted}
           maxFontSizeMultiplier={1.3}
           value={value}
           onChangeText={onChange}

@@ -2,7 +2,7 @@ import type { Balance } from '@boat-logging/core/costs/balances';
 import { getBalanceLabel } from '@boat-logging/core/costs/cost-labels';
 import { formatAmount } from '@boat-logging/core/costs/money';
 import { getSettlements } from '@boat-logging/core/costs/settlements';
-import { chunk } from 'es-toolkit/array';
+import { chunk, sortBy } from 'es-toolkit/array';
 import { useAccount } from '../../hooks/use-account';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
@@ -38,11 +38,15 @@ export function BalancesSection({
   balances: Balance[];
   syndicate: Syndicate;
 }) {
+  const settlements = sortBy(getSettlements(balances), [
+    'currency',
+    ({ payerId }) => syndicate.members.findIndex(({ userId }) => userId === payerId),
+  ]);
   return (
     <>
       <OwnBalances balances={balances} />
       <Section title="Balances">
-        {getSettlements(balances).map((settlement) => (
+        {settlements.map((settlement) => (
           <SettlementRow
             key={`${settlement.currency} ${settlement.payerId} ${settlement.recipientId}`}
             settlement={settlement}

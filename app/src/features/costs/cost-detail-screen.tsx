@@ -50,14 +50,17 @@ function DeleteCostButton({ cost }: { cost: Cost }) {
 
 function CostSummary({ cost, syndicate: { members } }: SyndicateCost) {
   const colors = useColors();
+  const title = getCostTitle(cost, members);
+  const category = CATEGORY_LABELS[cost.category];
+  const date = formatDate(cost.date);
   return (
     <>
       <Row gap="lg" padding="lg" style={{ backgroundColor: colors.panel }}>
         <Column isFlexible>
           <Text role="heading" variant="title" color="onPanel">
-            {getCostTitle(cost, members)}
+            {title}
           </Text>
-          <Text color="onPanelMuted">{`${CATEGORY_LABELS[cost.category]} · ${formatDate(cost.date)}`}</Text>
+          <Text color="onPanelMuted">{title === category ? date : `${category} · ${date}`}</Text>
         </Column>
         <Icon name={CATEGORY_ICONS[cost.category]} size={44} color="onPanelAccent" />
       </Row>

@@ -1,5 +1,6 @@
 import type { Cost } from '@boat-logging/core/costs/cost';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-observable';
@@ -31,6 +32,11 @@ function Costs({ syndicate }: { syndicate: Syndicate }) {
   const { boat, members, activeMemberIds } = syndicate;
   const ledger = useQuery(observeLedger, boat.id);
   const boatPath = `/boats/${boat.id}`;
+
+  // A co-owner may have just recorded the repayment that the user is about to enter.
+  const { sync } = useAccount();
+  useFocusEffect(useCallback(() => void sync.requestSync(), [sync]));
+
   return (
     <Screen
       title={`Costs · ${boat.name}`}

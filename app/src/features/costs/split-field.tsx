@@ -47,7 +47,7 @@ export function SplitField({ syndicate, payment, value, error, onChange }: Split
     const period = value.method === 'hours' ? value.period : null;
     return (
       <Column gap="md">
-        <Field label="Split as first entered">
+        <Field label="Split as entered">
           <Text>{describeSplit({ split: value.method, period })}</Text>
         </Field>
         {partsList}
