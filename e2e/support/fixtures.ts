@@ -5,14 +5,15 @@ import { join } from 'node:path';
 import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { createTemporaryDatabase } from '@boat-logging/dev/server/databases.ts';
 import type { TileSource } from '@boat-logging/dev/server/dev-api.ts';
-import { startDevServer, type DevServer } from '@boat-logging/dev/server/dev-server.ts';
+import type { DevServer } from '@boat-logging/dev/server/dev-server.ts';
 import { getWatchDirectory, getWebDirectory } from './global-setup';
 import type { Phone } from './phone';
 import { SimulatorPage } from './simulator-page';
 import { WatcherPage } from './watcher-page';
 
-// The server runs in this process, and imports places.json to draw a mail's chart.
+// The server runs in this process, and imports JSON files, so it loads after the hooks.
 register('./json-import-hooks.ts', import.meta.url);
+const { startDevServer } = await import('@boat-logging/dev/server/dev-server.ts');
 
 const OUTSIDE_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
 
