@@ -5,6 +5,8 @@ import type { PhotoRow } from '../database/tables';
 import { selectMemberBoatIds } from '../features/boats/queries';
 import { selectLogEntries } from '../features/log-entries/queries';
 import { selectTrips } from '../features/trips/queries';
+import type { ServerServices } from '../services';
+import { isOnVisiblePost } from './feed-access';
 
 async function isOnVisibleTrip(
   database: Database,
@@ -24,9 +26,13 @@ async function isOnVisibleTrip(
 }
 
 export async function canViewPhoto(
-  database: Database,
+  { database, settings }: ServerServices,
   userId: string,
   photo: PhotoRow,
 ): Promise<boolean> {
-  return photo.userId === userId || isOnVisibleTrip(database, userId, photo.id);
+  return (
+    photo.userId === userId ||
+    (settings.flags.feedEnabled && (await isOnVisiblePost(database, userId, photo.id))) ||
+    isOnVisibleTrip(database, userId, photo.id)
+  );
 }

@@ -40,6 +40,11 @@ export async function addPhotos(
   return photos.length > 0 ? 'added' : 'cancelled';
 }
 
+/** Call before a pick that is not for a trip, so that its photos are never recovered into one. */
+export function clearTripPick({ store }: AccountContext): Promise<void> {
+  return store.runTransaction((transaction) => lastPick.setValue(transaction, null));
+}
+
 export async function recoverInterruptedPick(context: AccountContext): Promise<void> {
   const pick = await lastPick.getValue(context.store);
   if (!pick) return;

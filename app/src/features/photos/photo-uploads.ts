@@ -50,7 +50,11 @@ async function processUpload(context: AccountContext, upload: PhotoUploadRow) {
   });
 }
 
-async function uploadPhoto(context: AccountContext, { id, status }: PhotoUploadRow) {
+/** An `unverified` photo is sent only if the server does not have it. */
+export async function uploadPhoto(
+  context: AccountContext,
+  { id, status }: Pick<PhotoUploadRow, 'id' | 'status'>,
+) {
   const { userId, services, api } = context;
   const body = await services.files.readFile(getPhotoPath(userId, { photoId: id, size: 'full' }));
   // After a restore, the file may be on another of the user's phones.

@@ -8,25 +8,33 @@ import { deletePhotoFiles, getPhotoPath } from './photo-files';
 
 const BYTES_PER_MB = 1024 * 1024;
 
-/** Writes the file, and then queues its upload in one transaction with `saveRecord`. */
-export async function savePhoto(
-  context: AccountContext,
+/** Stores the photo on the phone under a new id. */
+export async function writePhotoFile(
+  { userId, services }: AccountContext,
   { bytes, width, height }: PickedPhoto,
-  saveRecord: (transaction: Transaction, photo: PhotoReference) => Promise<void>,
-): Promise<void> {
-  const { userId, services, store } = context;
+): Promise<PhotoReference> {
   if (bytes.length > PHOTO_MAX_BYTES) {
     throw new UserFacingError(`A photo can be up to ${PHOTO_MAX_BYTES / BYTES_PER_MB} MB`);
   }
   const id = services.generateUuid();
   await services.files.writeFile(getPhotoPath(userId, { photoId: id, size: 'full' }), bytes);
+  return { id, width, height };
+}
+
+/** Writes the file, and then queues its upload in one transaction with `saveRecord`. */
+export async function savePhoto(
+  context: AccountContext,
+  picked: PickedPhoto,
+  saveRecord: (transaction: Transaction, photo: PhotoReference) => Promise<void>,
+): Promise<void> {
+  const photo = await writePhotoFile(context, picked);
   try {
-    await store.runTransaction((transaction) => {
-      queuePhotoUpload(transaction, id);
-      return saveRecord(transaction, { id, width, height });
+    await context.store.runTransaction((transaction) => {
+      queuePhotoUpload(transaction, photo.id);
+      return saveRecord(transaction, photo);
     });
   } catch (error) {
-    await deletePhotoFiles(context, id);
+    await deletePhotoFiles(context, photo.id);
     throw error;
   }
 }

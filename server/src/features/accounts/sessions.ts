@@ -32,6 +32,10 @@ export async function createSession(
   transaction: DatabaseTransaction,
   user: UserRow,
 ): Promise<Session> {
+  if (user.suspendedAt !== null) {
+    const message = 'This account has been suspended';
+    throw new RequestError({ statusCode: 403, code: 'account_suspended', message });
+  }
   const id = randomUUID();
   const refreshToken = createRefreshToken();
   await transaction

@@ -9,10 +9,11 @@ import {
 } from '../float-plans/compose-mails';
 import { clearRefusedContact, flagRefusedContact } from '../float-plans/refused-contact';
 import { composeNoticeMail } from '../members/notices';
+import { composeAbuseReportMail } from '../moderation/compose-mail';
 import { composeMonthlyMail, composeNightlyMail } from '../reports/compose-mails';
 import type { MailKind, QueuedMail } from './queued-mail';
 
-export interface RetryPolicy {
+interface RetryPolicy {
   /** Infinity retries until the mail is accepted. Other failures are always retried. */
   maxRetriesAfterRejection: number;
   /** Doubles with each attempt, up to `maxDelayMs`. */
@@ -50,6 +51,7 @@ export const mailKinds: MailKinds = {
   nightlyReport: { composeMail: composeNightlyMail, retryPolicy: DEFAULT_RETRY_POLICY },
   monthlyReport: { composeMail: composeMonthlyMail, retryPolicy: DEFAULT_RETRY_POLICY },
   memberNotice: { composeMail: composeNoticeMail, retryPolicy: DEFAULT_RETRY_POLICY },
+  abuseReport: { composeMail: composeAbuseReportMail, retryPolicy: DEFAULT_RETRY_POLICY },
   floatPlanDeparture: { composeMail: composeDepartureMail, ...FLOAT_PLAN_DELIVERY },
   floatPlanOverdue: { composeMail: composeOverdueMail, ...FLOAT_PLAN_DELIVERY },
   floatPlanExtension: { composeMail: composeExtensionMail, ...FLOAT_PLAN_DELIVERY },

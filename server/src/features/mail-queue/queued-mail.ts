@@ -8,6 +8,7 @@ interface MailPayloads extends Record<FloatPlanMailKind, { linkId: string; dueAt
   nightlyReport: { date: string };
   monthlyReport: { month: string };
   memberNotice: MemberNotice;
+  abuseReport: { reportId: string };
 }
 
 export type MailKind = keyof MailPayloads;

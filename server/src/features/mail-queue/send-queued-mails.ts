@@ -1,35 +1,21 @@
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import { getLeaseUpdate, getRetryDelayMs, selectLeasableIds } from '../../jobs/queue-leases';
 import { MailRejectedError, RecipientRefusedError } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
-import { mailKinds, type RetryPolicy } from './mail-kinds';
+import { mailKinds } from './mail-kinds';
 import type { MailKind, QueuedMail } from './queued-mail';
 
 /** Far above the sum of the SMTP timeouts, so that only a crashed process loses its lease. */
 const LEASE_MS = 10 * MINUTE_MS;
 const CONCURRENT_SEND_COUNT = 4;
 
-function leaseNextMail({
-  database,
-  clock,
-  realClock,
-}: ServerServices): Promise<QueuedMail | undefined> {
-  const nextId = database
-    .selectFrom('queuedMails')
-    .select('id')
+function leaseNextMail(services: ServerServices): Promise<QueuedMail | undefined> {
+  const nextId = selectLeasableIds(services, 'queuedMails', services.clock.now())
     .where('status', '=', 'pending')
-    .where('dueAt', '<=', clock.now())
-    .where('leaseExpiresAt', '<=', realClock.now())
-    .orderBy('isUrgent', 'desc')
-    .orderBy('dueAt')
-    .limit(1)
-    .forUpdate()
-    .skipLocked();
-  return database
+    .limit(1);
+  return services.database
     .updateTable('queuedMails')
-    .set((eb) => ({
-      leaseExpiresAt: realClock.now() + LEASE_MS,
-      attemptCount: eb('attemptCount', '+', 1),
-    }))
+    .set(getLeaseUpdate(services, LEASE_MS))
     .where('id', '=', nextId)
     .returningAll()
     .executeTakeFirst();
@@ -46,10 +32,6 @@ async function releaseLease(
     .set({ ...values, leaseExpiresAt: 0 })
     .where((eb) => eb.and({ id, attemptCount }))
     .execute();
-}
-
-function getRetryDelayMs({ firstDelayMs, maxDelayMs }: RetryPolicy, attemptCount: number): number {
-  return Math.min(firstDelayMs * 2 ** (attemptCount - 1), maxDelayMs);
 }
 
 async function recordFailure<Kind extends MailKind>(

@@ -13,7 +13,7 @@ const UNREFERENCED_LIFETIME_MS = 400 * DAY_MS;
 const PURGE_BATCH_SIZE = 500;
 
 /** The two-character prefix keeps directories small. */
-function getFileKey(photoId: string, size: PhotoSize): string {
+export function getFileKey(photoId: string, size: PhotoSize): string {
   return `photos/${photoId.slice(0, 2)}/${photoId}-${size}.jpg`;
 }
 
@@ -35,11 +35,12 @@ export async function storePhoto(
 }
 
 export async function readPhoto(
-  { database, fileStorage }: ServerServices,
+  services: ServerServices,
   { userId, params, query }: RouteRequest<typeof photoRoutes.getPhoto>,
 ): Promise<Buffer<ArrayBuffer>> {
+  const { database, fileStorage } = services;
   const photo = await findPhoto(database, params.id);
-  if (photo?.status !== 'stored' || !(await canViewPhoto(database, userId, photo))) {
+  if (photo?.status !== 'stored' || !(await canViewPhoto(services, userId, photo))) {
     throw createNotFoundError('Photo not found');
   }
   return fileStorage.readFile(getFileKey(photo.id, query.size ?? 'full'));

@@ -1,0 +1,49 @@
+import type { Post } from '@boat-logging/core/feed/post';
+import { feedRoutes } from '@boat-logging/core/feed/routes';
+import { photoRoutes } from '@boat-logging/core/photos/routes';
+import { getProfileName } from '@boat-logging/core/profiles/profile';
+import { DOWNLOAD_TIMEOUT_MS } from '../../api/send-request';
+import type { Account } from '../../runtime/account';
+import { getPhotoPath } from '../photos/photo-files';
+import { uploadPhoto } from '../photos/photo-uploads';
+import { deleteDraft, updateDraft, type PostDraft } from './drafts';
+
+/** Does not wait for the refetches, which can be slow. */
+export function invalidatePosts({ queryClient }: Account): void {
+  for (const { url } of [feedRoutes.getFeed, feedRoutes.getAuthorPosts, feedRoutes.getPost]) {
+    void queryClient.invalidateQueries({ queryKey: [url] });
+  }
+}
+
+/** Uploads the photos first, so that no reader sees the post without them. */
+export async function publishDraft(account: Account, draft: PostDraft, body: string) {
+  const storedDraft = await updateDraft(account, draft, () => ({ body }));
+  const { id, groupId, photos } = storedDraft;
+  const photoIds = photos.map((photo) => photo.id);
+  for (const photoId of photoIds) await uploadPhoto(account, { id: photoId, status: 'unverified' });
+  await account.api.sendRequest(feedRoutes.savePost, {
+    params: { id },
+    body: { body, groupId, photos },
+  });
+  await deleteDraft(account, storedDraft, photoIds);
+  invalidatePosts(account);
+}
+
+export async function deletePost(account: Account, id: string): Promise<void> {
+  await account.api.sendRequest(feedRoutes.deletePost, { params: { id } });
+  invalidatePosts(account);
+}
+
+/** Another user's text is shared with their name. */
+export function sharePostText({ userId, services }: Account, { author, body }: Post) {
+  const text = author.id === userId ? body : `${getProfileName(author)} on Boat Logging:\n${body}`;
+  return services.shareSheet.shareText(text);
+}
+
+export async function sharePostPhoto({ userId, services, api }: Account, photoId: string) {
+  const input = { params: { id: photoId }, query: {} };
+  const content =
+    (await services.files.readFile(getPhotoPath(userId, { photoId, size: 'full' }))) ??
+    (await api.sendRequest(photoRoutes.getPhoto, input, { timeoutMs: DOWNLOAD_TIMEOUT_MS }));
+  await services.shareSheet.shareFile({ name: 'photo.jpg', mimeType: 'image/jpeg', content });
+}

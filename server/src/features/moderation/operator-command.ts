@@ -1,0 +1,53 @@
+import { Value } from 'typebox/value';
+import { Uuid } from '@boat-logging/core/api/primitives';
+import { COMMAND_PREFIX, describeReport } from './describe-report';
+import {
+  dismissReport,
+  reinstateUser,
+  removeMessage,
+  removePost,
+  suspendUser,
+  type OperatorServices,
+} from './operator-actions';
+import { selectOpenReports } from './queries';
+
+const USAGE = `Usage: ${COMMAND_PREFIX} COMMAND
+
+  reports                    List the open reports, oldest first
+  dismiss REPORT_ID          Close a report without acting on it
+  remove-post POST_ID        Delete a post
+  remove-message MESSAGE_ID  Delete a message
+  suspend USER_ID            Refuse sign-in, hide their posts and permanently delete their messages
+  reinstate USER_ID          Allow sign-in and show their posts again`;
+
+const ACTIONS = new Map([
+  ['dismiss', { runAction: dismissReport, output: 'Dismissed report' }],
+  ['remove-post', { runAction: removePost, output: 'Removed post' }],
+  ['remove-message', { runAction: removeMessage, output: 'Removed message' }],
+  ['suspend', { runAction: suspendUser, output: 'Suspended user' }],
+  ['reinstate', { runAction: reinstateUser, output: 'Reinstated user' }],
+]);
+
+async function listReports({ database }: OperatorServices): Promise<string> {
+  const reports = await selectOpenReports(database).execute();
+  if (reports.length === 0) return 'No open reports';
+  return reports
+    .map(describeReport)
+    .map(({ title, summary, content, commands }) => [title, summary, content, commands].join('\n'))
+    .join('\n\n');
+}
+
+/** Returns the text to print. Throws the usage text if `args` are not a command. */
+export async function runOperatorCommand(
+  services: OperatorServices,
+  args: string[],
+): Promise<string> {
+  const [name = '', id = ''] = args;
+  if (name === 'reports' && args.length === 1) return listReports(services);
+
+  const action = ACTIONS.get(name);
+  if (!action || args.length !== 2) throw new Error(USAGE);
+  if (!Value.Check(Uuid, id)) throw new Error(`The id for ${name} must be a lowercase UUID`);
+  await action.runAction(services, id);
+  return `${action.output} ${id}`;
+}
