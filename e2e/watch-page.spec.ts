@@ -28,6 +28,15 @@ test('a watcher on a poor connection follows a boat until the share ends', async
     expect(await getTransferredBytes(requests)).toBeLessThanOrEqual(70_000);
   });
 
+  await test.step('a map that fails to download appears later', async () => {
+    await page.route(/scene-map.*\.js/, (route) => route.abort());
+    await page.reload({ waitUntil: 'networkidle' });
+    await expect(watcher.getMarker('Boat')).toBeHidden();
+    await page.unrouteAll();
+    await page.clock.fastForward('00:30');
+    await expect(watcher.getMarker('Boat')).toBeInViewport();
+  });
+
   await test.step("the boat's name is only text", async () => {
     await expect(watcher.getHeading(BOAT_NAME)).toBeVisible();
   });
