@@ -1,3 +1,4 @@
+import { getProfileName, type Profile } from '../profiles/profile';
 import type { Message } from './message';
 import { MAX_UNREAD_COUNT } from './routes';
 
@@ -16,4 +17,10 @@ export function formatMessagePreview({ kind, body, isDeleted }: Message): string
 
 export function formatUnreadCount(unreadCount: number): string {
   return unreadCount < MAX_UNREAD_COUNT ? String(unreadCount) : `${MAX_UNREAD_COUNT - 1}+`;
+}
+
+/** "Ada · Petrel", or "Skipper of Petrel" for a user without a name. */
+export function formatNameAndBoat(profile: Profile): string {
+  const { displayName, boat } = profile;
+  return displayName && boat ? `${displayName} · ${boat.name}` : getProfileName(profile);
 }

@@ -17,7 +17,7 @@ export const Message = StrictObject({
   isDeleted: Type.Boolean(),
   /** The thread's counter when the message was sent. It orders the thread. */
   sequence: Type.Integer(),
-  /** The thread's counter at the message's latest change. It is the catch-up cursor. */
+  /** The thread's counter at the message's latest change. The higher version wins. */
   version: Type.Integer(),
 });
 export type Message = Static<typeof Message>;

@@ -67,24 +67,7 @@ export const chatRoutes = {
     summary: "List a thread's messages, the newest first",
     params: IdParams,
     query: PageQuery,
-    response: StrictObject({
-      items: Type.Array(Message),
-      nextCursor: Nullable(Counter),
-      /** The page contains every change up to this version of the thread. */
-      version: Counter,
-    }),
-  },
-  getChanges: {
-    method: 'GET',
-    url: '/threads/:id/changes',
-    summary: 'List the messages sent, edited or deleted after a version of the thread',
-    params: IdParams,
-    query: StrictObject({ afterVersion: Counter }),
-    response: StrictObject({
-      items: Type.Array(Message),
-      version: Counter,
-      hasMore: Type.Boolean(),
-    }),
+    response: StrictObject({ items: Type.Array(Message), nextCursor: Nullable(Counter) }),
   },
   sendMessage: {
     method: 'POST',

@@ -1,6 +1,11 @@
 import type { Database } from '../database/connect';
 import { findThread, getPeerId } from '../features/chat/queries';
+import { createForbiddenError } from '../http/request-error';
 import { isBlockedBetween, isGroupMember } from './community-access';
+import { canFollowUser } from './profile-access';
+
+/** A hidden user gets a first message only from someone who shares a boat or a group. */
+export const canStartThread = canFollowUser;
 
 /** In a group's thread, the caller must also omit the messages of blocked senders. */
 export async function canReadThread(
@@ -12,4 +17,12 @@ export async function canReadThread(
   const peerId = thread && getPeerId(thread, userId);
   if (peerId) return !(await isBlockedBetween(database, userId, peerId));
   return isGroupMember(database, userId, threadId);
+}
+
+export async function requireThreadAccess(
+  database: Database,
+  userId: string,
+  threadId: string,
+): Promise<void> {
+  if (!(await canReadThread(database, userId, threadId))) throw createForbiddenError();
 }

@@ -1,12 +1,5 @@
 import { formatDate, formatTime } from '@boat-logging/core/format/time';
-import { getProfileName, type Profile } from '@boat-logging/core/profiles/profile';
-import { getLocalDate } from '@boat-logging/core/time/local-time';
-
-/** "Ada · Petrel", or "Skipper of Petrel" for a user without a name. */
-export function formatNameAndBoat(profile: Profile): string {
-  const { displayName, boat } = profile;
-  return displayName && boat ? `${displayName} · ${boat.name}` : getProfileName(profile);
-}
+import { getLocalDate } from '@boat-logging/core/time/time-zone';
 
 export function isSameDay(t: number, otherT: number, timeZone: string): boolean {
   return getLocalDate(t, timeZone) === getLocalDate(otherT, timeZone);

@@ -1,4 +1,8 @@
-import { formatMessagePreview, formatUnreadCount } from '@boat-logging/core/chat/message-labels';
+import {
+  formatMessagePreview,
+  formatNameAndBoat,
+  formatUnreadCount,
+} from '@boat-logging/core/chat/message-labels';
 import type { InboxEntry } from '@boat-logging/core/chat/routes';
 import { getProfileName } from '@boat-logging/core/profiles/profile';
 import { router } from 'expo-router';
@@ -10,7 +14,7 @@ import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { radius, space, useColors } from '../../ui/theme';
 import { MemberBadge } from '../members/member-badge';
-import { formatInboxTime, formatNameAndBoat } from './chat-labels';
+import { formatInboxTime } from './chat-labels';
 
 function GroupBadge() {
   const colors = useColors();

@@ -1,25 +1,26 @@
 import { chatRoutes } from '@boat-logging/core/chat/routes';
+import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { useAccount } from '../../hooks/use-account';
-import { useObservable } from '../../hooks/use-observable';
+import { useNow } from '../../hooks/use-now';
 import { usePagedQuery } from '../../hooks/use-paged-query';
 import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { PagedList } from '../../ui/paged-list';
-import { useLocalClock } from '../sharing/use-local-clock';
+import { useIsDisconnected } from '../community/connection-banner';
 import { InboxRow } from './inbox-row';
 
 export function InboxView() {
-  const { api, services } = useAccount();
-  const { now } = useLocalClock();
-  const isOffline = useObservable(services.network.isOnline$) === false;
+  const { api } = useAccount();
+  const now = useNow(MINUTE_MS);
+  const isDisconnected = useIsDisconnected();
   const query = usePagedQuery([chatRoutes.getInbox.url], (cursor?: number) =>
     api.sendRequest(chatRoutes.getInbox, { query: { cursor } }),
   );
 
   return (
     <>
-      {isOffline && query.data && (
+      {isDisconnected && query.data && (
         <Banner
           isAlert
           icon="access-point-off"

@@ -5,7 +5,7 @@ export const chatMigration: Migration = {
     await sql`
       create table threads (
         id uuid primary key,
-        group_id uuid unique references groups on delete cascade,
+        group_id uuid references groups on delete cascade,
         first_user_id uuid references users on delete cascade,
         second_user_id uuid references users on delete cascade,
         version bigint not null default 0,
@@ -14,6 +14,7 @@ export const chatMigration: Migration = {
         check (group_id = id)
       );
       create index on threads (second_user_id);
+      create index on threads (group_id);
 
       create table messages (
         id uuid primary key,

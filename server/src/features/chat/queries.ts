@@ -1,5 +1,7 @@
 import type { Message } from '@boat-logging/core/chat/message';
 import type { Database } from '../../database/connect';
+import { matchAnyId } from '../../database/match-any-id';
+import { createNotFoundError } from '../../http/request-error';
 import { loadProfiles } from '../profiles/load-profiles';
 import type { MessageRow, ThreadRow } from './tables';
 
@@ -24,9 +26,23 @@ export async function attachSenders(database: Database, rows: MessageRow[]): Pro
   });
 }
 
+export async function loadMessages(database: Database, ids: string[]): Promise<Message[]> {
+  const rows = await database
+    .selectFrom('messages')
+    .selectAll()
+    .where('id', '=', matchAnyId(ids))
+    .execute();
+  return attachSenders(database, rows);
+}
+
 /** Applies no access rule. */
 export async function loadMessage(database: Database, id: string): Promise<Message | undefined> {
-  const rows = await database.selectFrom('messages').selectAll().where('id', '=', id).execute();
-  const [message] = await attachSenders(database, rows);
+  const [message] = await loadMessages(database, [id]);
+  return message;
+}
+
+export async function requireMessage(database: Database, id: string): Promise<Message> {
+  const message = await loadMessage(database, id);
+  if (!message) throw createNotFoundError('This message no longer exists');
   return message;
 }

@@ -1,0 +1,54 @@
+import type { Database } from '../../database/connect';
+import { createForbiddenError, createNotFoundError } from '../../http/request-error';
+import { publishEvent } from '../realtime/publish-event';
+
+export async function getBlockedIds(database: Database, blockerId: string): Promise<string[]> {
+  const blocks = await database
+    .selectFrom('blocks')
+    .select('blockedId')
+    .where('blockerId', '=', blockerId)
+    .execute();
+  return blocks.map((block) => block.blockedId);
+}
+
+async function publishBlockChange(database: Database, userIds: string[]): Promise<void> {
+  await publishEvent(database, { type: 'accessChanged', userIds });
+  await publishEvent(database, { type: 'groupsChanged', userIds });
+  await publishEvent(database, { type: 'inboxChanged', userIds });
+}
+
+export async function blockUser(
+  database: Database,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  if (blockerId === blockedId) throw createForbiddenError();
+  await database.transaction().execute(async (transaction) => {
+    await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', blockedId)
+      .executeTakeFirstOrThrow(() => createNotFoundError('This account no longer exists'));
+    await transaction
+      .insertInto('blocks')
+      .values({ blockerId, blockedId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await publishBlockChange(transaction, [blockerId, blockedId]);
+  });
+}
+
+export async function unblockUser(
+  database: Database,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    const { numDeletedRows } = await transaction
+      .deleteFrom('blocks')
+      .where('blockerId', '=', blockerId)
+      .where('blockedId', '=', blockedId)
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows > 0) await publishBlockChange(transaction, [blockerId, blockedId]);
+  });
+}
