@@ -8,6 +8,7 @@ export const DEV_PATHS = {
   state: '/dev/state',
   clock: '/dev/clock',
   mail: '/dev/mail',
+  pushes: '/dev/pushes',
   /** Served rather than imported, because Metro cannot bundle the images that it references. */
   leafletCss: '/dev/leaflet.css',
 } as const;
@@ -23,4 +24,19 @@ export interface DevServerState {
   /** Simulated time minus real time. */
   clockOffsetMs: number;
   mailCount: number;
+  pushCount: number;
+}
+
+/** An Expo push message that the local push service accepted. */
+export interface CaughtPush {
+  /** The id of its ticket. */
+  id: string;
+  to: string;
+  title: string;
+  body: string;
+  data: { path: string };
+  /** In seconds. */
+  ttl: number;
+  /** In real time. */
+  expiresAt: number;
 }

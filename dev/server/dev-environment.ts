@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { FLAG_VARIABLES } from '@boat-logging/server/features/flags/flag-variables';
 import { TILE_VARIABLES } from '@boat-logging/server/features/watch/tile-source';
 import { trimEnd } from 'es-toolkit';
 import { Type, type Static } from 'typebox';
@@ -23,6 +24,7 @@ const DevEnvironment = Type.Object({
   MARINE_WEATHER_URL: Type.Optional(HttpUrl),
   WEATHER_API_KEY: Type.Optional(Type.String()),
   ...TILE_VARIABLES,
+  ...FLAG_VARIABLES,
 });
 export type DevEnvironment = Static<typeof DevEnvironment>;
 

@@ -6,7 +6,7 @@ import { DAY_MS } from '@boat-logging/core/time/durations';
 import { Type, type Static } from 'typebox';
 import type { FastifyInstance } from 'fastify';
 import { Subject, takeUntil, type Observable } from 'rxjs';
-import { DEV_PATHS, type DevConfig, type DevServerState } from './dev-api';
+import { DEV_PATHS, type CaughtPush, type DevConfig, type DevServerState } from './dev-api';
 import type { CaughtMail } from './mail-catcher';
 
 /** Keeps simulated time inside the range of the API's timestamps. */
@@ -22,18 +22,20 @@ interface DevRouteOptions {
   config: DevConfig;
   state$: Observable<DevServerState>;
   messages: readonly CaughtMail[];
+  pushes: readonly CaughtPush[];
   raiseClockOffset: (offsetMs: number) => Promise<void>;
 }
 
 export function registerDevRoutes(
   server: FastifyInstance,
-  { config, state$, messages, raiseClockOffset }: DevRouteOptions,
+  { config, state$, messages, pushes, raiseClockOffset }: DevRouteOptions,
 ): void {
   // Hidden routes leave /openapi.json identical to that of the production server.
   const schema = { hide: true };
 
   server.get(DEV_PATHS.config, { schema }, () => config);
   server.get(DEV_PATHS.mail, { schema }, () => messages);
+  server.get(DEV_PATHS.pushes, { schema }, () => pushes);
   server.get(DEV_PATHS.leafletCss, { schema }, (_request, reply) =>
     reply.type('text/css').send(createReadStream(LEAFLET_CSS_PATH)),
   );

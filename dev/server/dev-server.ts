@@ -2,6 +2,7 @@ import { DEFAULT_FLAGS, type Flags } from '@boat-logging/core/flags/flags';
 import { buildServer } from '@boat-logging/server/build-server';
 import { connectDatabase } from '@boat-logging/server/database/connect';
 import { migrateDatabase } from '@boat-logging/server/database/migrate';
+import { createExpoPushSender } from '@boat-logging/server/features/push/expo-push-sender';
 import { createOpenMeteoSource } from '@boat-logging/server/features/weather/open-meteo-source';
 import { runPeriodicTasks } from '@boat-logging/server/jobs/periodic-tasks';
 import { startJobs } from '@boat-logging/server/jobs/start-jobs';
@@ -16,6 +17,7 @@ import { LocalWeatherSource } from '../weather/local-weather-source';
 import type { TileSource } from './dev-api';
 import type { WeatherProvider } from './dev-environment';
 import { registerDevRoutes } from './dev-routes';
+import { startLocalPushService } from './local-push-service';
 import { startMailCatcher } from './mail-catcher';
 import { loadSimulatedClock } from './simulated-clock';
 import { DEFAULT_WATCH_DIRECTORY } from './watch-bundler';
@@ -56,7 +58,7 @@ export interface DevServer {
   close: () => Promise<void>;
 }
 
-/** Migrates the database, then runs the real server and jobs on a simulated clock and caught mail. */
+/** Migrates the database, then runs the real server and jobs with a simulated clock, mail and push. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { databaseUrl, host, port, tileSource, weatherProvider, webDirectory } = options;
   const logger = createLogger('warn');
@@ -67,12 +69,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const clock = await loadSimulatedClock(database);
   // Deferred, because the catcher adds a message to `messages` after this callback returns.
   const mailCatcher = await startMailCatcher(() => setImmediate(() => stateChanged$.next(null)));
+  const pushService = await startLocalPushService(() => stateChanged$.next(null));
   const realClock = { now: Date.now };
   const services: ServerServices = {
     database,
     clock,
     realClock,
     mailer: createSmtpMailer({ url: mailCatcher.url, from: MAIL_FROM }),
+    pushSender: createExpoPushSender({ origin: pushService.origin }),
     weather: weatherProvider
       ? createOpenMeteoSource({ ...weatherProvider, realClock, logger })
       : new LocalWeatherSource(),
@@ -95,8 +99,13 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   registerDevRoutes(server, {
     config: { tileSource },
     messages: mailCatcher.messages,
+    pushes: pushService.pushes,
     state$: stateChanged$.pipe(
-      map(() => ({ clockOffsetMs: clock.getOffsetMs(), mailCount: mailCatcher.messages.length })),
+      map(() => ({
+        clockOffsetMs: clock.getOffsetMs(),
+        mailCount: mailCatcher.messages.length,
+        pushCount: pushService.pushes.length,
+      })),
     ),
     async raiseClockOffset(offsetMs) {
       await clock.raiseOffset(offsetMs);
@@ -116,7 +125,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     services,
     async close() {
       await Promise.all([server.close(), jobs.stop()]);
-      await Promise.all([database.destroy(), mailCatcher.close()]);
+      await Promise.all([database.destroy(), mailCatcher.close(), pushService.close()]);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { getFlags } from '@boat-logging/server/features/flags/flag-variables';
 import { getTileSource } from '@boat-logging/server/features/watch/tile-source';
 import { ensureDevDatabase } from './databases';
 import { DEV_PATHS } from './dev-api';
@@ -16,6 +17,7 @@ await runCommand(async (addCleanup) => {
     port: await requireFreePort(LOOPBACK_HOST, environment.PORT, 'PORT'),
     databaseUrl: await ensureDevDatabase(),
     tileSource: getTileSource(environment),
+    flags: getFlags(environment),
     storageDirectory: environment.STORAGE_DIR,
     weatherProvider: getWeatherProvider(environment),
   });

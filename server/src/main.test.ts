@@ -42,7 +42,8 @@ async function createEnvironment(onMail?) {
     MAIL_FROM: 'log@example.com',
     PUBLIC_URL: 'http://127.0.0.1',
     STORAGE_DIR: storageDirectory,
-    // No test here requests the weather.
+    // No test here requests the weather or sends a push.
+    PUSH_URL: 'http://127.0.0.1',
     WEATHER_URL: 'http://127.0.0.1',
     MARINE_WEATHER_URL: 'http://127.0.0.1',
     HOST: '127.0.0.1',

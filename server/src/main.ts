@@ -5,7 +5,9 @@ import { SECOND_MS } from '@boat-logging/core/time/durations';
 import { buildServer } from './build-server';
 import { connectDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
-import { readEnvironment } from './environment';
+import { getOperatorEmail, readEnvironment } from './environment';
+import { getFlags } from './features/flags/flag-variables';
+import { createExpoPushSender } from './features/push/expo-push-sender';
 import { getTileSource } from './features/watch/tile-source';
 import { createOpenMeteoSource } from './features/weather/open-meteo-source';
 import { startJobs } from './jobs/start-jobs';
@@ -26,6 +28,10 @@ async function startServer(): Promise<void> {
     clock: systemClock,
     realClock: systemClock,
     mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
+    pushSender: createExpoPushSender({
+      origin: environment.PUSH_URL,
+      accessToken: environment.EXPO_ACCESS_TOKEN,
+    }),
     weather: createOpenMeteoSource({
       forecastUrl: trimEnd(environment.WEATHER_URL, '/'),
       marineUrl: trimEnd(environment.MARINE_WEATHER_URL, '/'),
@@ -44,6 +50,8 @@ async function startServer(): Promise<void> {
       ),
       tileSource: getTileSource(environment),
       trustedProxies: environment.TRUSTED_PROXIES,
+      flags: getFlags(environment),
+      operatorEmail: getOperatorEmail(environment),
     },
   };
 

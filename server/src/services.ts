@@ -3,6 +3,7 @@ import type { Flags } from '@boat-logging/core/flags/flags';
 import type { TileSource } from '@boat-logging/core/sharing/map-scene';
 import type { WeatherSource } from '@boat-logging/core/weather/weather';
 import type { Database } from './database/connect';
+import type { PushSender } from './features/push/push-sender';
 import type { Mailer } from './mail/mailer';
 import type { FileStorage } from './storage/file-storage';
 
@@ -34,9 +35,10 @@ export interface ServerServices {
   database: Database;
   /** The time for domain rules. A dev entry may run it faster than real time. */
   clock: Clock;
-  /** The time for tokens, one-time codes and rate limits. */
+  /** The time for tokens, one-time codes, rate limits and pushes. */
   realClock: Clock;
   mailer: Mailer;
+  pushSender: PushSender;
   weather: WeatherSource;
   fileStorage: FileStorage;
   /** From `createLogger`, whose serializers keep secrets out of the log. */

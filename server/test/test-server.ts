@@ -3,10 +3,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DEFAULT_FLAGS } from '@boat-logging/core/flags/flags';
 import { createTemporaryDatabase } from '../../dev/server/databases';
+import { startLocalPushService } from '../../dev/server/local-push-service';
 import { startMailCatcher } from '../../dev/server/mail-catcher';
 import { buildServer } from '../src/build-server';
 import { connectDatabase } from '../src/database/connect';
 import { migrateDatabase } from '../src/database/migrate';
+import { createExpoPushSender } from '../src/features/push/expo-push-sender';
 import { createLogger } from '../src/logger';
 import { createSmtpMailer } from '../src/mail/smtp-mailer';
 import { createDiskFileStorage } from '../src/storage/disk-file-storage';
@@ -30,6 +32,7 @@ export function createTestClock() {
 export async function startTestServer() {
   const temporaryDatabase = await createTemporaryDatabase();
   const mailCatcher = await startMailCatcher();
+  const pushService = await startLocalPushService();
   const storageDirectory = await mkdtemp(join(tmpdir(), 'boat-logging-files-'));
   const logLines: string[] = [];
   const logger = createLogger('trace', { write: (line) => logLines.push(line) });
@@ -38,6 +41,7 @@ export async function startTestServer() {
     clock: createTestClock(),
     realClock: createTestClock(),
     mailer: createSmtpMailer({ url: mailCatcher.url, from: 'Boat Logging <log@example.com>' }),
+    pushSender: createExpoPushSender({ origin: pushService.origin }),
     weather: createTestWeatherSource(),
     fileStorage: createDiskFileStorage(storageDirectory),
     logger,
@@ -64,6 +68,7 @@ export async function startTestServer() {
     /** `services.realClock.advance(ms)` expires tokens, codes and rate limits. */
     services,
     mailCatcher,
+    pushService,
     logLines,
     storageDirectory,
     /** The one-time code in the latest message to `email`. */
@@ -77,6 +82,7 @@ export async function startTestServer() {
       await server.close();
       await services.database.destroy();
       await mailCatcher.close();
+      await pushService.close();
       await temporaryDatabase.drop();
       await rm(storageDirectory, { recursive: true });
     },

@@ -1,4 +1,4 @@
-import defaultFlags from './flags.json';
+import defaultFlags from './flags.json' with { type: 'json' };
 
 export interface Flags {
   nearbyRadiusNm: number;

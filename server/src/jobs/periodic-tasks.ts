@@ -1,6 +1,8 @@
 import { sendQueuedMails } from '../features/mail-queue/send-queued-mails';
 import { purgePhotos } from '../features/photos/photo-files';
 import { purgePositions } from '../features/positions/trail';
+import { checkPushReceipts } from '../features/push/push-receipts';
+import { sendQueuedPushes } from '../features/push/send-queued-pushes';
 import { enqueueNightlyMails } from '../features/reports/nightly-schedule';
 import type { ServerServices } from '../services';
 import { purgeExpiredRows } from './purge-expired-rows';
@@ -15,6 +17,8 @@ const periodicTasks: Record<string, PeriodicTask> = {
   purgePositions,
   enqueueNightlyMails,
   sendQueuedMails,
+  sendQueuedPushes,
+  checkPushReceipts,
 };
 
 /** Runs every task once. A failure is logged and does not stop the remaining tasks. */

@@ -1,6 +1,12 @@
 import type { ServerServices } from '../services';
 
-const EXPIRING_TABLES = ['sessions', 'oneTimeCodes', 'rateLimitCounters'] as const;
+const EXPIRING_TABLES = [
+  'sessions',
+  'oneTimeCodes',
+  'rateLimitCounters',
+  'queuedPushes',
+  'pushTickets',
+] as const;
 
 /** Only reclaims space: every query on these tables checks `expiresAt` itself. */
 export async function purgeExpiredRows({ database, realClock }: ServerServices): Promise<void> {
