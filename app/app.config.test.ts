@@ -28,6 +28,15 @@ test.each([
 });
 
 test.each([
+  [' ', undefined],
+  ['project', 'project'],
+])('an EAS_PROJECT_ID of %j sets easProjectId to %j', (value, expected) => {
+  vi.stubEnv('EAS_PROJECT_ID', value);
+
+  expect(getBuildSettings({ SERVER_URL: 'https://server.test' }).easProjectId).toBe(expected);
+});
+
+test.each([
   [undefined, false],
   [' ', false],
   ['key', true],

@@ -33,6 +33,7 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
   const buildSettings: BuildSettings = {
     serverUrl: readServerUrl(variant.serverProtocols),
     hasGoogleMapsKey: googleMapsApiKey !== '',
+    easProjectId: readEnvironmentVariable('EAS_PROJECT_ID') || undefined,
   };
 
   return {
@@ -42,7 +43,11 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: variant.applicationId },
+    ios: {
+      bundleIdentifier: variant.applicationId,
+      // Lets a request for assistance interrupt a Focus mode.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
     android: {
       package: variant.applicationId,
       permissions: [
@@ -85,7 +90,8 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
     ],
-    extra: buildSettings,
+    // The EAS CLI, which uploads the push credentials, reads `eas.projectId`.
+    extra: { ...buildSettings, eas: { projectId: buildSettings.easProjectId } },
   };
 }
 

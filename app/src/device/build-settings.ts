@@ -4,6 +4,8 @@ import Constants from 'expo-constants';
 export interface BuildSettings {
   serverUrl: string;
   hasGoogleMapsKey: boolean;
+  /** Without it, the app receives no push notifications. */
+  easProjectId?: string;
 }
 
 export function getBuildSettings(): BuildSettings {
@@ -11,5 +13,9 @@ export function getBuildSettings(): BuildSettings {
   if (typeof extra.serverUrl !== 'string') {
     throw new Error('The app config has no extra.serverUrl. Set SERVER_URL and rebuild the app.');
   }
-  return { serverUrl: extra.serverUrl, hasGoogleMapsKey: extra.hasGoogleMapsKey === true };
+  return {
+    serverUrl: extra.serverUrl,
+    hasGoogleMapsKey: extra.hasGoogleMapsKey === true,
+    easProjectId: typeof extra.easProjectId === 'string' ? extra.easProjectId : undefined,
+  };
 }

@@ -26,7 +26,7 @@ import { generateUuid } from './uuid';
 import { acquireWakeLock } from './wake-lock';
 
 export function createDeviceServices(): Services {
-  const { serverUrl, hasGoogleMapsKey } = getBuildSettings();
+  const { serverUrl, hasGoogleMapsKey, easProjectId } = getBuildSettings();
   return {
     clock,
     network: createNetworkService(serverUrl),
@@ -37,7 +37,7 @@ export function createDeviceServices(): Services {
       stopBackgroundUpdates,
       foregroundFix$,
     },
-    notifications: createNotificationService(),
+    notifications: createNotificationService(easProjectId),
     secureStore,
     files,
     photoPicker,

@@ -127,6 +127,63 @@ describe('setScheduledNotifications', () => {
   });
 });
 
+describe('getPushToken', () => {
+  beforeEach(() => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+    Notifications.getExpoPushTokenAsync.mockImplementation(async ({ projectId }) => ({
+      data: `token of ${projectId}`,
+    }));
+  });
+
+  test("resolves to the EAS project's token", async () => {
+    expect(await createNotificationService('project').getPushToken()).toBe('token of project');
+  });
+
+  test('resolves to null without an EAS project', async () => {
+    expect(await service.getPushToken()).toBeNull();
+  });
+
+  test('resolves to null without permission', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
+
+    expect(await createNotificationService('project').getPushToken()).toBeNull();
+  });
+
+  testOnAndroid('creates the channels that pushes name', async () => {
+    await createNotificationService('project').getPushToken();
+
+    expect(channelIds).toEqual(expect.arrayContaining(['messages', 'assists']));
+  });
+});
+
+describe('pushTokenChanged$', () => {
+  let reportToken;
+
+  beforeEach(() => {
+    Notifications.addPushTokenListener.mockImplementation((listener) => {
+      reportToken = (data) => listener({ data });
+      return { remove() {} };
+    });
+  });
+
+  test('emits when the permission is granted', async () => {
+    Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+    const changes = collectValues(service.pushTokenChanged$);
+
+    await service.requestPermission();
+
+    expect(changes.values).toHaveLength(1);
+  });
+
+  test('ignores a repeated report of the same token', () => {
+    const changes = collectValues(service.pushTokenChanged$);
+
+    ['first', 'first', 'second'].forEach(reportToken);
+
+    expect(changes.values).toHaveLength(2);
+  });
+});
+
 describe('openedPath$', () => {
   test('emits the path of each tapped notification', () => {
     const paths = collectValues(service.openedPath$);
@@ -159,7 +216,15 @@ describe('openedPath$', () => {
     expect(collectValues(service.openedPath$).values).toEqual([]);
   });
 
-  test.each([undefined, {}, { path: 7 }])('ignores a notification whose data is %p', (data) => {
+  test.each([
+    undefined,
+    {},
+    { path: 7 },
+    { path: 'https://site.test/chat' },
+    { path: '//site.test' },
+    { path: '/\\site.test' },
+    { path: 'tel:123' },
+  ])('ignores a notification whose data is %p', (data) => {
     const paths = collectValues(service.openedPath$);
 
     tapNotification('invalid', data);

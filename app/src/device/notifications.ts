@@ -1,6 +1,7 @@
+import { ASSIST_CHANNEL_ID, MESSAGE_CHANNEL_ID } from '@boat-logging/core/push/channels';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { distinct, filter, map, Observable, tap } from 'rxjs';
+import { distinct, distinctUntilChanged, filter, map, merge, Observable, Subject, tap } from 'rxjs';
 import type {
   LocalNotification,
   NotificationService,
@@ -9,6 +10,9 @@ import type {
 
 const TRIP_CHANNEL_ID = 'trips';
 const REMINDER_CHANNEL_ID = 'reminders';
+
+/** A push's data comes from outside, and the router would open a URL or `//host` in the browser. */
+const IN_APP_PATH_PATTERN = /^\/(?!\/)[\w/?=&-]*$/;
 
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
@@ -34,9 +38,20 @@ const openedPath$ = response$.pipe(
   distinct((request) => request.identifier),
   map((request) => request.content.data?.path),
   filter((path) => typeof path === 'string'),
+  filter((path) => IN_APP_PATH_PATTERN.test(path)),
 );
 
-export function createNotificationService(): NotificationService {
+const permissionGranted$ = new Subject<void>();
+
+const deviceToken$ = new Observable<unknown>((subscriber) => {
+  const subscription = Notifications.addPushTokenListener(({ data }) => subscriber.next(data));
+  return () => subscription.remove();
+});
+
+// Reading the token also calls the listener, so without the comparison registration would loop.
+const pushTokenChanged$ = merge(permissionGranted$, deviceToken$.pipe(distinctUntilChanged()));
+
+export function createNotificationService(easProjectId?: string): NotificationService {
   // Without a handler, notifications are hidden while the app is in the foreground.
   Notifications.setNotificationHandler({
     handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR),
@@ -47,6 +62,8 @@ export function createNotificationService(): NotificationService {
     showNotification,
     setScheduledNotifications,
     openedPath$,
+    getPushToken: () => getPushToken(easProjectId),
+    pushTokenChanged$,
   };
 }
 
@@ -54,11 +71,19 @@ async function requestPermission(): Promise<boolean> {
   // Android 13 and later show the prompt only once a channel exists.
   await createChannels();
   const { granted } = await Notifications.requestPermissionsAsync();
+  if (granted) permissionGranted$.next();
   return granted;
 }
 
 async function hasPermission(): Promise<boolean> {
   return (await Notifications.getPermissionsAsync()).granted;
+}
+
+async function getPushToken(projectId: string | undefined): Promise<string | null> {
+  if (projectId === undefined || !(await hasPermission())) return null;
+  // Android may drop a push whose channel does not exist.
+  await createChannels();
+  return (await Notifications.getExpoPushTokenAsync({ projectId })).data;
 }
 
 function createContent({ title, body, path }: LocalNotification) {
@@ -101,6 +126,16 @@ async function createChannels(): Promise<void> {
     name: 'Trips',
     description: 'Tells you when Auto-Stop ends a trip.',
     importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.setNotificationChannelAsync(MESSAGE_CHANNEL_ID, {
+    name: 'Messages and groups',
+    description: 'Messages from other boaters and news from your groups.',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  await Notifications.setNotificationChannelAsync(ASSIST_CHANNEL_ID, {
+    name: 'Requests for assistance',
+    description: 'Tells you when another boater asks for your help.',
+    importance: Notifications.AndroidImportance.MAX,
   });
   await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
     name: 'Reminders',

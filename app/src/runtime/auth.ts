@@ -1,9 +1,11 @@
 import { normalizeCode, normalizeEmail } from '@boat-logging/core/accounts/credentials';
-import { accountRoutes } from '@boat-logging/core/accounts/routes';
+import { accountRoutes, type Session } from '@boat-logging/core/accounts/routes';
 import { sendRequest } from '../api/send-request';
+import { registerPushToken } from '../features/push/push-registration';
 import type { Services } from '../services/services';
 import type { AccountLifecycle } from './account-lifecycle';
 import { logFailure } from './log-failure';
+import { startSessionRevocations } from './session-revocations';
 
 export interface Auth {
   signUp: (input: { email: string; password: string; displayName?: string }) => Promise<void>;
@@ -14,7 +16,19 @@ export interface Auth {
   signOut: () => Promise<void>;
 }
 
-export function createAuth({ network, clock }: Services, lifecycle: AccountLifecycle): Auth {
+export function createAuth(services: Services, lifecycle: AccountLifecycle): Auth {
+  const { network, clock } = services;
+  const revocations = startSessionRevocations(services);
+
+  async function completeSignIn(session: Session) {
+    const previousState = lifecycle.state$.value;
+    await lifecycle.beginSession(session);
+    // The account stays open when its user signs in again, but the push token was the old session's.
+    if (previousState.status === 'signedIn' && previousState.account.userId === session.user.id) {
+      registerPushToken(previousState.account).catch(logFailure('registerPushToken'));
+    }
+  }
+
   return {
     async signUp(input) {
       const body = { ...input, email: normalizeEmail(input.email), timezone: clock.getTimeZone() };
@@ -24,7 +38,7 @@ export function createAuth({ network, clock }: Services, lifecycle: AccountLifec
     async signIn({ email, password }) {
       const body = { email: normalizeEmail(email), password };
       const session = await sendRequest(network, accountRoutes.signIn, { body });
-      await lifecycle.beginSession(session);
+      await completeSignIn(session);
     },
     async requestSignInCode({ email }) {
       const body = { email: normalizeEmail(email) };
@@ -33,14 +47,12 @@ export function createAuth({ network, clock }: Services, lifecycle: AccountLifec
     async signInWithCode({ email, code, newPassword }) {
       const body = { email: normalizeEmail(email), code: normalizeCode(code), newPassword };
       const session = await sendRequest(network, accountRoutes.signInWithCode, { body });
-      await lifecycle.beginSession(session);
+      await completeSignIn(session);
     },
     async signOut() {
       const tokens = await lifecycle.endSession();
       if (!tokens) return;
-      // If this fails, the session is still unusable: its only refresh token has been deleted.
-      const body = { refreshToken: tokens.refreshToken };
-      sendRequest(network, accountRoutes.signOut, { body }).catch(logFailure('signOut request'));
+      await revocations.queueRevocation(tokens.refreshToken).catch(logFailure('queueRevocation'));
     },
   };
 }

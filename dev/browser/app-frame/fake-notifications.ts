@@ -1,6 +1,7 @@
 import type { NotificationService } from '@boat-logging/app/src/services/notifications';
-import { filter, tap, type Observable } from 'rxjs';
+import { filter, skip, tap, type Observable } from 'rxjs';
 import type { PhoneState } from '../simulator/phone-state';
+import { getPushToken } from '../simulator/push-delivery';
 import type { SimulatedPhone } from '../simulator/simulated-phone';
 import { observeValue, showPrompt } from './phone-observables';
 
@@ -26,6 +27,9 @@ export function createFakeNotifications(
       phone.setScheduledNotifications(notifications);
       return Promise.resolve();
     },
+    getPushToken: () =>
+      Promise.resolve(getState().notificationPermission === 'granted' ? getPushToken(phone) : null),
+    pushTokenChanged$: observeValue(state$, (state) => state.notificationPermission).pipe(skip(1)),
     openedPath$: observeValue(state$, ({ openedPath }) => openedPath).pipe(
       filter((path) => path !== null),
       tap(() => setState({ openedPath: null })),

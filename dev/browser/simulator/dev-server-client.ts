@@ -1,7 +1,12 @@
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import { retry } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
-import { DEV_PATHS, type DevConfig, type DevServerState } from '../../server/dev-api';
+import {
+  DEV_PATHS,
+  type CaughtPush,
+  type DevConfig,
+  type DevServerState,
+} from '../../server/dev-api';
 import type { CaughtMail } from '../../server/mail-catcher';
 
 const CLOCK_REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
@@ -10,6 +15,8 @@ interface ConnectionState extends DevServerState {
   isConnected: boolean;
   /** Oldest first. */
   messages: CaughtMail[];
+  /** Oldest first. */
+  pushes: CaughtPush[];
 }
 
 export interface DevServerClient {
@@ -41,10 +48,18 @@ export async function connectToDevServer(url: string): Promise<DevServerClient> 
     clockOffsetMs: 0,
     mailCount: 0,
     messages: [],
+    pushCount: 0,
+    pushes: [],
   }));
 
   async function refreshMessages() {
     store.setState({ messages: await fetchJson<CaughtMail[]>(url + DEV_PATHS.mail) });
+  }
+
+  async function refreshPushes() {
+    const pushes = await fetchJson<CaughtPush[]>(url + DEV_PATHS.pushes);
+    // Responses can arrive out of order, and an outdated list would be delivered again.
+    if (pushes.length === store.getState().pushCount) store.setState({ pushes });
   }
 
   const events = new EventSource(url + DEV_PATHS.state);
@@ -52,6 +67,7 @@ export async function connectToDevServer(url: string): Promise<DevServerClient> 
   events.addEventListener('message', ({ data }: MessageEvent<string>) => {
     const state = JSON.parse(data) as DevServerState;
     if (state.mailCount !== store.getState().messages.length) refreshMessages().catch(console.warn);
+    if (state.pushCount !== store.getState().pushes.length) refreshPushes().catch(console.warn);
     store.setState({ ...state, isConnected: true });
   });
   await new Promise((resolve) => events.addEventListener('message', resolve, { once: true }));

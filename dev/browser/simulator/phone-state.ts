@@ -40,6 +40,7 @@ export interface PhoneState {
   /** Newest first. */
   notifications: PostedNotification[];
   scheduledNotifications: ScheduledNotification[];
+  lastPushId: string | null;
 
   /** What fills the display. A running app is in the background unless this is 'app'. */
   screen: 'app' | 'home' | 'settings';
@@ -73,6 +74,7 @@ const PERSISTED_KEYS = [
   'libraryPermission',
   'notifications',
   'scheduledNotifications',
+  'lastPushId',
 ] as const;
 
 /** A fresh install: the app is open and has been granted nothing. */
@@ -89,6 +91,7 @@ function createInitialState(): PhoneState {
     libraryPermission: 'undetermined',
     notifications: [],
     scheduledNotifications: [],
+    lastPushId: null,
     screen: 'app',
     isAppRunning: true,
     prompts: [],

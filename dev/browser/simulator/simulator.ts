@@ -5,6 +5,7 @@ import { persist } from 'zustand/middleware';
 import { createClockReplica } from './clock-replica';
 import type { DevServerClient } from './dev-server-client';
 import { deletePhoneStorage } from './phone-storage';
+import { deliverPushes } from './push-delivery';
 import { createSimulatedPhone, type PhoneIdentity, type SimulatedPhone } from './simulated-phone';
 
 /** Simulated seconds per real second while a playback runs. */
@@ -88,7 +89,10 @@ export function createSimulator(server: DevServerClient): Simulator {
     const jumpMs = pendingSkipMs + getFastForwardMs(realDurationMs);
     pendingSkipMs = 0;
     await clock.advance(jumpMs);
-    for (const phone of phones.values()) phone.postDueNotifications();
+    for (const phone of phones.values()) {
+      phone.postDueNotifications();
+      deliverPushes(phone, server.store.getState().pushes);
+    }
     await Promise.all([...phones.values()].map((phone) => phone.deliverDueFixes()));
   }
 

@@ -2,6 +2,7 @@ import { AUTO_STOP_MINUTES, type UserSettings } from '@boat-logging/core/account
 import { router } from 'expo-router';
 import { useAccount, useUser } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
+import { useQuery } from '../../hooks/use-observable';
 import { Column } from '../../ui/layout';
 import { ListRow, SwitchRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/screen';
@@ -11,16 +12,23 @@ import { Stepper } from '../../ui/stepper';
 import { updateSettings } from '../accounts/actions';
 import { SignOutButton } from '../accounts/sign-out-button';
 import { SyncBanner } from '../sync-status/sync-banner';
+import { observeVisibilityStatus } from './visibility-status';
 
 const AUTO_STOP_STEP_MINUTES = 5;
 const UNIT_OPTIONS = [
   { value: 'nautical', label: 'Nautical (nm, kn)' },
   { value: 'metric', label: 'Metric (km, km/h)' },
 ] as const;
+const VISIBILITY_SUBTITLES = {
+  public: 'Other boaters can find you',
+  hiding: 'Not hidden yet. Waiting for a connection',
+  hidden: 'You are hidden from other boaters',
+};
 
 export function SettingsScreen() {
   const account = useAccount();
   const user = useUser();
+  const visibilityStatus = useQuery(observeVisibilityStatus);
   const [saveSettings] = useAction((fields: Partial<UserSettings>) =>
     updateSettings(account, fields),
   );
@@ -82,14 +90,11 @@ export function SettingsScreen() {
         />
         <SwitchRow
           title="Public profile"
-          subtitle={
-            user.visibility === 'public'
-              ? 'Other boaters can find you'
-              : 'You are hidden from other boaters'
-          }
+          subtitle={visibilityStatus && VISIBILITY_SUBTITLES[visibilityStatus]}
           value={user.visibility === 'public'}
           onChange={(isPublic) => saveSettings({ visibility: isPublic ? 'public' : 'hidden' })}
         />
+        <ListRow title="Blocked boaters" onPress={() => router.push('/blocked')} />
       </Section>
       <Section title="Account">
         {user.isEmailConfirmed ? (
