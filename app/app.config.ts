@@ -50,6 +50,7 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
     },
     android: {
       package: variant.applicationId,
+      googleServicesFile: readEnvironmentVariable('GOOGLE_SERVICES_FILE') || undefined,
       permissions: [
         // expo-task-manager schedules persisted jobs, which need this, but does not declare it.
         'android.permission.RECEIVE_BOOT_COMPLETED',
