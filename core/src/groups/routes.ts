@@ -21,8 +21,8 @@ export const groupRoutes = {
   createGroup: {
     method: 'POST',
     url: '/groups',
-    summary: 'Create a group. Repeating it with the same id creates no second group',
-    body: StrictObject({ id: Uuid, ...GroupDetails.properties, ...Membership.properties }),
+    summary: 'Create a group. Repeating it with the same requestId creates no second group',
+    body: StrictObject({ requestId: Uuid, ...GroupDetails.properties, ...Membership.properties }),
     response: Group,
   },
   joinGroup: {

@@ -1,5 +1,21 @@
+import { sortBy } from 'es-toolkit/array';
+import { getDistanceNm, type Coordinates } from '../geo/coordinates';
+import type { Position } from '../positions/position';
+import type { Vessel } from '../positions/vessel';
 import { MINUTE_MS } from '../time/durations';
 
 /** A vessel leaves Nearby when its latest fix is older than this. */
 export const NEARBY_MAX_AGE_MS = 15 * MINUTE_MS;
 export const NEARBY_MAX_VESSEL_COUNT = 200;
+
+export function isPositionStale({ updatedAt }: Position, now: number): boolean {
+  return now - updatedAt > NEARBY_MAX_AGE_MS;
+}
+
+/** Sorts by distance, and drops the vessels that went stale since the server sent them. */
+export function getCurrentVessels(vessels: Vessel[], centre: Coordinates, now: number): Vessel[] {
+  const currentVessels = vessels.flatMap(({ position, ...profile }) =>
+    position && !isPositionStale(position, now) ? [{ ...profile, position }] : [],
+  );
+  return sortBy(currentVessels, [({ position }) => getDistanceNm(centre, position)]);
+}

@@ -76,3 +76,14 @@ export function getGroupVessels(
     .orderBy('groupMembers.joinedAt')
     .execute();
 }
+
+/** In the order of joining. */
+export async function getGroupMemberIds(database: Database, groupId: string): Promise<string[]> {
+  const members = await database
+    .selectFrom('groupMembers')
+    .select('userId')
+    .where('groupId', '=', groupId)
+    .orderBy('joinedAt')
+    .execute();
+  return members.map(({ userId }) => userId);
+}

@@ -4,10 +4,12 @@ interface GroupRow {
   name: string;
   description: string;
   inviteCode: string;
+  /** The idempotency key of the request that created the group. */
+  requestId: string | null;
   createdAt: number;
 }
 
-interface GroupMemberRow {
+export interface GroupMemberRow {
   groupId: string;
   userId: string;
   boatId: string | null;

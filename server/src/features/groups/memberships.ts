@@ -1,0 +1,74 @@
+import type { Group } from '@boat-logging/core/groups/group';
+import type { groupRoutes } from '@boat-logging/core/groups/routes';
+import { requireGroupOwner, requireOwnBoat } from '../../access/group-access';
+import type { Database, DatabaseTransaction } from '../../database/connect';
+import type { RouteRequest } from '../../http/register-route';
+import { changeGroup, publishGroupChange } from './group-changes';
+import { replaceInviteCode } from './invite-codes';
+import { getGroupMemberIds } from './queries';
+import type { GroupMemberRow } from './tables';
+
+/** An existing member keeps their `joinedAt`. */
+export async function saveMembership(transaction: DatabaseTransaction, member: GroupMemberRow) {
+  const { groupId, userId, boatId, isPositionShared } = member;
+  await transaction
+    .insertInto('groupMembers')
+    .values(member)
+    .onConflict((conflict) =>
+      conflict.columns(['groupId', 'userId']).doUpdateSet({ boatId, isPositionShared }),
+    )
+    .execute();
+  await publishGroupChange(transaction, groupId, userId);
+}
+
+export function updateMembership(
+  database: Database,
+  request: RouteRequest<typeof groupRoutes.updateMembership>,
+): Promise<Group> {
+  const { userId, body } = request;
+  return changeGroup(database, request, async (transaction, group) => {
+    await requireOwnBoat(transaction, userId, body.boatId);
+    const updatedGroup = { ...group, ...body };
+    await transaction
+      .updateTable('groupMembers')
+      .set({ boatId: updatedGroup.boatId, isPositionShared: updatedGroup.isPositionShared })
+      .where('groupId', '=', group.id)
+      .where('userId', '=', userId)
+      .execute();
+    await publishGroupChange(transaction, group.id, userId);
+    return updatedGroup;
+  });
+}
+
+/** The member who joined first becomes the owner. A group without members is deleted. */
+async function replaceOwner(transaction: DatabaseTransaction, groupId: string) {
+  const [ownerId] = await getGroupMemberIds(transaction, groupId);
+  if (ownerId) {
+    await transaction.updateTable('groups').set({ ownerId }).where('id', '=', groupId).execute();
+  } else {
+    await transaction.deleteFrom('groups').where('id', '=', groupId).execute();
+  }
+}
+
+export function removeGroupMember(
+  database: Database,
+  request: RouteRequest<typeof groupRoutes.removeGroupMember>,
+): Promise<void> {
+  const memberId = request.params.userId;
+  const isLeaving = memberId === request.userId;
+  return changeGroup(database, request, async (transaction, group) => {
+    if (!isLeaving) requireGroupOwner(group, request.userId);
+    const removedMember = await transaction
+      .deleteFrom('groupMembers')
+      .where('groupId', '=', group.id)
+      .where('userId', '=', memberId)
+      .returning('userId')
+      .executeTakeFirst();
+    if (!removedMember) return;
+
+    // Otherwise the removed member could join again with the code that they know.
+    if (!isLeaving) await replaceInviteCode(transaction, group.id);
+    if (memberId === group.ownerId) await replaceOwner(transaction, group.id);
+    await publishGroupChange(transaction, group.id, memberId);
+  });
+}
