@@ -59,7 +59,7 @@ export class Phone {
     return this.app.getByRole('listitem', { name: new RegExp(`^${kind} at `) });
   }
 
-  async openTab(name: 'Track' | 'Logbook' | 'Boats' | 'Settings') {
+  async openTab(name: 'Track' | 'Logbook' | 'Boats' | 'Community' | 'Settings') {
     await this.app.getByRole('tab', { name }).click();
   }
 

@@ -1,21 +1,25 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadCount } from '../features/chat/use-unread-count';
 import type { IconName } from '../ui/icon';
 import { fonts, useColors } from '../ui/theme';
 
 const TAB_BAR_HEIGHT = 58;
+const MAX_BADGE_COUNT = 99;
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Track', icon: 'compass-outline' },
   { name: 'logbook', title: 'Logbook', icon: 'book-open-variant-outline' },
   { name: 'boats', title: 'Boats', icon: 'sail-boat' },
+  { name: 'community', title: 'Community', icon: 'account-group-outline' },
   { name: 'settings', title: 'Settings', icon: 'cog-outline' },
 ];
 
 export function TabLayout() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
   return (
     <Tabs
       screenOptions={{
@@ -28,6 +32,11 @@ export function TabLayout() {
           fontWeight: 'normal',
           fontSize: 12,
           lineHeight: 16,
+        },
+        tabBarBadgeStyle: {
+          fontFamily: fonts.bold,
+          color: colors.onSignal,
+          backgroundColor: colors.signal,
         },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
@@ -47,6 +56,11 @@ export function TabLayout() {
             tabBarIcon: ({ color }) => (
               <MaterialCommunityIcons aria-hidden name={icon} size={24} color={color} />
             ),
+            ...(name === 'community' &&
+              unreadCount > 0 && {
+                tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+                tabBarAccessibilityLabel: `${title}, ${unreadCount} unread`,
+              }),
           }}
         />
       ))}

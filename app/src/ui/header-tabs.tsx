@@ -1,13 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row } from './layout';
 import { Text } from './text';
-import { TOUCH_TARGET, useColors } from './theme';
+import { space, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface HeaderTabsProps<Option extends string> {
   label: string;
   options: readonly Option[];
   value: Option;
+  /** A count above 0 marks its tab with a dot. */
+  unreadCounts?: Partial<Record<Option, number>>;
   onChange: (value: Option) => void;
 }
 
@@ -16,6 +18,7 @@ export function HeaderTabs<Option extends string>({
   label,
   options,
   value,
+  unreadCounts,
   onChange,
 }: HeaderTabsProps<Option>) {
   const colors = useColors();
@@ -23,11 +26,13 @@ export function HeaderTabs<Option extends string>({
     <Row role="radiogroup" aria-label={label} style={{ backgroundColor: colors.panel }}>
       {options.map((option) => {
         const isSelected = option === value;
+        const unreadCount: number = unreadCounts?.[option] ?? 0;
         return (
           <Touchable
             key={option}
             role="radio"
             label={option}
+            accessibilityHint={unreadCount > 0 ? `${unreadCount} unread` : undefined}
             aria-checked={isSelected}
             onPress={() => onChange(option)}
             style={[styles.tab, { borderColor: isSelected ? colors.onPanelAccent : colors.panel }]}
@@ -39,6 +44,7 @@ export function HeaderTabs<Option extends string>({
             >
               {option}
             </Text>
+            {unreadCount > 0 && <View style={[styles.dot, { backgroundColor: colors.signal }]} />}
           </Touchable>
         );
       })}
@@ -49,9 +55,12 @@ export function HeaderTabs<Option extends string>({
 const styles = StyleSheet.create({
   tab: {
     flex: 1,
+    flexDirection: 'row',
+    gap: space.xs,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 3,
   },
+  dot: { width: space.sm, height: space.sm, borderRadius: space.xs },
 });

@@ -1,6 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import { useAccount } from '../../hooks/use-account';
 import { useObservable } from '../../hooks/use-observable';
 import type { LocationAccess } from '../../services/location';
+import { getLocationProblem } from './location-problem';
 
 export interface LocationAccessState {
   /** Undefined until it has been read. */
@@ -24,4 +26,10 @@ export function useLocationAccess(): LocationAccessState {
     requestForegroundAccess: () => location.requestForegroundAccess().then(publishAccess),
     requestBackgroundAccess: () => location.requestBackgroundAccess().then(publishAccess),
   };
+}
+
+/** Whether the screen is focused and foreground fixes can be read. */
+export function useCanWatchPosition(): boolean {
+  const { access } = useLocationAccess();
+  return useIsFocused() && access !== undefined && getLocationProblem(access) === null;
 }

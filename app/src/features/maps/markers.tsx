@@ -3,7 +3,7 @@ import type { TrackSegment } from '@boat-logging/core/track/types';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { MapMarker } from '../../services/tile-map';
 import { Icon } from '../../ui/icon';
-import { useColors } from '../../ui/theme';
+import { useColors, type ColorName } from '../../ui/theme';
 
 const ENDPOINT_SIZE = 18;
 const BOAT_SIZE = 44;
@@ -22,12 +22,12 @@ function EndpointIcon({ isStart }: { isStart: boolean }) {
   );
 }
 
-function BoatIcon({ cogDeg }: { cogDeg: number | null }) {
+export function BoatIcon({ cogDeg, color }: { cogDeg: number | null; color: ColorName }) {
   const colors = useColors();
-  const paint = { fill: colors.signal, stroke: colors.panel, strokeWidth: 2 };
+  const paint = { fill: colors[color], stroke: colors.panel, strokeWidth: 2 };
   return (
     <Svg width={BOAT_SIZE} height={BOAT_SIZE} viewBox="-22 -22 44 44">
-      <Circle r={20} fill={colors.signal} opacity={0.18} />
+      <Circle r={20} fill={colors[color]} opacity={0.18} />
       {cogDeg === null ? (
         <Circle r={7} {...paint} />
       ) : (
@@ -56,7 +56,7 @@ export function createEndpointMarkers(
 }
 
 export function createBoatMarker(position: Coordinates, cogDeg: number | null): MapMarker {
-  const icon = <BoatIcon cogDeg={cogDeg} />;
+  const icon = <BoatIcon cogDeg={cogDeg} color="signal" />;
   return { id: 'boat', accessibilityLabel: 'Your position', position, icon, size: BOAT_SIZE };
 }
 

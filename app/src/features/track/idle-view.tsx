@@ -1,5 +1,4 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
-import { useIsFocused } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { EMPTY } from 'rxjs';
 import { useAccount } from '../../hooks/use-account';
@@ -8,7 +7,7 @@ import { useObservable } from '../../hooks/use-observable';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { getLocationProblem } from '../location/location-problem';
-import type { LocationAccessState } from '../location/use-location-access';
+import { useCanWatchPosition, type LocationAccessState } from '../location/use-location-access';
 import { createBoatMarker, createHomePortMarker } from '../maps/markers';
 import { PositionLine } from './position-line';
 import { TrackLayout } from './track-layout';
@@ -21,8 +20,8 @@ interface IdleViewProps {
 
 export function IdleView({ boat, locationAccess, banners }: IdleViewProps) {
   const { recorder, services } = useAccount();
-  const { access, requestForegroundAccess } = locationAccess;
-  const canWatchPosition = useIsFocused() && access && !getLocationProblem(access);
+  const { requestForegroundAccess } = locationAccess;
+  const canWatchPosition = useCanWatchPosition();
   const fix = useObservable(canWatchPosition ? services.location.foregroundFix$ : EMPTY);
 
   const markers = useMemo(() => {

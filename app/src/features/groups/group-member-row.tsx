@@ -1,0 +1,76 @@
+import type { Coordinates } from '@boat-logging/core/geo/coordinates';
+import type { Group } from '@boat-logging/core/groups/group';
+import type { Vessel } from '@boat-logging/core/positions/vessel';
+import { compact } from 'es-toolkit/array';
+import { router } from 'expo-router';
+import { useAccount } from '../../hooks/use-account';
+import { useDisclosure } from '../../hooks/use-disclosure';
+import { Button } from '../../ui/button';
+import { ConfirmActionButton } from '../../ui/confirm-action-button';
+import { Row } from '../../ui/layout';
+import { SectionBody } from '../../ui/section';
+import { openDirectChat } from '../community/open-direct-chat';
+import { getVesselName } from '../community/vessel-labels';
+import { VesselRow } from '../community/vessel-row';
+import { removeGroupMember } from './actions';
+
+interface MemberProps {
+  group: Group;
+  vessel: Vessel;
+}
+
+function MemberActions({ group, vessel }: MemberProps) {
+  const account = useAccount();
+  return (
+    <SectionBody>
+      <Row gap="md">
+        <Button label="Message" onPress={() => openDirectChat(vessel.id)} style={{ flex: 1 }} />
+        <Button
+          label="View profile"
+          variant="secondary"
+          onPress={() => router.push(`/profiles/${vessel.id}`)}
+          style={{ flex: 1 }}
+        />
+      </Row>
+      {group.ownerId === account.userId && (
+        <ConfirmActionButton
+          label="Remove from group"
+          variant="destructive"
+          confirmation={{
+            title: `Remove ${getVesselName(vessel)}?`,
+            message:
+              "They lose the group's map, chat and posts at once. The invite code changes, so that they cannot join again with the old one.",
+            confirmLabel: 'Remove',
+          }}
+          runAction={() => removeGroupMember(account, group.id, vessel.id)}
+          successMessage="Member removed"
+        />
+      )}
+    </SectionBody>
+  );
+}
+
+interface GroupMemberRowProps extends MemberProps {
+  ownPosition: Coordinates | undefined;
+  now: number;
+}
+
+export function GroupMemberRow({ group, vessel, ownPosition, now }: GroupMemberRowProps) {
+  const { isOpen, open, close } = useDisclosure();
+  const isSelf = vessel.id === useAccount().userId;
+  const tags = compact([isSelf && 'You', vessel.id === group.ownerId && 'Group owner']);
+  if (isSelf) return <VesselRow vessel={vessel} tags={tags} now={now} />;
+  return (
+    <>
+      <VesselRow
+        vessel={vessel}
+        tags={tags}
+        origin={ownPosition}
+        now={now}
+        isExpanded={isOpen}
+        onPress={isOpen ? close : open}
+      />
+      {isOpen && <MemberActions group={group} vessel={vessel} />}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { formatCount } from '@boat-logging/core/format/count';
+import type { Group } from '@boat-logging/core/groups/group';
+import { groupRoutes } from '@boat-logging/core/groups/routes';
+import { router } from 'expo-router';
+import { FlatList, StyleSheet } from 'react-native';
+import { useServerQuery } from '../../hooks/use-server-query';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { QueryState } from '../../ui/query-state';
+import { BoatProfile } from '../boats/boat-profile';
+import { MemberBadge } from '../members/member-badge';
+import { useGroupUpdates } from './use-group-updates';
+
+function GroupRow({ group }: { group: Group }) {
+  const sharing = group.isPositionShared && group.boatId ? 'Sees your position' : 'Position off';
+  return (
+    <ListRow
+      title={group.name}
+      subtitle={`${formatCount(group.memberCount, 'member')} · ${sharing}`}
+      leading={<MemberBadge name={group.name} />}
+      onPress={() => router.push(`/groups/${group.id}`)}
+    />
+  );
+}
+
+function NoGroupsState() {
+  return (
+    <EmptyState
+      illustration={
+        <Row style={styles.flotilla}>
+          <BoatProfile type="power" width={72} />
+          <BoatProfile type="sail" width={112} />
+          <BoatProfile type="sail" width={72} />
+        </Row>
+      }
+      title="Sail in company"
+      message="A group puts a flotilla, a club or a few friends on one map, with a chat of their own."
+    />
+  );
+}
+
+export function GroupsView() {
+  useGroupUpdates();
+  const query = useServerQuery(groupRoutes.getGroups, {});
+  return (
+    <>
+      <QueryState query={query}>
+        {({ groups }) => (
+          <FlatList
+            data={groups}
+            renderItem={({ item }) => <GroupRow group={item} />}
+            contentContainerStyle={styles.list}
+            ListEmptyComponent={NoGroupsState}
+          />
+        )}
+      </QueryState>
+      <Row gap="md" padding="lg">
+        <Button
+          label="Join with code"
+          variant="secondary"
+          onPress={() => router.push('/groups/join')}
+          style={styles.button}
+        />
+        <Button
+          label="New group"
+          icon="plus"
+          onPress={() => router.push('/groups/new')}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1 },
+  flotilla: { alignItems: 'flex-end' },
+  button: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export { FindBoatScreen as default } from '../../features/nearby/find-boat-screen';
