@@ -5,7 +5,8 @@ import { pathToFileURL } from 'node:url';
 import type { Fix } from '@boat-logging/core/track/types';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { logger } from '@nozbe/watermelondb/utils/common';
-import { BehaviorSubject, NEVER } from 'rxjs';
+import { BehaviorSubject, NEVER, Subject } from 'rxjs';
+import { WebSocket } from 'ws';
 import { createServerWeatherSource } from '../src/features/weather/server-weather-source';
 import type { FileStore, SharedFile } from '../src/services/files';
 import type { LocationAccess } from '../src/services/location';
@@ -49,6 +50,10 @@ export function createTestDevice(serverUrl: string, directory: string) {
     access: { permission: 'always', isPrecise: true, isEnabled: true } as LocationAccess,
     isOnline$: new BehaviorSubject(true),
     isForeground$: new BehaviorSubject(true),
+    /** False leaves sockets connecting for ever, so that only the test decides when to sync. */
+    canOpenSockets: false,
+    sockets: [] as WebSocket[],
+    foregroundFix$: new Subject<Fix>(),
     isUpdatingLocation: false,
     barometerHpa: 1009.5 as number | null,
     pickResult: [] as PickedPhoto[] | 'denied',
@@ -69,6 +74,11 @@ export function createTestDevice(serverUrl: string, directory: string) {
     network: {
       serverUrl,
       isOnline$: device.isOnline$,
+      createSocket(url) {
+        if (!device.canOpenSockets) return { close() {} };
+        device.sockets.push(new WebSocket(url));
+        return device.sockets.at(-1);
+      },
       async fetch(url, init) {
         if (!device.isOnline$.value) throw new TypeError('Network request failed');
         const request = { path: new URL(url).pathname, body: init.body, signal: init.signal };
@@ -89,7 +99,7 @@ export function createTestDevice(serverUrl: string, directory: string) {
       startBackgroundUpdates: async () =>
         void (device.isUpdatingLocation = device.access.isEnabled),
       stopBackgroundUpdates: async () => void (device.isUpdatingLocation = false),
-      foregroundFix$: NEVER,
+      foregroundFix$: device.foregroundFix$,
     },
     notifications: {
       requestPermission: async () => true,
@@ -97,6 +107,8 @@ export function createTestDevice(serverUrl: string, directory: string) {
       setScheduledNotifications: async (schedule) =>
         void (device.scheduledNotifications = schedule),
       openedPath$: NEVER,
+      getPushToken: async () => null,
+      pushTokenChanged$: NEVER,
     },
     secureStore: {
       getItem: async (key) =>

@@ -17,6 +17,10 @@ export interface ApiClient {
     input: RouteInput<R>,
     options?: Pick<RequestOptions, 'timeoutMs'>,
   ) => Promise<RouteResponse<R>>;
+  /** Throws a 401 `ApiError` if the session has expired. */
+  getAccessToken: () => string;
+  /** Does nothing if a refresh or a sign-in has already replaced `refusedToken`. */
+  refreshAccessToken: (refusedToken: string) => Promise<void>;
   /** Aborts the requests in flight and refuses later ones. */
   closeClient: () => void;
 }
@@ -30,8 +34,8 @@ export function createApiClient(
   const abort$ = isClosed$.pipe(filter(Boolean));
   let pendingRefresh: Promise<void> | null = null;
 
-  function getTokens(): Tokens {
-    if (tokens$.value && !isClosed$.value) return tokens$.value;
+  function getAccessToken(): string {
+    if (tokens$.value && !isClosed$.value) return tokens$.value.accessToken;
     throw new ApiError({ statusCode: 401, code: 'session_expired', message: 'Sign in again' });
   }
 
@@ -51,24 +55,29 @@ export function createApiClient(
     if (tokens$.value === staleTokens) tokens$.next(tokens);
   }
 
+  async function refreshAccessToken(refusedToken: string) {
+    const tokens = tokens$.value;
+    if (tokens?.accessToken !== refusedToken) return;
+    pendingRefresh ??= refreshTokens(tokens).finally(() => (pendingRefresh = null));
+    await pendingRefresh;
+  }
+
   return {
     async sendRequest(route, input, options) {
-      const sendWithTokens = ({ accessToken }: Tokens) =>
+      const sendWithToken = (accessToken: string) =>
         sendRequest(network, route, input, { ...options, accessToken, abort$ });
 
-      const tokens = getTokens();
+      const accessToken = getAccessToken();
       try {
-        return await sendWithTokens(tokens);
+        return await sendWithToken(accessToken);
       } catch (error) {
         if (!hasStatusCode(error, 401)) throw error;
-        // A refresh or a sign-in may have replaced the tokens while the request was in flight.
-        if (tokens$.value === tokens) {
-          pendingRefresh ??= refreshTokens(tokens).finally(() => (pendingRefresh = null));
-          await pendingRefresh;
-        }
-        return sendWithTokens(getTokens());
+        await refreshAccessToken(accessToken);
+        return sendWithToken(getAccessToken());
       }
     },
+    getAccessToken,
+    refreshAccessToken,
     closeClient: () => isClosed$.next(true),
   };
 }

@@ -15,6 +15,7 @@ export function createNetworkService(serverUrl: string): NetworkService {
   return {
     serverUrl,
     fetch: (url, init) => fetch(url, init),
+    createSocket: (url) => new WebSocket(url),
     isOnline$: isOnline$.pipe(distinctUntilChanged()),
   };
 }

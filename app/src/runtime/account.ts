@@ -16,7 +16,12 @@ import { recoverInterruptedPick } from '../features/photos/actions';
 import { startPhotoDeletions } from '../features/photos/photo-deletions';
 import { createPhotoDownloads, type PhotoDownloads } from '../features/photos/photo-downloads';
 import { startPhotoUploads } from '../features/photos/photo-uploads';
-import { startPublisher, type Publisher } from '../features/positions/publisher';
+import {
+  startCommunityPublisher,
+  type CommunityPublisher,
+} from '../features/positions/community-publisher';
+import { startPushRegistration } from '../features/push/push-registration';
+import { startRealtime, type Realtime } from '../features/realtime/realtime';
 import { startFloatPlanReminders } from '../features/sharing/float-plan-reminders';
 import { getLinkAudiences } from '../features/sharing/local-links';
 import { createLinkRetry, hasUnconfirmedLink } from '../features/sharing/unconfirmed-links';
@@ -26,6 +31,7 @@ import { createRecorder, type Recorder } from '../features/track/recorder';
 import { startWeatherLogger } from '../features/weather/weather-logger';
 import type { Services } from '../services/services';
 import type { Store } from '../store/store';
+import { startPromptedPulls } from '../sync/prompted-pulls';
 import { startSync, type Sync } from '../sync/sync';
 import type { AccountContext } from './account-context';
 import { logFailure } from './log-failure';
@@ -39,7 +45,8 @@ export interface Account extends AccountContext {
   /** Caches the server data that sync does not replicate. */
   queryClient: QueryClient;
   recorder: Recorder;
-  publisher: Publisher;
+  realtime: Realtime;
+  publisher: CommunityPublisher;
   locationUpdates: LocationUpdates;
   photoDownloads: PhotoDownloads;
   /** True from the refusal of the refresh token until the same user signs in again. */
@@ -62,16 +69,20 @@ export function openAccount(options: AccountOptions): Account {
   const { userId, services, store, tokens$, recording } = options;
   const context = { userId, services, store, api: createApiClient(services.network, tokens$) };
   const sync = startSync(context);
+  const isSessionExpired$ = tokens$.pipe(
+    map((tokens) => tokens === null),
+    distinctUntilChanged(),
+  );
+  const realtime = startRealtime(context, isSessionExpired$);
   const queryClient = new QueryClient();
   const backgroundWork = createBackgroundWork(sync, [startWeatherLogger(context)]);
-  const getAudiences = () => getLinkAudiences(context);
   const isLocationNeeded = async () =>
     (await activeRecording.getValue(store)) !== null ||
-    (await getAudiences()).length > 0 ||
+    (await getLinkAudiences(context)).length > 0 ||
     (await hasUnconfirmedLink(context));
   const locationUpdates = createLocationUpdates(services.location, isLocationNeeded);
   const recorder = createRecorder(context, locationUpdates, backgroundWork, recording);
-  const publisher = startPublisher(context, sync, getAudiences);
+  const publisher = startCommunityPublisher(context, sync, realtime);
   const retryUnconfirmedLinks = createLinkRetry(context, sync);
   const photoDownloads = createPhotoDownloads(context);
 
@@ -94,7 +105,11 @@ export function openAccount(options: AccountOptions): Account {
     startPhotoUploads(context),
     startPhotoDeletions(context, photoDownloads),
     startFloatPlanReminders(context),
-    store.observeTables(['shareLink'], () => publisher.updatePosition()).subscribe(),
+    startPushRegistration(context),
+    startPromptedPulls(store, sync, realtime.observeChannel('user')),
+    store
+      .observeTables(['shareLink', 'user', 'trip'], () => publisher.updatePosition())
+      .subscribe(),
     services.isForeground$.pipe(filter(Boolean)).subscribe(handleForeground),
     observeInForeground(services, timer(0, TICK_INTERVAL_MS)).subscribe(() => void handleTick()),
   ];
@@ -104,13 +119,11 @@ export function openAccount(options: AccountOptions): Account {
     sync,
     queryClient,
     recorder,
+    realtime,
     publisher,
     locationUpdates,
     photoDownloads,
-    isSessionExpired$: tokens$.pipe(
-      map((tokens) => tokens === null),
-      distinctUntilChanged(),
-    ),
+    isSessionExpired$,
     async handleFixes(fixes) {
       await Promise.all([
         recorder.recordFixes(fixes),
@@ -122,6 +135,7 @@ export function openAccount(options: AccountOptions): Account {
     closeAccount() {
       for (const subscription of subscriptions) subscription.unsubscribe();
       publisher.stopPublisher();
+      realtime.stopRealtime();
       sync.stopSync();
       queryClient.clear();
       context.api.closeClient();

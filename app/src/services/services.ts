@@ -21,6 +21,7 @@ export interface NetworkService {
   /** The server's base URL, without a trailing slash. */
   serverUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
+  createSocket: (url: string) => WebSocket;
   /** Emits the current value on subscription. */
   isOnline$: Observable<boolean>;
 }

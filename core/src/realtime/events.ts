@@ -14,4 +14,6 @@ export type ChannelEvent =
   | { type: 'vesselsChanged'; isSnapshot: boolean; vessels: Vessel[]; removedIds: string[] }
   | { type: 'inboxChanged' }
   | { type: 'groupsChanged' }
-  | { type: 'scopeChanged' };
+  /** A phone whose cursor for the scope is below `version` has changes to pull. */
+  | { type: 'scopeChanged'; scopeId: string; version: number }
+  | { type: 'scopeRemoved' };

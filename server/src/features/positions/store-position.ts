@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import type { Position } from '@boat-logging/core/positions/position';
 import { batchQueries } from '../../database/batch-queries';
 import type { PositionOrigin } from '../../database/tables';
-import { selectLiveLinks } from '../sharing/queries';
+import { publishEvent } from '../realtime/publish-event';
+import { matchCommunityAudience, matchLinkAudience } from './audiences';
 import { TRAIL_BUCKET_MS } from './trail';
 
 interface Upload extends Position, PositionOrigin {
@@ -10,36 +11,38 @@ interface Upload extends Position, PositionOrigin {
 }
 
 /**
- * Resolves after the commit. Ignores a position that no link may show, or that is not the user's
+ * Resolves after the commit. Ignores a position that nobody may see, or that is not the user's
  * latest for its boat. Rows are written in key order to prevent deadlocks between batches.
  */
 export const storePosition = batchQueries(async (database, uploads: readonly Upload[]) => {
   const now = Math.max(...uploads.map(({ receivedAt }) => receivedAt));
-  await sql`
-    with stored as (
-      insert into positions (user_id, boat_id, lat, lon, sog_kn, cog_deg, updated_at, reported_at)
-      select distinct on ("userId", "boatId") *
-      from json_to_recordset(${JSON.stringify(uploads)}) as upload (
+  const { rows } = await sql<{ userId: string }>`
+    with upload (user_id, boat_id, lat, lon, sog_kn, cog_deg, updated_at, reported_at) as (
+      select * from json_to_recordset(${JSON.stringify(uploads)}) as fields (
         "userId" uuid, "boatId" uuid, lat float8, lon float8, "sogKn" float8, "cogDeg" float8,
         "updatedAt" bigint, "reportedAt" bigint
       )
-      where exists (
-        select from ${selectLiveLinks(database, now)} as link
-        where link.user_id = upload."userId" and link.boat_id = upload."boatId"
-          and link.created_at <= upload."reportedAt"
-      )
-      order by "userId", "boatId", "reportedAt" desc
+    ), stored as (
+      insert into positions (user_id, boat_id, lat, lon, sog_kn, cog_deg, updated_at, reported_at)
+      select distinct on (user_id, boat_id) * from upload
+      where ${matchLinkAudience(database, 'upload', now)} or ${matchCommunityAudience('upload')}
+      order by user_id, boat_id, reported_at desc
       on conflict (user_id, boat_id) do update
       set lat = excluded.lat, lon = excluded.lon, sog_kn = excluded.sog_kn,
         cog_deg = excluded.cog_deg, updated_at = excluded.updated_at,
         reported_at = excluded.reported_at
       where excluded.reported_at > positions.reported_at
       returning *
+    ), trail as (
+      insert into trail_points (user_id, boat_id, time_bucket, t, reported_at, lat, lon)
+      select user_id, boat_id, updated_at / ${TRAIL_BUCKET_MS}, updated_at, reported_at, lat, lon
+      from stored
+      where ${matchLinkAudience(database, 'stored', now)}
+      on conflict do nothing
     )
-    insert into trail_points (user_id, boat_id, time_bucket, t, reported_at, lat, lon)
-    select user_id, boat_id, updated_at / ${TRAIL_BUCKET_MS}, updated_at, reported_at, lat, lon
-    from stored
-    on conflict do nothing
+    select user_id from stored where ${matchCommunityAudience('stored')}
   `.execute(database);
+  const userIds = rows.map(({ userId }) => userId);
+  await publishEvent(database, { type: 'positionsChanged', userIds });
   return uploads.map(() => undefined);
 });

@@ -4,7 +4,7 @@ import { SHARE_HOURS, type ShareLink } from '@boat-logging/core/sharing/share-li
 import { HOUR_MS } from '@boat-logging/core/time/durations';
 import type { Database } from '../../database/connect';
 import type { ServerServices } from '../../services';
-import { selectLiveLinks } from '../sharing/queries';
+import { matchCommunityAudience, matchLinkAudience } from './audiences';
 
 /** A trail keeps one point per bucket. At half the interval, jitter loses no regular upload. */
 export const TRAIL_BUCKET_MS = PUBLISH_INTERVAL_MS / 2;
@@ -28,27 +28,23 @@ export function getTrailPoints(
     .execute();
 }
 
-/** Deletes the positions and trail points that no link shows. */
+/** Deletes the positions that nobody may see, and the trail points that no link shows. */
 export async function purgePositions({ database, clock }: ServerServices): Promise<void> {
-  const liveLinks = selectLiveLinks(database, clock.now());
+  const now = clock.now();
   await sql`
     delete from positions where (user_id, boat_id) in (
       select user_id, boat_id from positions
-      where not exists (
-        select from ${liveLinks} as link
-        where link.user_id = positions.user_id and link.boat_id = positions.boat_id
-          and link.created_at <= positions.reported_at
-      )
+      where not ${matchLinkAudience(database, 'positions', now)}
+        and not ${matchCommunityAudience('positions')}
       for update skip locked
     )
   `.execute(database);
   await sql`
-    delete from trail_points using (
-      select user_id, boat_id, min(link.created_at) as starts_at, max(updated_at) as ends_at
-      from positions join ${liveLinks} as link using (user_id, boat_id)
-      group by user_id, boat_id
-    ) as trail
-    where trail_points.user_id = trail.user_id and trail_points.boat_id = trail.boat_id
-      and (reported_at < trail.starts_at or t < trail.ends_at - ${TRAIL_DURATION_MS})
+    delete from trail_points as point using positions
+    where point.user_id = positions.user_id and point.boat_id = positions.boat_id
+      and (
+        point.t < positions.updated_at - ${TRAIL_DURATION_MS}
+        or not ${matchLinkAudience(database, 'point', now)}
+      )
   `.execute(database);
 }

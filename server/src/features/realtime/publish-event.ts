@@ -8,13 +8,14 @@ const MAX_USER_IDS_PER_PAYLOAD = 150;
 
 export type ServerEvent =
   | { type: 'messageChanged'; threadId: string; messageId: string }
-  | { type: 'inboxChanged' | 'groupsChanged' | 'scopeChanged'; userIds: readonly string[] }
+  | { type: 'scopeChanged'; scopeId: string; version: number }
+  | { type: 'inboxChanged' | 'groupsChanged' | 'scopeRemoved'; userIds: readonly string[] }
   /** What these users may read, or who may see them, has changed. */
   | { type: 'accessChanged'; userIds: readonly string[] }
   | { type: 'positionsChanged'; userIds: readonly string[] };
 
 function splitEvent(event: ServerEvent): ServerEvent[] {
-  if (event.type === 'messageChanged') return [event];
+  if (!('userIds' in event)) return [event];
   return chunk(event.userIds, MAX_USER_IDS_PER_PAYLOAD).map((userIds) => ({ ...event, userIds }));
 }
 

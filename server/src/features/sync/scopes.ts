@@ -1,5 +1,6 @@
 import type { DatabaseTransaction } from '../../database/connect';
 import type { ChangeRow } from '../../database/tables';
+import { publishEvent } from '../realtime/publish-event';
 
 type ChangeKey = Pick<ChangeRow, 'scopeId' | 'entity' | 'entityId'>;
 
@@ -41,6 +42,7 @@ async function stampChange(
       conflict.columns(['scopeId', 'entity', 'entityId']).doUpdateSet({ version, isDeleted }),
     )
     .execute();
+  await publishEvent(transaction, { type: 'scopeChanged', scopeId: key.scopeId, version });
 }
 
 /** Makes the next pull of the scope return the record's current value. */
@@ -77,6 +79,9 @@ export async function recordScopeRemoval(
     .values(userIds.map((userId) => ({ userId, scopeId })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await publishEvent(transaction, { type: 'scopeRemoved', userIds });
+  // Nearby or a group may be showing the scope's boat as their vessel.
+  await publishEvent(transaction, { type: 'accessChanged', userIds });
 }
 
 /** Reports the scope as removed to `userIds`. Its row remains, so that its id is never reused. */

@@ -1,0 +1,80 @@
+import { setTimeout } from 'node:timers/promises';
+import { CLOSE_CODES } from '@boat-logging/core/realtime/protocol';
+import { SECOND_MS } from '@boat-logging/core/time/durations';
+import type { ServerServices } from '../../services';
+import { deliverBatch, type BatchEvent } from './deliver-batch';
+import type { EventHandlers } from './event-listener';
+import type { Connection } from './subscription';
+import { closeSocket } from './transport';
+
+const BATCH_INTERVAL_MS = 100;
+/** A vessel becomes stale without any event. */
+const IDLE_BATCH_INTERVAL_MS = 5 * SECOND_MS;
+
+export interface Dispatcher extends EventHandlers {
+  /** The connection is removed when its socket closes. */
+  addConnection: (connection: Connection) => void;
+  requestBatch: () => void;
+  /** Resolves when the running batch has ended. */
+  stopDispatcher: () => Promise<void>;
+}
+
+/**
+ * Runs every access check and delivery of this process in batches that never overlap. A change
+ * that commits during a check is therefore applied after the check's result, by the next batch.
+ */
+export function startDispatcher(services: ServerServices): Dispatcher {
+  const connections = new Set<Connection>();
+  const queuedEvents: BatchEvent[] = [];
+  const idleTimer = setInterval(requestBatch, IDLE_BATCH_INTERVAL_MS).unref();
+  let isBatchRequested = false;
+  let runningLoop: Promise<void> | null = null;
+
+  async function runBatch() {
+    try {
+      await deliverBatch(services, [...connections], queuedEvents.splice(0));
+    } catch (err) {
+      services.logger.error({ err }, 'Realtime batch failed');
+      // Any client may have missed an event. Reconnecting checks it again and makes it catch up.
+      for (const { socket } of connections) {
+        closeSocket(socket, CLOSE_CODES.internalError, 'Delivery failed');
+      }
+    }
+  }
+
+  async function runRequestedBatches() {
+    while (isBatchRequested) {
+      isBatchRequested = false;
+      await Promise.all([runBatch(), setTimeout(BATCH_INTERVAL_MS)]);
+    }
+    runningLoop = null;
+  }
+
+  function requestBatch() {
+    isBatchRequested = true;
+    runningLoop ??= runRequestedBatches();
+  }
+
+  return {
+    addConnection(connection) {
+      connections.add(connection);
+      connection.socket.on('close', () => connections.delete(connection));
+    },
+    requestBatch,
+    handleEvent(event) {
+      if (connections.size === 0) return;
+      queuedEvents.push(event);
+      requestBatch();
+    },
+    handleListening() {
+      // Queued as an event, so that it also follows a check that is already running.
+      queuedEvents.push({ type: 'eventsLost' });
+      requestBatch();
+    },
+    async stopDispatcher() {
+      clearInterval(idleTimer);
+      connections.clear();
+      await runningLoop;
+    },
+  };
+}
