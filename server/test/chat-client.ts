@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { signUp } from './api-client';
 import { buildUserUpdate } from './entries';
+import { waitUntil } from './socket-client';
 
 /** A user with a boat and a registered push token. */
 export async function signUpChatUser(server, displayName, visibility = 'public') {
@@ -11,6 +12,10 @@ export async function signUpChatUser(server, displayName, visibility = 'public')
   await updateSettings({ displayName, visibility });
   const token = `ExponentPushToken[${userId}]`;
   await request('/push-token', { token }, 'PUT');
+  const getPushes = () =>
+    server.pushService.pushes.filter(
+      ({ to, data }) => to === token && data.path.startsWith('/chat/'),
+    );
 
   return {
     ...client,
@@ -34,10 +39,11 @@ export async function signUpChatUser(server, displayName, visibility = 'public')
       (await request(`/threads/${threadId}/messages`)).body.items.map(({ body }) => body),
     getInbox: async () => (await request('/inbox')).body.items,
     getUnreadCount: async () => (await request('/inbox/unread-count')).body.unreadCount,
-    getPushes: () =>
-      server.pushService.messages.filter(
-        ({ to, data }) => to === token && data.path.startsWith('/chat/'),
-      ),
+    getPushes,
+    async waitForPushes(count = 1) {
+      await waitUntil(() => getPushes().length >= count);
+      return getPushes();
+    },
   };
 }
 

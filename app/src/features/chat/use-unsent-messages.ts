@@ -42,7 +42,7 @@ export function useUnsentMessages(threadId: string, sentMessages: Message[] | un
   }, [account, threadId, storedMessages, sentMessages]);
 
   function describeMessage(message: NewMessage): UnsentMessage {
-    const attempt = attempts.findLast(({ variables }) => variables?.id === message.id);
+    const attempt = attempts.filter(({ variables }) => variables?.id === message.id).pop();
     const failureReason = attempt?.error instanceof ApiError ? attempt.error.message : undefined;
     return {
       message,

@@ -51,7 +51,7 @@ test("a blocked user's group message arrives by neither socket nor push", async 
   expect(socket.getEvents(`thread:${threadId}`, 'messageChanged')).toMatchObject([
     { message: { body: 'From Ben' } },
   ]);
-  await expect.poll(cy.getPushes).toMatchObject([{ body: 'From Ben' }]);
+  expect(await cy.waitForPushes()).toMatchObject([{ body: 'From Ben' }]);
 });
 
 test('only the blocker is told of the block', async () => {
