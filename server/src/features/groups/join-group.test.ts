@@ -55,3 +55,22 @@ test("nobody joins with someone else's boat", async () => {
   const response = await guest.joinGroup(group.inviteCode, { boatId: owner.boat.entityId });
   expect(response.body.fields).toEqual({ boatId: 'Choose one of your boats' });
 });
+
+test('the members get one push when someone joins, even if the request is repeated', async () => {
+  const { owner, guest, group } = await setUpGroup();
+  const getToken = ({ userId }) => `ExponentPushToken[${userId}]`;
+  for (const user of [owner, guest])
+    await user.request('/push-token', { token: getToken(user) }, 'PUT');
+  await runConcurrently(2, () => guest.joinGroup(group.inviteCode));
+
+  const queuedPushes = server.services.database.selectFrom('queuedPushes').select('id');
+  await expect.poll(() => queuedPushes.execute(), { timeout: 10_000 }).toEqual([]);
+  expect(server.pushService.pushes).toMatchObject([
+    {
+      to: getToken(owner),
+      title: 'Solent Rally',
+      body: 'Skipper of Curlew joined the group',
+      data: { path: `/groups/${group.id}` },
+    },
+  ]);
+});

@@ -12,8 +12,10 @@ export function searchBoats(
   name: string,
 ): Promise<Profile[]> {
   const text = name.trim().replace(/\s+/g, ' ');
+  // As a subquery it is evaluated once instead of for every row.
+  const searchKey = sql`(select lower(unaccent(${text})))`;
   // Unlike LIKE, strpos has no wildcard characters.
-  const matchOffset = sql<number>`strpos(lower(unaccent(boats.name)), lower(unaccent(${text})))`;
+  const matchOffset = sql<number>`strpos(lower(unaccent(boats.name)), ${searchKey})`;
   return selectPublicBoats(database, viewerId)
     .where(matchOffset, '>', 0)
     .orderBy(matchOffset)
