@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@boat-logging/core/time/durations';
 import { decodeOutline } from '@boat-logging/core/track/outline';
 import { runConcurrently } from '../../../test/api-client';
+import { signUpRealtimeUser } from '../../../test/realtime-user';
 import { getShare, signUpSharer } from '../../../test/sharing-client';
 import { useTestServer } from '../../../test/use-test-server';
 import { getTrailPoints, purgePositions } from './trail';
@@ -146,5 +147,40 @@ describe('with a phone clock that is 10 min slow', () => {
     const link = await createLink();
     await publishFix(SECOND_MS);
     expect((await getView(link)).status).toBe('waiting');
+  });
+});
+
+describe('without a link', () => {
+  beforeEach(async () => {
+    skipper = await signUpRealtimeUser(server);
+  });
+
+  test("a public user's position is kept, without a trail", async () => {
+    await publishEachMinute(50.1);
+    expect(await getStoredLatitudes()).toEqual([]);
+
+    await purgePositions(server.services);
+
+    expect(await getStoredPositions()).toHaveLength(1);
+  });
+
+  test('the position of a user who has hidden is purged', async () => {
+    await skipper.publishPosition();
+    await skipper.setVisibility('hidden');
+
+    await purgePositions(server.services);
+
+    expect(await getStoredPositions()).toEqual([]);
+  });
+
+  test("a hidden user's position is stored only for the boat shared with a group", async () => {
+    await skipper.setVisibility('hidden');
+    await skipper.createGroup();
+    const otherBoat = await skipper.createBoat();
+
+    await skipper.publishPosition();
+    await skipper.publishPosition({ boatId: otherBoat.entityId });
+
+    expect(await getStoredPositions()).toMatchObject([{ boatId: skipper.boat.entityId }]);
   });
 });
