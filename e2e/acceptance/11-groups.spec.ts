@@ -1,0 +1,52 @@
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+test('a second user joins with the invite code, and both vessels are on the group map', async ({
+  simulator,
+  phone: owner,
+}) => {
+  await owner.setUpAccount('Petrel');
+  await owner.controls.moveBoat({ lat: 50.775, lon: -1.3 });
+  await owner.openTab('Community');
+  await owner.getRadio('Groups').click();
+  await expect(owner.getHeading('Sail in company')).toBeVisible();
+  await captureScreen(owner, 'groups-empty');
+  await owner.getButton('New group').click();
+  await owner.getField('Name').fill('Solent Rally');
+  await owner.getField('Description').fill('Cowes to Yarmouth on Saturday. Listen on channel 72.');
+  await expect(owner.getText(/sees where Petrel is, even if you are hidden/)).toBeVisible();
+  await captureScreen(owner, 'group-new');
+  await owner.getButton('Create group').click();
+  const code = await owner.getText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/).innerText();
+  await expect(owner.app.getByLabel('Position of Petrel')).toBeVisible();
+  await captureScreen(owner, 'group-created');
+
+  const guest = await simulator.addPhone();
+  await guest.setUpAccount('Curlew');
+  await guest.controls.moveBoat({ lat: 50.76, lon: -1.36 });
+  await guest.openTab('Community');
+  await guest.getRadio('Groups').click();
+  await guest.getButton('Join with code').click();
+  await guest.getField('Invite code').fill(code.toLowerCase());
+  await captureScreen(guest, 'group-join');
+  await guest.getButton('Join group').click();
+
+  for (const phone of [owner, guest]) {
+    await expect(phone.app.getByLabel('Position of Petrel')).toBeVisible();
+    await expect(phone.app.getByLabel('Position of Curlew')).toBeVisible();
+  }
+  await captureScreen(owner, 'group-map');
+
+  await guest.app.getByRole('switch', { name: 'Show my position' }).click();
+  await expect(owner.app.getByLabel('Position of Curlew')).toBeHidden();
+  await captureScreen(guest, 'group-position-off');
+
+  await owner.getButton(/^Curlew.*No position$/).click();
+  await owner.getButton('Remove from group').click();
+  await captureScreen(owner, 'group-remove');
+  await owner.getButton('Remove').click();
+  await expect(guest.getText('You are not in this group')).toBeVisible();
+  await owner.getButton('Back').click();
+  await expect(owner.getButton(/^Solent Rally, 1 member/)).toBeVisible();
+  await captureScreen(owner, 'groups-list');
+});
