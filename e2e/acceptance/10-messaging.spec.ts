@@ -7,7 +7,8 @@ async function goPublic(phone: Phone, boatName: string, lon: number) {
   await phone.controls.moveBoat({ lat: 50.77, lon });
   await phone.openTab('Community');
   await phone.getButton('Go public').click();
-  await expect(phone.getText('You are public')).toBeVisible();
+  // Publishing stops when a chat covers the Community tab.
+  await expect(phone.getText('Sharing your position, last sent just now')).toBeVisible();
 }
 
 async function sendText(phone: Phone, text: string) {

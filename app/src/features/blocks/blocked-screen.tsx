@@ -1,11 +1,13 @@
 import { blockRoutes } from '@boat-logging/core/blocks/routes';
-import { getProfileName, type Profile } from '@boat-logging/core/profiles/profile';
+import { formatNameAndBoat } from '@boat-logging/core/chat/message-labels';
+import type { Profile } from '@boat-logging/core/profiles/profile';
 import { useServerQuery } from '../../hooks/use-server-query';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { QueryState } from '../../ui/query-state';
 import { ScrollScreen } from '../../ui/screen';
+import { getVesselName } from '../community/vessel-labels';
 import { MemberBadge } from '../members/member-badge';
 import { BlockButton } from './block-button';
 
@@ -22,9 +24,8 @@ function BlockedList({ profiles }: { profiles: Profile[] }) {
   return profiles.map((profile) => (
     <ListRow
       key={profile.id}
-      title={getProfileName(profile)}
-      subtitle={profile.boat?.name}
-      leading={<MemberBadge name={getProfileName(profile)} />}
+      title={formatNameAndBoat(profile)}
+      leading={<MemberBadge name={profile.displayName || getVesselName(profile)} />}
       trailing={<BlockButton profile={profile} isBlocked />}
     />
   ));

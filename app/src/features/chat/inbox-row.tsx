@@ -13,6 +13,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { radius, space, useColors } from '../../ui/theme';
+import { getVesselName } from '../community/vessel-labels';
 import { MemberBadge } from '../members/member-badge';
 import { formatInboxTime } from './chat-labels';
 
@@ -44,7 +45,9 @@ export function InboxRow({ entry, now }: { entry: InboxEntry; now: number }) {
   return (
     <ListRow
       title={peer ? formatNameAndBoat(peer) : title}
-      leading={peer ? <MemberBadge name={title} /> : <GroupBadge />}
+      leading={
+        peer ? <MemberBadge name={peer.displayName || getVesselName(peer)} /> : <GroupBadge />
+      }
       accessibilityDetail={`${unreadLabel}${preview}, ${time}`}
       onPress={() => router.push(`/chat/${id}`)}
       trailing={

@@ -3,12 +3,15 @@ import { formatDistance } from '@boat-logging/core/format/units';
 import { getBearingDeg, getDistanceNm } from '@boat-logging/core/geo/coordinates';
 import type { Position } from '@boat-logging/core/positions/position';
 import { useUser } from '../../hooks/use-account';
+import { Icon } from '../../ui/icon';
 import { NO_VALUE, Readout, ReadoutRow } from '../../ui/readout';
 import { Sheet } from '../../ui/sheet';
 import { useOwnPosition } from '../community/use-own-position';
 import { createBoatMarker } from '../maps/markers';
 import { TrackMap } from '../maps/track-map';
 import { PositionPanel } from './position-panel';
+
+const MARKER_SIZE = 32;
 
 interface PositionSheetProps {
   title: string;
@@ -24,12 +27,19 @@ export function PositionSheet({ title, position, onClose }: PositionSheetProps) 
     ? formatDistance(getDistanceNm(ownPosition, position), units)
     : { value: NO_VALUE };
   const bearing = ownPosition ? formatBearing(getBearingDeg(ownPosition, position)) : NO_VALUE;
+  const marker = {
+    id: 'assist',
+    accessibilityLabel: title,
+    position,
+    size: MARKER_SIZE,
+    icon: <Icon name="lifebuoy" color="alert" size={MARKER_SIZE} />,
+  };
   return (
     <Sheet title={title} onClose={onClose}>
       <TrackMap
         style={{ height: 280 }}
         segments={ownPosition ? [{ isGap: true, coordinates: [ownPosition, position] }] : []}
-        markers={[{ ...createBoatMarker(position, null), accessibilityLabel: title }]}
+        markers={ownPosition ? [createBoatMarker(ownPosition, null), marker] : [marker]}
       />
       <PositionPanel position={position} />
       <ReadoutRow>

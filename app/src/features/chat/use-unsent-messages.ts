@@ -31,7 +31,10 @@ export function useUnsentMessages(threadId: string, sentMessages: Message[] | un
     // The default would hold a message while offline, and send it when the connection returns.
     networkMode: 'always',
     // The user may have left the chat by the time that the request fails.
-    onError: () => account.services.showToast({ kind: 'error', message: 'Message not sent' }),
+    onError: (_error, { kind }) => {
+      const message = kind === 'assist' ? 'Not sent. Call on VHF 16' : 'Message not sent';
+      account.services.showToast({ kind: 'error', message });
+    },
   });
 
   // A message whose response was lost is confirmed by its arrival in the thread.
