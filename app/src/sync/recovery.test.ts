@@ -28,7 +28,9 @@ async function createBackup() {
   return () =>
     runStatements(
       `truncate ${tables.join()}`,
-      ...tables.map((table) => `insert into ${table} table backup.${table}`),
+      ...tables.map(
+        (table) => `insert into ${table} overriding system value table backup.${table}`,
+      ),
       'update sync_state set epoch = gen_random_uuid()',
       'drop schema backup cascade',
     );

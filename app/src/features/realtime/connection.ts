@@ -21,7 +21,7 @@ import { observeSocket, TokenRefusedError, type SendFrame } from './socket';
 /** Caps the retry delay at 16 s, because the user is looking at the app. */
 const MAX_BACKOFF_EXPONENT = 4;
 
-export interface Connection {
+interface Connection {
   /** Emits the current value on subscription. */
   isConnected$: Observable<boolean>;
   frame$: Observable<ServerFrame>;

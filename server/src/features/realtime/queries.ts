@@ -1,7 +1,7 @@
 import type { Database } from '../../database/connect';
 import { matchAnyId } from '../../database/match-any-id';
 
-export type BlockPredicate = (userId: string, otherId: string) => boolean;
+type BlockPredicate = (userId: string, otherId: string) => boolean;
 
 /** Returns `isBlockedBetween` for the pairs that include one of `userIds`, from one query. */
 export async function loadBlocks(database: Database, userIds: string[]): Promise<BlockPredicate> {
