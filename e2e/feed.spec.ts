@@ -64,7 +64,10 @@ test('a post written offline reaches a follower, who shares and reports it, then
   await reader.getButton('Send report').click();
   await expect(reader.getHeading('Report post')).toBeHidden();
 
-  await reader.getButton(/^Skipper of Shearwater/).click();
+  await reader.getButton('People').click();
+  await expect(reader.getButton('Unfollow')).toBeVisible();
+  await captureScreen(reader, 'people');
+  await reader.getButton('Skipper of Shearwater').click();
   await expect(reader.getReadout('Followers')).toHaveAccessibleName('Followers: 1');
   await captureScreen(reader, 'profile');
   await reader.getButton('Report or block').click();

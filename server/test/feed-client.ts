@@ -25,9 +25,9 @@ export async function signUpAuthor(server, visibility = 'public') {
       return { id, width: 64, height: 48 };
     },
     async sendDirectMessage({ userId }, body = 'Cheap antifouling') {
-      const thread = (await request(`/users/${userId}/thread`, {}, 'PUT')).body;
+      const { threadId } = (await request(`/users/${userId}/thread`, {}, 'PUT')).body;
       const message = { id: randomUUID(), kind: 'text', body, position: null };
-      return (await request(`/threads/${thread.id}/messages`, message)).body;
+      return (await request(`/threads/${threadId}/messages`, message)).body;
     },
     deletePost: (id) => request(`/posts/${id}`, {}, 'DELETE'),
     getFeedIds: async () => (await request('/feed')).body.posts.map((post) => post.id),

@@ -7,6 +7,7 @@ const ProfileDetail = StrictObject({
   profile: Profile,
   followerCount: Type.Integer(),
   followingCount: Type.Integer(),
+  canFollow: Type.Boolean(),
   /** Whether the viewer follows this user. */
   isFollowed: Type.Boolean(),
   /** Whether the viewer has blocked this user. */
@@ -18,7 +19,7 @@ export const profileRoutes = {
   getProfile: {
     method: 'GET',
     url: '/profiles/:id',
-    summary: 'Get the profile of a user who is public or shares a boat or a group',
+    summary: 'Get the profile of a user who is public, shares a boat or group, or sent a message',
     params: IdParams,
     response: ProfileDetail,
   },

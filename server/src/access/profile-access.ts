@@ -59,7 +59,26 @@ export async function hasBlockedUser(
   return block !== undefined;
 }
 
-/** A blocker still sees the profile, in order to report or unblock its user. */
+async function hasReceivedMessageFrom(
+  database: Database,
+  recipientId: string,
+  senderId: string,
+): Promise<boolean> {
+  const userIds = [recipientId, senderId];
+  const message = await database
+    .selectFrom('threads')
+    .innerJoin('messages', 'messages.threadId', 'threads.id')
+    .select('messages.id')
+    .where('firstUserId', 'in', userIds)
+    .where('secondUserId', 'in', userIds)
+    .where((eb) => eb.and({ senderId, isDeleted: false }))
+    .where((eb) => eb.not(matchBlockBetween(recipientId, senderId)))
+    .limit(1)
+    .executeTakeFirst();
+  return message !== undefined;
+}
+
+/** Also true for a user who has messaged `viewerId` or is blocked by them, so they can be reported. */
 export async function canViewProfile(
   database: Database,
   viewerId: string,
@@ -68,6 +87,7 @@ export async function canViewProfile(
   return (
     viewerId === userId ||
     (await canFollowUser(database, viewerId, userId)) ||
+    (await hasReceivedMessageFrom(database, viewerId, userId)) ||
     hasBlockedUser(database, viewerId, userId)
   );
 }

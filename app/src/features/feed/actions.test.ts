@@ -6,7 +6,7 @@ import { addPhoto, createPickedPhoto, getStoredPhotoIds } from '../../../test/te
 import { loseResponse, setUpTestPhones } from '../../../test/test-phone';
 import { NetworkError } from '../../api/errors';
 import { recoverInterruptedPick } from '../photos/actions';
-import { publishDraft, sharePostPhoto } from './actions';
+import { deletePost, publishDraft, sharePostPhoto } from './actions';
 import { addDraftPhotos, recoverDraftPhotos } from './draft-photos';
 import { deleteDraft, observeDraft } from './drafts';
 
@@ -26,6 +26,14 @@ async function pickPhotos(phone, photoCount) {
   return getDraft(phone);
 }
 
+async function publishWithLostResponse(phone) {
+  const draft = await getDraft(phone);
+  const stopIntercepting = phone.interceptRequests(`/posts/${draft.id}`, loseResponse);
+  await expect(publishDraft(phone.account, draft, 'Dolphin')).rejects.toThrow(NetworkError);
+  stopIntercepting();
+  return draft.id;
+}
+
 test('a post that failed offline is sent whole after a relaunch', async () => {
   const { phone } = await signUp();
   const draft = await pickPhotos(phone, 2);
@@ -43,14 +51,20 @@ test('a post that failed offline is sent whole after a relaunch', async () => {
 
 test('a resend after a lost response makes one post, with the latest text', async () => {
   const { phone } = await signUp();
-  const draft = await getDraft(phone);
-  const stopIntercepting = phone.interceptRequests(`/posts/${draft.id}`, loseResponse);
-  await expect(publishDraft(phone.account, draft, 'Dolphin')).rejects.toThrow(NetworkError);
-  stopIntercepting();
+  await publishWithLostResponse(phone);
 
   await publishDraft(phone.account, await getDraft(phone), 'Dolphins');
 
   expect(await getPosts(phone)).toMatchObject([{ body: 'Dolphins' }]);
+});
+
+test('deleting a post whose response was lost does not block the next post', async () => {
+  const { phone } = await signUp();
+  await deletePost(phone.account, await publishWithLostResponse(phone));
+
+  await publishDraft(phone.account, await getDraft(phone), 'Seals');
+
+  expect(await getPosts(phone)).toMatchObject([{ body: 'Seals' }]);
 });
 
 test('the draft after a sent post is a new post', async () => {

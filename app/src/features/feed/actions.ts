@@ -2,11 +2,12 @@ import type { Post } from '@boat-logging/core/feed/post';
 import { feedRoutes } from '@boat-logging/core/feed/routes';
 import { photoRoutes } from '@boat-logging/core/photos/routes';
 import { getProfileName } from '@boat-logging/core/profiles/profile';
+import { firstValueFrom } from 'rxjs';
 import { DOWNLOAD_TIMEOUT_MS } from '../../api/send-request';
 import type { Account } from '../../runtime/account';
 import { getPhotoPath } from '../photos/photo-files';
 import { uploadPhoto } from '../photos/photo-uploads';
-import { deleteDraft, updateDraft, type PostDraft } from './drafts';
+import { deleteDraft, observeDraft, updateDraft, type PostDraft } from './drafts';
 
 /** Does not wait for the refetches, which can be slow. */
 export function invalidatePosts({ queryClient }: Account): void {
@@ -31,6 +32,9 @@ export async function publishDraft(account: Account, draft: PostDraft, body: str
 
 export async function deletePost(account: Account, id: string): Promise<void> {
   await account.api.sendRequest(feedRoutes.deletePost, { params: { id } });
+  // After a lost response, the draft of a new post still has this id, which is now unusable.
+  const draft = await firstValueFrom(observeDraft(account));
+  if (draft.id === id) await deleteDraft(account, draft);
   invalidatePosts(account);
 }
 

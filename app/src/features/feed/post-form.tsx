@@ -5,13 +5,13 @@ import { object } from 'yup';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useDisclosure } from '../../hooks/use-disclosure';
+import { Banner } from '../../ui/banner';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { TextField } from '../../ui/form/text-field';
 import { createTextSchema } from '../../ui/form/text-schema';
 import { useSubmitForm } from '../../ui/form/use-submit-form';
 import { IconButton } from '../../ui/icon-button';
-import { IconLabel } from '../../ui/icon-label';
 import { Column } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen';
@@ -76,6 +76,14 @@ export function PostForm({ draft }: { draft: PostDraft }) {
         />
       }
     >
+      {form.formError !== undefined && (
+        <Banner
+          isAlert
+          icon="content-save-outline"
+          title="Not posted yet"
+          message="Your draft is saved on this phone."
+        />
+      )}
       <ScreenScrollView>
         <Column
           gap="lg"
@@ -97,9 +105,6 @@ export function PostForm({ draft }: { draft: PostDraft }) {
         </Column>
       </ScreenScrollView>
       <ScreenFooter>
-        {form.formError !== undefined && (
-          <IconLabel icon="content-save-outline" text="Not posted yet. Your draft is saved." />
-        )}
         <SubmitButton label={draft.isEdit ? 'Save post' : 'Post'} form={form} />
       </ScreenFooter>
       {discardDialog.isOpen && (

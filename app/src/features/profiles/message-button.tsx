@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { Button, type ButtonProps } from '../../ui/button';
+import { openDirectChat } from '../community/open-direct-chat';
 
 export function MessageButton({ userId, style }: Pick<ButtonProps, 'style'> & { userId: string }) {
   return (
@@ -7,7 +7,7 @@ export function MessageButton({ userId, style }: Pick<ButtonProps, 'style'> & { 
       label="Message"
       icon="message-outline"
       variant="secondary"
-      onPress={() => router.push(`/chat/with/${userId}`)}
+      onPress={() => openDirectChat(userId)}
       style={style}
     />
   );

@@ -13,9 +13,10 @@ import { useAuthorPosts } from '../feed/use-posts';
 import { useFlags } from '../flags/use-flags';
 import { ProfileSummary } from './profile-summary';
 
-function describeEmptyList({ profile, isBlocked, isFollowed }: ProfileDetail, viewerId: string) {
-  if (isBlocked) return 'You have blocked this boater, so their posts are hidden.';
-  return isFollowed || profile.id === viewerId ? 'No posts yet.' : 'Follow to see their posts.';
+function describeEmptyList(detail: ProfileDetail, viewerId: string) {
+  if (detail.isBlocked) return 'You have blocked this boater, so their posts are hidden.';
+  if (detail.isFollowed || detail.profile.id === viewerId) return 'No posts yet.';
+  return detail.canFollow ? 'Follow to see their posts.' : 'Their posts are private.';
 }
 
 function ProfileWithPosts({ detail }: { detail: ProfileDetail }) {

@@ -16,14 +16,14 @@ import { ReportButton } from '../moderation/report-button';
 import { FollowButton } from './follow-button';
 import { MessageButton } from './message-button';
 
-function ProfileActions({ profile, isFollowed, isBlocked }: ProfileDetail) {
+function ProfileActions({ profile, canFollow, isFollowed, isBlocked }: ProfileDetail) {
   const { feedEnabled } = useFlags();
   const safetyActions = useDisclosure();
   return (
     <SectionBody>
       {!isBlocked && (
         <Row gap="sm">
-          {feedEnabled && (
+          {feedEnabled && canFollow && (
             <FollowButton
               userId={profile.id}
               isFollowed={isFollowed}

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@boat-logging/core/accounts/routes';
+import { CLOSE_CODES } from '@boat-logging/core/realtime/protocol';
 import { PASSWORD, requestSignInCode, sendRequest } from '../../../test/api-client';
 import { signUpAuthor, signUpFollowPair, createGroupOf } from '../../../test/feed-client';
 import { connectSocket } from '../../../test/socket-client';
@@ -55,7 +56,7 @@ test("a suspension ends the user's sessions and sockets", async () => {
 
   await runCommand('suspend', user.userId);
 
-  await socket.waitForClose();
+  expect(await socket.waitForClose()).toBe(CLOSE_CODES.unauthorized);
   expect(await user.isAuthenticated()).toBe(false);
 });
 

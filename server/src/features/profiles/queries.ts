@@ -1,6 +1,6 @@
 import type { Profile } from '@boat-logging/core/profiles/profile';
 import type { ProfileDetail } from '@boat-logging/core/profiles/routes';
-import { canViewProfile, hasBlockedUser } from '../../access/profile-access';
+import { canFollowUser, canViewProfile, hasBlockedUser } from '../../access/profile-access';
 import type { Database } from '../../database/connect';
 import type { Tables } from '../../database/tables';
 import { createNotFoundError, type RequestError } from '../../http/request-error';
@@ -41,6 +41,7 @@ export async function getProfileDetail(
     profile: await getProfile(database, viewerId, userId),
     followerCount: await countFollows(database, { followedId: userId }),
     followingCount: await countFollows(database, { followerId: userId }),
+    canFollow: await canFollowUser(database, viewerId, userId),
     isFollowed: (await countFollows(database, { followerId: viewerId, followedId: userId })) > 0,
     isBlocked: await hasBlockedUser(database, viewerId, userId),
   };

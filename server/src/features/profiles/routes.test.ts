@@ -17,6 +17,7 @@ test('a profile shows the boat and the follows, and no email address', async () 
     },
     followerCount: 1,
     followingCount: 0,
+    canFollow: true,
     isFollowed: true,
     isBlocked: false,
   });
@@ -33,6 +34,16 @@ test.each(['getProfile', 'followUser'])(
     expect(body).toEqual((await viewer[method]({ userId: randomUUID() })).body);
   },
 );
+
+test('a hidden stranger who sends a message can be opened and reported, but not followed', async () => {
+  const [viewer, stranger] = [await signUpAuthor(server), await signUpAuthor(server, 'hidden')];
+
+  await stranger.sendDirectMessage(viewer);
+
+  expect((await viewer.getProfile(stranger)).body.canFollow).toBe(false);
+  expect((await viewer.sendReport('user', stranger.userId)).status).toBe(200);
+  expect((await viewer.followUser(stranger)).status).toBe(404);
+});
 
 test('a hidden co-owner can be followed', async () => {
   const owner = await signUpAuthor(server);
