@@ -7,8 +7,7 @@ import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { QueryState } from '../../ui/query-state';
 import { ScrollScreen } from '../../ui/screen';
-import { getVesselName } from '../community/vessel-labels';
-import { MemberBadge } from '../members/member-badge';
+import { ProfileBadge } from '../profiles/profile-badge';
 import { BlockButton } from './block-button';
 
 function BlockedList({ profiles }: { profiles: Profile[] }) {
@@ -25,7 +24,7 @@ function BlockedList({ profiles }: { profiles: Profile[] }) {
     <ListRow
       key={profile.id}
       title={formatNameAndBoat(profile)}
-      leading={<MemberBadge name={profile.displayName || getVesselName(profile)} />}
+      leading={<ProfileBadge profile={profile} />}
       trailing={<BlockButton profile={profile} isBlocked />}
     />
   ));

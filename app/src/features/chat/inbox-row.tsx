@@ -8,23 +8,13 @@ import { getProfileName } from '@boat-logging/core/profiles/profile';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
-import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { radius, space, useColors } from '../../ui/theme';
-import { getVesselName } from '../community/vessel-labels';
 import { MemberBadge } from '../members/member-badge';
+import { ProfileBadge } from '../profiles/profile-badge';
 import { formatInboxTime } from './chat-labels';
-
-function GroupBadge() {
-  const colors = useColors();
-  return (
-    <View style={[styles.badge, { backgroundColor: colors.accentSurface }]}>
-      <Icon name="flag-triangle" color="accent" />
-    </View>
-  );
-}
 
 function formatPreview({ peer, lastMessage }: InboxEntry, userId: string): string {
   const preview = formatMessagePreview(lastMessage);
@@ -45,9 +35,7 @@ export function InboxRow({ entry, now }: { entry: InboxEntry; now: number }) {
   return (
     <ListRow
       title={peer ? formatNameAndBoat(peer) : title}
-      leading={
-        peer ? <MemberBadge name={peer.displayName || getVesselName(peer)} /> : <GroupBadge />
-      }
+      leading={peer ? <ProfileBadge profile={peer} /> : <MemberBadge name={title} />}
       accessibilityDetail={`${unreadLabel}${preview}, ${time}`}
       onPress={() => router.push(`/chat/${id}`)}
       trailing={
@@ -73,7 +61,6 @@ export function InboxRow({ entry, now }: { entry: InboxEntry; now: number }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { padding: space.sm, borderRadius: radius.control },
   trailing: { alignSelf: 'flex-start', alignItems: 'flex-end' },
   count: {
     minWidth: space.xl,
