@@ -49,4 +49,12 @@ test('a second user joins with the invite code, and both vessels are on the grou
   await owner.getButton('Back').click();
   await expect(owner.getButton(/^Solent Rally, 1 member/)).toBeVisible();
   await captureScreen(owner, 'groups-list');
+
+  await owner.getButton(/^Solent Rally/).click();
+  await owner.getButton('Group chat').click();
+  await expect(owner.app.getByRole('textbox')).toBeVisible();
+  await owner.getButton('Back').click();
+  await owner.getButton('Leave group').click();
+  await owner.getButton('Leave').click();
+  await expect(owner.getHeading('Sail in company')).toBeVisible();
 });

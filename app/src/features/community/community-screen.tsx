@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { HeaderTabs } from '../../ui/header-tabs';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
+import { space } from '../../ui/theme';
 import { InboxView } from '../chat/inbox-view';
 import { useUnreadCount } from '../chat/use-unread-count';
 import { FeedView } from '../feed/feed-view';
@@ -33,7 +34,6 @@ export function CommunityScreen() {
         <IconButton label="Find a boat" icon="magnify" onPress={() => router.push('/find-boat')} />
       }
     >
-      <PublishingStatus />
       <HeaderTabs
         label="Community view"
         options={viewNames}
@@ -41,6 +41,7 @@ export function CommunityScreen() {
         unreadCounts={{ Inbox: unreadCount }}
         onChange={setSelectedName}
       />
+      <PublishingStatus style={{ paddingTop: space.sm }} />
       <SelectedView />
     </Screen>
   );

@@ -35,12 +35,13 @@ interface VesselMapProps {
 export function VesselMap({ vessels, ownPosition, now }: VesselMapProps) {
   const { userId } = useAccount();
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const hasOwnMarker = vessels.some(({ id, position }) => id === userId && position);
   const markers = useMemo(
     () => [
-      ...(ownPosition ? [createBoatMarker(ownPosition, null)] : []),
+      ...(ownPosition && !hasOwnMarker ? [createBoatMarker(ownPosition, null)] : []),
       ...vessels.flatMap((vessel) => createMarkers(vessel, userId, now)),
     ],
-    [vessels, ownPosition, userId, now],
+    [vessels, ownPosition, hasOwnMarker, userId, now],
   );
   return <TrackMap segments={NO_SEGMENTS} markers={markers} style={{ height }} />;
 }

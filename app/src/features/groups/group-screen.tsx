@@ -43,7 +43,7 @@ function GroupContent({ group, fetchedVessels }: { group: Group; fetchedVessels:
       {group.isPositionShared && group.boatId !== null && (
         <LocationPrompt reason="Without it, the group cannot see your boat on the map." />
       )}
-      <VesselMap vessels={vessels} now={now} />
+      <VesselMap vessels={vessels} ownPosition={ownPosition} now={now} />
       {isOnlyMember && <InviteSection group={group} />}
       <ListRow
         title="Group chat"

@@ -23,7 +23,7 @@ export function InviteSection({ group }: { group: Group }) {
         </Row>
         <Row gap="md">
           <Text variant="caption" color="textMuted" style={{ flex: 1 }}>
-            Anyone with this code can join and see where the boats are.
+            Anyone with this code can join and see the map.
           </Text>
           {group.ownerId === account.userId && (
             <ConfirmActionButton

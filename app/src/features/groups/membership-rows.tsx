@@ -28,7 +28,7 @@ export function MembershipRows({ membership, onChange }: MembershipRowsProps) {
             subtitle={
               membership.isPositionShared
                 ? `The group sees where ${boat.name} is, even if you are hidden from Nearby`
-                : `The group sees ${boat.name} in its list, but not on the map`
+                : `${boat.name} is listed, but not on the map`
             }
             value={membership.isPositionShared}
             onChange={(isPositionShared) => onChange({ isPositionShared })}

@@ -4,7 +4,7 @@ import { useDisclosure } from '../../hooks/use-disclosure';
 import { useServices } from '../../hooks/use-runtime';
 import { Banner } from '../../ui/banner';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
-import { getLocationProblem, type LocationProblem } from './location-problem';
+import { getLocationProblem } from './location-problem';
 import type { LocationAccessState } from './use-location-access';
 
 interface WhileUsingWarningProps extends Pick<LocationAccessState, 'requestBackgroundAccess'> {
@@ -47,19 +47,6 @@ function WhileUsingWarning({ requestBackgroundAccess, onOpenSettings }: WhileUsi
   );
 }
 
-export function LocationProblemBanner({ problem }: { problem: LocationProblem }) {
-  const { location } = useServices();
-  const [openSettings] = useAction(() => location.openSettings());
-  return (
-    <Banner
-      isAlert
-      icon="crosshairs-off"
-      {...problem}
-      actions={[{ label: 'Open settings', onPress: openSettings }]}
-    />
-  );
-}
-
 /** Explains what limits location access and offers the fix. Renders nothing before the first prompt. */
 export function LocationBanner({ access, requestBackgroundAccess }: LocationAccessState) {
   const { location } = useServices();
@@ -67,7 +54,16 @@ export function LocationBanner({ access, requestBackgroundAccess }: LocationAcce
   if (!access || (access.isEnabled && access.permission === 'undetermined')) return null;
 
   const problem = getLocationProblem(access);
-  if (problem) return <LocationProblemBanner problem={problem} />;
+  if (problem) {
+    return (
+      <Banner
+        isAlert
+        icon="crosshairs-off"
+        {...problem}
+        actions={[{ label: 'Open settings', onPress: openSettings }]}
+      />
+    );
+  }
   if (access.permission !== 'whileUsing') return null;
   return (
     <WhileUsingWarning

@@ -1,24 +1,29 @@
 import { useAction } from '../../hooks/use-action';
+import { useServices } from '../../hooks/use-runtime';
 import { Banner } from '../../ui/banner';
-import { LocationProblemBanner } from './location-banner';
-import { getLocationProblem } from './location-problem';
+import { getLocationProblem, type LocationProblem } from './location-problem';
 import { useLocationAccess } from './use-location-access';
 
-/** Asks for foreground location, giving `reason`. Renders nothing while location works. */
-export function LocationPrompt({ reason }: { reason: string }) {
+/**
+ * The text and action that lead to foreground location, or null while it works. `introduction` is
+ * the text before the system's first prompt.
+ */
+export function useLocationPrompt(introduction: LocationProblem) {
+  const { location } = useServices();
   const { access, requestForegroundAccess } = useLocationAccess();
   const [requestAccess] = useAction(() => requestForegroundAccess());
+  const [openSettings] = useAction(() => location.openSettings());
   const problem = access && getLocationProblem(access);
   if (!problem) return null;
 
-  const canPrompt = access.isEnabled && access.permission === 'undetermined';
-  if (!canPrompt) return <LocationProblemBanner problem={problem} />;
-  return (
-    <Banner
-      icon="crosshairs-gps"
-      title="Your location is needed"
-      message={reason}
-      actions={[{ label: 'Allow location', onPress: requestAccess }]}
-    />
-  );
+  return access.isEnabled && access.permission === 'undetermined'
+    ? { ...introduction, action: { label: 'Allow location', onPress: requestAccess } }
+    : { ...problem, action: { label: 'Open settings', onPress: openSettings } };
+}
+
+export function LocationPrompt({ reason }: { reason: string }) {
+  const prompt = useLocationPrompt({ title: 'Your location is needed', message: reason });
+  if (!prompt) return null;
+  const { action, ...text } = prompt;
+  return <Banner isAlert icon="crosshairs-off" {...text} actions={[action]} />;
 }

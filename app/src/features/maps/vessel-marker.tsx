@@ -25,8 +25,8 @@ function VesselIcon({ name, position, kind }: VesselIconProps) {
   return (
     <View style={styles.marker}>
       <BoatIcon cogDeg={kind === 'stale' ? null : position.cogDeg} color={ICON_COLORS[kind]} />
-      <View style={[styles.label, placement, { backgroundColor: colors.panel }]}>
-        <Text color="onPanel" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+      <View style={[styles.label, placement, { backgroundColor: colors.text }]}>
+        <Text color="surface" numberOfLines={1} allowFontScaling={false} style={styles.name}>
           {name}
         </Text>
       </View>

@@ -17,9 +17,7 @@ import { useVesselClock } from '../community/use-vessel-clock';
 import { VesselMap } from '../community/vessel-map';
 import { VesselRow } from '../community/vessel-row';
 import { useFlags } from '../flags/use-flags';
-import { getLocationProblem } from '../location/location-problem';
-import { LocationPrompt } from '../location/location-prompt';
-import { useLocationAccess } from '../location/use-location-access';
+import { LocationPrompt, useLocationPrompt } from '../location/location-prompt';
 import { useNearbyVessels } from './use-nearby-vessels';
 import { VisibilityBanner } from './visibility-banner';
 
@@ -49,7 +47,10 @@ function NoVesselsRow() {
 
 /** Says what the first list is waiting for. */
 function PendingState({ hasPosition }: { hasPosition: boolean }) {
-  const { access } = useLocationAccess();
+  const locationPrompt = useLocationPrompt({
+    title: 'See who is on the water',
+    message: 'With your location, public boats appear here with their distance and bearing.',
+  });
   if (useIsDisconnected()) {
     return (
       <EmptyState
@@ -59,13 +60,11 @@ function PendingState({ hasPosition }: { hasPosition: boolean }) {
       />
     );
   }
-  if (access && getLocationProblem(access)) {
+  if (locationPrompt) {
     return (
       <EmptyState
         illustration={<Icon name="radar" color="accent" size={56} />}
-        title="See who is on the water"
-        message="With your location, public boats appear here with their distance and bearing."
-        action={{ label: 'Find a boat by name', variant: 'secondary', onPress: openSearch }}
+        {...locationPrompt}
       />
     );
   }
@@ -96,10 +95,10 @@ export function NearbyView() {
       ListHeaderComponent={
         <>
           <VisibilityBanner />
-          <LocationPrompt reason="Nearby uses it to find the boats around you." />
           {vessels && (
             <>
               <ConnectionBanner />
+              <LocationPrompt reason="Nearby uses it to find the boats around you." />
               <VesselMap vessels={vessels} ownPosition={ownPosition} now={now} />
               <RadiusHeader vesselCount={vessels.length} />
             </>

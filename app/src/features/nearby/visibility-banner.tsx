@@ -25,6 +25,7 @@ export function VisibilityBanner() {
   );
   if (isConfirmed === undefined) return null;
 
+  const toggleLabel = isPublic ? 'Hide me' : 'Go public';
   return (
     <Banner
       {...(isConfirmed ? CONFIRMED_TEXTS : UNCONFIRMED_TEXTS)[visibility]}
@@ -32,7 +33,7 @@ export function VisibilityBanner() {
       isAlert={!isConfirmed}
       trailing={
         <Button
-          label={isPublic ? 'Hide me' : 'Go public'}
+          label={isConfirmed ? toggleLabel : 'Undo'}
           variant={isPublic || !isConfirmed ? 'secondary' : 'primary'}
           onPress={toggleVisibility}
           style={{ alignSelf: 'center', minWidth: 100, maxWidth: '40%' }}

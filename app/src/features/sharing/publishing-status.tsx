@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useObservable } from '../../hooks/use-observable';
 import { IconLabel } from '../../ui/icon-label';
@@ -7,11 +7,11 @@ import { space, useColors } from '../../ui/theme';
 import { describePublishing, type PublishingState } from './share-labels';
 import { useLocalClock } from './use-local-clock';
 
-function StatusLine(state: PublishingState) {
+function StatusLine({ style, ...state }: PublishingState & Pick<ViewProps, 'style'>) {
   const colors = useColors();
   const { text, isAlert } = describePublishing(state, useLocalClock().now);
   return (
-    <Row style={[styles.line, { backgroundColor: colors.panel }]}>
+    <Row style={[styles.line, { backgroundColor: colors.panel }, style]}>
       <IconLabel
         text={text}
         icon={isAlert ? 'access-point-off' : 'access-point'}
@@ -22,13 +22,17 @@ function StatusLine(state: PublishingState) {
 }
 
 /** Goes directly under a header. Renders nothing unless the position is being shared. */
-export function PublishingStatus() {
+export function PublishingStatus({ style }: Pick<ViewProps, 'style'>) {
   const { publisher, services } = useAccount();
   const status = useObservable(publisher.status$);
   const isOnline = useObservable(services.network.isOnline$);
   if (!status?.isPublishing) return null;
   return (
-    <StatusLine isOffline={isOnline === false || status.hasFailed} lastSentAt={status.lastSentAt} />
+    <StatusLine
+      style={style}
+      isOffline={isOnline === false || status.hasFailed}
+      lastSentAt={status.lastSentAt}
+    />
   );
 }
 
