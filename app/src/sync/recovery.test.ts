@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { addMember } from '../../../server/src/features/members/member-rows';
 import { addPhoto, getEntries, getPhotoUri, waitForUploads } from '../../test/test-log';
 import { BOAT_DETAILS, setUpTestPhones } from '../../test/test-phone';
 import { getSentPositions, getShareLinks, startTimedLink } from '../../test/test-sharing';
@@ -140,8 +141,14 @@ test("a phone without a lost trip's points keeps it until the recording phone re
 test("another member's trip that the server lacks is removed, not resent", async () => {
   const { phone: ownerPhone, boatId } = await signUpWithBoat();
   const { phone } = await signUpWithBoat();
-  const member = { boatId, userId: phone.account.userId, role: 'coowner' };
-  await database.insertInto('boatMembers').values(member).execute();
+  const member = {
+    boatId,
+    userId: phone.account.userId,
+    role: 'coowner',
+    invitationId: null,
+    joinedAt: phone.device.now,
+  };
+  await database.transaction().execute((transaction) => addMember(transaction, member));
   const restoreBackup = await createBackup();
   const { trip } = await recordTrip(ownerPhone, boatId);
   await syncAndDisconnectPhone(ownerPhone);
