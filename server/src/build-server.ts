@@ -3,10 +3,20 @@ import { PUSH_MAX_BYTES } from '@boat-logging/core/sync/routes';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { registerAccountRoutes } from './features/accounts/routes';
 import { authenticateUser } from './features/accounts/sessions';
+import { registerBlockRoutes } from './features/blocks/routes';
+import { registerChatRoutes } from './features/chat/routes';
 import { registerCostRoutes } from './features/costs/routes';
+import { registerFeedRoutes } from './features/feed/routes';
+import { registerFlagRoutes } from './features/flags/routes';
+import { registerGroupRoutes } from './features/groups/routes';
 import { registerMemberRoutes } from './features/members/routes';
+import { registerModerationRoutes } from './features/moderation/routes';
+import { registerNearbyRoutes } from './features/nearby/routes';
 import { registerPhotoRoutes } from './features/photos/routes';
 import { registerPositionRoutes } from './features/positions/routes';
+import { registerProfileRoutes } from './features/profiles/routes';
+import { registerPushRoutes } from './features/push/routes';
+import { registerRealtimeRoutes } from './features/realtime/routes';
 import { registerUnsubscribeRoutes } from './features/reports/unsubscribe-routes';
 import { getShareUrlError, registerSharingRoutes } from './features/sharing/routes';
 import { registerSyncRoutes } from './features/sync/routes';
@@ -42,6 +52,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   });
 
   await registerOpenApi(server);
+  await registerRealtimeRoutes(server, services);
   registerStatusRoutes(server, services);
   registerUnsubscribeRoutes(server, services);
 
@@ -58,5 +69,14 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   registerPositionRoutes(registerRoute, services);
   registerSharingRoutes(registerRoute, services);
   registerWatchRoutes(server, registerRoute, services);
+  registerBlockRoutes(registerRoute, services);
+  registerChatRoutes(registerRoute, services);
+  registerFeedRoutes(registerRoute, services);
+  registerFlagRoutes(registerRoute, services);
+  registerGroupRoutes(registerRoute, services);
+  registerModerationRoutes(registerRoute, services);
+  registerNearbyRoutes(registerRoute, services);
+  registerProfileRoutes(registerRoute, services);
+  registerPushRoutes(registerRoute, services);
   return server;
 }

@@ -12,6 +12,11 @@ import { mailMigration } from './migrations/0009-mail';
 import { sharingMigration } from './migrations/0010-sharing';
 import { invitationsMigration } from './migrations/0011-invitations';
 import { costsMigration } from './migrations/0012-costs';
+import { communityMigration } from './migrations/0013-community';
+import { chatMigration } from './migrations/0014-chat';
+import { feedMigration } from './migrations/0015-feed';
+import { moderationMigration } from './migrations/0016-moderation';
+import { pushMigration } from './migrations/0017-push';
 
 // Listed statically because the server is bundled. They run in the order of their names.
 const migrations: Record<string, Migration> = {
@@ -27,6 +32,11 @@ const migrations: Record<string, Migration> = {
   '0010-sharing': sharingMigration,
   '0011-invitations': invitationsMigration,
   '0012-costs': costsMigration,
+  '0013-community': communityMigration,
+  '0014-chat': chatMigration,
+  '0015-feed': feedMigration,
+  '0016-moderation': moderationMigration,
+  '0017-push': pushMigration,
 };
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it migrates. */

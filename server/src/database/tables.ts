@@ -9,6 +9,11 @@ import type { Position } from '@boat-logging/core/positions/position';
 import type { ShareLink } from '@boat-logging/core/sharing/share-link';
 import type { EntityName } from '@boat-logging/core/sync/entities';
 import type { Trip } from '@boat-logging/core/trips/trip';
+import type { ChatTables } from '../features/chat/tables';
+import type { FeedTables } from '../features/feed/tables';
+import type { GroupTables } from '../features/groups/tables';
+import type { ModerationTables } from '../features/moderation/tables';
+import type { PushTables } from '../features/push/tables';
 import type { QueuedMail } from '../features/mail-queue/queued-mail';
 
 export interface UserRow extends Omit<UserSettings, 'nightlyEmail'> {
@@ -17,6 +22,7 @@ export interface UserRow extends Omit<UserSettings, 'nightlyEmail'> {
   emailConfirmedAt: number | null;
   /** Null if the account can sign in only with a one-time code. */
   passwordHash: string | null;
+  suspendedAt: number | null;
   /** Null until the user chooses. */
   nightlyEmail: boolean | null;
   /** When the nightly and monthly emails were last turned on. Null while they are off. */
@@ -149,7 +155,8 @@ interface TrailPointRow extends PositionOrigin {
 }
 
 /** Names are snake case in PostgreSQL. Times are epoch milliseconds, taken from a `Clock`. */
-export interface Tables {
+export interface Tables extends ChatTables, FeedTables, GroupTables, ModerationTables, PushTables {
+  blocks: { blockerId: string; blockedId: string };
   users: UserRow;
   sessions: SessionRow;
   oneTimeCodes: OneTimeCodeRow;
