@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import type { Coordinates } from '../geo/coordinates';
 import { MINUTE_MS } from '../time/durations';
 import { measureTrip } from '../track/activity';
@@ -8,7 +9,10 @@ import type { Trip } from './trip';
 const MIN_TRIP_DISTANCE_NM = 0.1;
 const MIN_TRIP_DURATION_MS = 2 * MINUTE_MS;
 
-interface TripSource extends Pick<Trip, 'id' | 'boatId' | 'userId' | 'timezone'> {
+interface TripSource extends Pick<
+  Trip,
+  'id' | 'boatId' | 'userId' | 'timezone' | 'origin' | 'hasTimes'
+> {
   recordingId: string;
   /** The recorder's finish effect. */
   finish: Pick<Trip, 'startedAt' | 'endedAt' | 'endReason'>;
@@ -42,6 +46,7 @@ export function buildTrip(source: TripSource): Trip | null {
     ...measureTrip(points, source.finish),
     ranges: [{ recordingId, from: startedAt, to: endedAt }],
     outline: encodeOutline(points),
+    ...pick(source, ['origin', 'hasTimes']),
     title: '',
     notes: '',
     engineMs: null,

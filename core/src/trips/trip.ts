@@ -43,6 +43,10 @@ export const Trip = StrictObject({
   outline: Type.String({ maxLength: TRIP_OUTLINE_MAX_LENGTH }),
   /** Distance and moving time per interval (see `track/activity`), to divide a trip by day. */
   activity: Type.String({ maxLength: 100_000 }),
+  /** Absent for a trip that is as it was recorded. An import stays `imported` when edited. */
+  origin: Type.Optional(StringEnum(['imported', 'edited'])),
+  /** Present for an import without times, whose point times only give the order. */
+  hasTimes: Type.Optional(Type.Literal(false)),
   ...TripDetails.properties,
 });
 export type Trip = Static<typeof Trip>;
