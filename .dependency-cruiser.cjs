@@ -34,7 +34,7 @@ module.exports = {
         path: [
           '^app/src/device/',
           'node_modules/expo-(crypto|keep-awake|localization|location|notifications|secure-store|task-manager)/',
-          'node_modules/expo-(file-system|image-picker|sensors|sharing)/',
+          'node_modules/expo-(document-picker|file-system|image-picker|print|sensors|sharing)/',
           'node_modules/(burnt|react-native-(compressor|maps)|@react-native-community/netinfo)/',
           'node_modules/@nozbe/watermelondb/adapters/sqlite/',
         ],

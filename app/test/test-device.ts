@@ -8,7 +8,7 @@ import { logger } from '@nozbe/watermelondb/utils/common';
 import { BehaviorSubject, NEVER, Subject } from 'rxjs';
 import { WebSocket } from 'ws';
 import { createServerWeatherSource } from '../src/features/weather/server-weather-source';
-import type { FileStore, SharedFile } from '../src/services/files';
+import type { FileStore, PickedDocument, SharedFile } from '../src/services/files';
 import type { LocationAccess } from '../src/services/location';
 import type { PickedPhoto } from '../src/services/photo-picker';
 import type { LocalNotification, ScheduledNotification } from '../src/services/notifications';
@@ -58,12 +58,14 @@ export function createTestDevice(serverUrl: string, directory: string) {
     barometerHpa: 1009.5 as number | null,
     pickResult: [] as PickedPhoto[] | 'denied',
     interruptedPick: [] as PickedPhoto[],
+    chosenDocuments: [] as PickedDocument[],
     interceptors: new Map<string, Interceptor>(),
     fixHandler: null as ((fixes: Fix[]) => Promise<void>) | null,
     requests: [] as TestRequest[],
     notifications: [] as LocalNotification[],
     scheduledNotifications: [] as ScheduledNotification[],
     sharedFiles: [] as SharedFile[],
+    printedPages: [] as string[],
     toasts: [] as Toast[],
   };
   const getAccess = async () => device.access;
@@ -124,10 +126,12 @@ export function createTestDevice(serverUrl: string, directory: string) {
       pickPhotos: async () => device.pickResult,
       getInterruptedPick: async () => device.interruptedPick.splice(0),
     },
+    pickDocuments: async () => device.chosenDocuments.splice(0),
     shareSheet: {
       shareFile: async (file) => void device.sharedFiles.push(file),
       shareText: async () => {},
     },
+    printHtml: async (html) => void device.printedPages.push(html),
     createWeatherSource: createServerWeatherSource,
     readBarometerHpa: async () => device.barometerHpa,
     isForeground$: device.isForeground$,

@@ -53,6 +53,14 @@ function launchPhone(serverUrl: string, directory: string, configureDevice?: Con
       device.interceptors.set(path, interceptor);
       return () => device.interceptors.delete(path);
     },
+    /** Sets the result of the next `pickDocuments` call. A string is encoded as UTF-8. */
+    chooseDocuments(files: { name: string; content: string | Uint8Array; sizeBytes?: number }[]) {
+      device.chosenDocuments = files.map(({ name, content, sizeBytes }) => ({
+        name,
+        sizeBytes: sizeBytes ?? Buffer.byteLength(content),
+        readBytes: async () => Buffer.from(content),
+      }));
+    },
     setOnline: (isOnline: boolean) => device.isOnline$.next(isOnline),
     /** Goes online and waits for one sync attempt. */
     runSync() {

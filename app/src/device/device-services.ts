@@ -11,12 +11,14 @@ import { readBarometerHpa } from './barometer';
 import { getBuildSettings } from './build-settings';
 import { clock } from './clock';
 import { createDatabaseAdapter } from './database';
+import { pickDocuments } from './document-picker';
 import { files } from './files';
 import { foregroundFix$ } from './foreground-location';
 import { createLocationAccessService } from './location-access';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { photoPicker } from './photo-picker';
+import { printHtml } from './printer';
 import { generateRandomBytes } from './random-bytes';
 import { secureStore } from './secure-store';
 import { shareSheet } from './share-sheet';
@@ -41,8 +43,10 @@ export function createDeviceServices(): Services {
     secureStore,
     files,
     photoPicker,
+    pickDocuments,
     openAppSettings: () => Linking.openSettings(),
     shareSheet,
+    printHtml,
     createWeatherSource: createServerWeatherSource,
     readBarometerHpa,
     isForeground$,

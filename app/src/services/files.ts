@@ -21,3 +21,9 @@ export interface ShareSheet {
   /** Also resolves if the user cancels, which Android does not report. */
   shareText: (message: string) => Promise<void>;
 }
+
+export interface PickedDocument {
+  name: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Uint8Array>;
+}

@@ -4,7 +4,7 @@ import type { AppSchema } from '@nozbe/watermelondb/Schema';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { Observable } from 'rxjs';
 import type { ApiClient } from '../api/api-client';
-import type { FileStore, ShareSheet } from './files';
+import type { FileStore, PickedDocument, ShareSheet } from './files';
 import type { LocationService } from './location';
 import type { NotificationService } from './notifications';
 import type { PhotoPicker } from './photo-picker';
@@ -53,9 +53,13 @@ export interface Services {
   secureStore: SecureStore;
   files: FileStore;
   photoPicker: PhotoPicker;
+  /** Files of any type. Empty if the user cancels. */
+  pickDocuments: () => Promise<PickedDocument[]>;
   /** Opens the app's page in the system settings. */
   openAppSettings: () => Promise<void>;
   shareSheet: ShareSheet;
+  /** Opens the system's print dialog for a self-contained page. Also resolves if the user cancels. */
+  printHtml: (html: string) => Promise<void>;
   createWeatherSource: (api: ApiClient) => WeatherSource;
   /** Null without a sensor or a timely reading. Never rejects. */
   readBarometerHpa: () => Promise<number | null>;

@@ -7,6 +7,7 @@ import { estimateWeather } from '../../weather/estimate-weather';
 import { isAppInForeground, type PhoneState } from '../simulator/phone-state';
 import type { SimulatedPhone } from '../simulator/simulated-phone';
 import type { Simulator } from '../simulator/simulator';
+import { pickDocuments } from './fake-document-picker';
 import { createFakeFileStore } from './fake-files';
 import { createFakeLocation } from './fake-location';
 import { createFakeNetwork } from './fake-network';
@@ -34,6 +35,7 @@ export function createFakeServices(
     secureStore: createFakeSecureStore(phone.id),
     files: createFakeFileStore(phone.id),
     photoPicker: createFakePhotoPicker(phone, state$),
+    pickDocuments,
     openAppSettings() {
       phone.store.setState({ screen: 'settings' });
       return Promise.resolve();
@@ -47,6 +49,10 @@ export function createFakeServices(
         phone.addSharedText(message);
         return Promise.resolve();
       },
+    },
+    printHtml(html) {
+      phone.addPrintJob(html);
+      return Promise.resolve();
     },
     createWeatherSource: createServerWeatherSource,
     readBarometerHpa() {

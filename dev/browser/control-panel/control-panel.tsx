@@ -6,6 +6,7 @@ import { NotificationSection } from './notification-section';
 import { PanelHeader } from './panel-header';
 import { PhoneSection } from './phone-section';
 import { PositionSection } from './position-section';
+import { PrintJobSection } from './print-job-section';
 import { RunStatus } from './run-status';
 import { SailSection } from './sail-section';
 import { SharedFileSection } from './shared-file-section';
@@ -26,6 +27,7 @@ export function ControlPanel(props: PhoneProps) {
         <MailSection {...props} />
         <SharedTextSection {...props} />
         <SharedFileSection {...props} />
+        <PrintJobSection {...props} />
         <ClockSection {...props} />
         <PositionSection {...props} />
       </div>

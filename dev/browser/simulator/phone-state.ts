@@ -53,6 +53,8 @@ export interface PhoneState {
   sharedFiles: (Pick<SharedFile, 'name' | 'mimeType'> & { url: string })[];
   /** Newest first. */
   sharedTexts: { id: string; message: string }[];
+  /** Newest first. `url` is an object URL of the top-level page. */
+  printJobs: { title: string; url: string }[];
   /** The path of a tapped notification, until the app has received it. */
   openedPath: string | null;
   /** Null while background location updates are stopped. */
@@ -98,6 +100,7 @@ function createInitialState(): PhoneState {
     photoRequest: null,
     sharedFiles: [],
     sharedTexts: [],
+    printJobs: [],
     openedPath: null,
     locationUpdatesStartedAt: null,
     lastFix: null,

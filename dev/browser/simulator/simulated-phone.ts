@@ -47,6 +47,7 @@ export interface SimulatedPhone extends PhoneIdentity {
   /** Lists `file` in the control panel, where it outlives the app. */
   addSharedFile: (file: SharedFile) => void;
   addSharedText: (message: string) => void;
+  addPrintJob: (html: string) => void;
   /** Does nothing unless notifications are allowed. */
   postNotification: (content: LocalNotification) => void;
   setScheduledNotifications: (notifications: ScheduledNotification[]) => void;
@@ -133,6 +134,11 @@ export function createSimulatedPhone(
     addSharedText(message) {
       const text = { id: crypto.randomUUID(), message };
       store.setState(({ sharedTexts }) => ({ sharedTexts: [text, ...sharedTexts] }));
+    },
+    addPrintJob(html) {
+      const { title } = new DOMParser().parseFromString(html, 'text/html');
+      const url = URL.createObjectURL(new Blob([html], { type: 'text/html' }));
+      store.setState(({ printJobs }) => ({ printJobs: [{ title, url }, ...printJobs] }));
     },
     postNotification,
     setScheduledNotifications(notifications) {
