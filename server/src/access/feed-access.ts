@@ -11,13 +11,14 @@ export function requireFeedEnabled({ settings }: ServerServices): void {
 
 /** An SQL predicate on `posts`. Both `viewerId` and the author must still be in the group. */
 export function matchVisibleGroupPosts(viewerId: string) {
+  // A scalar subquery runs per post. With `exists`, the planner reads all posts of all members.
   return sql<boolean>`(
     posts.group_id in (select group_id from group_members where user_id = ${viewerId})
-    and exists (
-      select from group_members join users on users.id = group_members.user_id
-      where group_members.group_id = posts.group_id
-        and users.id = posts.author_id and users.suspended_at is null
-    )
+    and (
+      select users.suspended_at is null
+      from group_members join users on users.id = group_members.user_id
+      where group_members.group_id = posts.group_id and users.id = posts.author_id
+    ) is true
     and not ${matchBlockBetween(viewerId, sql.ref('posts.authorId'))}
   )`;
 }
