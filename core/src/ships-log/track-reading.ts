@@ -1,0 +1,53 @@
+import { bisector } from 'd3-array';
+import { getBearingDeg, getDistanceM, type Coordinates } from '../geo/coordinates';
+import { SECOND_MS } from '../time/durations';
+import { isGapBetween } from '../track/gaps';
+import { getPositionAt } from '../track/interpolation';
+import { getImpliedSpeedKn, getResolutionM, isJumpBetween } from '../track/kinematics';
+import type { TrackPoint } from '../track/types';
+
+/** Course and speed are averaged over a minute, which evens out waves and position error. */
+const HALF_WINDOW_MS = 30 * SECOND_MS;
+
+const timeBisector = bisector((point: TrackPoint) => point.t);
+
+/** A value is null if the track does not give it. Course and speed are over ground. */
+export interface TrackReading {
+  position: Coordinates | null;
+  courseDeg: number | null;
+  speedKn: number | null;
+}
+
+export const EMPTY_READING: TrackReading = { position: null, courseDeg: null, speedKn: null };
+
+/** Empty if `t` is in a gap or outside the track. */
+export function getTrackReading(points: readonly TrackPoint[], t: number): TrackReading {
+  const windowPoints = getWindowPoints(points, t);
+  const first = windowPoints[0];
+  const last = windowPoints.at(-1);
+  if (!first || !last || t < first.t || t > last.t) return EMPTY_READING;
+
+  const position = getPositionAt(windowPoints, t);
+  if (first.t === last.t || isJumpBetween(first, last)) return { ...EMPTY_READING, position };
+  if (getDistanceM(first, last) < getResolutionM(first, last)) {
+    return { position, courseDeg: null, speedKn: 0 };
+  }
+  return {
+    position,
+    courseDeg: getBearingDeg(first, last),
+    speedKn: getImpliedSpeedKn(first, last),
+  };
+}
+
+/** The points that span the window around `t`, except an end point that lies beyond a gap. */
+function getWindowPoints(points: readonly TrackPoint[], t: number): TrackPoint[] {
+  const isGapAfter = (index: number) => {
+    const [from, to] = points.slice(index, index + 2);
+    return from !== undefined && to !== undefined && isGapBetween(from, to);
+  };
+  let firstIndex = Math.max(0, timeBisector.right(points, t - HALF_WINDOW_MS) - 1);
+  let lastIndex = timeBisector.left(points, t + HALF_WINDOW_MS);
+  if (isGapAfter(firstIndex) && points[firstIndex]?.t !== t) firstIndex += 1;
+  if (isGapAfter(lastIndex - 1)) lastIndex -= 1;
+  return points.slice(firstIndex, lastIndex + 1);
+}
