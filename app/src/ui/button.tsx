@@ -22,6 +22,7 @@ export interface ButtonProps {
   icon?: IconName;
   isLarge?: boolean;
   isBusy?: boolean;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +33,7 @@ export function Button({
   icon,
   isLarge,
   isBusy,
+  isDisabled,
   style,
 }: ButtonProps) {
   const colors = useColors();
@@ -40,7 +42,7 @@ export function Button({
     <Touchable
       label={label}
       onPress={onPress}
-      disabled={isBusy}
+      disabled={isBusy === true || isDisabled}
       aria-busy={isBusy}
       style={[
         styles.button,

@@ -71,13 +71,16 @@ export function ListRow({
 
 type RadioRowProps = Required<Pick<ListRowProps, 'title' | 'subtitle' | 'isChecked' | 'onPress'>>;
 
-export function RadioRow(row: RadioRowProps) {
-  const icon = row.isChecked ? (
+export function RadioIcon({ isChecked }: { isChecked: boolean }) {
+  return isChecked ? (
     <Icon name="radiobox-marked" color="accent" />
   ) : (
     <Icon name="radiobox-blank" />
   );
-  return <ListRow {...row} leading={icon} trailing={null} />;
+}
+
+export function RadioRow(row: RadioRowProps) {
+  return <ListRow {...row} leading={<RadioIcon isChecked={row.isChecked} />} trailing={null} />;
 }
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {

@@ -12,7 +12,7 @@ import { TimelineRow } from './timeline-row';
 
 interface EntryRowProps {
   entry: LogEntry;
-  time: string;
+  time: string | null;
   onOpenPhoto: (photoId: string) => void;
 }
 
@@ -47,8 +47,12 @@ interface TimelineItemViewProps extends Pick<EntryRowProps, 'onOpenPhoto'> {
 }
 
 export function TimelineItemView({ item, trip, onOpenPhoto }: TimelineItemViewProps) {
-  const time = formatTime(item.t, trip.timezone);
-  const getEndpointTimes = () => formatTimeRange(trip.startedAt, trip.endedAt, trip.timezone);
+  const hasTimes = trip.hasTimes !== false;
+  const time = hasTimes ? formatTime(item.t, trip.timezone) : null;
+  const getEndpointTimes = () =>
+    hasTimes
+      ? formatTimeRange(trip.startedAt, trip.endedAt, trip.timezone)
+      : { from: null, to: null };
   switch (item.type) {
     case 'departure':
       return (
@@ -63,7 +67,7 @@ export function TimelineItemView({ item, trip, onOpenPhoto }: TimelineItemViewPr
         </TimelineRow>
       );
     case 'newDay':
-      return <SectionHeader title={formatDate(item.date)} />;
+      return hasTimes && <SectionHeader title={formatDate(item.date)} />;
     case 'missingWeather': {
       const endTime = formatTime(item.endsAt, trip.timezone);
       const missingText =

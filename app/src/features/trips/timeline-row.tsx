@@ -10,7 +10,8 @@ const NODE_SIZE = 30;
 interface TimelineRowProps {
   /** The kind of event, for the accessible name: "Weather". */
   kind: string;
-  time: string;
+  /** Null in a trip without times. */
+  time: string | null;
   icon: IconName;
   isEndpoint?: boolean;
   trailing?: ReactNode;
@@ -29,12 +30,14 @@ export function TimelineRow({
   return (
     <View
       role="listitem"
-      aria-label={`${kind} at ${time}`}
+      aria-label={time === null ? kind : `${kind} at ${time}`}
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.25} style={styles.time}>
-        {time}
-      </Text>
+      {time !== null && (
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.25} style={styles.time}>
+          {time}
+        </Text>
+      )}
       <View style={styles.axis}>
         <View style={[styles.line, { backgroundColor: colors.border }]} />
         <View

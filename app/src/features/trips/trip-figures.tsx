@@ -9,10 +9,19 @@ import { Readout, ReadoutRow } from '../../ui/readout';
 export function TripFigures({ trip, boatType }: { trip: Trip; boatType: BoatType }) {
   const { units } = useUser();
   const { engineMs, isEstimate } = getEngineTime(trip, boatType);
+  const distanceReadout = <Readout label="Distance" {...formatDistance(trip.distanceNm, units)} />;
+  if (trip.hasTimes === false) {
+    return (
+      <ReadoutRow>
+        {distanceReadout}
+        {!isEstimate && <Readout label="Engine" value={formatDuration(engineMs)} />}
+      </ReadoutRow>
+    );
+  }
   return (
     <>
       <ReadoutRow>
-        <Readout label="Distance" {...formatDistance(trip.distanceNm, units)} />
+        {distanceReadout}
         <Readout label="Duration" value={formatDuration(trip.endedAt - trip.startedAt)} />
       </ReadoutRow>
       <ReadoutRow>

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useUser } from '../../hooks/use-account';
 import type { Synced } from '../../store/records';
 import { IconLabel } from '../../ui/icon-label';
-import { ListRow } from '../../ui/list-row';
+import { ListRow, RadioIcon } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { TrackThumbnail } from '../maps/track-thumbnail';
 import type { BoatMember } from '../members/queries';
@@ -17,18 +17,23 @@ import { SYNC_STATE_LABELS, SyncStateLabel } from '../sync-status/sync-state-lab
 interface TripRowProps {
   trip: Synced<Trip>;
   /** What the surrounding list does not already say, such as the boat or the date. */
-  context: string | undefined;
+  context?: string;
   /** The members of the trip's boat. */
-  members: BoatMember[] | undefined;
+  members?: BoatMember[];
+  /** Makes the row a radio button instead of a link to Trip Detail. */
+  selection?: { isChecked: boolean; onPress: () => void };
 }
 
-export function TripRow({ trip, context, members }: TripRowProps) {
+export function TripRow({ trip, context, members, selection }: TripRowProps) {
   const distance = formatDistance(trip.distanceNm, useUser().units);
-  const details = [
-    context,
-    formatTime(trip.startedAt, trip.timezone),
-    formatDuration(trip.endedAt - trip.startedAt),
-  ];
+  const details =
+    trip.hasTimes === false
+      ? [context, 'No times']
+      : [
+          context,
+          formatTime(trip.startedAt, trip.timezone),
+          formatDuration(trip.endedAt - trip.startedAt),
+        ];
   const skipperName = getSkipperName(trip, members);
   const accessibilityDetails = [
     skipperName && `Skipper: ${skipperName}`,
@@ -40,7 +45,12 @@ export function TripRow({ trip, context, members }: TripRowProps) {
       title={getTripTitle(trip)}
       subtitle={details.filter(Boolean).join(' · ')}
       accessibilityDetail={accessibilityDetails.filter(Boolean).join(', ')}
-      leading={<TrackThumbnail outline={trip.outline} />}
+      leading={
+        <>
+          {selection && <RadioIcon isChecked={selection.isChecked} />}
+          <TrackThumbnail outline={trip.outline} />
+        </>
+      }
       trailing={
         <View style={{ alignItems: 'flex-end' }}>
           <Text variant="figureSmall">{distance.value}</Text>
@@ -50,6 +60,7 @@ export function TripRow({ trip, context, members }: TripRowProps) {
         </View>
       }
       onPress={() => router.push(`/trips/${trip.id}`)}
+      {...selection}
     >
       {skipperName !== undefined && <IconLabel icon="ship-wheel" text={skipperName} />}
       {trip.syncState !== 'synced' && <SyncStateLabel syncState={trip.syncState} />}

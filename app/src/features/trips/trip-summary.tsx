@@ -31,6 +31,12 @@ export function TripSummary({ trip }: { trip: Synced<Trip> }) {
           )}
           <SyncStateLabel syncState={trip.syncState} />
           {trip.endReason === 'autostop' && <IconLabel icon="anchor" text="Ended by Auto-Stop" />}
+          {trip.origin === 'imported' && (
+            <IconLabel
+              icon="file-import-outline"
+              text={trip.hasTimes === false ? 'Imported without times' : 'Imported'}
+            />
+          )}
         </Row>
         {trip.syncState === 'failed' && (
           <Text variant="caption" color="alert">
