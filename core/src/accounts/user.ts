@@ -16,6 +16,7 @@ export const UserSettings = StrictObject({
   nightlyEmail: Type.Boolean(),
   autoStop: Type.Boolean(),
   autoStopMinutes: Type.Integer({ minimum: AUTO_STOP_MINUTES.min, maximum: AUTO_STOP_MINUTES.max }),
+  standby: Type.Boolean(),
   units: StringEnum(UNIT_SYSTEMS),
   timezone: TimeZone,
 });

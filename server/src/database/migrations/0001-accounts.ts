@@ -14,6 +14,7 @@ export const accountsMigration: Migration = {
         reports_enabled_at bigint,
         auto_stop boolean not null,
         auto_stop_minutes integer not null,
+        standby boolean not null,
         units text not null,
         timezone text not null,
         created_at bigint not null

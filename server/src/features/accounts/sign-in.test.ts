@@ -47,6 +47,7 @@ describe('sign-up', () => {
       nightlyEmail: false,
       autoStop: true,
       autoStopMinutes: 15,
+      standby: true,
       units: 'nautical',
       timezone: 'UTC',
     });

@@ -28,6 +28,7 @@ export function toUser(row: UserRow): User {
     nightlyEmail: row.nightlyEmail ?? isEmailConfirmed,
     autoStop: row.autoStop,
     autoStopMinutes: row.autoStopMinutes,
+    standby: row.standby,
     units: row.units,
     timezone: row.timezone,
   };
@@ -68,6 +69,7 @@ export async function insertUser(
       units: 'nautical',
       autoStop: true,
       autoStopMinutes: AUTO_STOP_MINUTES.default,
+      standby: true,
     })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returningAll()
