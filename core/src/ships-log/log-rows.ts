@@ -29,9 +29,11 @@ export function buildLogRows(source: LogSource): LogRow[] {
   const departure = buildDepartureRow(source);
   const arrival = buildArrivalRow(source);
   const noteRows = buildNoteRows(source);
-  if (source.trip.hasTimes === false)
+  if (source.trip.hasTimes === false) {
     return [departure, ...noteRows, arrival].map(clearTimedValues);
-  return [departure, ...sortBy([...buildHourRows(source), ...noteRows], ['t']), arrival];
+  }
+  const middleRows = sortBy([...buildHourRows(source), ...noteRows], ['t']);
+  return [departure, ...middleRows, arrival].map((row) => clampSpeed(row, source.trip.maxSogKn));
 }
 
 function buildDepartureRow({ trip, points, entries }: LogSource): LogRow {
@@ -83,6 +85,11 @@ function buildNoteRows({ points, entries }: LogSource): LogRow[] {
       { kind: 'note', t, ...reading, distanceNm: null, observation: null, remark: content.text },
     ];
   });
+}
+
+/** `maxSogKn` is filtered for position error, so any excess over it is noise. */
+function clampSpeed(row: LogRow, maxSogKn: number): LogRow {
+  return row.speedKn === null ? row : { ...row, speedKn: Math.min(row.speedKn, maxSogKn) };
 }
 
 function clearTimedValues(row: LogRow): LogRow {

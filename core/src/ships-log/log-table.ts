@@ -46,7 +46,7 @@ export function renderLogTable({
       </tr>
       <tr>
         <th>Time <small>${zoneLabels.length === 1 ? zoneLabels : null}</small></th>
-        <th>Position <small>WGS 84</small></th>
+        <th class="number">Position <small>WGS 84</small></th>
         <th class="number">Course <small>true</small></th>
         <th class="number">Speed <small>${speedUnit}</small></th>
         <th class="number">Run <small>${distanceUnit}</small></th>

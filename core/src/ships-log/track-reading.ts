@@ -39,15 +39,16 @@ export function getTrackReading(points: readonly TrackPoint[], t: number): Track
   };
 }
 
-/** The points that span the window around `t`, except an end point that lies beyond a gap. */
+/** The points inside the window around `t`, and the nearest on each side unless a gap intervenes. */
 function getWindowPoints(points: readonly TrackPoint[], t: number): TrackPoint[] {
-  const isGapAfter = (index: number) => {
-    const [from, to] = points.slice(index, index + 2);
-    return from !== undefined && to !== undefined && isGapBetween(from, to);
+  const isContinuousAt = (index: number) => {
+    const previous = points[index - 1];
+    const point = points[index];
+    return previous !== undefined && point !== undefined && !isGapBetween(previous, point);
   };
-  let firstIndex = Math.max(0, timeBisector.right(points, t - HALF_WINDOW_MS) - 1);
-  let lastIndex = timeBisector.left(points, t + HALF_WINDOW_MS);
-  if (isGapAfter(firstIndex) && points[firstIndex]?.t !== t) firstIndex += 1;
-  if (isGapAfter(lastIndex - 1)) lastIndex -= 1;
-  return points.slice(firstIndex, lastIndex + 1);
+  let startIndex = timeBisector.right(points, t - HALF_WINDOW_MS);
+  let endIndex = timeBisector.left(points, t + HALF_WINDOW_MS);
+  if (isContinuousAt(startIndex)) startIndex -= 1;
+  if (isContinuousAt(endIndex)) endIndex += 1;
+  return points.slice(startIndex, endIndex);
 }
