@@ -1,0 +1,96 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import { chunk, sortBy } from 'es-toolkit/array';
+import { isStorableText } from '../api/storable-text';
+import type { Coordinates } from '../geo/coordinates';
+import { parseLocalTime } from '../time/local-time';
+import { CHUNK_MAX_POINTS, decodeChunk, encodeChunk } from '../track/chunk-codec';
+import type { TrackPoint } from '../track/types';
+import { buildTrip } from '../trips/build-trip';
+import { TRIP_TITLE_MAX_LENGTH, type Chunk, type Trip } from '../trips/trip';
+import type { BatchListener } from './batches';
+
+/** A counter or a timestamp, which says less than the title derived from the trip's places. */
+const GENERATED_NAME = /^(active log|(current )?track|untitled)?[\d\s:.,#/+_TZ-]*$/i;
+const UNTIMED_FIGURES = { movingMs: 0, maxSogKn: 0, avgSogKn: 0, activity: '' };
+
+/** Not yet saved. A trip without times starts at time 0 until `assignDate` is applied. */
+export interface ImportedTrip {
+  trip: Trip;
+  chunks: Chunk[];
+}
+
+export interface TripContext extends Pick<Trip, 'userId' | 'boatId'> {
+  generateUuid: () => string;
+  getPlaceName: (coordinates: Coordinates) => string | null;
+}
+
+export interface TripTrack {
+  name: string;
+  hasTimes: boolean;
+  points: TrackPoint[];
+}
+
+/** Null if the boat does not move. */
+export async function buildImportedTrip(
+  { name, hasTimes, points }: TripTrack,
+  { userId, boatId, generateUuid, getPlaceName }: TripContext,
+  onBatch: BatchListener,
+): Promise<ImportedTrip | null> {
+  const first = points[0];
+  const last = points.at(-1);
+  if (!first || !last) return null;
+
+  const recordingId = generateUuid();
+  const trip = buildTrip({
+    id: generateUuid(),
+    userId,
+    boatId,
+    recordingId,
+    timezone: lookUpTimeZone(first.lat, first.lon),
+    origin: 'imported',
+    ...(!hasTimes && { hasTimes }),
+    finish: { startedAt: first.t, endedAt: last.t, endReason: 'manual' },
+    points,
+    getPlaceName,
+  });
+  if (!trip || trip.distanceNm === 0) return null;
+
+  const chunks: Chunk[] = [];
+  for (const batch of chunk(points, CHUNK_MAX_POINTS)) {
+    chunks.push({ recordingId, index: chunks.length, data: encodeChunk(batch) });
+    await onBatch(batch.length);
+  }
+  return { trip: { ...trip, ...(!hasTimes && UNTIMED_FIGURES), title: getTitle(name) }, chunks };
+}
+
+function getTitle(trackName: string): string {
+  const name = trackName.replace(/\s+/g, ' ');
+  if (GENERATED_NAME.test(name) || !isStorableText(name)) return '';
+  return [...name].slice(0, TRIP_TITLE_MAX_LENGTH).join('');
+}
+
+/**
+ * Moves a trip without times to the first interval from noon on `date` that overlaps none of
+ * `otherTrips`, because reports count overlapping trips as one outing.
+ */
+export function assignDate(
+  { trip, chunks }: ImportedTrip,
+  date: string,
+  otherTrips: readonly Trip[],
+): ImportedTrip {
+  const durationMs = trip.endedAt - trip.startedAt;
+  let startedAt = parseLocalTime(date, '12:00', trip.timezone);
+  for (const other of sortBy(otherTrips, ['startedAt'])) {
+    if (other.startedAt < startedAt + durationMs) startedAt = Math.max(startedAt, other.endedAt);
+  }
+  const endedAt = startedAt + durationMs;
+  const ranges = trip.ranges.map((range) => ({ ...range, from: startedAt, to: endedAt }));
+  const shiftPoint = (point: TrackPoint) => ({ ...point, t: point.t - trip.startedAt + startedAt });
+  return {
+    trip: { ...trip, startedAt, endedAt, ranges },
+    chunks: chunks.map(({ data, ...key }) => ({
+      ...key,
+      data: encodeChunk(decodeChunk(data).map(shiftPoint)),
+    })),
+  };
+}
