@@ -1,4 +1,5 @@
 import type { Chunk, Trip } from '@boat-logging/core/trips/trip';
+import type { Rows } from './schema';
 import type { RowReader, Transaction } from './transaction';
 
 export function getRecordingIds(trip: Trip): string[] {
@@ -7,7 +8,10 @@ export function getRecordingIds(trip: Trip): string[] {
 
 /** Sorted by index. */
 export async function getChunks(reader: RowReader, recordingIds: string[]): Promise<Chunk[]> {
-  const rows = await reader.getRowsBy('chunk', 'recording_id', recordingIds);
+  return toSortedChunks(await reader.getRowsBy('chunk', 'recording_id', recordingIds));
+}
+
+export function toSortedChunks(rows: Rows['chunk'][]): Chunk[] {
   return rows
     .map((row) => ({ recordingId: row.recording_id, index: row.chunk_index, data: row.data }))
     .sort((first, second) => first.index - second.index);

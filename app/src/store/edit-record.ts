@@ -39,9 +39,11 @@ export async function updateRecord<Name extends UpdateName>(
 export async function deleteRecord(
   transaction: Transaction,
   uuids: UuidSource,
-  { name, entityId }: { name: DeleteName; entityId: string },
+  { name, entityId, scopeId }: { name: DeleteName; entityId: string; scopeId?: string },
 ) {
   const [row] = await transaction.getRowsBy(mutations[name].entity, 'id', [entityId]);
   if (!row || row.is_deleted) return;
-  await queueMutations(transaction, uuids, [{ name, scopeId: row.scope_id, entityId, fields: {} }]);
+  await queueMutations(transaction, uuids, [
+    { name, scopeId: scopeId ?? row.scope_id, entityId, fields: {} },
+  ]);
 }

@@ -1,8 +1,9 @@
 import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
 import { updateBoatTotals } from './boat-totals';
-import { deleteRecordings, getRecordingIds } from './chunks';
-import { deleteRecordingLogs, getEntryPhotoIds } from './log-entries';
+import { getRecordingIds } from './chunks';
+import { getEntryPhotoIds } from './log-entries';
 import type { Transaction } from './transaction';
+import { releaseRecordings, retainRecordings } from './trip-recordings';
 
 interface EntityDefinition<Value> {
   /** Columns that queries can filter and sort by, in addition to `id` and `scope_id`. */
@@ -10,6 +11,8 @@ interface EntityDefinition<Value> {
     string,
     { type: 'string' | 'number'; getValue: (value: Value) => string | number }
   >;
+  /** The scope of a record that the user can move to another. */
+  getScopeId?: (value: Value) => string;
   /** The user whose phones resend the record if a restored server lacks it. */
   getAuthorId?: (value: Value) => string;
   /** Whether the record stays lost if a restored server lacks it. */
@@ -37,16 +40,16 @@ const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]
       started_at: { type: 'number', getValue: (trip) => trip.startedAt },
       ended_at: { type: 'number', getValue: (trip) => trip.endedAt },
     },
+    getScopeId: (trip) => trip.boatId,
     getAuthorId: (trip) => trip.userId,
     getDependencyIds: getRecordingIds,
     getOwnedIds: getRecordingIds,
     isKeptWhenRejected: true,
-    onVisibleChange: updateBoatTotals,
-    async onRemove(transaction, trips) {
-      const recordingIds = trips.flatMap(getRecordingIds);
-      await deleteRecordings(transaction, recordingIds);
-      await deleteRecordingLogs(transaction, recordingIds);
+    async onVisibleChange(transaction, removed, added) {
+      retainRecordings(transaction, added);
+      await updateBoatTotals(transaction, removed, added);
     },
+    onRemove: releaseRecordings,
   },
   logEntry: {
     indexedColumns: { recording_id: { type: 'string', getValue: (entry) => entry.recordingId } },

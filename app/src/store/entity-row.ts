@@ -1,5 +1,7 @@
 import type { EntityName } from '@boat-logging/core/sync/entities';
 import { mutations } from '@boat-logging/core/sync/mutations';
+import type { ExpectedTrips } from '@boat-logging/core/trips/trip';
+import { omit } from 'es-toolkit/object';
 import { getEntityDefinition } from './entity-definitions';
 import type { EntityRow, OutboxRow, SyncState } from './schema';
 
@@ -15,13 +17,37 @@ export function parseValue(row: EntityRow) {
   return JSON.parse(row.value) as Record<string, unknown>;
 }
 
-export function parseServerRecord(row: EntityRow): ServerRecord {
+export function parseServerRecord(entity: EntityName, row: EntityRow): ServerRecord {
   const value = JSON.parse(row.server_value ?? row.value) as object | null;
-  return { id: row.id, scopeId: row.scope_id, value, epoch: row.epoch };
+  return {
+    id: row.id,
+    scopeId: getScopeId(entity, value) ?? row.scope_id,
+    value,
+    epoch: row.epoch,
+  };
+}
+
+function getScopeId(entity: EntityName, value: object | null): string | undefined {
+  return value ? getEntityDefinition(entity).getScopeId?.(value) : undefined;
 }
 
 export function parseFields(entry: OutboxRow) {
   return JSON.parse(entry.fields) as Record<string, unknown>;
+}
+
+/** The trips named by the precondition of `entry`. */
+export function getExpectedTripIds(entry: OutboxRow): string[] {
+  if (mutations[entry.name].entity !== 'trip') return [];
+  const { expectedTrips = [] } = parseFields(entry) as { expectedTrips?: ExpectedTrips };
+  return expectedTrips.map((trip) => trip.id);
+}
+
+export function hasPrecondition(entry: OutboxRow): boolean {
+  return getExpectedTripIds(entry).length > 0;
+}
+
+function getRecordFields(entry: OutboxRow) {
+  return omit(parseFields(entry), ['expectedTrips']);
 }
 
 function getOperation(entry: OutboxRow) {
@@ -52,7 +78,7 @@ export function buildEntityRow(
     : entries.find((entry) => getOperation(entry) === 'create');
   return {
     id: server.id,
-    scope_id: creation?.scope_id ?? server.scopeId,
+    scope_id: getScopeId(entity, value) ?? creation?.scope_id ?? server.scopeId,
     value: JSON.stringify(value),
     server_value: value === server.value ? null : JSON.stringify(server.value),
     is_deleted: entries.some(isDeletion) ? 1 : 0,
@@ -67,9 +93,9 @@ function applyEntry(value: object | null, entry: OutboxRow): object | null {
   switch (getOperation(entry)) {
     case 'create':
       // The record already exists if the response to its push was lost.
-      return value ?? { id: entry.entity_id, ...parseFields(entry) };
+      return value ?? { id: entry.entity_id, ...getRecordFields(entry) };
     case 'update':
-      return value && { ...value, ...parseFields(entry) };
+      return value && { ...value, ...getRecordFields(entry) };
     case 'delete':
       // The row keeps its value, hidden, until the deletion is final.
       return value;

@@ -43,6 +43,12 @@ interface ChunkRow {
   data: string;
 }
 
+/** A chunk of another user's trip, which the server clipped to `ranges` (JSON). */
+interface ClippedChunkRow extends ChunkRow {
+  trip_id: string;
+  ranges: string;
+}
+
 /** Sums over the trips of the boat `id`. They are integers, so updates accumulate no error. */
 export interface BoatTotalsRow {
   id: string;
@@ -78,6 +84,8 @@ export interface Rows extends Record<EntityName, EntityRow> {
   logEntry: EntityRow & { recording_id?: string };
   outbox: OutboxRow;
   chunk: ChunkRow;
+  clipped_chunk: ClippedChunkRow;
+  trip_recording: { id: string; trip_id: string; recording_id: string };
   boat_totals: BoatTotalsRow;
   draft_entry: DraftEntryRow;
   photo_upload: PhotoUploadRow;
@@ -134,6 +142,23 @@ export const schema = appSchema({
         { name: 'recording_id', type: 'string', isIndexed: true },
         { name: 'chunk_index', type: 'number' },
         { name: 'data', type: 'string' },
+      ],
+    }),
+    tableSchema({
+      name: 'clipped_chunk',
+      columns: [
+        { name: 'trip_id', type: 'string', isIndexed: true },
+        { name: 'ranges', type: 'string' },
+        { name: 'recording_id', type: 'string' },
+        { name: 'chunk_index', type: 'number' },
+        { name: 'data', type: 'string' },
+      ],
+    }),
+    tableSchema({
+      name: 'trip_recording',
+      columns: [
+        { name: 'trip_id', type: 'string', isIndexed: true },
+        { name: 'recording_id', type: 'string', isIndexed: true },
       ],
     }),
     tableSchema({

@@ -4,7 +4,7 @@ import { syncRoutes } from '@boat-logging/core/sync/routes';
 import { DOWNLOAD_TIMEOUT_MS } from '../api/send-request';
 import type { AccountContext } from '../runtime/account-context';
 import { ENTITY_NAMES } from '../store/entity-definitions';
-import { isDeletion, type ServerRecord } from '../store/entity-row';
+import { isDeletion, parseServerRecord, type ServerRecord } from '../store/entity-row';
 import { defineLocalValue } from '../store/local-value';
 import { deleteEntries, finalizeDeletions } from '../store/outbox';
 import { saveServerRecords } from '../store/replica';
@@ -91,15 +91,26 @@ async function saveChanges(transaction: Transaction, entity: EntityName, page: P
       .filter((change) => change.entity === entity)
       .map(({ id, data }): ServerRecord => ({ id, scopeId, value: data, epoch })),
   );
-  // Only the server's values are purged, so a record whose creation is unsent remains.
-  const purgedRows = await transaction.getRowsBy(entity, 'scope_id', page.removedScopeIds);
-  const purged = purgedRows.map(({ id, scope_id }) => ({
-    id,
-    scopeId: scope_id,
-    value: null,
-    epoch,
-  }));
+  const purged = await getPurgedRecords(transaction, entity, page);
   await saveServerRecords(transaction, entity, [...changed, ...purged]);
+}
+
+/** Only the server's values are purged, so a record whose creation is unsent remains. */
+async function getPurgedRecords(
+  transaction: Transaction,
+  entity: EntityName,
+  { removedScopeIds, epoch }: Page,
+): Promise<ServerRecord[]> {
+  // The row of a record with an unsent move is already in the scope that it moves to.
+  const entries = await transaction.getRowsBy('outbox', 'scope_id', removedScopeIds);
+  const editedIds = entries.map((entry) => entry.entity_id);
+  const rows = [
+    ...(await transaction.getRowsBy(entity, 'scope_id', removedScopeIds)),
+    ...(await transaction.getRowsBy(entity, 'id', editedIds)),
+  ];
+  return rows
+    .map((row) => ({ ...parseServerRecord(entity, row), value: null, epoch }))
+    .filter(({ scopeId }) => removedScopeIds.includes(scopeId));
 }
 
 function advanceCursors(cursors: PullState['cursors'], page: Page): PullState['cursors'] {

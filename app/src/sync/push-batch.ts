@@ -3,11 +3,18 @@ import type { Trip } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
 import type { AccountContext } from '../runtime/account-context';
 import { getRecordingIds } from '../store/chunks';
-import { isDeletion, parseValue } from '../store/entity-row';
-import { finalizeDeletions, putEntries, queueMutations, type UuidSource } from '../store/outbox';
+import { hasPrecondition, isDeletion, parseValue } from '../store/entity-row';
+import {
+  deleteEntries,
+  finalizeDeletions,
+  putEntries,
+  queueMutations,
+  type UuidSource,
+} from '../store/outbox';
 import type { OutboxRow } from '../store/schema';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
+import { getUnusedRecordingIds } from '../store/trip-recordings';
 import { findBlockingEntry, getDependencyIds } from './dependencies';
 import { getUrgentEntries } from './urgent-entries';
 
@@ -91,7 +98,13 @@ async function suspendBlockedEntries(
     if (blocking) blockedEntries.push({ ...entry, status: blocking.status, error: blocking.error });
   }
   await putEntries(transaction, blockedEntries);
-  await finalizeBlockedDeletions(transaction, services, blockedEntries.filter(isDeletion));
+  // A rejected trip is kept as it was recorded, so its trims, splits and merges are reverted.
+  const revertedEntries = blockedEntries.filter(
+    (entry) => entry.status === 'rejected' && hasPrecondition(entry),
+  );
+  await deleteEntries(transaction, revertedEntries);
+  const deletions = blockedEntries.filter((entry) => isDeletion(entry) && !hasPrecondition(entry));
+  await finalizeBlockedDeletions(transaction, services, deletions);
   return blockedEntries.length > 0;
 }
 
@@ -110,10 +123,11 @@ async function finalizeBlockedDeletions(
   );
   await finalizeDeletions(transaction, deletions);
   for (const trip of trips) {
+    const recordingIds = await getUnusedRecordingIds(transaction, getRecordingIds(trip));
     await queueMutations(
       transaction,
       uuids,
-      getRecordingIds(trip).map((entityId) => ({
+      recordingIds.map((entityId) => ({
         name: 'recording.delete',
         scopeId: trip.userId,
         entityId,

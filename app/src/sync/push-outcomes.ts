@@ -1,6 +1,7 @@
 import { mutations } from '@boat-logging/core/sync/mutations';
 import type { PushOutcome } from '@boat-logging/core/sync/routes';
 import { getEntityDefinition } from '../store/entity-definitions';
+import { hasPrecondition } from '../store/entity-row';
 import { rebuildRecords } from '../store/replica';
 import type { OutboxRow } from '../store/schema';
 import type { Transaction } from '../store/transaction';
@@ -52,6 +53,8 @@ function applyOutcome(
 }
 
 function isKeptWhenRejected(entry: OutboxRow): boolean {
+  // The points of a rejected part stay with the trip that it was to be split from.
+  if (hasPrecondition(entry)) return false;
   const { entity, operation } = mutations[entry.name];
   return operation === 'create' && getEntityDefinition(entity).isKeptWhenRejected === true;
 }

@@ -39,8 +39,8 @@ interface SyncStatus {
 
 export interface Sync {
   status$: Observable<SyncStatus>;
-  /** Resolves when an attempt that started after this call has ended. Never rejects. */
-  requestSync: () => Promise<void>;
+  /** Resolves to whether an attempt that started after this call succeeded. Never rejects. */
+  requestSync: () => Promise<boolean>;
   /** Like `requestSync`, but resolves after `timeoutMs` at the latest. The attempt goes on. */
   requestSyncWithin: (timeoutMs: number) => Promise<void>;
   /** Gives each failed entry one more attempt. */
@@ -54,7 +54,7 @@ export function startSync(context: AccountContext): Sync {
   const mutex = new Mutex();
   const isSyncing$ = new BehaviorSubject(false);
   const attemptEnded$ = new Subject<void>();
-  let nextAttempt: Promise<void> | null = null;
+  let nextAttempt: Promise<boolean> | null = null;
   let failureCount = 0;
 
   /** Returns false if the push failed. A restored server gets nothing until it has been pulled. */
@@ -89,6 +89,7 @@ export function startSync(context: AccountContext): Sync {
     failureCount = isComplete ? 0 : failureCount + 1;
     isSyncing$.next(false);
     attemptEnded$.next();
+    return isComplete;
   }
 
   const requestSync = () => (nextAttempt ??= mutex.runExclusive(runAttempt));

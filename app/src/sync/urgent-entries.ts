@@ -22,8 +22,8 @@ export async function getUrgentEntries(store: Store): Promise<OutboxRow[]> {
   let entries: OutboxRow[] = [];
   for (const entry of urgentEntries) {
     const group = await addDependencies(store, [entry]);
-    // A link to an unsent trip waits for its turn, or the track would delay a check-in.
-    if (group.some(({ name }) => name === 'trip.create')) continue;
+    // A link to an unsent trip or edit waits for its turn, or a track would delay a check-in.
+    if (group.some(({ name }) => mutations[name].entity === 'trip')) continue;
     entries = uniqBy([...entries, ...group], ({ id }) => id);
     if (entries.length >= MAX_URGENT_ENTRY_COUNT) break;
   }

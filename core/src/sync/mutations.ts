@@ -1,11 +1,11 @@
-import type { Static, TSchema } from 'typebox';
+import { Type, type Static, type TSchema } from 'typebox';
 import { UserSettings } from '../accounts/user';
 import { EmptyObject, StrictObject, StrictPartial, Timestamp, WithoutId } from '../api/primitives';
 import { Boat, BoatEdit } from '../boats/boat';
 import { Cost, CostDetails } from '../costs/cost';
 import { LogEntry } from '../log-entries/log-entry';
 import { ShareLink } from '../sharing/share-link';
-import { Chunk, Trip, TripDetails } from '../trips/trip';
+import { Chunk, ExpectedTrips, Trip, TripDetails, TripTrack } from '../trips/trip';
 import type { EntityName } from './entities';
 
 interface MutationDefinition {
@@ -35,9 +35,35 @@ export const mutations = {
     fields: StrictObject({ index: Chunk.properties.index, data: Chunk.properties.data }),
   },
   'recording.delete': { entity: null, operation: 'delete', fields: EmptyObject },
-  'trip.create': { entity: 'trip', operation: 'create', fields: WithoutId(Trip) },
+  'trip.create': {
+    entity: 'trip',
+    operation: 'create',
+    fields: StrictObject({
+      ...WithoutId(Trip).properties,
+      expectedTrips: Type.Optional(ExpectedTrips),
+    }),
+  },
   'trip.update': { entity: 'trip', operation: 'update', fields: StrictPartial(TripDetails) },
-  'trip.delete': { entity: 'trip', operation: 'delete', fields: EmptyObject },
+  'trip.setTrack': {
+    entity: 'trip',
+    operation: 'update',
+    fields: StrictObject({
+      ...TripTrack.properties,
+      ...StrictPartial(TripDetails).properties,
+      expectedTrips: ExpectedTrips,
+    }),
+  },
+  // Its scope is the boat that the trip leaves.
+  'trip.move': {
+    entity: 'trip',
+    operation: 'update',
+    fields: StrictObject({ boatId: Trip.properties.boatId }),
+  },
+  'trip.delete': {
+    entity: 'trip',
+    operation: 'delete',
+    fields: StrictObject({ expectedTrips: Type.Optional(ExpectedTrips) }),
+  },
   'logEntry.create': { entity: 'logEntry', operation: 'create', fields: WithoutId(LogEntry) },
   'logEntry.delete': { entity: 'logEntry', operation: 'delete', fields: EmptyObject },
   'shareLink.create': {

@@ -4,49 +4,62 @@ import { MINUTE_MS } from '../time/durations';
 import { measureTrip } from '../track/activity';
 import { encodeOutline } from '../track/outline';
 import type { TrackPoint } from '../track/types';
-import type { Trip } from './trip';
+import { getRangePoints } from './ranges';
+import type { RecordingRange, Trip, TripTrack } from './trip';
 
 const MIN_TRIP_DISTANCE_NM = 0.1;
 const MIN_TRIP_DURATION_MS = 2 * MINUTE_MS;
 
-interface TripSource extends Pick<
-  Trip,
-  'id' | 'boatId' | 'userId' | 'timezone' | 'origin' | 'hasTimes'
-> {
-  recordingId: string;
-  /** The recorder's finish effect. */
-  finish: Pick<Trip, 'startedAt' | 'endedAt' | 'endReason'>;
-  /** Every stored point of the recording in time order, including those kept with `finish`. */
+export interface TrackSource {
+  /** In time order. Those outside the trip's ranges are ignored. */
   points: readonly TrackPoint[];
   getPlaceName: (coordinates: Coordinates) => string | null;
 }
 
+interface TripSource
+  extends TrackSource, Pick<Trip, 'id' | 'boatId' | 'userId' | 'timezone' | 'origin' | 'hasTimes'> {
+  recordingId: string;
+  /** The recorder's finish effect. `points` must include those kept with it. */
+  finish: Pick<Trip, 'startedAt' | 'endedAt' | 'endReason'>;
+}
+
 /**
- * Returns null if the trip has no point. Figures, places and outline come only from the points in
- * the trip's range, so any device that folds them again gets the same values.
+ * Returns null if `ranges` have no point. Figures, places and outline come only from the points in
+ * them, so any device that folds them again gets the same values.
  */
-export function buildTrip(source: TripSource): Trip | null {
-  const { id, boatId, userId, timezone, recordingId, getPlaceName } = source;
-  const { startedAt, endedAt, endReason } = source.finish;
-  const points = source.points.filter((point) => point.t >= startedAt && point.t <= endedAt);
+export function buildTripTrack(
+  ranges: RecordingRange[],
+  source: TrackSource,
+): Omit<TripTrack, 'endReason'> | null {
+  const points = getRangePoints(ranges, source.points);
   const firstPoint = points[0];
   const lastPoint = points.at(-1);
   if (!firstPoint || !lastPoint) return null;
 
+  const times = {
+    startedAt: Math.min(...ranges.map((range) => range.from)),
+    endedAt: Math.max(...ranges.map((range) => range.to)),
+  };
   return {
-    id,
-    boatId,
-    userId,
-    startedAt,
-    endedAt,
-    timezone,
-    endReason,
-    startPlace: getPlaceName(firstPoint),
-    endPlace: getPlaceName(lastPoint),
-    ...measureTrip(points, source.finish),
-    ranges: [{ recordingId, from: startedAt, to: endedAt }],
+    ...times,
+    startPlace: source.getPlaceName(firstPoint),
+    endPlace: source.getPlaceName(lastPoint),
+    ...measureTrip(points, times),
+    ranges,
     outline: encodeOutline(points),
-    ...pick(source, ['origin', 'hasTimes']),
+  };
+}
+
+/** Returns null if the trip has no point. */
+export function buildTrip(source: TripSource): Trip | null {
+  const { startedAt: from, endedAt: to, endReason } = source.finish;
+  const track = buildTripTrack([{ recordingId: source.recordingId, from, to }], source);
+  if (!track) return null;
+
+  return {
+    ...pick(source, ['id', 'boatId', 'userId', 'timezone', 'origin', 'hasTimes']),
+    ...track,
+    endReason,
     title: '',
     notes: '',
     engineMs: null,

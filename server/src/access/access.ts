@@ -13,6 +13,16 @@ type MutationRules = {
   ) => boolean | Promise<boolean>;
 };
 
+async function canWriteTrack(
+  context: MutationContext,
+  mutation: Mutation<'trip.create' | 'trip.setTrack'>,
+): Promise<boolean> {
+  const recordingIds = mutation.fields.ranges.map((range) => range.recordingId);
+  return (
+    (await canWriteRecord(context, 'trips', mutation)) && canUseRecordings(context, recordingIds)
+  );
+}
+
 const mutationRules: MutationRules = {
   'user.update': ({ userId }, { scopeId, entityId }) => scopeId === userId && entityId === userId,
 
@@ -28,16 +38,18 @@ const mutationRules: MutationRules = {
 
   'recording.delete': canWriteRecording,
 
-  'trip.create': async (context, mutation) => {
-    const { userId, boatId, ranges } = mutation.fields;
-    if (userId !== context.userId || boatId !== mutation.scopeId) return false;
-    const recordingIds = ranges.map((range) => range.recordingId);
-    return (
-      (await canWriteRecord(context, 'trips', mutation)) && canUseRecordings(context, recordingIds)
-    );
-  },
+  'trip.create': (context, mutation) =>
+    mutation.fields.userId === context.userId &&
+    mutation.fields.boatId === mutation.scopeId &&
+    canWriteTrack(context, mutation),
 
   'trip.update': (context, target) => canWriteRecord(context, 'trips', target),
+
+  'trip.setTrack': canWriteTrack,
+
+  'trip.move': async (context, mutation) =>
+    (await canWriteRecord(context, 'trips', mutation)) &&
+    isBoatMember(context.transaction, context.userId, mutation.fields.boatId),
 
   'trip.delete': (context, target) => canDeleteRecord(context, 'trips', target),
 

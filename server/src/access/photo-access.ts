@@ -1,10 +1,9 @@
 import { getTripEntries } from '@boat-logging/core/log-entries/trip-entries';
 import type { Database } from '../database/connect';
-import { matchAnyId } from '../database/match-any-id';
 import type { PhotoRow } from '../database/tables';
 import { selectMemberBoatIds } from '../features/boats/queries';
 import { selectLogEntries } from '../features/log-entries/queries';
-import { selectTrips } from '../features/trips/queries';
+import { selectRecordingTrips } from '../features/trips/queries';
 import type { ServerServices } from '../services';
 import { isOnVisiblePost } from './feed-access';
 
@@ -14,12 +13,7 @@ async function isOnVisibleTrip(
   photoId: string,
 ): Promise<boolean> {
   const entries = await selectLogEntries(database).where('photoId', '=', photoId).execute();
-  const tripIds = database
-    .selectFrom('tripRanges')
-    .select('tripId')
-    .where('recordingId', '=', matchAnyId(entries.map((entry) => entry.recordingId)));
-  const trips = await selectTrips(database)
-    .where('id', 'in', tripIds)
+  const trips = await selectRecordingTrips(database, entries)
     .where('boatId', 'in', selectMemberBoatIds(database, userId))
     .execute();
   return trips.some((trip) => getTripEntries(trip, entries).length > 0);

@@ -101,6 +101,11 @@ export interface ChunkRow {
   data: Buffer;
 }
 
+interface TripRow extends Omit<Trip, 'ranges' | 'origin' | 'hasTimes'> {
+  origin: NonNullable<Trip['origin']> | null;
+  hasTimes: false | null;
+}
+
 interface TripRangeRow {
   tripId: string;
   index: number;
@@ -172,8 +177,10 @@ export interface Tables extends ChatTables, FeedTables, GroupTables, ModerationT
   costs: CostTable;
   recordings: RecordingRow;
   chunks: ChunkRow;
-  trips: Omit<Trip, 'ranges'>;
+  trips: TripRow;
   tripRanges: TripRangeRow;
+  /** Includes the recordings that a trim cut off entirely, which an undo needs. */
+  tripRecordings: { tripId: string; recordingId: string };
   photos: PhotoRow;
   logEntries: LogEntry & { boatId: string; photoId: string | null };
   queuedMails: QueuedMail;

@@ -1,7 +1,10 @@
-import { NOTE_MAX_LENGTH } from '@boat-logging/core/log-entries/log-entry';
+import { NOTE_MAX_LENGTH, type LogEntry } from '@boat-logging/core/log-entries/log-entry';
+import { isEntryOfTrip } from '@boat-logging/core/log-entries/trip-entries';
 import { UserFacingError } from '../../api/errors';
 import type { Account } from '../../runtime/account';
 import { deleteRecord } from '../../store/edit-record';
+import { getRecord } from '../../store/records';
+import type { RowReader } from '../../store/transaction';
 import { lastStartedTripId } from '../track/active-recording';
 import { deleteDraft, saveLogEntries } from './drafts';
 
@@ -26,6 +29,19 @@ export async function addNote(account: Account, text: string, t: number): Promis
 export function deleteLogEntry({ store, services }: Account, id: string): Promise<void> {
   return store.runTransaction(async (transaction) => {
     await deleteDraft(transaction, id);
-    await deleteRecord(transaction, services, { name: 'logEntry.delete', entityId: id });
+    const entry = await getRecord(transaction, 'logEntry', id);
+    // The entry's row stays in the former boat's scope until a move of its trip has synced.
+    const trip = entry && (await findEntryTrip(transaction, entry));
+    await deleteRecord(transaction, services, {
+      name: 'logEntry.delete',
+      entityId: id,
+      scopeId: trip?.boatId,
+    });
   });
+}
+
+async function findEntryTrip(reader: RowReader, entry: LogEntry) {
+  const rows = await reader.getRowsBy('trip_recording', 'recording_id', [entry.recordingId]);
+  const trips = await Promise.all(rows.map((row) => getRecord(reader, 'trip', row.trip_id)));
+  return trips.find((trip) => trip && isEntryOfTrip(trip, entry));
 }

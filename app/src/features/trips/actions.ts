@@ -1,6 +1,9 @@
 import type { TripDetails } from '@boat-logging/core/trips/trip';
 import type { Account } from '../../runtime/account';
-import { deleteRecord, updateRecord } from '../../store/edit-record';
+import { updateRecord } from '../../store/edit-record';
+import { hasPrecondition } from '../../store/entity-row';
+import { queueMutations } from '../../store/outbox';
+import { getRecord } from '../../store/records';
 
 export function updateTrip(
   { store, services }: Account,
@@ -13,7 +16,16 @@ export function updateTrip(
 }
 
 export function deleteTrip({ store, services }: Account, id: string): Promise<void> {
-  return store.runTransaction((transaction) =>
-    deleteRecord(transaction, services, { name: 'trip.delete', entityId: id }),
-  );
+  return store.runTransaction(async (transaction) => {
+    const trip = await getRecord(transaction, 'trip', id);
+    if (!trip) return;
+    // If an unsent split is rejected, deleting its first part must not delete the whole trip.
+    const entries = await transaction.getRowsBy('outbox', 'entity_id', [id]);
+    const fields = entries.some(hasPrecondition)
+      ? { expectedTrips: [{ id, ranges: trip.ranges }] }
+      : {};
+    await queueMutations(transaction, services, [
+      { name: 'trip.delete', scopeId: trip.boatId, entityId: id, fields },
+    ]);
+  });
 }

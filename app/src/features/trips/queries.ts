@@ -8,6 +8,7 @@ import { DOWNLOAD_TIMEOUT_MS } from '../../api/send-request';
 import type { Account } from '../../runtime/account';
 import { toBoatTotals, type BoatTotals } from '../../store/boat-totals';
 import { getTripChunks, putChunks } from '../../store/chunks';
+import { getClippedChunks, replaceClippedChunks } from '../../store/clipped-chunks';
 import { getRecord, observeRecord, observeRecords, type Synced } from '../../store/records';
 
 /** Newest first. */
@@ -29,8 +30,9 @@ export function observeBoatTotals({ store }: Account, boatId: string): Observabl
 
 /** Needs a connection the first time for a trip that another phone recorded. */
 export async function getTripPoints(account: Account, trip: Trip): Promise<TrackPoint[]> {
+  const getStoredChunks = trip.userId === account.userId ? getTripChunks : getClippedChunks;
   const chunks =
-    (await getTripChunks(account.store, trip)) ?? (await downloadChunks(account, trip));
+    (await getStoredChunks(account.store, trip)) ?? (await downloadChunks(account, trip));
   return trip.ranges.flatMap(({ recordingId, from, to }) =>
     chunks
       .filter((chunk) => chunk.recordingId === recordingId)
@@ -39,12 +41,19 @@ export async function getTripPoints(account: Account, trip: Trip): Promise<Track
   );
 }
 
-async function downloadChunks({ api, store }: Account, { id }: Trip): Promise<Chunk[]> {
+async function downloadChunks({ api, store, userId }: Account, { id }: Trip): Promise<Chunk[]> {
   const options = { timeoutMs: DOWNLOAD_TIMEOUT_MS };
-  const { chunks } = await api.sendRequest(tripRoutes.getTrack, { params: { id } }, options);
+  const { chunks, ranges } = await api.sendRequest(
+    tripRoutes.getTrack,
+    { params: { id } },
+    options,
+  );
   await store.runTransaction(async (transaction) => {
+    const trip = await getRecord(transaction, 'trip', id);
     // Nothing would free the chunks of a trip that was deleted during the download.
-    if (await getRecord(transaction, 'trip', id)) putChunks(transaction, chunks);
+    if (!trip) return;
+    if (trip.userId === userId) putChunks(transaction, chunks);
+    else await replaceClippedChunks(transaction, { id, ranges }, chunks);
   });
   return chunks;
 }

@@ -19,6 +19,8 @@ export const tripsMigration: Migration = {
         avg_sog_kn double precision not null,
         outline text not null,
         activity text not null,
+        origin text check (origin in ('imported', 'edited')),
+        has_times boolean check (not has_times),
         engine_ms bigint,
         title text not null,
         notes text not null
@@ -35,6 +37,13 @@ export const tripsMigration: Migration = {
         primary key (trip_id, index)
       );
       create index on trip_ranges (recording_id);
+
+      create table trip_recordings (
+        trip_id uuid not null references trips on delete cascade,
+        recording_id uuid not null references recordings,
+        primary key (trip_id, recording_id)
+      );
+      create index on trip_recordings (recording_id);
     `.execute(database);
   },
 };

@@ -10,7 +10,7 @@ import { loadBoats, selectMemberBoatIds } from '../boats/queries';
 import { selectCosts } from '../costs/queries';
 import { selectLogEntries } from '../log-entries/queries';
 import type { QueuedMail } from '../mail-queue/queued-mail';
-import { selectTrips } from '../trips/queries';
+import { selectTrips, toTrip } from '../trips/queries';
 import { getMonthlyDueAt } from './due-times';
 import { renderMonthlyMail } from './mail/monthly-mail';
 import { renderNightlyMail } from './mail/nightly-mail';
@@ -46,7 +46,7 @@ export async function composeNightlyMail(
     .orderBy('startedAt')
     .execute();
   // The user may have unsubscribed since the trips were scheduled.
-  const mailedTrips = claimedTrips.filter((trip) => shouldMailTrip(user, trip));
+  const mailedTrips = claimedTrips.map(toTrip).filter((trip) => shouldMailTrip(user, trip));
   if (mailedTrips.length === 0) return null;
 
   const trips = await loadTripLogs(database, mailedTrips);
@@ -76,7 +76,7 @@ export async function composeMonthlyMail(
     .where('date', 'like', `${month}-%`)
     .execute();
   const boats = await loadRecordBoats(database, [...trips, ...costs]);
-  const report = buildMonthReport({ month, timeZone, trips, costs, boats });
+  const report = buildMonthReport({ month, timeZone, trips: trips.map(toTrip), costs, boats });
   const unsubscribeUrl = getUnsubscribeUrl(services, userId);
   const content = await renderMonthlyMail({ report, units, unsubscribeUrl });
   return { ...content, to: email, unsubscribeUrl };

@@ -43,6 +43,7 @@ export async function scheduleEarlierTrips(
     .selectFrom('trips')
     .select(['id', 'startedAt', 'endedAt', 'timezone'])
     .where('userId', '=', skipper.id)
+    .where('origin', 'is distinct from', 'imported')
     .where('endedAt', '>=', getLocalDayStart(now, skipper.timezone))
     .execute();
   for (const trip of trips) await scheduleNightlyMail(transaction, skipper, trip, now);

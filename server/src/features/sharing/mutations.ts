@@ -98,6 +98,25 @@ export async function endLinks(
   for (const link of links) await endLink(context, link, context.now);
 }
 
+/** A finished trip's links show its boat, and end when the user loses that boat. */
+export async function moveTripLinks(
+  { transaction, userId }: MutationContext,
+  tripId: string,
+  boatId: string,
+): Promise<void> {
+  await lockScope(transaction, userId);
+  const links = await transaction
+    .updateTable('shareLinks')
+    .set({ boatId })
+    .where((eb) => eb.and({ userId, tripId }))
+    .where((eb) => eb(eb.ref('options', '->>').key('kind'), '=', 'trip'))
+    .returning('id')
+    .execute();
+  for (const { id } of links) {
+    await recordChange(transaction, { scopeId: userId, entity: 'shareLink', entityId: id });
+  }
+}
+
 /** True if the arrival or the deletion of the link's trip, which ends it, preceded the link. */
 async function isEndedByTrip(
   transaction: DatabaseTransaction,

@@ -9,10 +9,14 @@ import { loadShareLinks } from '../sharing/queries';
 import { loadTrips } from '../trips/queries';
 
 type EntityLoaders = {
-  [Name in EntityName]: (database: Database, ids: string[]) => Promise<Entities[Name][]>;
+  [Name in EntityName]: (
+    database: Database,
+    ids: string[],
+    viewerId: string,
+  ) => Promise<Entities[Name][]>;
 };
 
-/** A loader receives at least one id, and its result is sent to every user of the scope as is. */
+/** A loader receives at least one id. A record that it omits reaches the viewer as a tombstone. */
 export const entityLoaders: EntityLoaders = {
   user: loadUsers,
   boat: loadBoats,

@@ -1,9 +1,12 @@
+import { differenceBy } from 'es-toolkit/array';
 import type { RouteResponse } from '@boat-logging/core/api/route';
 import type { Change, syncRoutes } from '@boat-logging/core/sync/routes';
 import { getReadableScopes, getRemovedScopeIds } from '../../access/scope-access';
 import type { Database } from '../../database/connect';
+import { matchAnyId } from '../../database/match-any-id';
 import type { ChangeRow } from '../../database/tables';
 import type { RouteRequest } from '../../http/register-route';
+import { selectMemberBoatIds } from '../boats/queries';
 import { entityLoaders } from './entity-loaders';
 import { getEpoch } from './epoch';
 
@@ -14,12 +17,38 @@ type ScopePage = PullResponse['scopes'][number];
 /** The most changes in one response, over all scopes. */
 export const PULL_PAGE_SIZE = 500;
 
-async function loadChanges(snapshot: Database, rows: ChangeRow[]): Promise<Change[]> {
+/**
+ * Omits the tombstones of records that moved to another of the user's boats. If one arrived a page
+ * before the record, the phone would free photos that it has not uploaded.
+ */
+async function omitMovedRecords(
+  snapshot: Database,
+  userId: string,
+  rows: ChangeRow[],
+): Promise<ChangeRow[]> {
+  const deletedIds = rows.filter((row) => row.isDeleted).map((row) => row.entityId);
+  if (deletedIds.length === 0) return rows;
+  const movedRecords = await snapshot
+    .selectFrom('changes')
+    .select(['entity', 'entityId'])
+    .where('scopeId', 'in', selectMemberBoatIds(snapshot, userId))
+    .where('entity', 'in', ['trip', 'logEntry'])
+    .where('entityId', '=', matchAnyId(deletedIds))
+    .where('isDeleted', '=', false)
+    .execute();
+  return differenceBy(rows, movedRecords, ({ entity, entityId }) => `${entity}:${entityId}`);
+}
+
+async function loadChanges(
+  snapshot: Database,
+  userId: string,
+  rows: ChangeRow[],
+): Promise<Change[]> {
   const liveRows = rows.filter((row) => !row.isDeleted);
   const records = new Map<string, Change['data']>();
   for (const entity of new Set(liveRows.map((row) => row.entity))) {
     const ids = liveRows.filter((row) => row.entity === entity).map((row) => row.entityId);
-    for (const record of await entityLoaders[entity](snapshot, ids)) {
+    for (const record of await entityLoaders[entity](snapshot, ids, userId)) {
       records.set(`${entity}:${record.id}`, { ...record });
     }
   }
@@ -32,9 +61,9 @@ async function loadChanges(snapshot: Database, rows: ChangeRow[]): Promise<Chang
 
 async function readScopePage(
   snapshot: Database,
+  userId: string,
   scope: { id: string; version: number },
-  cursor: number,
-  limit: number,
+  { cursor, limit }: { cursor: number; limit: number },
 ): Promise<ScopePage> {
   if (cursor === scope.version || limit === 0) return { scopeId: scope.id, cursor, changes: [] };
   const rows = await snapshot
@@ -48,7 +77,7 @@ async function readScopePage(
   return {
     scopeId: scope.id,
     cursor: rows.at(-1)?.version ?? scope.version,
-    changes: await loadChanges(snapshot, rows),
+    changes: await loadChanges(snapshot, userId, await omitMovedRecords(snapshot, userId, rows)),
   };
 }
 
@@ -63,11 +92,17 @@ async function readPage(snapshot: Database, { userId, body }: PullRequest): Prom
     const cursor = cursors.get(scope.id) ?? 0;
     // A cursor from another epoch, or past the counter, predates the restore of a backup.
     const isCursorValid = body.epoch === epoch && cursor <= scope.version;
-    const page = await readScopePage(snapshot, scope, isCursorValid ? cursor : 0, remainingCount);
+    const page = await readScopePage(snapshot, userId, scope, {
+      cursor: isCursorValid ? cursor : 0,
+      limit: remainingCount,
+    });
     scopes.push(page);
     remainingCount -= page.changes.length;
     hasMore ||= page.cursor < scope.version;
   }
+
+  // Removals wait for the last page, so that a purge spares the records that had moved out.
+  if (hasMore && body.epoch === epoch) return { epoch, scopes, removedScopeIds: [], hasMore };
 
   const readableScopeIds = new Set(scopes.map(({ scopeId }) => scopeId));
   const otherScopeIds = [...cursors.keys()].filter((scopeId) => !readableScopeIds.has(scopeId));

@@ -61,10 +61,15 @@ async function getStoredOutcome(
 async function lockEntryScopes(
   transaction: DatabaseTransaction,
   userId: string,
-  { name, scopeId, fields }: OutboxEntry,
+  entry: OutboxEntry,
 ): Promise<{ isNewScope: boolean }> {
+  const { name, scopeId, fields } = entry;
   if (name === 'boat.create') await lockMemberships(transaction, userId);
   if (name === 'user.update' && 'displayName' in fields) await lockMemberBoats(transaction, userId);
+  if (name === 'trip.move') {
+    const { boatId } = (parseMutation(entry) as Mutation<'trip.move'>).fields;
+    for (const id of [scopeId, boatId].sort()) await lockScope(transaction, id);
+  }
   return lockScope(transaction, scopeId);
 }
 

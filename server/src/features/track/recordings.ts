@@ -40,7 +40,9 @@ export async function deleteUnusedRecordings(
     .set({ isDeleted: true })
     .where('id', '=', matchAnyId(ids))
     .where((eb) =>
-      eb.not(eb.exists(eb.selectFrom('tripRanges').whereRef('recordingId', '=', 'recordings.id'))),
+      eb.not(
+        eb.exists(eb.selectFrom('tripRecordings').whereRef('recordingId', '=', 'recordings.id')),
+      ),
     )
     .returning('id')
     .execute();

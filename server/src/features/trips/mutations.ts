@@ -1,92 +1,76 @@
 import type { Trip } from '@boat-logging/core/trips/trip';
 import type { DatabaseTransaction } from '../../database/connect';
-import { createFieldError, createNotFoundError } from '../../http/request-error';
+import { createNotFoundError } from '../../http/request-error';
 import { getUserRow } from '../accounts/users';
 import { deleteLogEntries } from '../log-entries/mutations';
+import {
+  deleteTripEntries,
+  moveTripEntries,
+  recordCoverageChanges,
+} from '../log-entries/trip-entries';
+import { copyTripMail, transferUnsentTripMail } from '../reports/edited-trip-mails';
 import { scheduleMonthlyMails } from '../reports/monthly-schedule';
 import { scheduleNightlyMail } from '../reports/nightly-schedule';
-import { endLinks } from '../sharing/mutations';
+import { endLinks, moveTripLinks } from '../sharing/mutations';
 import type { MutationHandlers } from '../sync/mutation-handlers';
 import { hasRecordedChange, recordChange, recordDeletion } from '../sync/scopes';
-import { deleteUnusedRecordings, lockRecordings } from '../track/recordings';
-import { overlapsRange } from './trip-chunks';
+import { deleteUnusedRecordings } from '../track/recordings';
+import { loadTrips } from './queries';
+import { insertRanges, replaceRanges, requireExpectedTrips, validateTrack } from './trip-ranges';
 
-/** Checks that each range overlaps a stored chunk of the author's, and locks its recording. */
-async function validateRanges(
-  transaction: DatabaseTransaction,
-  { userId, ranges }: Pick<Trip, 'userId' | 'ranges'>,
-): Promise<void> {
-  const recordingIds = ranges.map((range) => range.recordingId);
-  await lockRecordings(transaction, recordingIds);
-  const chunks = await transaction
-    .selectFrom('chunks')
-    .innerJoin('recordings', 'recordings.id', 'chunks.recordingId')
-    .select(['recordingId', 'firstPointAt', 'lastPointAt'])
-    .where('recordingId', 'in', recordingIds)
-    .where('userId', '=', userId)
-    .execute();
-
-  for (const range of ranges) {
-    if (range.to < range.from) {
-      throw createFieldError('ranges', "Ranges can't end before they start");
-    }
-    if (!chunks.some((chunk) => overlapsRange(chunk, range))) {
-      throw createFieldError('ranges', 'Ranges must cover an uploaded track');
-    }
-  }
+async function getTrip(transaction: DatabaseTransaction, id: string): Promise<Trip> {
+  const [trip] = await loadTrips(transaction, [id]);
+  if (!trip) throw createNotFoundError('This trip has been deleted');
+  return trip;
 }
 
 /** Deletes the matching trips, and their recordings unless another trip uses them. */
 export async function deleteTrips(
   transaction: DatabaseTransaction,
   filter: { boatId: string; id?: string },
-): Promise<{ deletedCount: number }> {
+): Promise<void> {
   const recordings = await transaction
     .selectFrom('trips')
     .where((eb) => eb.and(filter))
-    .innerJoin('tripRanges', 'tripRanges.tripId', 'trips.id')
+    .innerJoin('tripRecordings', 'tripRecordings.tripId', 'trips.id')
     .select('recordingId')
     .execute();
-  const { numDeletedRows } = await transaction
+  await transaction
     .deleteFrom('trips')
     .where((eb) => eb.and(filter))
-    .executeTakeFirst();
+    .execute();
   const recordingIds = recordings.map(({ recordingId }) => recordingId);
   const deletedRecordingIds = await deleteUnusedRecordings(transaction, recordingIds);
   await deleteLogEntries(transaction, 'recordingId', deletedRecordingIds);
-  return { deletedCount: Number(numDeletedRows) };
 }
 
 export const tripMutationHandlers = {
   async 'trip.create'(context, { scopeId, entityId, fields }) {
     const { transaction, userId, now } = context;
+    const { ranges, expectedTrips, ...columns } = fields;
     // A re-sent create: the trip exists, or has been deleted.
     if (await hasRecordedChange(transaction, { scopeId, entity: 'trip', entityId })) return;
-    if (fields.endedAt < fields.startedAt) {
-      throw createFieldError('endedAt', "The end time can't be before the start time");
-    }
+    await requireExpectedTrips(context, scopeId, expectedTrips);
     // First, because a user's scope is always locked before a recording.
     await endLinks(context, { userId, tripId: entityId }, ['untilTripEnd']);
-    await validateRanges(transaction, fields);
+    await validateTrack(transaction, userId, fields);
 
-    const { ranges, ...columns } = fields;
-    const rangeRows = ranges.map(({ recordingId, from, to }, index) => ({
-      tripId: entityId,
-      index,
-      recordingId,
-      startsAt: from,
-      endsAt: to,
-    }));
     await transaction
       .insertInto('trips')
       .values({ ...columns, id: entityId })
       .execute();
-    await transaction.insertInto('tripRanges').values(rangeRows).execute();
+    await insertRanges(transaction, entityId, ranges);
     await recordChange(transaction, { scopeId, entity: 'trip', entityId });
+    await recordCoverageChanges(transaction, { boatId: scopeId, ranges: [] }, ranges);
 
-    const trip = { ...fields, id: entityId };
-    await scheduleNightlyMail(transaction, await getUserRow(transaction, userId), trip, now);
-    await scheduleMonthlyMails(transaction, trip, now);
+    const trip = { ...columns, ranges, id: entityId };
+    const sourceTrip = expectedTrips?.[0];
+    if (sourceTrip) {
+      await copyTripMail(transaction, sourceTrip.id, entityId);
+    } else if (trip.origin === undefined) {
+      await scheduleNightlyMail(transaction, await getUserRow(transaction, userId), trip, now);
+      await scheduleMonthlyMails(transaction, trip, now);
+    }
   },
 
   async 'trip.update'({ transaction }, { scopeId, entityId, fields }) {
@@ -100,10 +84,44 @@ export const tripMutationHandlers = {
     await recordChange(transaction, { scopeId, entity: 'trip', entityId });
   },
 
-  async 'trip.delete'(context, { scopeId, entityId }) {
+  async 'trip.setTrack'(context, { scopeId, entityId, fields }) {
+    const { transaction, userId } = context;
+    const { ranges, expectedTrips, ...columns } = fields;
+    const trip = await getTrip(transaction, entityId);
+    await requireExpectedTrips(context, scopeId, expectedTrips);
+    await validateTrack(transaction, userId, fields);
+
+    const otherTrip = expectedTrips.find(({ id }) => id !== entityId);
+    await transaction.updateTable('trips').set(columns).where('id', '=', entityId).execute();
+    await replaceRanges(transaction, { id: entityId, ranges }, otherTrip?.ranges);
+    await recordChange(transaction, { scopeId, entity: 'trip', entityId });
+    await recordCoverageChanges(transaction, trip, ranges);
+  },
+
+  async 'trip.move'(context, { scopeId, entityId, fields: { boatId } }) {
+    const { transaction, now } = context;
+    const trip = await getTrip(transaction, entityId);
+    await transaction.updateTable('trips').set({ boatId }).where('id', '=', entityId).execute();
+    await recordDeletion(transaction, { scopeId, entity: 'trip', entityId });
+    await recordChange(transaction, { scopeId: boatId, entity: 'trip', entityId });
+    await moveTripEntries(transaction, trip, boatId);
+    await moveTripLinks(context, entityId, boatId);
+    if (trip.origin !== 'imported')
+      await scheduleMonthlyMails(transaction, { ...trip, boatId }, now);
+  },
+
+  async 'trip.delete'(context, { scopeId, entityId, fields: { expectedTrips } }) {
     const { transaction, userId } = context;
     await endLinks(context, { userId, tripId: entityId });
-    const { deletedCount } = await deleteTrips(transaction, { boatId: scopeId, id: entityId });
-    if (deletedCount > 0) await recordDeletion(transaction, { scopeId, entity: 'trip', entityId });
+    // Also for an absent trip, because the phone frees a rejected one once this is applied.
+    await requireExpectedTrips(context, scopeId, expectedTrips);
+    const [trip] = await loadTrips(transaction, [entityId]);
+    if (!trip) return;
+
+    const mergedTrip = expectedTrips?.find(({ id }) => id !== entityId);
+    if (mergedTrip) await transferUnsentTripMail(transaction, entityId, mergedTrip.id);
+    await deleteTrips(transaction, { boatId: scopeId, id: entityId });
+    await recordDeletion(transaction, { scopeId, entity: 'trip', entityId });
+    await deleteTripEntries(transaction, trip);
   },
 } satisfies Partial<MutationHandlers>;

@@ -1,10 +1,10 @@
 import { tripRoutes } from '@boat-logging/core/trips/routes';
 import type { RegisterRoute } from '../../http/register-route';
 import type { ServerServices } from '../../services';
-import { getTripChunks } from './trip-chunks';
+import { getTripTrack } from './trip-chunks';
 
 export function registerTripRoutes(registerRoute: RegisterRoute, services: ServerServices): void {
-  registerRoute(tripRoutes.getTrack, async ({ userId, params }) => ({
-    chunks: await getTripChunks(services.database, userId, params.id),
-  }));
+  registerRoute(tripRoutes.getTrack, ({ userId, params }) =>
+    getTripTrack(services.database, userId, params.id),
+  );
 }

@@ -33,11 +33,11 @@ function clipChunk(row: ChunkRow, tripRanges: RecordingRange[]): Chunk | null {
   return points.length === 0 ? null : { ...chunk, data: encodeChunk(points) };
 }
 
-export async function getTripChunks(
+export async function getTripTrack(
   database: Database,
   userId: string,
   tripId: string,
-): Promise<Chunk[]> {
+): Promise<{ chunks: Chunk[]; ranges: RecordingRange[] }> {
   const [trip] = await loadTrips(database, [tripId]);
   const access = trip ? await getTrackAccess(database, userId, trip) : 'none';
   if (!trip || access === 'none') throw createNotFoundError('Trip not found');
@@ -50,6 +50,7 @@ export async function getTripChunks(
     .orderBy('recordingId')
     .orderBy('index')
     .execute();
-  if (access === 'wholeRecordings') return rows.map(toChunk);
-  return rows.map((row) => clipChunk(row, trip.ranges)).filter((chunk) => chunk !== null);
+  const { ranges } = trip;
+  if (access === 'wholeRecordings') return { chunks: rows.map(toChunk), ranges };
+  return { chunks: rows.flatMap((row) => clipChunk(row, ranges) ?? []), ranges };
 }

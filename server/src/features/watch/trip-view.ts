@@ -21,7 +21,7 @@ import type { ServerServices } from '../../services';
 import { loadUsers } from '../accounts/users';
 import { loadBoats } from '../boats/queries';
 import { loadTrips } from '../trips/queries';
-import { getTripChunks } from '../trips/trip-chunks';
+import { getTripTrack } from '../trips/trip-chunks';
 import type { Readout } from './page-parts';
 
 /** The only input of a trip's page and image. It holds no coordinate that the share omits. */
@@ -55,7 +55,8 @@ function getTrimSecret(authSecret: string, tripId: string): TrimSecret {
 
 async function loadTripPoints(database: Database, trip: Trip): Promise<TrackPoint[]> {
   const points: TrackPoint[] = [];
-  for (const { recordingId, data } of await getTripChunks(database, trip.userId, trip.id)) {
+  const { chunks } = await getTripTrack(database, trip.userId, trip.id);
+  for (const { recordingId, data } of chunks) {
     const ranges = trip.ranges.filter((range) => range.recordingId === recordingId);
     points.push(
       ...decodeChunk(data).filter(({ t }) => ranges.some(({ from, to }) => from <= t && t <= to)),
