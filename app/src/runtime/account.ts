@@ -25,9 +25,11 @@ import { startRealtime, type Realtime } from '../features/realtime/realtime';
 import { startFloatPlanReminders } from '../features/sharing/float-plan-reminders';
 import { getLinkAudiences } from '../features/sharing/local-links';
 import { createLinkRetry, hasUnconfirmedLink } from '../features/sharing/unconfirmed-links';
-import { activeRecording, type Recording } from '../features/track/active-recording';
+import { isRecordingOrOnStandby } from '../features/standby/active-standby';
+import type { Recording } from '../features/track/active-recording';
 import { createBackgroundWork, waitWithinTaskTimeout } from '../features/track/background-work';
 import { createRecorder, type Recorder } from '../features/track/recorder';
+import { mergeTrips } from '../features/trip-edits/actions';
 import { startWeatherLogger } from '../features/weather/weather-logger';
 import type { Services } from '../services/services';
 import type { Store } from '../store/store';
@@ -77,11 +79,16 @@ export function openAccount(options: AccountOptions): Account {
   const queryClient = new QueryClient();
   const backgroundWork = createBackgroundWork(sync, [startWeatherLogger(context)]);
   const isLocationNeeded = async () =>
-    (await activeRecording.getValue(store)) !== null ||
+    (await isRecordingOrOnStandby(context)) ||
     (await getLinkAudiences(context)).length > 0 ||
     (await hasUnconfirmedLink(context));
   const locationUpdates = createLocationUpdates(services.location, isLocationNeeded);
-  const recorder = createRecorder(context, locationUpdates, backgroundWork, recording);
+  const recorder = createRecorder(
+    { ...context, mergeTrips: (firstId, secondId) => mergeTrips(account, firstId, secondId) },
+    locationUpdates,
+    backgroundWork,
+    recording,
+  );
   const publisher = startCommunityPublisher(context, sync, realtime);
   const retryUnconfirmedLinks = createLinkRetry(context, sync);
   const photoDownloads = createPhotoDownloads(context);
@@ -114,7 +121,7 @@ export function openAccount(options: AccountOptions): Account {
     observeInForeground(services, timer(0, TICK_INTERVAL_MS)).subscribe(() => void handleTick()),
   ];
 
-  return {
+  const account: Account = {
     ...context,
     sync,
     queryClient,
@@ -142,4 +149,5 @@ export function openAccount(options: AccountOptions): Account {
       tokens$.complete();
     },
   };
+  return account;
 }

@@ -80,6 +80,11 @@ export function getProvisionalFixes(state: FilterState): TrackPoint[] {
   return result.accepted;
 }
 
+/** The fixes that are neither accepted nor rejected yet, in time order. */
+export function getBufferedFixes(state: FilterState): TrackPoint[] {
+  return [...state.initialFixes, ...state.unconfirmed, ...state.outlierCandidates];
+}
+
 /** The functions below update the result in place, so `state` must be a copy. */
 function createResult(state: FilterState): FilterResult {
   return { state, accepted: [], rejected: [] };

@@ -4,7 +4,7 @@ import type { FinishEffect, RecorderResult, RecorderSettings, RecorderState } fr
 import { foldSkippedFix, hasIntervalElapsed, MOVING_SAMPLE_INTERVAL_MS } from './sampler';
 
 /** A trip without fixes for this long, as with a dead battery, ends at its last fix. */
-const FIX_TIMEOUT_MS = 3 * HOUR_MS;
+export const FIX_TIMEOUT_MS = 3 * HOUR_MS;
 
 export function hasFixTimeoutElapsed(state: RecorderState, now: number): boolean {
   return now - getLastFixTime(state) >= FIX_TIMEOUT_MS;
@@ -34,7 +34,7 @@ export function finishIfStill(
   return isDue ? finishTrip(result, 'stillness', since) : null;
 }
 
-function getLastFixTime({ skippedFix, figures, startedAt }: RecorderState): number {
+export function getLastFixTime({ skippedFix, figures, startedAt }: RecorderState): number {
   return skippedFix?.t ?? figures?.lastPoint.t ?? startedAt;
 }
 

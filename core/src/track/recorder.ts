@@ -20,7 +20,7 @@ import { getCurrentVelocity } from './speed-window';
 import type { Fix, TrackPoint } from './types';
 
 /** The time that the system gets to deliver buffered fixes after the app resumes. */
-const LATE_BATCH_GRACE_MS = MINUTE_MS;
+export const LATE_BATCH_GRACE_MS = MINUTE_MS;
 
 /** Plain JSON of bounded size. Save it in the same transaction as the kept points. */
 export interface RecorderState extends SamplerState {

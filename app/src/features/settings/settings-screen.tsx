@@ -1,4 +1,5 @@
 import { AUTO_STOP_MINUTES, type UserSettings } from '@boat-logging/core/accounts/user';
+import { STANDBY_HOURS } from '@boat-logging/core/track/standby';
 import { router } from 'expo-router';
 import { useAccount, useUser } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
@@ -59,6 +60,12 @@ export function SettingsScreen() {
             }
           />
         )}
+        <SwitchRow
+          title="Standby"
+          subtitle={`When a trip ends by itself, watches for ${STANDBY_HOURS} h in case the boat moves on`}
+          value={user.standby}
+          onChange={(standby) => saveSettings({ standby })}
+        />
       </Section>
       <Section title="Units">
         <SectionBody>

@@ -1,32 +1,43 @@
 import { CHUNK_MAX_POINTS, decodeChunk, encodeChunk } from '@boat-logging/core/track/chunk-codec';
+import { createOuting, type Outing } from '@boat-logging/core/track/outing';
 import type {
   FinishEffect,
   RecorderResult,
   RecorderState,
 } from '@boat-logging/core/track/recorder';
-import type { TrackPoint } from '@boat-logging/core/track/types';
+import type { Fix, TrackPoint } from '@boat-logging/core/track/types';
+import type { Chunk } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
 import { chunk } from 'es-toolkit/array';
 import type { AccountContext } from '../../runtime/account-context';
+import type { Services } from '../../services/services';
 import { putChunks } from '../../store/chunks';
 import { defineLocalValue } from '../../store/local-value';
 import { createChunkMutation, queueMutations } from '../../store/outbox';
 import type { Store } from '../../store/store';
 import type { Transaction } from '../../store/transaction';
 
-/** The trip in progress. After a failed write, it is ahead of the database. */
+/** The trip or leg in progress. After a failed write, it is ahead of the database. */
 export interface Recording {
   recordingId: string;
   tripId: string;
   boatId: string;
   timezone: string;
   state: RecorderState;
-  /** A sealed chunk is immutable and has been queued for upload. */
+  /** A sealed chunk is immutable, and queued for upload unless `isUnansweredLeg`. */
   sealedChunkCount: number;
   unsealedPoints: TrackPoint[];
   /** The time of the next weather observation. */
   weatherDueAt: number;
   finish: FinishEffect | null;
+  /** Fixes that a standby has left to this recording, or that follow its `finish`. */
+  backlog: Fix[];
+  /** As it was when this recording began. */
+  outing: Outing;
+  /** True for a leg that standby began, until the skipper answers. Nothing of it may be sent. */
+  isUnansweredLeg: boolean;
+  /** The trip that this leg is merged into when it finishes. */
+  mergeTargetId: string | null;
 }
 
 interface StoredRecording extends Omit<Recording, 'unsealedPoints' | 'finish'> {
@@ -38,6 +49,28 @@ export const activeRecording = defineLocalValue<StoredRecording | null>('activeR
 
 /** Outlives the recording, for a note that is saved just after its trip has finished. */
 export const lastStartedTripId = defineLocalValue<string | null>('lastStartedTripId', null);
+
+export function createRecording(
+  { clock, generateUuid }: Services,
+  boatId: string,
+  state: RecorderState,
+): Recording {
+  return {
+    recordingId: generateUuid(),
+    tripId: generateUuid(),
+    boatId,
+    timezone: clock.getTimeZone(),
+    state,
+    sealedChunkCount: 0,
+    unsealedPoints: [],
+    weatherDueAt: state.startedAt,
+    finish: null,
+    backlog: [],
+    outing: createOuting(state.startedAt),
+    isUnansweredLeg: false,
+    mergeTargetId: null,
+  };
+}
 
 /** Reads one row, however long the trip: Android can relaunch the app for every batch of fixes. */
 export async function loadRecording(store: Store): Promise<Recording | null> {
@@ -87,9 +120,18 @@ export async function saveRecording(
   return saved;
 }
 
-/** Stores and queues every full chunk, and also the partial one of a finished recording. */
-async function sealChunks(
+export function queueChunks(
   { userId, services }: AccountContext,
+  transaction: Transaction,
+  chunks: Chunk[],
+): Promise<void> {
+  const mutations = chunks.map((sealedChunk) => createChunkMutation(userId, sealedChunk));
+  return queueMutations(transaction, services, mutations);
+}
+
+/** Seals every full chunk, and also the partial one of a finished recording. */
+async function sealChunks(
+  context: AccountContext,
   transaction: Transaction,
   recording: Recording,
 ): Promise<Recording> {
@@ -102,8 +144,7 @@ async function sealChunks(
       data: encodeChunk(points),
     }));
   putChunks(transaction, chunks);
-  const mutations = chunks.map((sealedChunk) => createChunkMutation(userId, sealedChunk));
-  await queueMutations(transaction, services, mutations);
+  if (!recording.isUnansweredLeg) await queueChunks(context, transaction, chunks);
   return {
     ...recording,
     sealedChunkCount: sealedChunkCount + chunks.length,

@@ -9,7 +9,7 @@ import { map, mergeScan, shareReplay, type Observable } from 'rxjs';
 import type { Store } from '../../store/store';
 import { getChunkPoints, type Recording } from './active-recording';
 
-export interface ActiveTrip {
+export interface ActiveTrip extends Pick<Recording, 'isUnansweredLeg' | 'mergeTargetId'> {
   tripId: string;
   boatId: string;
   startedAt: number;
@@ -60,7 +60,16 @@ async function extendTrack(
 }
 
 function toActiveTrip({ recording, track, hasSaveError }: ProgressWithTrack): ActiveTrip {
-  const { tripId, boatId, state } = recording;
+  const { tripId, boatId, state, isUnansweredLeg, mergeTargetId } = recording;
   const { segments } = track;
-  return { tripId, boatId, startedAt: state.startedAt, state, segments, hasSaveError };
+  return {
+    tripId,
+    boatId,
+    startedAt: state.startedAt,
+    state,
+    segments,
+    hasSaveError,
+    isUnansweredLeg,
+    mergeTargetId,
+  };
 }

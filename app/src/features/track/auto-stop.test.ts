@@ -33,8 +33,11 @@ describe('Auto-Stop', () => {
     expect(trip).toMatchObject({ endReason: 'autostop', syncState: 'synced' });
   });
 
-  test('it turns location updates off', async () => {
-    const { phone } = await recordAutoStoppedTrip();
+  test('with Standby off, it turns location updates off', async () => {
+    const { phone, startedAt } = await startTrip();
+    await updateSettings(phone.account, { standby: false });
+
+    await phone.deliverFixes(createFixes(startedAt, { stillMinutes: 16 }));
 
     expect(phone.device.isUpdatingLocation).toBe(false);
   });
@@ -56,9 +59,9 @@ describe('Auto-Stop', () => {
     await relaunched.waitUntilLoaded();
     const { recorder } = relaunched.account;
 
-    expect(await firstValueFrom(recorder.autoStoppedTripId$)).toBe(trip.id);
+    expect(await firstValueFrom(recorder.autoStopNotice$)).toMatchObject({ tripId: trip.id });
     await recorder.dismissAutoStop();
-    expect(await firstValueFrom(recorder.autoStoppedTripId$)).toBeNull();
+    expect(await firstValueFrom(recorder.autoStopNotice$)).toBeNull();
   });
 
   test('a shorter wait chosen under way applies to the running trip', async () => {

@@ -12,6 +12,7 @@ export type RecordingListener = (recording: Recording) => Promise<void>;
 
 /** What follows a save. The background task waits for it; the next save and Stop do not. */
 export interface BackgroundWork {
+  /** Does nothing for an unanswered leg, because the work uses the network. */
   startWork: (saved: Recording, options: { shouldSync: boolean }) => void;
   /** Resolves when all work started so far has ended or timed out. Never rejects. */
   waitUntilIdle: () => Promise<void>;
@@ -34,6 +35,7 @@ export function createBackgroundWork(sync: Sync, listeners: RecordingListener[])
 
   return {
     startWork(saved, { shouldSync }) {
+      if (saved.isUnansweredLeg) return;
       const work = waitWithinTaskTimeout(runWork(saved, shouldSync));
       idle = Promise.all([idle, work]).then(() => undefined);
     },

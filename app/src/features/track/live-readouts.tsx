@@ -4,6 +4,7 @@ import { formatElapsed } from '@boat-logging/core/format/time';
 import { formatDistance, formatSpeed } from '@boat-logging/core/format/units';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import { getRecorderReadout, type RecorderReadout } from '@boat-logging/core/track/recorder';
+import type { Trip } from '@boat-logging/core/trips/trip';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useUser } from '../../hooks/use-account';
 import { useNow } from '../../hooks/use-now';
@@ -33,13 +34,21 @@ function describeStatus(
   };
 }
 
-export function LiveReadouts({ trip }: { trip: ActiveTrip }) {
+interface LiveReadoutsProps {
+  trip: ActiveTrip;
+  /** The earlier trip that `trip` has been added to. */
+  mergeTarget?: Trip | null;
+}
+
+export function LiveReadouts({ trip, mergeTarget }: LiveReadoutsProps) {
   const user = useUser();
   const now = useNow(SECOND_MS);
   const size =
     useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_FIGURES ? 'figure' : 'figureLarge';
   const readout = getRecorderReadout(trip.state, now);
-  const { sogKn, cogDeg, distanceNm, lastFix } = readout;
+  const { sogKn, cogDeg, lastFix } = readout;
+  const distanceNm = readout.distanceNm + (mergeTarget?.distanceNm ?? 0);
+  const { startedAt } = mergeTarget ?? trip;
   const speed = sogKn === null ? { value: NO_VALUE } : formatSpeed(sogKn, user.units);
   return (
     <>
@@ -57,7 +66,7 @@ export function LiveReadouts({ trip }: { trip: ActiveTrip }) {
       </ReadoutRow>
       <ReadoutRow>
         <Readout label="Course" value={cogDeg === null ? NO_VALUE : formatBearing(cogDeg)} />
-        <Readout label="Elapsed" value={formatElapsed(now - trip.startedAt)} />
+        <Readout label="Elapsed" value={formatElapsed(now - startedAt)} />
       </ReadoutRow>
     </>
   );

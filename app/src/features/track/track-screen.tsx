@@ -12,6 +12,8 @@ import { LocationBanner } from '../location/location-banner';
 import { useLocationAccess } from '../location/use-location-access';
 import { PublishingStatus } from '../sharing/publishing-status';
 import { TrackMeButton } from '../sharing/track-me-button';
+import { LegQuestion } from '../standby/leg-question';
+import { StandbyBanner } from '../standby/standby-banner';
 import { AutoStopBanner } from './auto-stop-banner';
 import { BoatPicker } from './boat-picker';
 import { BoatTitle } from './boat-title';
@@ -46,7 +48,9 @@ export function TrackScreen() {
       )}
       <OpenFloatPlans />
       <LocationBanner {...locationAccess} />
+      <LegQuestion />
       {!trip && <AutoStopBanner />}
+      <StandbyBanner />
     </>
   );
   const view = trip
@@ -63,6 +67,8 @@ export function TrackScreen() {
       <ScrollScreen title="Track">
         <PublishingStatus />
         <OpenFloatPlans />
+        <LegQuestion />
+        <StandbyBanner />
         <NoBoatsState />
       </ScrollScreen>
     );

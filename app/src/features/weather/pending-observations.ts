@@ -31,6 +31,7 @@ export async function scheduleObservations(
   transaction: Transaction,
   recording: Recording,
 ): Promise<Recording> {
+  if (recording.isUnansweredLeg) return recording;
   const { tripId, state, finish, weatherDueAt } = recording;
   const now = services.clock.now();
   // Until the filter has confirmed the first fix, there is no position to take a reading for.
@@ -45,6 +46,20 @@ export async function scheduleObservations(
     ...observations.map((observation) => ({ ...observation, id: services.generateUuid(), tripId })),
   ]);
   return { ...recording, weatherDueAt: weatherDueAt + observations.length * WEATHER_INTERVAL_MS };
+}
+
+export async function moveObservations(
+  transaction: Transaction,
+  fromTripId: string,
+  toTripId: string,
+) {
+  const observations = await pendingObservations.getValue(transaction);
+  pendingObservations.setValue(
+    transaction,
+    observations.map((observation) =>
+      observation.tripId === fromTripId ? { ...observation, tripId: toTripId } : observation,
+    ),
+  );
 }
 
 /** Turns a pending observation into a log entry. Does nothing if that has been done. */

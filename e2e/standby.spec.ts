@@ -1,0 +1,34 @@
+import { expect, test } from './support/fixtures';
+import { captureScreen } from './support/screenshots';
+
+const UPLOAD_URL_PATTERN = /\/(sync\/push|positions|weather)\b/;
+
+test('a leg after lunch stays on the phone until one tap adds it', async ({ page, phone }) => {
+  await phone.setUpAccount();
+  await phone.startTrip();
+  await phone.controls.sailLeg({ distanceNm: 1, speedKn: 6 });
+  await phone.controls.sailLeg({ minutes: 60, speedKn: 0 });
+  await expect(phone.getText('Auto-Stop finished your trip')).toBeVisible();
+  await expect(phone.getText(/^On standby until/)).toBeVisible();
+  await captureScreen(phone, 'standby');
+
+  const uploadUrls: string[] = [];
+  page.on('request', (request) => {
+    if (UPLOAD_URL_PATTERN.test(request.url())) uploadUrls.push(request.url());
+  });
+  await phone.controls.sailLeg({ distanceNm: 1, speedKn: 6 });
+  await expect(phone.getText('Your boat moved on')).toBeVisible();
+  await captureScreen(phone, 'standby-running-leg');
+  await phone.getButton('Stop').click();
+  await phone.getButton('Finish leg').click();
+  await expect(phone.getText(/^1\.0 nm at/)).toBeVisible();
+  await captureScreen(phone, 'standby-finished-leg');
+  expect(uploadUrls).toEqual([]);
+
+  await phone.getButton('Add to trip').click();
+
+  await expect(phone.getReadout('Distance')).toHaveAccessibleName('Distance: 2.0 nm');
+  await expect(phone.getReadout('Average speed')).toHaveAccessibleName('Average speed: 6.0 kn');
+  await expect.poll(() => uploadUrls).not.toEqual([]);
+  await captureScreen(phone, 'standby-added');
+});
