@@ -47,6 +47,13 @@ export const chatRoutes = {
     summary: `Count the unread messages of all threads, up to ${MAX_UNREAD_COUNT}`,
     response: StrictObject({ unreadCount: Type.Integer() }),
   },
+  getThreadSender: {
+    method: 'GET',
+    url: '/threads/:id/sender',
+    summary: 'Get who has written to the user in a direct thread, even a closed one',
+    params: IdParams,
+    response: StrictObject({ senderId: Nullable(Uuid) }),
+  },
   openDirectThread: {
     method: 'PUT',
     url: '/users/:id/thread',

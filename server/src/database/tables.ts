@@ -173,7 +173,11 @@ export interface Tables extends ChatTables, FeedTables, GroupTables, ModerationT
   pushOutcomes: PushOutcomeRow;
   boats: BoatTable;
   boatMembers: MemberRow;
-  invitations: Invitation & { inviterId: string };
+  invitations: Invitation & {
+    inviterId: string;
+    /** The account that declined without having confirmed the address. */
+    hiddenForId: string | null;
+  };
   costs: CostTable;
   recordings: RecordingRow;
   chunks: ChunkRow;

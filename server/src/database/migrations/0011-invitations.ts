@@ -8,6 +8,7 @@ export const invitationsMigration: Migration = {
         boat_id uuid not null references boats on delete cascade,
         inviter_id uuid not null references users,
         email text not null,
+        hidden_for_id uuid references users on delete set null,
         created_at bigint not null,
         unique (boat_id, email)
       );

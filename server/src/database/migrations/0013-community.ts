@@ -30,6 +30,7 @@ export const communityMigration: Migration = {
         user_id uuid not null references users on delete cascade,
         boat_id uuid references boats on delete set null,
         is_position_shared boolean not null,
+        shared_since bigint not null,
         joined_at bigint not null,
         primary key (group_id, user_id)
       );

@@ -11,6 +11,8 @@ export const pushMigration: Migration = {
       create table queued_pushes (
         id uuid primary key default gen_random_uuid(),
         token text not null references push_tokens on delete cascade,
+        sender_id uuid,
+        content_id uuid,
         title text not null,
         body text not null,
         path text not null,
@@ -22,6 +24,7 @@ export const pushMigration: Migration = {
       );
       create index on queued_pushes (is_urgent desc, due_at);
       create index on queued_pushes (token);
+      create index on queued_pushes (content_id);
 
       create table push_tickets (
         id text primary key,

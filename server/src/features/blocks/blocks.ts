@@ -1,5 +1,6 @@
 import type { Database } from '../../database/connect';
 import { createForbiddenError, createNotFoundError } from '../../http/request-error';
+import { cancelSenderPushes } from '../push/cancel-pushes';
 import { publishEvent } from '../realtime/publish-event';
 
 export async function getBlockedIds(database: Database, blockerId: string): Promise<string[]> {
@@ -34,6 +35,8 @@ export async function blockUser(
       .values({ blockerId, blockedId })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    await cancelSenderPushes(transaction, blockedId, blockerId);
+    await cancelSenderPushes(transaction, blockerId, blockedId);
     await publishBlockChange(transaction, [blockerId, blockedId]);
   });
 }

@@ -6,6 +6,7 @@ import type { Database } from '../../database/connect';
 import type { RouteRequest } from '../../http/register-route';
 import { createForbiddenError, RequestError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
+import { cancelContentPushes } from '../push/cancel-pushes';
 import { publishEvent } from '../realtime/publish-event';
 import { parseMessageBody } from './message-body';
 import { requireMessage } from './queries';
@@ -27,6 +28,7 @@ function updateMessage(
       .where('id', '=', id)
       .where('isDeleted', '=', false)
       .execute();
+    if (fields.isDeleted) await cancelContentPushes(transaction, id);
     const entries = await transaction
       .selectFrom('inboxEntries')
       .select('userId')

@@ -17,6 +17,8 @@ export async function pushMessage(
     .executeTakeFirst();
   await enqueuePush(services, {
     userIds,
+    senderId: sender.id,
+    contentId: message.id,
     title: group ? `${getProfileName(sender)} in ${group.name}` : formatNameAndBoat(sender),
     body: formatMessagePreview(message),
     path: `/chat/${threadId}`,

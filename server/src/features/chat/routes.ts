@@ -5,7 +5,7 @@ import { deleteMessage, editMessage } from './change-message';
 import { getInboxPage, getUnreadCount, markRead } from './inbox';
 import { getMessagePage } from './message-pages';
 import { sendMessage } from './send-message';
-import { getThreadDetails, openDirectThread } from './threads';
+import { findThreadSenderId, getThreadDetails, openDirectThread } from './threads';
 
 export function registerChatRoutes(registerRoute: RegisterRoute, services: ServerServices): void {
   const { database } = services;
@@ -19,6 +19,9 @@ export function registerChatRoutes(registerRoute: RegisterRoute, services: Serve
   });
   registerRoute(chatRoutes.openDirectThread, async ({ userId, params }) => ({
     threadId: await openDirectThread(database, userId, params.id),
+  }));
+  registerRoute(chatRoutes.getThreadSender, async ({ userId, params }) => ({
+    senderId: await findThreadSenderId(database, userId, params.id),
   }));
   registerRoute(chatRoutes.getThread, ({ userId, params }) =>
     getThreadDetails(database, userId, params.id),

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { countStatuses, runConcurrently } from '../../../test/api-client';
 import { setUpDirectChat, setUpGroupChat, signUpChatUser } from '../../../test/chat-client';
 import { useTestServer } from '../../../test/use-test-server';
+import { suspendUser } from '../moderation/operator-actions';
 
 const POSITION = { lat: 50.7, lon: -1.3, sogKn: null, cogDeg: null, updatedAt: 1_800_000_000_000 };
 
@@ -122,4 +123,23 @@ test('a user over the limit for texts can still request assistance', async () =>
   const responses = await runConcurrently(121, () => ada.sendMessage(threadId, 'Ahoy'));
   expect(countStatuses(responses)).toEqual({ 200: 120, 429: 1 });
   expect((await ada.sendMessage(threadId, 'Help', { kind: 'assist' })).status).toBe(200);
+});
+
+test.each([
+  [200, {}],
+  [400, { body: 'Aground' }],
+  [400, { position: { ...POSITION, lat: 50.8 } }],
+])('a repeated id answers %i with the changes %j', async (expectedStatus, changes) => {
+  const { ada, threadId } = await setUpDirectChat(server);
+  const assist = { id: randomUUID(), kind: 'assist', position: POSITION };
+  await ada.sendMessage(threadId, 'Engine out', assist);
+  const { status } = await ada.sendMessage(threadId, 'Engine out', { ...assist, ...changes });
+  expect(status).toBe(expectedStatus);
+});
+
+test.each(['text', 'assist'])('a suspended user cannot be sent the kind %s', async (kind) => {
+  const { ada, ben, threadId } = await setUpDirectChat(server);
+  await ada.sendMessage(threadId, 'Ahoy');
+  await suspendUser(server.services, ben.userId);
+  expect((await ada.sendMessage(threadId, 'Help', { kind })).status).toBe(403);
 });

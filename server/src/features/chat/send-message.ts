@@ -1,12 +1,17 @@
+import { isEqual } from 'es-toolkit/predicate';
 import type { Message } from '@boat-logging/core/chat/message';
 import type { chatRoutes } from '@boat-logging/core/chat/routes';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
-import { canStartThread, requireThreadAccess } from '../../access/chat-access';
-import { matchBlockBetween } from '../../access/community-access';
+import {
+  canStartThread,
+  requireActiveRecipient,
+  requireThreadAccess,
+} from '../../access/chat-access';
 import type { DatabaseTransaction } from '../../database/connect';
 import type { RouteRequest } from '../../http/register-route';
-import { createForbiddenError } from '../../http/request-error';
+import { createFieldError, createForbiddenError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
+import { selectGroupRecipients } from '../groups/queries';
 import { countAttempt, type RateLimit } from '../rate-limits/rate-limits';
 import { publishEvent } from '../realtime/publish-event';
 import { parseMessageBody } from './message-body';
@@ -17,6 +22,8 @@ import { incrementThreadVersion } from './threads';
 
 /** Each kind is counted apart, so that chatting never uses up the requests for assistance. */
 const MAX_MESSAGES_PER_MINUTE = { text: 120, invite: 60, assist: 30 };
+
+type NewMessageRow = Omit<MessageRow, 'sequence' | 'version' | 'editedAt' | 'isDeleted'>;
 
 function getSendLimit(userId: string, kind: Message['kind']): RateLimit {
   const maxAttempts = MAX_MESSAGES_PER_MINUTE[kind];
@@ -30,22 +37,28 @@ async function getRecipientIds(
 ) {
   const peerId = getPeerId(thread, senderId);
   if (peerId) return [peerId];
-  const members = await transaction
-    .selectFrom('groupMembers')
-    .select('userId')
-    .where('groupId', '=', thread.id)
-    .where('userId', '!=', senderId)
-    .where((eb) => eb.not(matchBlockBetween(senderId, eb.ref('userId'))))
+  const members = await selectGroupRecipients(transaction, thread.id, senderId)
     // Their inbox entries reference these rows, so nobody may leave before the commit.
     .forKeyShare()
     .execute();
   return members.map((member) => member.userId);
 }
 
+/** A repeated id must not report success for content that was never stored. */
+async function validateResend(transaction: DatabaseTransaction, message: NewMessageRow) {
+  const stored = await requireMessage(transaction, message.id);
+  const isIdTaken = stored.sender.id !== message.senderId || stored.threadId !== message.threadId;
+  if (isIdTaken) throw createForbiddenError();
+  if (stored.isDeleted || stored.editedAt !== null) return;
+  if (stored.body !== message.body || !isEqual(stored.position, message.position)) {
+    throw createFieldError('id', 'This message was already sent with another text or position');
+  }
+}
+
 /** Returns the ids of the users to notify: none if the message was already stored. */
 async function storeMessage(
   transaction: DatabaseTransaction,
-  message: Omit<MessageRow, 'sequence' | 'version' | 'editedAt' | 'isDeleted'>,
+  message: NewMessageRow,
 ): Promise<string[]> {
   const { id: messageId, threadId, senderId } = message;
   const thread = await incrementThreadVersion(transaction, threadId);
@@ -56,6 +69,7 @@ async function storeMessage(
   if (version === 1 && peerId && !(await canStartThread(transaction, senderId, peerId))) {
     throw createForbiddenError();
   }
+  if (peerId) await requireActiveRecipient(transaction, peerId);
 
   const insertedRow = await transaction
     .insertInto('messages')
@@ -63,7 +77,10 @@ async function storeMessage(
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!insertedRow) return [];
+  if (!insertedRow) {
+    await validateResend(transaction, message);
+    return [];
+  }
 
   const recipientIds = await getRecipientIds(transaction, thread, senderId);
   const userIds = [senderId, ...recipientIds];
@@ -103,10 +120,7 @@ export async function sendMessage(
 
   const { message, recipientIds } = await database.transaction().execute(async (transaction) => {
     const recipientIds = await storeMessage(transaction, row);
-    const message = await requireMessage(transaction, id);
-    const isIdTaken = message.sender.id !== userId || message.threadId !== params.id;
-    if (isIdTaken) throw createForbiddenError();
-    return { message, recipientIds };
+    return { message: await requireMessage(transaction, id), recipientIds };
   });
   if (recipientIds.length > 0) await pushMessage(services, message, recipientIds);
   return message;

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { ThreadDetails } from '@boat-logging/core/chat/routes';
 import { getProfileName } from '@boat-logging/core/profiles/profile';
-import { canStartThread, requireThreadAccess } from '../../access/chat-access';
+import {
+  canStartThread,
+  requireThreadAccess,
+  selectReportableMessages,
+} from '../../access/chat-access';
 import { hasBlockedUser } from '../../access/profile-access';
 import type { Database, DatabaseTransaction } from '../../database/connect';
 import { createForbiddenError } from '../../http/request-error';
@@ -56,6 +60,22 @@ export async function getThreadDetails(
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   return { id, title: name, peer: null, isPeerBlocked: false };
+}
+
+/** Null unless the thread is direct, and its other user has written to `userId`. */
+export async function findThreadSenderId(
+  database: Database,
+  userId: string,
+  threadId: string,
+): Promise<string | null> {
+  const thread = await findThread(database, threadId);
+  const senderId = thread && getPeerId(thread, userId);
+  if (!senderId) return null;
+  const message = await selectReportableMessages(database, userId)
+    .where((eb) => eb.and({ threadId, senderId }))
+    .limit(1)
+    .executeTakeFirst();
+  return message?.senderId ?? null;
 }
 
 /**

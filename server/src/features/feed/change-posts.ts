@@ -28,7 +28,7 @@ async function validateContent(database: Database, authorId: string, content: Po
   }
 }
 
-async function hasContent(database: Database, post: PostRow, content: PostContent) {
+async function isContentEqual(database: Database, post: PostRow, content: PostContent) {
   const photoIds = (await loadPostPhotos(database, [post.id])).map((photo) => photo.photoId);
   const newPhotoIds = content.photos.map((photo) => photo.id);
   return (
@@ -57,7 +57,7 @@ async function upsertPost(
   const post = await lockPost(transaction, id);
   if (post?.authorId !== authorId) throw createForbiddenError();
   if (post.isDeleted) throw createPostNotFoundError();
-  if (await hasContent(transaction, post, content)) return false;
+  if (await isContentEqual(transaction, post, content)) return false;
   await transaction
     .updateTable('posts')
     .set({ body, groupId, editedAt: now })

@@ -1,6 +1,7 @@
 import type { PhotoReference } from '@boat-logging/core/photos/photo';
 import type { DatabaseTransaction } from '../../database/connect';
 import { releasePhoto, retainPhoto } from '../photos/photo-rows';
+import { cancelContentPushes } from '../push/cancel-pushes';
 import type { PostRow } from './tables';
 
 export function lockPost(
@@ -39,6 +40,7 @@ export async function replacePostPhotos(
 /** The caller holds the post's lock. */
 export async function erasePost(transaction: DatabaseTransaction, post: PostRow): Promise<void> {
   await replacePostPhotos(transaction, post, []);
+  await cancelContentPushes(transaction, post.id);
   await transaction
     .updateTable('posts')
     .set({ body: '', groupId: null, isDeleted: true })

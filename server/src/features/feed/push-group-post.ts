@@ -1,7 +1,7 @@
 import { formatCount } from '@boat-logging/core/format/count';
 import { getProfileName } from '@boat-logging/core/profiles/profile';
-import { matchBlockBetween } from '../../access/community-access';
 import type { ServerServices } from '../../services';
+import { selectGroupRecipients } from '../groups/queries';
 import { enqueuePush } from '../push/enqueue-push';
 import { getPost } from './queries';
 
@@ -13,15 +13,11 @@ export async function pushGroupPost(
 ): Promise<void> {
   const { author, group, body, photos } = await getPost(services.database, authorId, postId);
   if (!group) return;
-  const members = await services.database
-    .selectFrom('groupMembers')
-    .select('userId')
-    .where('groupId', '=', group.id)
-    .where('userId', '!=', authorId)
-    .where((eb) => eb.not(matchBlockBetween(authorId, eb.ref('groupMembers.userId'))))
-    .execute();
+  const members = await selectGroupRecipients(services.database, group.id, authorId).execute();
   await enqueuePush(services, {
     userIds: members.map((member) => member.userId),
+    senderId: authorId,
+    contentId: postId,
     title: `${getProfileName(author)} posted in ${group.name}`,
     body: body || formatCount(photos.length, 'photo'),
     path: `/posts/${postId}`,

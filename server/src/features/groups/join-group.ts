@@ -12,7 +12,7 @@ import { getCodeGuessLimits, lockGroupByCode } from './invite-codes';
 import { saveMembership } from './memberships';
 import { getGroup, getGroupMemberIds, getGroupVessels } from './queries';
 
-const MAX_MEMBER_COUNT = 200;
+const MAX_GROUP_MEMBER_COUNT = 200;
 
 type JoinRequest = RouteRequest<typeof groupRoutes.joinGroup>;
 
@@ -22,8 +22,11 @@ function addMemberByCode({ database, clock }: ServerServices, { userId, body }: 
     const { id: groupId } = await lockGroupByCode(transaction, code);
     const memberIds = await getGroupMemberIds(transaction, groupId);
     const isNewMember = !memberIds.includes(userId);
-    if (isNewMember && memberIds.length >= MAX_MEMBER_COUNT) {
-      throw createFieldError('code', `This group is full: it has ${MAX_MEMBER_COUNT} members`);
+    if (isNewMember && memberIds.length >= MAX_GROUP_MEMBER_COUNT) {
+      throw createFieldError(
+        'code',
+        `This group is full: it has ${MAX_GROUP_MEMBER_COUNT} members`,
+      );
     }
     const joinedAt = Math.floor(clock.now());
     await saveMembership(transaction, { groupId, userId, joinedAt, ...membership });
@@ -38,6 +41,7 @@ async function announceMember(services: ServerServices, group: Group, userId: st
   if (!newMember) return;
   await enqueuePush(services, {
     userIds: others.map(({ id }) => id),
+    senderId: userId,
     title: group.name,
     body: `${getProfileName(newMember)} joined the group`,
     path: `/groups/${group.id}`,

@@ -50,6 +50,23 @@ describe("a group's vessels", () => {
     expect(await findVessel(owner, guest)).toMatchObject({ position: null });
   });
 
+  test('turning sharing back on does not reveal a fix from while it was off', async () => {
+    const { owner, group, findVessel } = await setUpFlotilla();
+    const guest = await signUpBoater(server, { visibility: 'public' });
+    await guest.joinGroup(group.inviteCode, { isPositionShared: false });
+    await guest.publishPosition();
+    clock.advance(HOUR_MS);
+    await guest.updateMembership(group, { isPositionShared: true });
+    expect(await findVessel(owner, guest)).toMatchObject({ position: null });
+  });
+
+  test('saving an unchanged membership keeps its position', async () => {
+    const { owner, ben, group, findVessel } = await setUpFlotilla();
+    clock.advance(HOUR_MS);
+    await ben.updateMembership(group, { isPositionShared: true });
+    expect(await findVessel(owner, ben)).toMatchObject({ position: POSITION });
+  });
+
   test('a block hides two members from each other', async () => {
     const { ben, cy, findVessel } = await setUpFlotilla();
     await ben.blockUser(cy);
@@ -57,10 +74,16 @@ describe("a group's vessels", () => {
     expect(await findVessel(cy, ben)).toBeUndefined();
   });
 
-  test('a member who blocks the owner stays removable but shows no position', async () => {
+  test('a member who blocks the owner is listed for them with only an id', async () => {
     const { owner, ben, findVessel } = await setUpFlotilla();
     await ben.blockUser(owner);
-    expect(await findVessel(owner, ben)).toMatchObject({ position: null });
+    expect(await findVessel(owner, ben)).toEqual({
+      id: ben.userId,
+      displayName: '',
+      boat: null,
+      position: null,
+      isAnonymous: true,
+    });
   });
 
   test('a suspended member is not listed', async () => {

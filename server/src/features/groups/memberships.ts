@@ -1,28 +1,41 @@
-import type { Group } from '@boat-logging/core/groups/group';
+import { sql } from 'kysely';
+import type { Group, Membership } from '@boat-logging/core/groups/group';
 import type { groupRoutes } from '@boat-logging/core/groups/routes';
 import { requireGroupOwner, requireOwnBoat } from '../../access/group-access';
 import type { Database, DatabaseTransaction } from '../../database/connect';
 import type { RouteRequest } from '../../http/register-route';
+import type { ServerServices } from '../../services';
 import { changeGroup, publishGroupChange } from './group-changes';
 import { replaceInviteCode } from './invite-codes';
 import { getGroupMemberIds } from './queries';
 import type { GroupMemberRow } from './tables';
 
+function getMembershipUpdate({ boatId, isPositionShared }: Membership, now: number) {
+  const sharedSince = sql<number>`case
+    when group_members.boat_id = ${boatId} and group_members.is_position_shared = ${isPositionShared}
+    then group_members.shared_since else ${now}
+  end`;
+  return { boatId, isPositionShared, sharedSince };
+}
+
 /** An existing member keeps their `joinedAt`. */
-export async function saveMembership(transaction: DatabaseTransaction, member: GroupMemberRow) {
-  const { groupId, userId, boatId, isPositionShared } = member;
+export async function saveMembership(
+  transaction: DatabaseTransaction,
+  member: Omit<GroupMemberRow, 'sharedSince'>,
+) {
+  const { groupId, userId, joinedAt } = member;
   await transaction
     .insertInto('groupMembers')
-    .values(member)
+    .values({ ...member, sharedSince: joinedAt })
     .onConflict((conflict) =>
-      conflict.columns(['groupId', 'userId']).doUpdateSet({ boatId, isPositionShared }),
+      conflict.columns(['groupId', 'userId']).doUpdateSet(getMembershipUpdate(member, joinedAt)),
     )
     .execute();
   await publishGroupChange(transaction, groupId, userId);
 }
 
 export function updateMembership(
-  database: Database,
+  { database, clock }: ServerServices,
   request: RouteRequest<typeof groupRoutes.updateMembership>,
 ): Promise<Group> {
   const { userId, body } = request;
@@ -31,7 +44,7 @@ export function updateMembership(
     const updatedGroup = { ...group, ...body };
     await transaction
       .updateTable('groupMembers')
-      .set({ boatId: updatedGroup.boatId, isPositionShared: updatedGroup.isPositionShared })
+      .set(getMembershipUpdate(updatedGroup, Math.floor(clock.now())))
       .where('groupId', '=', group.id)
       .where('userId', '=', userId)
       .execute();

@@ -1,11 +1,14 @@
 import { sql } from 'kysely';
 import type { Group } from '@boat-logging/core/groups/group';
-import { NEARBY_MAX_AGE_MS } from '@boat-logging/core/nearby/nearby';
 import type { Vessel } from '@boat-logging/core/positions/vessel';
+import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { matchBlockBetween } from '../../access/community-access';
 import type { Database } from '../../database/connect';
 import { createNotFoundError } from '../../http/request-error';
 import { boatColumn, positionColumn } from '../nearby/vessel-columns';
+
+/** The fix that a phone publishes when sharing starts can be dated slightly before that. */
+const FIX_TIME_TOLERANCE_MS = MINUTE_MS;
 
 /** `boatMembers` is absent if the member chose no boat, or no longer belongs to it. */
 function selectMemberships(database: Database) {
@@ -41,9 +44,9 @@ export function getGroup(database: Database, userId: string, groupId: string): P
 
 /**
  * Empty unless `viewerId` is a member. Blocked and suspended members are listed only for the owner,
- * who must be able to remove them, and never with a position.
+ * who must be able to remove them, and never with a position. One who blocks the owner is anonymous.
  */
-export function getGroupVessels(
+export async function getGroupVessels(
   database: Database,
   viewerId: string,
   groupId: string,
@@ -51,14 +54,17 @@ export function getGroupVessels(
   const isVisible = sql<boolean>`(
     users.suspended_at is null and not ${matchBlockBetween(viewerId, sql.ref('users.id'))}
   )`;
-  // A fix that was already stale on joining was published for another audience.
-  const earliestFixAt = sql<number>`group_members.joined_at - ${NEARBY_MAX_AGE_MS}`;
+  const isAnonymous = sql<boolean>`exists (
+    select from blocks where blocker_id = users.id and blocked_id = ${viewerId}
+  )`;
+  // An earlier fix was published for another audience.
+  const earliestFixAt = sql<number>`group_members.shared_since - ${FIX_TIME_TOLERANCE_MS}`;
   const viewerGroupIds = database
     .selectFrom('groupMembers')
     .select('groupId')
     .where('userId', '=', viewerId);
 
-  return selectMemberships(database)
+  const rows = await selectMemberships(database)
     .innerJoin('users', 'users.id', 'groupMembers.userId')
     .leftJoin('boats', 'boats.id', 'boatMembers.boatId')
     .leftJoin('positions', (join) =>
@@ -69,12 +75,33 @@ export function getGroupVessels(
         .on('groupMembers.isPositionShared', '=', true)
         .on(isVisible),
     )
-    .select(['users.id', 'users.displayName', boatColumn, positionColumn])
+    .select([
+      'users.id',
+      'users.displayName',
+      boatColumn,
+      positionColumn,
+      isAnonymous.as('isAnonymous'),
+    ])
     .where('groups.id', '=', groupId)
     .where('groups.id', 'in', viewerGroupIds)
     .where((eb) => eb.or([isVisible, eb('groups.ownerId', '=', viewerId)]))
     .orderBy('groupMembers.joinedAt')
     .execute();
+  return rows.map(({ isAnonymous, ...vessel }) =>
+    isAnonymous
+      ? { id: vessel.id, displayName: '', boat: null, position: null, isAnonymous }
+      : vessel,
+  );
+}
+
+/** The members who receive what `senderId` writes to the group. */
+export function selectGroupRecipients(database: Database, groupId: string, senderId: string) {
+  return database
+    .selectFrom('groupMembers')
+    .select('userId')
+    .where('groupId', '=', groupId)
+    .where('userId', '!=', senderId)
+    .where((eb) => eb.not(matchBlockBetween(senderId, eb.ref('userId'))));
 }
 
 /** In the order of joining. */

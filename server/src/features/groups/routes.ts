@@ -20,7 +20,7 @@ export function registerGroupRoutes(registerRoute: RegisterRoute, services: Serv
   }));
   registerRoute(groupRoutes.createGroup, (request) => createGroup(services, request));
   registerRoute(groupRoutes.joinGroup, (request) => joinGroup(services, request));
-  registerRoute(groupRoutes.updateMembership, (request) => updateMembership(database, request));
+  registerRoute(groupRoutes.updateMembership, (request) => updateMembership(services, request));
   registerRoute(groupRoutes.renewInviteCode, (request) =>
     changeGroup(database, request, async (transaction, group) => {
       requireGroupOwner(group, request.userId);

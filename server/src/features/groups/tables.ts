@@ -14,6 +14,8 @@ export interface GroupMemberRow {
   userId: string;
   boatId: string | null;
   isPositionShared: boolean;
+  /** When `boatId` or `isPositionShared` last changed. */
+  sharedSince: number;
   joinedAt: number;
 }
 

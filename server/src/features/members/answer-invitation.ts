@@ -92,6 +92,15 @@ export async function deleteInvitation(
     if (!(await findInvitation(transaction, id))) return;
     const user = await getUserRow(transaction, userId);
     if (user.email !== email) await requireBoatOwner(transaction, userId, boatId);
-    await deleteInvitationRow(transaction, invitation);
+    if (user.email === email && user.emailConfirmedAt === null) {
+      // The address may belong to someone else, who must still be able to accept.
+      await transaction
+        .updateTable('invitations')
+        .set({ hiddenForId: userId })
+        .where('id', '=', id)
+        .execute();
+    } else {
+      await deleteInvitationRow(transaction, invitation);
+    }
   });
 }

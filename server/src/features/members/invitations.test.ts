@@ -157,10 +157,32 @@ describe('accepting', () => {
 });
 
 describe('deleting', () => {
-  test.each(['invitee', 'owner'])('the %s can delete the invitation', async (role) => {
-    const invitation = await createInvitation();
-    const { owner, invitee, path, code } = invitation;
-    await invitation[role].request(path, {}, 'DELETE');
+  test('declining with a confirmed address deletes the invitation', async () => {
+    const { owner, boat } = await createOwner();
+    const invitee = await signUpConfirmed(server);
+    await sendInvitation(owner, boat, invitee.email);
+    const [{ id }] = await getInvitations(invitee);
+    await invitee.request(`/invitations/${id}`, {}, 'DELETE');
+    expect(await pullRecords(owner, 'invitation')).toEqual([]);
+  });
+
+  test('declining with an unconfirmed address only hides the invitation', async () => {
+    const { owner, invitee, path } = await createInvitation();
+    await invitee.request(path, {}, 'DELETE');
+    expect(await getInvitations(invitee)).toEqual([]);
+    expect(await pullRecords(owner, 'invitation')).toHaveLength(1);
+  });
+
+  test('resending shows a hidden invitation again', async () => {
+    const { owner, boat, invitee, path } = await createInvitation();
+    await invitee.request(path, {}, 'DELETE');
+    await sendInvitation(owner, boat, invitee.email);
+    expect(await getInvitations(invitee)).toHaveLength(1);
+  });
+
+  test('the owner can withdraw the invitation', async () => {
+    const { owner, invitee, path, code } = await createInvitation();
+    await owner.request(path, {}, 'DELETE');
     expect(await pullRecords(owner, 'invitation')).toEqual([]);
     expect((await invitee.request(`${path}/accept`, { code })).status).toBe(404);
   });

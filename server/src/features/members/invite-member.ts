@@ -64,7 +64,7 @@ export async function inviteMember(
       .insertInto('invitations')
       .values({ ...key, id: randomUUID(), inviterId: userId, createdAt: now })
       .onConflict((conflict) =>
-        conflict.columns(['boatId', 'email']).doUpdateSet({ inviterId: userId }),
+        conflict.columns(['boatId', 'email']).doUpdateSet({ inviterId: userId, hiddenForId: null }),
       )
       .returning('id')
       .executeTakeFirstOrThrow();

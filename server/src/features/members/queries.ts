@@ -40,6 +40,7 @@ export function findInvitation(database: Database, id: string): Promise<Invitati
   return selectInvitations(database).where('id', '=', id).executeTakeFirst();
 }
 
+/** A hidden invitation returns once the address is confirmed: the account may have a new holder. */
 export function getReceivedInvitations(
   database: Database,
   userId: string,
@@ -52,6 +53,9 @@ export function getReceivedInvitations(
     .select(['invitations.id', 'boats.name as boatName', 'boats.type as boatType'])
     .select('inviter.displayName as inviterName')
     .where('invitee.id', '=', userId)
+    .where((eb) =>
+      eb('hiddenForId', 'is distinct from', userId).or('invitee.emailConfirmedAt', 'is not', null),
+    )
     .orderBy('invitations.createdAt')
     .execute();
 }

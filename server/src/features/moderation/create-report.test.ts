@@ -67,3 +67,28 @@ test('reported text is quoted, and is neither markup nor control characters', as
   expect(text).toContain('| <b>Hi\n| run [2Jthis');
   expect(html).toContain('&lt;b&gt;Hi');
 });
+
+test.each(['message', 'user'])(
+  'a %s can be reported after the sender blocks the recipient',
+  async (kind) => {
+    const { author, reader } = await signUpFollowPair(server);
+    const message = await author.sendDirectMessage(reader, 'Free diesel');
+    await author.blockUser(reader);
+
+    await reader.sendReport(kind, kind === 'message' ? message.id : author.userId);
+
+    expect(await getOperatorMails(reader)).toMatchObject([
+      { text: expect.stringContaining('Free diesel') },
+    ]);
+  },
+);
+
+test("a thread's sender is given only to its recipient", async () => {
+  const { author, reader } = await signUpFollowPair(server);
+  const stranger = await signUpAuthor(server);
+  const path = `/threads/${(await author.sendDirectMessage(reader)).threadId}/sender`;
+  await author.blockUser(reader);
+
+  expect((await reader.request(path)).body).toEqual({ senderId: author.userId });
+  expect((await stranger.request(path)).body).toEqual({ senderId: null });
+});

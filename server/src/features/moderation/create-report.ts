@@ -1,23 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import type { moderationRoutes, ReportTarget } from '@boat-logging/core/moderation/routes';
 import { DAY_MS } from '@boat-logging/core/time/durations';
-import { canReadThread } from '../../access/chat-access';
-import { isBlockedBetween } from '../../access/community-access';
+import { selectReportableMessages } from '../../access/chat-access';
 import { requireFeedEnabled } from '../../access/feed-access';
 import type { RouteRequest } from '../../http/register-route';
 import { createFieldError, createNotFoundError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
-import { loadMessage } from '../chat/queries';
 import { getPost } from '../feed/queries';
 import { enqueueMail } from '../mail-queue/enqueue-mail';
 import { getFileKey } from '../photos/photo-files';
+import { loadProfiles } from '../profiles/load-profiles';
 import { getProfile } from '../profiles/queries';
 import { countAttempt } from '../rate-limits/rate-limits';
 import type { AbuseReportRow } from './tables';
 
 const MAX_REPORTS_PER_DAY = 20;
+const QUOTED_MESSAGE_COUNT = 10;
 
-/** Throws a 404 unless the reporter can see the target. */
+/** Throws a 404 unless the reporter can see the target, or was sent it or a message by it. */
 type LoadTarget = (
   services: ServerServices,
   reporterId: string,
@@ -32,17 +32,28 @@ const targetLoaders: Record<ReportTarget['kind'], LoadTarget> = {
     return { reportedUserId: author.id, content: [body, ...photoLines].join('\n') };
   },
   async message({ database }, reporterId, id) {
-    const message = await loadMessage(database, id);
-    const isVisible =
-      message?.isDeleted === false &&
-      (await canReadThread(database, reporterId, message.threadId)) &&
-      !(await isBlockedBetween(database, reporterId, message.sender.id));
-    if (!isVisible) throw createNotFoundError('This message is no longer available');
-    return { reportedUserId: message.sender.id, content: message.body };
+    const { senderId, body } = await selectReportableMessages(database, reporterId)
+      .where((eb) => eb.and({ id, isDeleted: false }))
+      .executeTakeFirstOrThrow(() => createNotFoundError('This message is no longer available'));
+    return { reportedUserId: senderId, content: body };
   },
   async user({ database }, reporterId, id) {
-    const { displayName, boat } = await getProfile(database, reporterId, id);
-    return { reportedUserId: id, content: `Name: ${displayName}\nBoat: ${boat?.name ?? ''}` };
+    // Quoted because a reporter who has been blocked cannot open the chat to choose one.
+    const messages = await selectReportableMessages(database, reporterId)
+      .where('senderId', '=', id)
+      .orderBy('sentAt', 'desc')
+      .limit(QUOTED_MESSAGE_COUNT)
+      .execute();
+    const sender = messages.length > 0 ? (await loadProfiles(database, [id])).get(id) : undefined;
+    const { displayName, boat } = sender ?? (await getProfile(database, reporterId, id));
+    const lines = [
+      `Name: ${displayName}`,
+      `Boat: ${boat?.name ?? ''}`,
+      ...messages.map(({ body, isDeleted }) =>
+        isDeleted ? 'Deleted message' : `Message: ${body}`,
+      ),
+    ];
+    return { reportedUserId: id, content: lines.join('\n') };
   },
 };
 

@@ -29,6 +29,16 @@ const isLatestPosition = sql<boolean>`not exists (
     and (later.updated_at, later.boat_id) > (positions.updated_at, positions.boat_id)
 )`;
 
+/** One `Vessel` for each user whom `viewerId` may find: the boat that published last. */
+export function selectPublicVessels(database: Database, viewerId: string) {
+  return selectPublicBoats(database, viewerId)
+    .innerJoin('positions', (join) =>
+      join.onRef('positions.userId', '=', 'users.id').onRef('positions.boatId', '=', 'boats.id'),
+    )
+    .select(positionColumn)
+    .where(isLatestPosition);
+}
+
 /** The nearest first. The viewer's own vessel is omitted. */
 export function findNearbyVessels(
   { database, clock, settings }: ServerServices,
@@ -41,16 +51,11 @@ export function findNearbyVessels(
     sind((positions.lat - ${lat}) / 2) ^ 2
     + cosd(positions.lat) * cosd(${lat}) * sind((positions.lon - ${lon}) / 2) ^ 2
   `;
-  return selectPublicBoats(database, viewerId)
-    .innerJoin('positions', (join) =>
-      join.onRef('positions.userId', '=', 'users.id').onRef('positions.boatId', '=', 'boats.id'),
-    )
-    .select(positionColumn)
+  return selectPublicVessels(database, viewerId)
     .where('positions.updatedAt', '>=', Math.floor(clock.now() - NEARBY_MAX_AGE_MS))
     .where('positions.lat', '>=', lat - toDegrees(radiusRad))
     .where('positions.lat', '<=', lat + toDegrees(radiusRad))
     .where(haversine, '<=', Math.sin(radiusRad / 2) ** 2)
-    .where(isLatestPosition)
     .orderBy(haversine)
     .limit(NEARBY_MAX_VESSEL_COUNT)
     .execute();

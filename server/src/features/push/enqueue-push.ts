@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 import { DAY_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import { matchAnyId } from '../../database/match-any-id';
+import { createCoalescingLoop } from '../../jobs/coalescing-loop';
 import type { ServerServices } from '../../services';
 import { sendQueuedPushes } from './send-queued-pushes';
 
@@ -13,6 +14,10 @@ const MAX_BODY_LENGTH = 200;
 
 interface Push {
   userIds: string[];
+  /** The user who caused the push. A block between them and a recipient cancels it. */
+  senderId?: string;
+  /** The message or post that the push announces. Its deletion cancels the push. */
+  contentId?: string;
   title: string;
   body: string;
   /** The app's route to open when the notification is tapped. */
@@ -28,7 +33,7 @@ function truncateText(text: string, maxLength: number): string {
 /** Queues one row for each device of the users. Returns whether there was any. */
 async function insertPushes(
   { database, realClock }: ServerServices,
-  { userIds, title, body, path, isUrgent = false }: Push,
+  { userIds, senderId, contentId, title, body, path, isUrgent = false }: Push,
 ): Promise<boolean> {
   const now = realClock.now();
   const rows = database
@@ -38,6 +43,8 @@ async function insertPushes(
     .where('sessions.expiresAt', '>', now)
     .select((eb) => [
       'token',
+      eb.val(senderId ?? null).as('senderId'),
+      eb.val(contentId ?? null).as('contentId'),
       eb.val(truncateText(title, MAX_TITLE_LENGTH)).as('title'),
       eb.val(truncateText(body, MAX_BODY_LENGTH)).as('body'),
       eb.val(path).as('path'),
@@ -49,32 +56,30 @@ async function insertPushes(
     .forKeyShare('pushTokens');
   const { numInsertedOrUpdatedRows } = await database
     .insertInto('queuedPushes')
-    .columns(['token', 'title', 'body', 'path', 'isUrgent', 'dueAt', 'expiresAt'])
+    .columns([
+      'token',
+      'senderId',
+      'contentId',
+      'title',
+      'body',
+      'path',
+      'isUrgent',
+      'dueAt',
+      'expiresAt',
+    ])
     .expression(rows)
     .executeTakeFirstOrThrow();
   return numInsertedOrUpdatedRows !== 0n;
 }
 
 /** Runs one send loop at a time, so the pushes queued during a request share the next one. */
-const getSendLoop = memoize((services: ServerServices) => {
-  let isRunning = false;
-  let isRequested = false;
-
-  return {
-    async requestRun(): Promise<void> {
-      isRequested = true;
-      if (isRunning) return;
-      isRunning = true;
-      while (isRequested) {
-        isRequested = false;
-        await sendQueuedPushes(services).catch((err: unknown) =>
-          services.logger.error({ err }, 'sendQueuedPushes failed'),
-        );
-      }
-      isRunning = false;
-    },
-  };
-});
+const getSendLoop = memoize((services: ServerServices) =>
+  createCoalescingLoop(() =>
+    sendQueuedPushes(services).catch((err: unknown) =>
+      services.logger.error({ err }, 'sendQueuedPushes failed'),
+    ),
+  ),
+);
 
 /**
  * Queues a notification and starts sending it, without waiting for the push service. Call it after
@@ -82,7 +87,7 @@ const getSendLoop = memoize((services: ServerServices) => {
  */
 export async function enqueuePush(services: ServerServices, push: Push): Promise<void> {
   try {
-    if (await insertPushes(services, push)) void getSendLoop(services).requestRun();
+    if (await insertPushes(services, push)) getSendLoop(services).requestRun();
   } catch (err) {
     services.logger.error({ err }, 'enqueuePush failed');
   }

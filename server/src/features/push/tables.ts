@@ -11,6 +11,8 @@ interface PushTokenRow {
 interface QueuedPushRow {
   id: Generated<string>;
   token: string;
+  senderId: string | null;
+  contentId: string | null;
   title: string;
   body: string;
   path: string;

@@ -4,8 +4,7 @@ import type { Vessel } from '@boat-logging/core/positions/vessel';
 import type { Database } from '../../database/connect';
 import { matchAnyId } from '../../database/match-any-id';
 import type { ServerServices } from '../../services';
-import { selectPublicBoats } from '../nearby/queries';
-import { positionColumn } from '../nearby/vessel-columns';
+import { selectPublicVessels } from '../nearby/queries';
 import { loadBlocks } from './queries';
 import type { Subscription } from './subscription';
 import { createVesselSender } from './vessel-sender';
@@ -15,16 +14,8 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 async function loadPublicVessels(database: Database, userIds: string[]): Promise<Vessel[]> {
   if (userIds.length === 0) return [];
-  return selectPublicBoats(database, NIL_UUID)
-    .innerJoin('positions', (join) =>
-      join.onRef('positions.userId', '=', 'users.id').onRef('positions.boatId', '=', 'boats.id'),
-    )
-    .select(positionColumn)
+  return selectPublicVessels(database, NIL_UUID)
     .where('users.id', '=', matchAnyId(userIds))
-    .distinctOn('users.id')
-    .orderBy('users.id')
-    .orderBy('positions.updatedAt', 'desc')
-    .orderBy('positions.boatId', 'desc')
     .execute();
 }
 

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { CLOSE_CODES } from '@boat-logging/core/realtime/protocol';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
+import { createCoalescingLoop } from '../../jobs/coalescing-loop';
 import type { ServerServices } from '../../services';
 import { deliverBatch, type BatchEvent } from './deliver-batch';
 import type { EventHandlers } from './event-listener';
@@ -26,9 +27,10 @@ export interface Dispatcher extends EventHandlers {
 export function startDispatcher(services: ServerServices): Dispatcher {
   const connections = new Set<Connection>();
   const queuedEvents: BatchEvent[] = [];
+  const { requestRun: requestBatch, waitUntilIdle } = createCoalescingLoop(() =>
+    Promise.all([runBatch(), setTimeout(BATCH_INTERVAL_MS)]),
+  );
   const idleTimer = setInterval(requestBatch, IDLE_BATCH_INTERVAL_MS).unref();
-  let isBatchRequested = false;
-  let runningLoop: Promise<void> | null = null;
 
   async function runBatch() {
     try {
@@ -40,19 +42,6 @@ export function startDispatcher(services: ServerServices): Dispatcher {
         closeSocket(socket, CLOSE_CODES.internalError, 'Delivery failed');
       }
     }
-  }
-
-  async function runRequestedBatches() {
-    while (isBatchRequested) {
-      isBatchRequested = false;
-      await Promise.all([runBatch(), setTimeout(BATCH_INTERVAL_MS)]);
-    }
-    runningLoop = null;
-  }
-
-  function requestBatch() {
-    isBatchRequested = true;
-    runningLoop ??= runRequestedBatches();
   }
 
   return {
@@ -74,7 +63,7 @@ export function startDispatcher(services: ServerServices): Dispatcher {
     async stopDispatcher() {
       clearInterval(idleTimer);
       connections.clear();
-      await runningLoop;
+      await waitUntilIdle();
     },
   };
 }
