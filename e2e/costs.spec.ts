@@ -29,6 +29,10 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
 
   await test.step('Ben adds a cost that Cy paid, and corrects it', async () => {
     await ben.getField('Amount').fill('9');
+    await ben.getRadio('By hours').click();
+    await expect(ben.getText('These hours may be incomplete')).toBeVisible();
+    await captureScreen(ben, 'cost-hours-offline');
+    await ben.getRadio('Equally').click();
     await ben.getButton('Paid by: Ben').click();
     await ben.getRadio('Cy').click();
     await ben.getButton('Save cost').click();
@@ -64,6 +68,20 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
       await expect(phone.getText('Ada owes Cy 30.00 GBP')).toBeVisible();
     }
     await captureScreen(ada, 'costs-currencies');
+  });
+
+  await test.step('Ben records a repayment that the app did not suggest', async () => {
+    await ben.getButton('Record a repayment').click();
+    await ben.getField('Amount').fill('5');
+    await ben.getButton('Paid by: Ben').click();
+    await ben.getRadio('Ada').click();
+    await ben.getButton('Save repayment').click();
+    await expect(ben.getText('Choose someone other than the payer')).toBeVisible();
+    await captureScreen(ben, 'record-repayment');
+    await ben.getButton('Paid to: Ada').click();
+    await ben.getRadio('Ben').click();
+    await ben.getButton('Save repayment').click();
+    await waitUntilSynced(ben, 'Ada paid Ben');
   });
 
   await test.step('the export and the month report have the costs', async () => {

@@ -9,6 +9,7 @@ import { ListRow } from '../../ui/list-row';
 import { Readout, ReadoutRow } from '../../ui/readout';
 import { Section } from '../../ui/section';
 import type { Syndicate } from './queries';
+import { RecordRepaymentRow } from './record-repayment-row';
 import { SettlementRow } from './settlement-row';
 
 const READOUTS_PER_ROW = 2;
@@ -59,6 +60,7 @@ export function BalancesSection({
             leading={<Icon name="check-circle-outline" color="accent" />}
           />
         )}
+        <RecordRepaymentRow syndicate={syndicate} />
       </Section>
     </>
   );

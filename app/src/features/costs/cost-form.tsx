@@ -14,7 +14,7 @@ import { CategoryField } from './category-field';
 import { toCostDetails } from './cost-form-values';
 import { createCostFormSchema, type CostFormValues } from './form-schemas';
 import { InviteeWarning } from './invitee-warning';
-import { PayerField } from './payer-field';
+import { MemberField } from './member-field';
 import type { Syndicate } from './queries';
 import { SplitField } from './split-field';
 import { getNewBoatShares } from './split-values';
@@ -89,7 +89,14 @@ export function CostForm({ title, syndicate, defaultValues, saveCost }: CostForm
               control={control}
               name="payerId"
               render={({ field }) => (
-                <PayerField members={members} value={field.value} onChange={field.onChange} />
+                <MemberField
+                  label="Paid by"
+                  members={members.filter(
+                    ({ userId, isActive }) => isActive || userId === field.value,
+                  )}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
               )}
             />
           </Column>

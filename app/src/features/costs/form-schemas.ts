@@ -1,7 +1,7 @@
 import { COST_NOTE_MAX_LENGTH, SPENDING_CATEGORIES } from '@boat-logging/core/costs/cost';
 import { parseAmount } from '@boat-logging/core/costs/parse-amount';
 import { parseShares, type ShareTexts } from '@boat-logging/core/costs/shares';
-import { mixed, object, string, type InferType, type TestContext } from 'yup';
+import { mixed, object, ref, string, type InferType, type TestContext } from 'yup';
 import { createTextSchema } from '../../ui/form/text-schema';
 import type { SplitValues } from './split-values';
 
@@ -9,7 +9,7 @@ function toTestResult(message: string | undefined, context: TestContext) {
   return message === undefined || context.createError({ message });
 }
 
-export const paymentFormSchema = object({
+const paymentFormSchema = object({
   amount: string()
     .defined()
     .test('amount', (text, context) => {
@@ -19,6 +19,13 @@ export const paymentFormSchema = object({
   currency: string().required(),
   date: string().required(),
   note: createTextSchema('Note', COST_NOTE_MAX_LENGTH),
+});
+
+export const repaymentFormSchema = paymentFormSchema.shape({
+  payerId: string().required(),
+  recipientId: string()
+    .required()
+    .notOneOf([ref('payerId')], 'Choose someone other than the payer'),
 });
 
 export function createCostFormSchema(memberIds: string[]) {

@@ -1,19 +1,24 @@
 import type { CostDetails } from '@boat-logging/core/costs/cost';
-import { getCostTitle } from '@boat-logging/core/costs/cost-labels';
+import { buildRepayment } from '@boat-logging/core/costs/settlements';
 import { pick } from 'es-toolkit/object';
-import { Controller } from 'react-hook-form';
+import { Controller, useController } from 'react-hook-form';
 import { useServices } from '../../hooks/use-runtime';
 import { DateField } from '../../ui/form/date-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { FormTextField } from '../../ui/form/text-field';
 import { useSubmitForm } from '../../ui/form/use-submit-form';
-import { Column } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Text } from '../../ui/text';
 import { AmountField } from './amount-field';
 import { toMoney } from './cost-form-values';
-import { paymentFormSchema } from './form-schemas';
+import { repaymentFormSchema } from './form-schemas';
+import { MemberField } from './member-field';
 import type { Syndicate } from './queries';
+
+const MEMBER_FIELDS = [
+  { name: 'payerId', label: 'Paid by' },
+  { name: 'recipientId', label: 'Paid to' },
+] as const;
 
 interface RepaymentFormProps {
   title: string;
@@ -26,30 +31,56 @@ export function RepaymentForm({ title, syndicate, repayment, saveRepayment }: Re
   const { showToast } = useServices();
   const parentPath = `/boats/${syndicate.boat.id}/costs`;
   const form = useSubmitForm({
-    schema: paymentFormSchema,
-    defaultValues: pick(repayment, ['amount', 'currency', 'date', 'note']),
+    schema: repaymentFormSchema,
+    defaultValues: {
+      ...pick(repayment, ['payerId', 'amount', 'currency', 'date', 'note']),
+      recipientId: repayment.weights[0]?.userId,
+    },
     onSubmit: async (values) => {
-      const fixedFields = pick(repayment, ['payerId', 'category', 'split', 'period', 'weights']);
-      await saveRepayment({ ...fixedFields, ...values, ...toMoney(values) });
+      const { payerId, recipientId, date, note } = values;
+      const settlement = { payerId, recipientId, ...toMoney(values) };
+      await saveRepayment({ ...buildRepayment(settlement, date), note });
       showToast({ kind: 'success', message: 'Repayment saved' });
       navigateBack(parentPath);
     },
   });
+  const { field: currency } = useController({
+    control: form.control,
+    name: 'currency',
+    rules: { deps: 'amount' },
+  });
   return (
     <FormScreen title={title} parentPath={parentPath} form={form} submitLabel="Save repayment">
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          {getCostTitle(repayment, syndicate.members)}
-        </Text>
-        <Text color="textMuted">
-          Record a payment made in cash or by bank. The app moves no money.
-        </Text>
-      </Column>
+      <Text color="textMuted">
+        Record a payment made in cash or by bank. The app moves no money.
+      </Text>
+      {MEMBER_FIELDS.map(({ name, label }) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          rules={{ deps: 'recipientId' }}
+          render={({ field, fieldState }) => (
+            <MemberField
+              label={label}
+              members={syndicate.members}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      ))}
       <Controller
         control={form.control}
         name="amount"
         render={({ field, fieldState }) => (
-          <AmountField {...field} currency={repayment.currency} error={fieldState.error?.message} />
+          <AmountField
+            {...field}
+            currency={currency.value}
+            onCurrencyChange={currency.onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
       <Controller

@@ -8,8 +8,8 @@ import { getToday } from './today';
 
 export function SettleUpScreen() {
   const account = useAccount();
-  const settlement = useLocalSearchParams<Record<keyof Settlement, string>>();
-  const repayment = buildRepayment(settlement, getToday(account.services.clock));
+  const params = useLocalSearchParams<Omit<Settlement, 'amount'> & { amount?: string }>();
+  const repayment = buildRepayment({ amount: '', ...params }, getToday(account.services.clock));
   return (
     <SyndicateLoader
       render={(syndicate) => (

@@ -9,6 +9,7 @@ import { Field, FieldMessage } from '../../ui/form/field';
 import { Column } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
+import { HoursSyncStatus } from './hours-sync-status';
 import { FormRows } from './part-row';
 import { PartsList } from './parts-list';
 import { PeriodFields } from './period-fields';
@@ -88,6 +89,7 @@ export function SplitField({ syndicate, payment, value, error, onChange }: Split
           />
           {partsList}
           {weights?.length === 0 && <FieldMessage hint="Nobody logged a trip on these dates." />}
+          <HoursSyncStatus />
         </>
       )}
     </Column>

@@ -6,26 +6,28 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import type { BoatMember } from '../members/queries';
 
-interface PayerFieldProps {
+interface MemberFieldProps {
+  label: string;
   members: BoatMember[];
+  error?: string;
   value: string;
   onChange: (userId: string) => void;
 }
 
-export function PayerField({ members, value, onChange }: PayerFieldProps) {
+export function MemberField({ label, members, error, value, onChange }: MemberFieldProps) {
   const sheet = useDisclosure();
-  const options = members.filter(({ userId, isActive }) => isActive || userId === value);
   return (
     <>
       <PickerField
-        label="Paid by"
+        label={label}
+        error={error}
         icon="account-outline"
         value={getMemberName(members, value)}
         onPress={sheet.open}
       />
       {sheet.isOpen && (
-        <Sheet title="Paid by" onClose={sheet.close}>
-          {options.map(({ userId, name }) => (
+        <Sheet title={label} onClose={sheet.close}>
+          {members.map(({ userId, name }) => (
             <ListRow
               key={userId}
               title={name}
