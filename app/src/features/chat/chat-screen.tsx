@@ -13,11 +13,12 @@ import { QueryState } from '../../ui/query-state';
 import { Screen, ScreenFooter, ScrollScreen } from '../../ui/screen';
 import { BlockButton } from '../blocks/block-button';
 import { Conversation } from './conversation';
+import { SenderActions } from './sender-actions';
 import { ThreadMenu } from './thread-menu';
 
 const PARENT_PATH = '/community';
 
-function UnloadedChatScreen({ query }: { query: UseQueryResult }) {
+function UnloadedChatScreen({ query, threadId }: { query: UseQueryResult; threadId?: string }) {
   const hasFailed = query.isPaused || query.failureCount > 0;
   return (
     <ScrollScreen title="Chat" parentPath={PARENT_PATH}>
@@ -30,12 +31,15 @@ function UnloadedChatScreen({ query }: { query: UseQueryResult }) {
         />
       )}
       {hasStatusCode(query.error, 403) ? (
-        <EmptyState
-          illustration={<Icon name="message-off-outline" size={56} />}
-          title="This chat isn't available"
-          message="This person can't be messaged, or you are no longer in this group."
-          action={{ label: 'Go back', onPress: () => navigateBack(PARENT_PATH) }}
-        />
+        <>
+          <EmptyState
+            illustration={<Icon name="message-off-outline" size={56} />}
+            title="This chat isn't available"
+            message="This person can't be messaged, or you are no longer in this group."
+            action={{ label: 'Go back', onPress: () => navigateBack(PARENT_PATH) }}
+          />
+          {threadId && <SenderActions threadId={threadId} />}
+        </>
       ) : (
         <QueryState query={query}>{() => null}</QueryState>
       )}
@@ -61,7 +65,9 @@ function BlockedPeer({ peer }: { peer: Profile }) {
 function ThreadScreen({ threadId }: { threadId: string }) {
   const query = useServerQuery(chatRoutes.getThread, { params: { id: threadId } });
   const thread = query.data;
-  if (!thread || hasStatusCode(query.error, 403)) return <UnloadedChatScreen query={query} />;
+  if (!thread || hasStatusCode(query.error, 403)) {
+    return <UnloadedChatScreen query={query} threadId={threadId} />;
+  }
 
   const { title, peer, isPeerBlocked } = thread;
   return (

@@ -40,6 +40,13 @@ export function Conversation({ thread }: { thread: Thread }) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
+  /** An earlier attempt may be stored with its old position, so each one takes a new id. */
+  function handleSendAssist(message: NewMessage) {
+    handleSend({ ...message, id: account.services.generateUuid() });
+    if (unsentMessages.some((unsent) => unsent.message.id === message.id))
+      discardMessage(message.id);
+  }
+
   function handleResend(message: NewMessage) {
     // The boat may have drifted, so a request for assistance takes a new position in its sheet.
     if (message.kind === 'assist') setSheetMessage(message);
@@ -65,7 +72,7 @@ export function Conversation({ thread }: { thread: Thread }) {
         onOpenTemplate={(kind) => setSheetMessage(createMessage(kind, TEMPLATES[kind]))}
       />
       {sheetMessage?.kind === 'assist' && (
-        <AssistSheet message={sheetMessage} onSubmit={handleSend} onClose={closeSheet} />
+        <AssistSheet message={sheetMessage} onSubmit={handleSendAssist} onClose={closeSheet} />
       )}
       {sheetMessage?.kind === 'invite' && (
         <MessageFormSheet

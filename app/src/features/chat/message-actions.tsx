@@ -7,7 +7,7 @@ import { ConfirmActionButton } from '../../ui/confirm-action-button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { BlockButton } from '../blocks/block-button';
-import { ReportSheet } from '../moderation/report-sheet';
+import { ReportButton } from '../moderation/report-button';
 import { useLocalClock } from '../sharing/use-local-clock';
 import { deleteMessage, editMessage } from './actions';
 import { MessageFormSheet } from './message-form-sheet';
@@ -53,14 +53,10 @@ export function OwnMessageActions({ message }: { message: Message }) {
 }
 
 export function ReceivedMessageActions({ message: { id, sender } }: { message: Message }) {
-  const reportSheet = useDisclosure();
   return (
     <Row gap="sm">
-      <Button label="Report" icon="flag-outline" variant="secondary" onPress={reportSheet.open} />
+      <ReportButton target={{ kind: 'message', id }} />
       <BlockButton profile={sender} isBlocked={false} />
-      {reportSheet.isOpen && (
-        <ReportSheet target={{ kind: 'message', id }} onClose={reportSheet.close} />
-      )}
     </Row>
   );
 }

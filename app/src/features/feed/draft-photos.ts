@@ -6,13 +6,13 @@ import { clearTripPick } from '../photos/actions';
 import { writePhotoFile } from '../photos/save-photo';
 import { updateDraft, type PostDraft } from './drafts';
 
-export function getFreePhotoCount({ photos }: PostDraft): number {
+export function getRemainingPhotoCount({ photos }: PostDraft): number {
   return POST_MAX_PHOTO_COUNT - photos.length;
 }
 
 async function appendPhotos(context: AccountContext, draft: PostDraft, picks: PickedPhoto[]) {
   // Android's fallback picker ignores the selection limit.
-  for (const picked of picks.slice(0, getFreePhotoCount(draft))) {
+  for (const picked of picks.slice(0, getRemainingPhotoCount(draft))) {
     const photo = await writePhotoFile(context, picked);
     await updateDraft(context, draft, ({ photos, pickedPhotoIds }) => ({
       photos: [...photos, photo],
@@ -28,7 +28,10 @@ export async function addDraftPhotos(
 ): Promise<'added' | 'cancelled' | 'denied'> {
   await clearTripPick(context);
   try {
-    const picks = await context.services.photoPicker.pickPhotos(source, getFreePhotoCount(draft));
+    const picks = await context.services.photoPicker.pickPhotos(
+      source,
+      getRemainingPhotoCount(draft),
+    );
     if (picks === 'denied') return 'denied';
     await appendPhotos(context, draft, picks);
     return picks.length > 0 ? 'added' : 'cancelled';

@@ -15,7 +15,7 @@ import { PhotoImage } from '../photos/photo-image';
 import { PhotoSourceSheet } from '../photos/photo-source-sheet';
 import {
   addDraftPhotos,
-  getFreePhotoCount,
+  getRemainingPhotoCount,
   recoverDraftPhotos,
   removeDraftPhoto,
 } from './draft-photos';
@@ -53,7 +53,7 @@ export function PhotosField({ draft }: { draft: PostDraft }) {
             </Touchable>
           </View>
         ))}
-        {getFreePhotoCount(draft) > 0 && (
+        {getRemainingPhotoCount(draft) > 0 && (
           <View style={styles.cell}>
             <Touchable
               label="Add photos"

@@ -23,7 +23,7 @@ async function saveMembership(
   if (boatId) await account.sync.requestSyncWithin(BOAT_SYNC_TIMEOUT_MS);
   const group = await sendRequest();
   await refreshGroups(account);
-  if (group.isPositionShared) account.publisher.publishOnce();
+  if (group.isPositionShared && group.boatId) account.publisher.publishOnce(group.boatId);
   return group;
 }
 

@@ -7,6 +7,7 @@ import { useAccount } from '../../hooks/use-account';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { Button } from '../../ui/button';
 import { ConfirmActionButton } from '../../ui/confirm-action-button';
+import { ExpandableRow } from '../../ui/expandable-row';
 import { Row } from '../../ui/layout';
 import { SectionBody } from '../../ui/section';
 import { openDirectChat } from '../community/open-direct-chat';
@@ -17,6 +18,25 @@ import { removeGroupMember } from './actions';
 interface MemberProps {
   group: Group;
   vessel: Vessel;
+}
+
+function RemoveMemberButton({ group, vessel }: MemberProps) {
+  const account = useAccount();
+  const name = vessel.isAnonymous ? 'this member' : getVesselName(vessel);
+  return (
+    <ConfirmActionButton
+      label="Remove from group"
+      variant="destructive"
+      confirmation={{
+        title: `Remove ${name}?`,
+        message:
+          "They lose the group's map, chat and posts at once. The invite code changes, so that they cannot join again with the old one.",
+        confirmLabel: 'Remove',
+      }}
+      runAction={() => removeGroupMember(account, group.id, vessel.id)}
+      successMessage="Member removed"
+    />
+  );
 }
 
 function MemberActions({ group, vessel }: MemberProps) {
@@ -32,20 +52,7 @@ function MemberActions({ group, vessel }: MemberProps) {
           style={{ flex: 1 }}
         />
       </Row>
-      {group.ownerId === account.userId && (
-        <ConfirmActionButton
-          label="Remove from group"
-          variant="destructive"
-          confirmation={{
-            title: `Remove ${getVesselName(vessel)}?`,
-            message:
-              "They lose the group's map, chat and posts at once. The invite code changes, so that they cannot join again with the old one.",
-            confirmLabel: 'Remove',
-          }}
-          runAction={() => removeGroupMember(account, group.id, vessel.id)}
-          successMessage="Member removed"
-        />
-      )}
+      {group.ownerId === account.userId && <RemoveMemberButton group={group} vessel={vessel} />}
     </SectionBody>
   );
 }
@@ -59,6 +66,14 @@ export function GroupMemberRow({ group, vessel, ownPosition, now }: GroupMemberR
   const { isOpen, open, close } = useDisclosure();
   const isSelf = vessel.id === useAccount().userId;
   const tags = compact([isSelf && 'You', vessel.id === group.ownerId && 'Group owner']);
+  if (vessel.isAnonymous) {
+    return (
+      <ExpandableRow
+        title="Hidden member"
+        actions={<RemoveMemberButton group={group} vessel={vessel} />}
+      />
+    );
+  }
   if (isSelf) return <VesselRow vessel={vessel} tags={tags} now={now} />;
   return (
     <>

@@ -3,16 +3,15 @@ import type { AccountContext } from '../../runtime/account-context';
 import { parseFields } from '../../store/entity-row';
 
 /** False while a change of the user's visibility has not been applied by the server. */
-export function observeIsVisibilityConfirmed({
-  store,
-  userId,
-}: AccountContext): Observable<boolean> {
-  return store
-    .observeTables(['outbox'], async () => {
-      const entries = await store.getRowsBy('outbox', 'entity_id', [userId]);
-      return entries.every(
-        (entry) => entry.status === 'applied' || !('visibility' in parseFields(entry)),
-      );
-    })
+export async function isVisibilityConfirmed({ store, userId }: AccountContext): Promise<boolean> {
+  const entries = await store.getRowsBy('outbox', 'entity_id', [userId]);
+  return entries.every(
+    (entry) => entry.status === 'applied' || !('visibility' in parseFields(entry)),
+  );
+}
+
+export function observeIsVisibilityConfirmed(context: AccountContext): Observable<boolean> {
+  return context.store
+    .observeTables(['outbox'], () => isVisibilityConfirmed(context))
     .pipe(distinctUntilChanged());
 }

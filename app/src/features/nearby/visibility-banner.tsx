@@ -3,7 +3,7 @@ import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-observable';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { updateSettings } from '../accounts/actions';
+import { updateVisibility } from './actions';
 import { observeIsVisibilityConfirmed } from './queries';
 
 const CONFIRMED_TEXTS = {
@@ -21,7 +21,7 @@ export function VisibilityBanner() {
   const isConfirmed = useQuery(observeIsVisibilityConfirmed);
   const isPublic = visibility === 'public';
   const [toggleVisibility] = useAction(() =>
-    updateSettings(account, { visibility: isPublic ? 'hidden' : 'public' }),
+    updateVisibility(account, isPublic ? 'hidden' : 'public'),
   );
   if (isConfirmed === undefined) return null;
 

@@ -7,6 +7,9 @@ import { getSentPositions } from '../../../test/test-sharing';
 import { createFixes } from '../../../test/test-voyages';
 import { updateSettings } from '../accounts/actions';
 import { createBoat } from '../boats/actions';
+import { observeSelectedBoat } from '../boats/queries';
+import { updateVisibility } from '../nearby/actions';
+import { getAudiences } from './audiences';
 import { groupShares } from './group-sharing';
 
 const POLL_OPTIONS = { timeout: 15_000 };
@@ -120,4 +123,50 @@ test('publishOnce shows the boat to a new group, and then releases the receiver'
 
   await expect.poll(() => phone.device.foregroundFix$.observed, POLL_OPTIONS).toBe(false);
   expect(getSentPositions(phone)).toMatchObject([{ boatId }]);
+});
+
+async function setUpGroupForUnselectedBoat() {
+  const { phone, boatId } = await signUpWithBoat();
+  const boatIds = [boatId, await createBoat(phone.account, BOAT_DETAILS)];
+  await phone.runSync();
+  const { id: selectedBoatId } = await firstValueFrom(observeSelectedBoat(phone.account));
+  const groupBoatId = boatIds.find((id) => id !== selectedBoatId);
+  await createGroup(phone, groupBoatId);
+  return { phone: await relaunchAndLoadGroups(phone), selectedBoatId, groupBoatId };
+}
+
+test('publishWhileActive publishes only the selected boat', async () => {
+  const { phone, selectedBoatId } = await setUpGroupForUnselectedBoat();
+  await setVisibility(phone, 'public');
+
+  phone.account.publisher.publishWhileActive();
+  await deliverForegroundFix(phone);
+
+  await expect
+    .poll(() => getSentPositions(phone), POLL_OPTIONS)
+    .toMatchObject([{ boatId: selectedBoatId }]);
+  expect(await getAudiences(phone.account, phone.device.now, undefined)).toMatchObject([
+    { boatId: selectedBoatId },
+  ]);
+});
+
+test("publishOnce publishes the group's boat although another is selected", async () => {
+  const { phone, groupBoatId } = await setUpGroupForUnselectedBoat();
+
+  phone.account.publisher.publishOnce(groupBoatId);
+  await expect.poll(() => isPublishing(phone), POLL_OPTIONS).toBe(true);
+  await deliverForegroundFix(phone);
+
+  await expect.poll(() => phone.device.foregroundFix$.observed, POLL_OPTIONS).toBe(false);
+  expect(getSentPositions(phone)).toMatchObject([{ boatId: groupBoatId }]);
+});
+
+test('going public publishes one fix without Community on screen', async () => {
+  const { phone, boatId } = await signUpWithBoat();
+
+  await updateVisibility(phone.account, 'public');
+  await expect.poll(() => isPublishing(phone), POLL_OPTIONS).toBe(true);
+  await deliverForegroundFix(phone);
+
+  await expect.poll(() => getSentPositions(phone), POLL_OPTIONS).toMatchObject([{ boatId }]);
 });

@@ -1,5 +1,17 @@
 import { MINUTE_MS, SECOND_MS } from '@boat-logging/core/time/durations';
-import { concat, filter, merge, Observable, ReplaySubject, share, takeUntil, timer } from 'rxjs';
+import {
+  concat,
+  filter,
+  finalize,
+  merge,
+  Observable,
+  ReplaySubject,
+  share,
+  Subject,
+  switchMap,
+  takeUntil,
+  timer,
+} from 'rxjs';
 import type { AccountContext } from '../../runtime/account-context';
 import { observeInForeground } from '../../runtime/observe-in-foreground';
 import type { Sync } from '../../sync/sync';
@@ -15,8 +27,8 @@ const PUBLISH_ONCE_TIMEOUT_MS = MINUTE_MS;
 export interface CommunityPublisher extends Publisher {
   /** Publishes foreground fixes to Nearby and groups, until the returned function is called. */
   publishWhileActive: () => () => void;
-  /** Rereads the user's groups and publishes one fix, without waiting for it. */
-  publishOnce: () => void;
+  /** Rereads the user's groups and publishes one fix, by default for the selected boat. */
+  publishOnce: (boatId?: string) => void;
 }
 
 /** A publisher that also follows the user's groups, and can publish without a trip or a link. */
@@ -29,8 +41,12 @@ export function startCommunityPublisher(
   const { clock, location, network } = services;
   const stopped$ = new ReplaySubject<void>(1);
   const refreshGroupShares = createGroupSharesRefresh(context);
+  const publishOnceRequest$ = new Subject<string | undefined>();
   let foregroundSince: number | null = null;
-  const publisher = startPublisher(context, sync, () => getAudiences(context, foregroundSince));
+  let requestedBoatId: string | undefined;
+  const publisher = startPublisher(context, sync, () =>
+    getAudiences(context, foregroundSince, requestedBoatId),
+  );
 
   /** Publishes foreground fixes while it is subscribed. */
   const fixPublishing$ = new Observable<never>(() => {
@@ -53,6 +69,22 @@ export function startCommunityPublisher(
     await publisher.updatePosition();
   }
 
+  function publishUntilSent(boatId: string | undefined) {
+    requestedBoatId = boatId;
+    const requestedAt = clock.now();
+    const sent$ = publisher.status$.pipe(
+      filter(({ lastSentAt }) => lastSentAt !== null && lastSentAt >= requestedAt),
+    );
+    return concat(refreshAudiences(), foregroundPublishing$).pipe(
+      takeUntil(merge(sent$, timer(PUBLISH_ONCE_TIMEOUT_MS))),
+      finalize(() => {
+        requestedBoatId = undefined;
+      }),
+    );
+  }
+
+  publishOnceRequest$.pipe(switchMap(publishUntilSent), takeUntil(stopped$)).subscribe();
+
   merge(
     observeInForeground(services, network.isOnline$).pipe(filter(Boolean)),
     realtime
@@ -68,15 +100,7 @@ export function startCommunityPublisher(
       const subscription = foregroundPublishing$.subscribe();
       return () => subscription.unsubscribe();
     },
-    publishOnce() {
-      const requestedAt = clock.now();
-      const sent$ = publisher.status$.pipe(
-        filter(({ lastSentAt }) => lastSentAt !== null && lastSentAt >= requestedAt),
-      );
-      concat(refreshAudiences(), foregroundPublishing$)
-        .pipe(takeUntil(merge(sent$, timer(PUBLISH_ONCE_TIMEOUT_MS), stopped$)))
-        .subscribe();
-    },
+    publishOnce: (boatId) => publishOnceRequest$.next(boatId),
     stopPublisher() {
       stopped$.next();
       publisher.stopPublisher();

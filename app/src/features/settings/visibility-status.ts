@@ -1,20 +1,15 @@
-import type { UserSettings } from '@boat-logging/core/accounts/user';
 import type { Observable } from 'rxjs';
 import type { AccountContext } from '../../runtime/account-context';
 import { getRecord } from '../../store/records';
+import { isVisibilityConfirmed } from '../nearby/queries';
 
 /** 'hiding' lasts from the user's switch to hidden until the server confirms it. */
 type VisibilityStatus = 'public' | 'hiding' | 'hidden';
 
-async function getVisibilityStatus({ store, userId }: AccountContext): Promise<VisibilityStatus> {
-  const user = await getRecord(store, 'user', userId);
+async function getVisibilityStatus(context: AccountContext): Promise<VisibilityStatus> {
+  const user = await getRecord(context.store, 'user', context.userId);
   if (user?.visibility === 'public') return 'public';
-  const entries = await store.getRowsBy('outbox', 'entity_id', [userId]);
-  const isUnconfirmed = entries.some(
-    ({ status, fields }) =>
-      status !== 'applied' && 'visibility' in (JSON.parse(fields) as Partial<UserSettings>),
-  );
-  return isUnconfirmed ? 'hiding' : 'hidden';
+  return (await isVisibilityConfirmed(context)) ? 'hidden' : 'hiding';
 }
 
 export function observeVisibilityStatus(context: AccountContext): Observable<VisibilityStatus> {
