@@ -13,6 +13,7 @@ import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ScreenScrollView } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { PrintLogButton } from '../ships-log/print-log-button';
 import { exportMonthCsv } from './actions';
 import { BoatUsageRow } from './boat-usage-row';
 import { HoursSection } from './hours-section';
@@ -55,7 +56,11 @@ function ReportContent({ report }: { report: MonthReport }) {
         ))}
       </Section>
       <SpendingSection spending={report.spending} />
-      <Column padding="lg">
+      <Column gap="md" padding="lg">
+        <PrintLogButton
+          title={formatMonth(report.month)}
+          trips={report.trips.map(({ trip }) => trip)}
+        />
         <Button
           label="Export CSV"
           icon="export-variant"

@@ -1,13 +1,18 @@
+import type { TrackPoint } from '@boat-logging/core/track/types';
 import { isTinyTrip } from '@boat-logging/core/trips/build-trip';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
+import type { Synced } from '../../store/records';
 import { ConfirmButton } from '../../ui/confirm-button';
 import { Column } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
+import { CheckInOffer } from '../float-plans/check-in-offer';
 import { OfferBanner } from '../offers/offer-banner';
 import { AddPhotoButton } from '../photos/add-photo-button';
 import { NightlyEmailOffer } from '../settings/nightly-email-offer';
+import { TailOffer } from '../trip-edits/tail-offer';
+import { UndoBanner } from '../trip-edits/undo-banner';
 import { deleteTrip } from './actions';
 
 function useDeleteTrip(tripId: string) {
@@ -19,8 +24,10 @@ function useDeleteTrip(tripId: string) {
   });
 }
 
-export function AuthorOffer({ trip }: { trip: Trip }) {
+function RecordingOffer({ trip }: { trip: Trip }) {
   const [handleDelete] = useDeleteTrip(trip.id);
+  // Both offers follow a recording, not a split or an import.
+  if (trip.origin !== undefined) return null;
   if (!isTinyTrip(trip)) return <NightlyEmailOffer />;
   return (
     <OfferBanner
@@ -33,6 +40,19 @@ export function AuthorOffer({ trip }: { trip: Trip }) {
       onAccept={handleDelete}
     />
   );
+}
+
+/** One banner at a time, the most urgent first. */
+export function AuthorOffer({
+  trip,
+  points,
+}: {
+  trip: Synced<Trip>;
+  points: TrackPoint[] | undefined;
+}) {
+  const undoBanner = <UndoBanner trip={trip} fallback={<RecordingOffer trip={trip} />} />;
+  const tailOffer = <TailOffer trip={trip} points={points} fallback={undoBanner} />;
+  return <CheckInOffer tripId={trip.id} fallback={tailOffer} />;
 }
 
 export function AuthorActions({ trip }: { trip: Trip }) {

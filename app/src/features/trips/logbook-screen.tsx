@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
+import { HeaderButton } from '../../ui/header-button';
 import { HeaderTabs } from '../../ui/header-tabs';
 import { Screen } from '../../ui/screen';
 import { MonthReportView } from '../reports/month-report-view';
@@ -10,7 +12,16 @@ const VIEWS = ['Trips', 'Month'] as const;
 export function LogbookScreen() {
   const [view, setView] = useState<(typeof VIEWS)[number]>('Trips');
   return (
-    <Screen title="Logbook">
+    <Screen
+      title="Logbook"
+      actions={
+        <HeaderButton
+          label="Import GPX"
+          icon="file-import-outline"
+          onPress={() => router.push('/import')}
+        />
+      }
+    >
       <HeaderTabs label="Logbook view" options={VIEWS} value={view} onChange={setView} />
       <SyncBanner />
       {view === 'Trips' ? <TripList /> : <MonthReportView />}

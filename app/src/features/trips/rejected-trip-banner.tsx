@@ -7,7 +7,7 @@ import type { Synced } from '../../store/records';
 import { Banner } from '../../ui/banner';
 import { BoatSheet } from '../boats/boat-sheet';
 import { observeBoat } from '../boats/queries';
-import { moveRejectedTrip } from './move-trip';
+import { moveTrip } from '../trip-edits/actions';
 
 const NO_BOAT_MESSAGE = 'You are no longer a co-owner of its boat, or the boat was deleted.';
 
@@ -15,8 +15,8 @@ export function RejectedTripBanner({ trip }: { trip: Synced<Trip> }) {
   const account = useAccount();
   const boat = useQuery(observeBoat, trip.boatId);
   const sheet = useDisclosure();
-  const [moveTrip] = useAction(async (boatId: string) => {
-    await moveRejectedTrip(account, trip.id, boatId);
+  const [handleMove] = useAction(async (boatId: string) => {
+    await moveTrip(account, trip.id, boatId);
     account.services.showToast({ kind: 'success', message: 'Trip moved' });
   });
   if (boat === undefined) return null;
@@ -32,7 +32,7 @@ export function RejectedTripBanner({ trip }: { trip: Synced<Trip> }) {
         actions={[{ label: 'Move to another boat', onPress: sheet.open }]}
       />
       {sheet.isOpen && (
-        <BoatSheet title="Move to which boat?" onSelect={moveTrip} onClose={sheet.close} />
+        <BoatSheet title="Move to which boat?" onSelect={handleMove} onClose={sheet.close} />
       )}
     </>
   );

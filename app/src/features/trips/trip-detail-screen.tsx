@@ -7,38 +7,44 @@ import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../hooks/use-account';
+import { useDisclosure } from '../../hooks/use-disclosure';
 import { useQuery } from '../../hooks/use-observable';
 import type { Synced } from '../../store/records';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section';
-import { CheckInOffer } from '../float-plans/check-in-offer';
 import { observeTripEntries } from '../log-entries/queries';
 import { PhotoViewer } from '../photos/photo-viewer';
 import { AuthorActions, AuthorOffer } from './author-actions';
 import { RejectedTripBanner } from './rejected-trip-banner';
 import { SpeedChart } from './speed-chart';
 import { TimelineItemView } from './timeline-item-view';
+import { TripActionsSheet } from './trip-actions-sheet';
 import { TripLoader } from './trip-loader';
 import { TripMap } from './trip-map';
 import { TripSummary } from './trip-summary';
 import { useTripPoints } from './use-trip-points';
 
-function getPhotos(entries: LogEntry[], timeZone: string) {
+/** A photo's position comes from its time, so a trip without times has no pins. */
+const NO_PHOTOS: never[] = [];
+
+function getPhotos(entries: LogEntry[], { hasTimes, timezone }: Trip) {
+  const formatCaption = (t: number) =>
+    hasTimes === false ? 'Photo' : `Photo at ${formatTime(t, timezone)}`;
   return entries.flatMap(({ t, content }) =>
-    content.kind === 'photo'
-      ? { id: content.photo.id, t, caption: `Photo at ${formatTime(t, timeZone)}` }
-      : [],
+    content.kind === 'photo' ? { id: content.photo.id, t, caption: formatCaption(t) } : [],
   );
 }
 
 function TripDetail({ trip }: { trip: Synced<Trip> }) {
   const insets = useSafeAreaInsets();
   const isAuthor = trip.userId === useAccount().userId;
+  const isRejected = trip.syncState === 'rejected';
+  const actionsSheet = useDisclosure();
   const points = useTripPoints(trip.id);
   const entries = useQuery(observeTripEntries, trip.id);
   const timeline = useMemo(() => buildTimeline(trip, entries ?? []), [trip, entries]);
-  const photos = useMemo(() => getPhotos(entries ?? [], trip.timezone), [entries, trip.timezone]);
+  const photos = useMemo(() => getPhotos(entries ?? [], trip), [entries, trip]);
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const openSharing = () => router.push(`/trips/${trip.id}/share`);
   const openEditor = () => router.push(`/trips/${trip.id}/edit`);
@@ -48,12 +54,13 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
       title="Trip"
       parentPath="/logbook"
       actions={
-        isAuthor && (
-          <>
+        <>
+          {isAuthor && !isRejected && (
             <IconButton label="Share trip" icon="share-variant-outline" onPress={openSharing} />
-            <IconButton label="Edit trip" icon="pencil-outline" onPress={openEditor} />
-          </>
-        )
+          )}
+          {isAuthor && <IconButton label="Edit trip" icon="pencil-outline" onPress={openEditor} />}
+          <IconButton label="Trip actions" icon="dots-vertical" onPress={actionsSheet.open} />
+        </>
       }
     >
       <FlatList
@@ -64,21 +71,24 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         ListHeaderComponent={
           <>
-            {trip.syncState === 'rejected' && <RejectedTripBanner trip={trip} />}
-            {isAuthor && <CheckInOffer tripId={trip.id} fallback={<AuthorOffer trip={trip} />} />}
+            {isRejected && <RejectedTripBanner trip={trip} />}
+            {isAuthor && <AuthorOffer trip={trip} points={points} />}
             <TripMap
               outline={trip.outline}
               points={points}
-              photos={photos}
+              photos={trip.hasTimes === false ? NO_PHOTOS : photos}
               onOpenPhoto={setOpenPhotoId}
             />
             <TripSummary trip={trip} />
-            {points && trip.maxSogKn > 0 && <SpeedChart trip={trip} points={points} />}
+            {points && trip.hasTimes !== false && trip.maxSogKn > 0 && (
+              <SpeedChart trip={trip} points={points} />
+            )}
             <SectionHeader title="Log" />
           </>
         }
         ListFooterComponent={isAuthor ? <AuthorActions trip={trip} /> : null}
       />
+      {actionsSheet.isOpen && <TripActionsSheet trip={trip} onClose={actionsSheet.close} />}
       {openPhotoId !== null && (
         <PhotoViewer
           photos={photos}

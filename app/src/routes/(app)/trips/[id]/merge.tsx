@@ -1,0 +1,1 @@
+export { MergeTripScreen as default } from '../../../../features/trip-edits/merge-trip-screen';

@@ -1,0 +1,1 @@
+export { MoveTripScreen as default } from '../../../../features/trip-edits/move-trip-screen';

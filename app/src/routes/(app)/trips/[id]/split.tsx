@@ -1,0 +1,1 @@
+export { SplitTripScreen as default } from '../../../../features/trip-edits/split-trip-screen';

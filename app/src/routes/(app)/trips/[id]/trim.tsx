@@ -1,0 +1,1 @@
+export { TrimTripScreen as default } from '../../../../features/trip-edits/trim-trip-screen';
