@@ -17,18 +17,9 @@ export function parseValue(row: EntityRow) {
   return JSON.parse(row.value) as Record<string, unknown>;
 }
 
-export function parseServerRecord(entity: EntityName, row: EntityRow): ServerRecord {
+export function parseServerRecord(row: EntityRow): ServerRecord {
   const value = JSON.parse(row.server_value ?? row.value) as object | null;
-  return {
-    id: row.id,
-    scopeId: getScopeId(entity, value) ?? row.scope_id,
-    value,
-    epoch: row.epoch,
-  };
-}
-
-function getScopeId(entity: EntityName, value: object | null): string | undefined {
-  return value ? getEntityDefinition(entity).getScopeId?.(value) : undefined;
+  return { id: row.id, scopeId: row.server_scope_id, value, epoch: row.epoch };
 }
 
 export function parseFields(entry: OutboxRow) {
@@ -76,9 +67,11 @@ export function buildEntityRow(
   const creation = server.value
     ? undefined
     : entries.find((entry) => getOperation(entry) === 'create');
+  const serverScopeId = creation?.scope_id ?? server.scopeId;
   return {
     id: server.id,
-    scope_id: getScopeId(entity, value) ?? creation?.scope_id ?? server.scopeId,
+    scope_id: getEntityDefinition(entity).getScopeId?.(value) ?? serverScopeId,
+    server_scope_id: serverScopeId,
     value: JSON.stringify(value),
     server_value: value === server.value ? null : JSON.stringify(server.value),
     is_deleted: entries.some(isDeletion) ? 1 : 0,

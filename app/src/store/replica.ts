@@ -20,7 +20,7 @@ export async function saveServerRecords(
 ) {
   const ids = records.map((record) => record.id);
   const rows = await transaction.getRowsBy(entity, 'id', ids);
-  const recordsById = new Map(rows.map((row) => [row.id, parseServerRecord(entity, row)]));
+  const recordsById = new Map(rows.map((row) => [row.id, parseServerRecord(row)]));
   for (const record of records) {
     // A record that has moved leaves a tombstone in its former scope.
     const isInScope = recordsById.get(record.id)?.scopeId === record.scopeId;
@@ -38,7 +38,7 @@ export async function rebuildRecords(transaction: Transaction, entries: OutboxRo
       recordsById.set(id, { id, scopeId, value: null, epoch: null });
     }
     const rows = await transaction.getRowsBy(entity, 'id', [...recordsById.keys()]);
-    for (const row of rows) recordsById.set(row.id, parseServerRecord(entity, row));
+    for (const row of rows) recordsById.set(row.id, parseServerRecord(row));
     await replaceRows(transaction, entity, rows, [...recordsById.values()]);
   }
 }

@@ -10,6 +10,8 @@ export type SyncState = 'synced' | 'pending' | 'failed' | 'rejected';
 export interface EntityRow {
   id: string;
   scope_id: string;
+  /** Differs from `scope_id` while a move awaits the server. */
+  server_scope_id: string;
   /** JSON: the server's value with the record's outbox entries applied. */
   value: string;
   /** JSON: the server's value (`null` if it has none). SQL NULL when it equals `value`. */
@@ -105,6 +107,7 @@ function getEntityTableSpec(entity: EntityName): TableSchemaSpec {
     name: entity,
     columns: [
       { name: 'scope_id', type: 'string', isIndexed: true },
+      { name: 'server_scope_id', type: 'string' },
       { name: 'value', type: 'string' },
       { name: 'server_value', type: 'string', isOptional: true },
       { name: 'is_deleted', type: 'number' },

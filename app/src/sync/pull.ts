@@ -91,26 +91,10 @@ async function saveChanges(transaction: Transaction, entity: EntityName, page: P
       .filter((change) => change.entity === entity)
       .map(({ id, data }): ServerRecord => ({ id, scopeId, value: data, epoch })),
   );
-  const purged = await getPurgedRecords(transaction, entity, page);
+  // Only the server's values are purged, so a record whose creation is unsent remains.
+  const purgedRows = await transaction.getRowsBy(entity, 'server_scope_id', page.removedScopeIds);
+  const purged = purgedRows.map((row) => ({ ...parseServerRecord(row), value: null, epoch }));
   await saveServerRecords(transaction, entity, [...changed, ...purged]);
-}
-
-/** Only the server's values are purged, so a record whose creation is unsent remains. */
-async function getPurgedRecords(
-  transaction: Transaction,
-  entity: EntityName,
-  { removedScopeIds, epoch }: Page,
-): Promise<ServerRecord[]> {
-  // The row of a record with an unsent move is already in the scope that it moves to.
-  const entries = await transaction.getRowsBy('outbox', 'scope_id', removedScopeIds);
-  const editedIds = entries.map((entry) => entry.entity_id);
-  const rows = [
-    ...(await transaction.getRowsBy(entity, 'scope_id', removedScopeIds)),
-    ...(await transaction.getRowsBy(entity, 'id', editedIds)),
-  ];
-  return rows
-    .map((row) => ({ ...parseServerRecord(entity, row), value: null, epoch }))
-    .filter(({ scopeId }) => removedScopeIds.includes(scopeId));
 }
 
 function advanceCursors(cursors: PullState['cursors'], page: Page): PullState['cursors'] {

@@ -47,7 +47,7 @@ export async function resendMissingRecords(
   // Each step prepends, so the outbox ends up with chunks first and then entities in order.
   for (const entity of [...ENTITY_NAMES].reverse()) {
     const rows = await store.getRows(entity, Q.where('epoch', Q.notEq(epoch)));
-    const missing = rows.map((row) => parseServerRecord(entity, row));
+    const missing = rows.map(parseServerRecord);
     const creations = missing.flatMap((record) => getOwnCreation(entity, record, userId) ?? []);
     const entries = await prependMutations(transaction, services, creations);
     const tombstones = missing.map((record) => ({ ...record, value: null }));
