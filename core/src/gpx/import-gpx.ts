@@ -9,7 +9,7 @@ import {
   buildImportedTrip,
   type ImportedTrip,
   type TripContext,
-  type TripTrack,
+  type FoundTrack,
 } from './imported-trip';
 import { parseGpx, type GpxDocument } from './parse-gpx';
 import { splitIntoTrips } from './split-trips';
@@ -60,7 +60,7 @@ export async function importGpx(file: GpxFile, options: ImportOptions): Promise<
   if (skippedPointCount > pointCount / 2) throw new GpxError(describeInvalidPoints(document));
 
   const onBatch = createListener(pointCount * PASS_COUNT);
-  const tracks: TripTrack[] = [];
+  const tracks: FoundTrack[] = [];
   for (const sequence of sequences) tracks.push(...(await findTimedTrips(sequence, onBatch)));
   for (const { name, points } of untimedTracks) {
     tracks.push({ name, hasTimes: false, points: await sequenceUntimedPoints(points, onBatch) });
@@ -78,13 +78,13 @@ export async function importGpx(file: GpxFile, options: ImportOptions): Promise<
 async function findTimedTrips(
   sequence: TimedTrack[],
   onBatch: BatchListener,
-): Promise<TripTrack[]> {
+): Promise<FoundTrack[]> {
   // A track can begin with the last point of the one before it.
   const fixes = uniqBy(
     sequence.flatMap((track) => track.fixes),
     (fix) => fix.t,
   );
-  const tracks: TripTrack[] = [];
+  const tracks: FoundTrack[] = [];
   for (const points of splitIntoTrips(await filterFixes(fixes, onBatch))) {
     const startedAt = points[0]?.t ?? 0;
     const name = sequence.find((track) => track.endedAt > startedAt)?.name ?? '';

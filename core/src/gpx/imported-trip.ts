@@ -6,12 +6,11 @@ import { parseLocalTime } from '../time/local-time';
 import { CHUNK_MAX_POINTS, decodeChunk, encodeChunk } from '../track/chunk-codec';
 import type { TrackPoint } from '../track/types';
 import { buildTrip } from '../trips/build-trip';
-import { TRIP_TITLE_MAX_LENGTH, type Chunk, type Trip } from '../trips/trip';
+import { TRIP_TITLE_MAX_LENGTH, UNTIMED_FIGURES, type Chunk, type Trip } from '../trips/trip';
 import type { BatchListener } from './batches';
 
 /** A counter or a timestamp, which says less than the title derived from the trip's places. */
 const GENERATED_NAME = /^(active log|(current )?track|untitled)?[\d\s:.,#/+_TZ-]*$/i;
-const UNTIMED_FIGURES = { movingMs: 0, maxSogKn: 0, avgSogKn: 0, activity: '' };
 
 /** Not yet saved. A trip without times starts at time 0 until `assignDate` is applied. */
 export interface ImportedTrip {
@@ -24,7 +23,7 @@ export interface TripContext extends Pick<Trip, 'userId' | 'boatId'> {
   getPlaceName: (coordinates: Coordinates) => string | null;
 }
 
-export interface TripTrack {
+export interface FoundTrack {
   name: string;
   hasTimes: boolean;
   points: TrackPoint[];
@@ -32,7 +31,7 @@ export interface TripTrack {
 
 /** Null if the boat does not move. */
 export async function buildImportedTrip(
-  { name, hasTimes, points }: TripTrack,
+  { name, hasTimes, points }: FoundTrack,
   { userId, boatId, generateUuid, getPlaceName }: TripContext,
   onBatch: BatchListener,
 ): Promise<ImportedTrip | null> {
