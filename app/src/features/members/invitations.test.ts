@@ -112,13 +112,14 @@ describe('an invitation', () => {
     expect(await ben.getUser()).toMatchObject({ isEmailConfirmed: true });
   });
 
-  test("leaves the owner's list when it is declined", async () => {
+  test("stays in the owner's list when an unconfirmed address declines it", async () => {
     const { ada, ben, boatId, invitationId } = await inviteBen();
 
     await deleteInvitation(ben.account, invitationId);
     await ada.runSync();
 
-    expect(await getInvitations(ada, boatId)).toEqual([]);
+    expect(await getReceivedInvitations(ben)).toEqual([]);
+    expect(await getInvitations(ada, boatId)).toMatchObject([{ id: invitationId }]);
   });
 
   test('leaves both lists when it is withdrawn', async () => {
