@@ -43,7 +43,7 @@ function MoveEditor({ trip }: { trip: Trip }) {
       </ScreenScrollView>
       <ScreenFooter>
         <Text variant="caption" color="textMuted" isCentered>
-          Its hours and photos move with it, and that boat’s co-owners will see it.
+          That boat’s co-owners will see the trip and its photos.
         </Text>
         <Button
           label="Move trip"

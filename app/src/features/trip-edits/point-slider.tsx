@@ -6,6 +6,9 @@ import { useUser } from '../../hooks/use-account';
 import { NudgeSlider, type NudgeSliderProps } from '../../ui/nudge-slider';
 import type { TrackEditorProps } from './track-editor-screen';
 
+/** The number of nudges from end to end of a trip without times. */
+const UNTIMED_NUDGE_COUNT = 100;
+
 interface PointSliderProps
   extends
     TrackEditorProps,
@@ -26,13 +29,17 @@ export function PointSlider({ trip, track, index, ...slider }: PointSliderProps)
     trip.hasTimes === false
       ? joinMeasurement(formatDistance(track.measurePart(0, index).distanceNm, units))
       : formatPointTime(track.getPoint(index).t, trip);
+  const getNudgedIndex = (direction: -1 | 1) =>
+    trip.hasTimes === false
+      ? index + direction * Math.ceil(track.lastIndex / UNTIMED_NUDGE_COUNT)
+      : track.getNudgedIndex(index, direction);
   return (
     <NudgeSlider
       {...slider}
       value={index}
       valueText={valueText}
       max={track.lastIndex}
-      getNudgedValue={(direction) => track.getNudgedIndex(index, direction)}
+      getNudgedValue={getNudgedIndex}
     />
   );
 }
