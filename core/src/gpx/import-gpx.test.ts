@@ -83,7 +83,6 @@ test.each([
   ['Round Île de Groix', 'Round Île de Groix'],
   ['Fish &amp; chips', 'Fish & chips'],
   ['Fish & chips', 'Fish & chips'],
-  ['a'.repeat(100), 'a'.repeat(80)],
   ['2013-07-06T14:59:00Z', ''],
   ['ACTIVE LOG 004', ''],
 ])('the track name "%s" gives the title "%s"', async (name, title) => {
@@ -110,6 +109,11 @@ test.each([
   ['latitudes past the pole', CLEAN.replaceAll('lat="', 'lat="1'), 'impossible position'],
 ])('a file with %s is refused with the reason', async (_name, text, expectedMessage) => {
   await expect(importText(text)).rejects.toThrow(expectedMessage);
+});
+
+test('a long track name is cut between characters', async () => {
+  const [trip] = await findTrips(createGpx(`<name>${'a'.repeat(79)}🐬</name>${segment}`));
+  expect(trip.title).toBe('a'.repeat(79));
 });
 
 test('one unreadable point is left out with a warning', async () => {

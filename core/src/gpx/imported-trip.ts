@@ -65,7 +65,8 @@ export async function buildImportedTrip(
 function getTitle(trackName: string): string {
   const name = trackName.replace(/\s+/g, ' ');
   if (GENERATED_NAME.test(name) || !isStorableText(name)) return '';
-  return [...name].slice(0, TRIP_TITLE_MAX_LENGTH).join('');
+  // The cut can leave half of a surrogate pair, which the server rejects.
+  return name.slice(0, TRIP_TITLE_MAX_LENGTH).replace(/[\ud800-\udbff]$/, '');
 }
 
 /**
