@@ -12,7 +12,7 @@ type BoatAudience = Omit<Audience, 'createdAt'>;
 
 async function isPublicOnServer({ store, userId }: AccountContext): Promise<boolean> {
   const [row] = await store.getRowsBy('user', 'id', [userId]);
-  const user = row && parseServerRecord('user', row).value;
+  const user = row && parseServerRecord(row).value;
   return !!user && 'visibility' in user && user.visibility === 'public';
 }
 
