@@ -34,11 +34,14 @@ test.each([
   { kind: 'weather', weather, barometerHpa: 1013.2 },
   { kind: 'weather', weather: null, barometerHpa: null },
   { kind: 'photo', photo: { id: randomUUID(), width: 4, height: 3 } },
-])('a $kind entry reaches a co-owner before its recording has a chunk', async (content) => {
-  const { author, boat, buildCreate } = await setUpAuthor();
+])('a $kind entry reaches a co-owner only once its trip has', async (content) => {
+  const { author, boat, recording, buildCreate } = await setUpAuthor();
   const entry = buildCreate({ content });
   await author.applyEntries(entry);
   const coowner = await signUpCoowner(server, boat);
+  expect(await coowner.pullRecord(entry.entityId)).toBeNull();
+
+  await author.createTrip(boat, recording);
   expect(await coowner.pullRecord(entry.entityId)).toEqual({ id: entry.entityId, ...entry.fields });
 });
 
