@@ -3,6 +3,7 @@ import { chunk, sortBy } from 'es-toolkit/array';
 import { isStorableText } from '../api/storable-text';
 import type { Coordinates } from '../geo/coordinates';
 import { parseLocalTime } from '../time/local-time';
+import { accumulatePoints, type ActivityAccumulator } from '../track/activity';
 import { CHUNK_MAX_POINTS, decodeChunk, encodeChunk } from '../track/chunk-codec';
 import type { TrackPoint } from '../track/types';
 import { buildTrip } from '../trips/build-trip';
@@ -40,6 +41,14 @@ export async function buildImportedTrip(
   if (!first || !last) return null;
 
   const recordingId = generateUuid();
+  let accumulator: ActivityAccumulator | undefined;
+  const chunks: Chunk[] = [];
+  for (const batch of chunk(points, CHUNK_MAX_POINTS)) {
+    chunks.push({ recordingId, index: chunks.length, data: encodeChunk(batch) });
+    accumulator = accumulatePoints(batch, accumulator);
+    await onBatch(batch.length);
+  }
+
   const trip = buildTrip({
     id: generateUuid(),
     userId,
@@ -50,15 +59,10 @@ export async function buildImportedTrip(
     ...(!hasTimes && { hasTimes }),
     finish: { startedAt: first.t, endedAt: last.t, endReason: 'manual' },
     points,
+    accumulator,
     getPlaceName,
   });
   if (!trip || trip.distanceNm === 0) return null;
-
-  const chunks: Chunk[] = [];
-  for (const batch of chunk(points, CHUNK_MAX_POINTS)) {
-    chunks.push({ recordingId, index: chunks.length, data: encodeChunk(batch) });
-    await onBatch(batch.length);
-  }
   return { trip: { ...trip, ...(!hasTimes && UNTIMED_FIGURES), title: getTitle(name) }, chunks };
 }
 

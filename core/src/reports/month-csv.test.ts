@@ -50,3 +50,16 @@ test("a trip over the month's end shows the month's part beside the whole", () =
   const rows = exportRows([createTrip('2026-10-31T23:30Z', LEGS)]);
   expect(rows).toMatchObject([{ Hours: '0.5', 'Whole trip hours': '2' }]);
 });
+
+test('a trip without times has a date and a distance, but no time, hours or speed', () => {
+  const [row] = exportRows([
+    createTrip('2026-10-03T09:00Z', LEGS, { ...DETAILS, hasTimes: false }),
+  ]);
+
+  expect(row).toMatchObject({
+    Departure: '2026-10-03',
+    'Distance (nm)': '12',
+    Hours: '',
+    'Top speed (kn)': '',
+  });
+});

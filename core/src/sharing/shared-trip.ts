@@ -28,6 +28,8 @@ export interface SharedTrip {
   /** Consecutive segments do not join where points were omitted. */
   segments: TrackSegment[];
   distanceNm: number;
+  /** If false, the points' times are artificial and the figures below must not be shown. */
+  hasTimes: boolean;
   durationMs: number;
   avgSogKn: number;
   maxSogKn: number;
@@ -59,7 +61,7 @@ function getVisibleRuns(points: readonly TrackPoint[], secret: TrimSecret): Trac
   return runs.filter((run) => run.length > 1);
 }
 
-function measureRuns(runs: TrackPoint[][]): Omit<SharedTrip, 'title' | 'segments'> {
+function measureRuns(runs: TrackPoint[][]): Omit<SharedTrip, 'title' | 'segments' | 'hasTimes'> {
   const figures = runs.map((run) => getFigures(foldPoints(run)));
   const distanceNm = sumBy(figures, (run) => run.distanceNm);
   const movingMs = sumBy(figures, (run) => run.movingMs);
@@ -74,11 +76,13 @@ function measureRuns(runs: TrackPoint[][]): Omit<SharedTrip, 'title' | 'segments
 /** Returns null if no part of the track is left to show. */
 export function buildSharedTrip(source: SharedTripSource): SharedTrip | null {
   const { trip, points, isWholeTrack, secret, getPlaceName } = source;
+  const hasTimes = trip.hasTimes ?? true;
   if (isWholeTrack && points.length > 0) {
     return {
       title: getTripTitle(trip),
       segments: getTrackSegments(points, MAX_POINT_COUNT),
       distanceNm: trip.distanceNm,
+      hasTimes,
       durationMs: trip.endedAt - trip.startedAt,
       avgSogKn: trip.avgSogKn,
       maxSogKn: trip.maxSogKn,
@@ -101,6 +105,7 @@ export function buildSharedTrip(source: SharedTripSource): SharedTrip | null {
     segments: runs.flatMap((run) =>
       getTrackSegments(run, Math.max(2, Math.floor(run.length * keptFraction))),
     ),
+    hasTimes,
     ...measureRuns(runs),
   };
 }

@@ -14,7 +14,7 @@ import {
 } from '../../test/voyages';
 import { DAY_MS, MINUTE_MS } from '../time/durations';
 import { Trip } from '../trips/trip';
-import { decodeActivity, getProgressAt, measureTrip } from './activity';
+import { accumulatePoints, decodeActivity, getProgressAt, measureTrip } from './activity';
 
 const MIXED_LEGS = [
   createMovingLeg(20, 6),
@@ -96,13 +96,16 @@ test('125 days at 60 kn fit the length limit', () => {
     cogDeg: null,
     accuracyM: 5,
   }));
-  const { activity } = measureTrip(points, { startedAt: STARTED_AT, endedAt: points.at(-1).t });
+  const { activity } = measureTrip(accumulatePoints(points), {
+    startedAt: STARTED_AT,
+    endedAt: points.at(-1).t,
+  });
   expect(activity.length).within(1, Trip.properties.activity.maxLength);
 });
 
 test('a trip of more than 125 days has an empty activity', () => {
   const points = [{ t: STARTED_AT, ...ORIGIN, sogKn: 0, cogDeg: 0, accuracyM: 5 }];
-  const { activity } = measureTrip(points, {
+  const { activity } = measureTrip(accumulatePoints(points), {
     startedAt: STARTED_AT,
     endedAt: STARTED_AT + 126 * DAY_MS,
   });

@@ -42,18 +42,29 @@ const ACTIVITY_FORMAT: DeltaFormat<keyof Progress> = {
   ],
 };
 
-/** A trip's figures and encoded activity, from one fold over its `points`. */
-export function measureTrip(
+/** The fold of a trip's points so far. A caller that must yield can fill it in batches. */
+export interface ActivityAccumulator {
+  state: FiguresState | null;
+  checkpoints: Checkpoint[];
+}
+
+export function accumulatePoints(
   points: readonly TrackPoint[],
+  accumulator: ActivityAccumulator = { state: null, checkpoints: [] },
+): ActivityAccumulator {
+  for (const point of points) {
+    accumulator.state = foldPoints([point], accumulator.state);
+    const { distanceNm, movingMs } = getFigures(accumulator.state);
+    accumulator.checkpoints.push({ t: point.t, distanceNm, movingMs });
+  }
+  return accumulator;
+}
+
+/** A trip's figures and encoded activity, from the fold of all its points. */
+export function measureTrip(
+  { state, checkpoints }: ActivityAccumulator,
   trip: TripTimes,
 ): Figures & Pick<Trip, 'activity'> {
-  let state: FiguresState | null = null;
-  const checkpoints: Checkpoint[] = [];
-  for (const point of points) {
-    state = foldPoints([point], state);
-    const { distanceNm, movingMs } = getFigures(state);
-    checkpoints.push({ t: point.t, distanceNm, movingMs });
-  }
   correctCheckpoints(checkpoints);
   return { ...getFigures(state), activity: encodeActivity(checkpoints, trip) };
 }

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit/object';
 import type { Coordinates } from '../geo/coordinates';
 import { MINUTE_MS } from '../time/durations';
-import { measureTrip } from '../track/activity';
+import { accumulatePoints, measureTrip, type ActivityAccumulator } from '../track/activity';
 import { encodeOutline } from '../track/outline';
 import type { TrackPoint } from '../track/types';
 import { getRangePoints } from './ranges';
@@ -13,6 +13,8 @@ const MIN_TRIP_DURATION_MS = 2 * MINUTE_MS;
 export interface TrackSource {
   /** In time order. Those outside the trip's ranges are ignored. */
   points: readonly TrackPoint[];
+  /** The fold of exactly the points in the trip's ranges, if the caller has made it already. */
+  accumulator?: ActivityAccumulator;
   getPlaceName: (coordinates: Coordinates) => string | null;
 }
 
@@ -44,7 +46,7 @@ export function buildTripTrack(
     ...times,
     startPlace: source.getPlaceName(firstPoint),
     endPlace: source.getPlaceName(lastPoint),
-    ...measureTrip(points, times),
+    ...measureTrip(source.accumulator ?? accumulatePoints(points), times),
     ranges,
     outline: encodeOutline(points),
   };

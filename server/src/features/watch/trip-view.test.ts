@@ -105,3 +105,9 @@ test("a co-owner cannot get the image of another member's trip", async () => {
   const { skipper, getImage } = await createTrip();
   expect((await getImage(await signUpCoowner(server, skipper.boat))).status).toBe(404);
 });
+
+test('a shared trip without times shows only its distance', () => {
+  const readouts = getTripReadouts({ distanceNm: 2, hasTimes: false, maxSogKn: 60 }, 'nautical');
+
+  expect(readouts).toEqual([{ label: 'Distance', value: '2.0', unit: 'nm' }]);
+});

@@ -116,8 +116,10 @@ export async function loadTripView(
 }
 
 export function getTripReadouts(trip: SharedTrip, units: UnitSystem): Readout[] {
+  const distance = { label: 'Distance', ...formatDistance(trip.distanceNm, units) };
+  if (!trip.hasTimes) return [distance];
   return [
-    { label: 'Distance', ...formatDistance(trip.distanceNm, units) },
+    distance,
     { label: 'Duration', value: formatDuration(trip.durationMs) },
     { label: 'Average speed', ...formatSpeed(trip.avgSogKn, units) },
     { label: 'Top speed', ...formatSpeed(trip.maxSogKn, units) },
