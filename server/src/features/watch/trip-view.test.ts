@@ -5,6 +5,7 @@ import { signUpCoowner } from '../../../test/api-client';
 import { buildEntry, buildRecording } from '../../../test/entries';
 import { signUpSharer } from '../../../test/sharing-client';
 import { useTestServer } from '../../../test/use-test-server';
+import { getTripReadouts } from './trip-view';
 
 const server = await useTestServer();
 
