@@ -85,3 +85,63 @@ test('a co-owner who is removed while offline moves their trip to another boat',
   await expect(ben.getText(/ · Tern$/)).toBeVisible();
   await expect(ben.getText('Synced')).toBeVisible();
 });
+
+test('an invitation is resent, withdrawn, declined and accepted in one tap', async ({
+  simulator,
+  phone: owner,
+}) => {
+  const { email } = createCredentials();
+  await owner.signUp();
+  await owner.saveBoat('Petrel');
+  await owner.getButton(/^Petrel/).click();
+  const invitationRow = owner.getButton(/Invited, waiting for an answer$/);
+  async function inviteFromEditBoat() {
+    await owner.getButton('Edit boat').click();
+    await owner.getField(/^Co-owner's email/).fill(email);
+    await owner.getButton('Save boat').click();
+    await expect(invitationRow).toBeVisible();
+  }
+
+  await inviteFromEditBoat();
+  await invitationRow.click();
+  await owner.getButton('Resend invitation').click();
+  await owner.getButton('Resend').click();
+  await expect(simulator.getMailRows(email)).toHaveCount(2);
+  await owner.getButton('Withdraw invitation').click();
+  await owner.getButton('Withdraw').click();
+  await expect(invitationRow).toBeHidden();
+
+  await inviteFromEditBoat();
+  const invitee = await simulator.addPhone();
+  await invitee.getField('Email').fill(email);
+  await invitee.getButton('Email me a code').click();
+  await invitee.getButton('Send code').click();
+  await expect(simulator.getMailRows(email)).toHaveCount(4);
+  await invitee.getField('Code').fill(await simulator.getLatestCode(email));
+  await invitee.getButton('Sign in').click();
+  await invitee.getButton('Decline').click();
+  await invitee.getButton('Decline invitation').click();
+  await expect(invitationRow).toBeHidden();
+
+  await inviteFromEditBoat();
+  await invitee.getButton('Back').click();
+  await invitee.getButton('Accept').click();
+  await expect(invitee.getButton(/^Petrel/)).toBeVisible();
+});
+
+test('the new owner of a handed-over boat deletes it for every co-owner', async ({ simulator }) => {
+  const { ada, ben, cy } = await setUpSyndicate(simulator);
+  await ada.getButton(/^Petrel/).click();
+  await ada.getButton('Ben, Co-owner').click();
+  await ada.getButton('Hand over ownership').click();
+  await ada.getButton('Hand over').click();
+  await expect(ada.getButton('Leave boat')).toBeVisible();
+
+  await ben.getButton(/^Petrel/).click();
+  await ben.getButton('Delete boat').click();
+  await expect(ben.app.getByRole('dialog')).toContainText('co-owners');
+  await captureScreen(ben, 'delete-shared-boat');
+  await ben.getButton('Delete').click();
+
+  await expect(cy.getHeading('Add your first boat')).toBeVisible();
+});

@@ -81,3 +81,13 @@ test('a post written offline reaches a follower, who shares and reports it, then
   await author.getButton('Delete post').click();
   await expect(author.getHeading('No posts yet')).toBeVisible();
 });
+
+test('Community has no Feed while feedEnabled is off', async ({ context, phone }) => {
+  await context.route('**/config', (route) => route.fulfill({ json: { feedEnabled: false } }));
+  await phone.setUpAccount('Shearwater');
+
+  await phone.openTab('Community');
+
+  await expect(phone.getRadio('Groups')).toBeVisible();
+  await expect(phone.getRadio('Feed')).toBeHidden();
+});
