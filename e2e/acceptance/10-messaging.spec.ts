@@ -2,12 +2,11 @@ import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 
-async function goPublic(phone: Phone, boatName: string, lon: number) {
+async function setPublicVisibility(phone: Phone, boatName: string, lon: number) {
   await phone.setUpAccount(boatName);
   await phone.controls.moveBoat({ lat: 50.77, lon });
   await phone.openTab('Community');
   await phone.getButton('Go public').click();
-  // Publishing stops when a chat covers the Community tab.
   await expect(phone.getText('Sharing your position, last sent just now')).toBeVisible();
 }
 
@@ -20,9 +19,9 @@ test('a message to a public boat nearby is pushed, and appears live in the open 
   simulator,
   phone: sender,
 }) => {
-  await goPublic(sender, 'Fulmar', -1.3);
+  await setPublicVisibility(sender, 'Fulmar', -1.3);
   const recipient = await simulator.addPhone();
-  await goPublic(recipient, 'Gannet', -1.36);
+  await setPublicVisibility(recipient, 'Gannet', -1.36);
   await recipient.getButton(/^Fulmar/).click();
   await expect(recipient.getHeading('Say hello')).toBeVisible();
   await captureScreen(recipient, 'chat-empty');
@@ -51,15 +50,29 @@ test('a message to a public boat nearby is pushed, and appears live in the open 
   await captureScreen(sender, 'chat');
   await sender.getButton('Back').click();
   await expect(sender.getButton(/Gannet, Invitation aboard/)).toBeVisible();
+
+  await test.step('a user who is blocked can still report the blocker', async () => {
+    await sender.getButton(/Gannet, Invitation aboard/).click();
+    await recipient.getButton('More').click();
+    await recipient.getButton('Block').click();
+    await recipient.getButton(/^Block ./).click();
+    await expect(sender.getHeading("This chat isn't available")).toBeVisible();
+    await expect(sender.getButton('Block')).toBeVisible();
+    await captureScreen(sender, 'chat-unavailable');
+    await sender.getButton('Report').click();
+    await sender.getRadio(/Threats/).click();
+    await sender.getButton('Send report').click();
+    await expect(sender.getText('Report sent. Thank you')).toBeVisible();
+  });
 });
 
 test('a request for assistance made offline goes out only when it is sent again', async ({
   simulator,
   phone: sender,
 }) => {
-  await goPublic(sender, 'Puffin', -1.3);
+  await setPublicVisibility(sender, 'Puffin', -1.3);
   const recipient = await simulator.addPhone();
-  await goPublic(recipient, 'Skua', -1.36);
+  await setPublicVisibility(recipient, 'Skua', -1.36);
   await recipient.getButton(/^Puffin/).click();
   await sender.getButton(/^Skua/).click();
   await sendText(sender, 'Our engine is running hot');
