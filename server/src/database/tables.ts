@@ -166,7 +166,7 @@ export interface Tables extends ChatTables, FeedTables, GroupTables, ModerationT
   sessions: SessionRow;
   oneTimeCodes: OneTimeCodeRow;
   rateLimitCounters: RateLimitCounterRow;
-  syncState: { epoch: string };
+  syncState: { epoch: string; restoredAt: number | null };
   scopes: { id: string; version: number };
   changes: ChangeRow;
   scopeRemovals: { userId: string; scopeId: string };

@@ -5,7 +5,8 @@ export const syncMigration: Migration = {
     await sql`
       create table sync_state (
         is_singleton boolean primary key default true check (is_singleton),
-        epoch uuid not null
+        epoch uuid not null,
+        restored_at bigint
       );
       insert into sync_state (epoch) values (gen_random_uuid());
 

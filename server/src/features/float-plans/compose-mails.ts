@@ -8,6 +8,7 @@ import { getLinkDetails, type LinkDetails } from '../sharing/queries';
 import { getFloatPlan } from './float-plan';
 import {
   renderAllClearMail,
+  renderCancellationMail,
   renderDepartureMail,
   renderExtensionMail,
   renderOverdueMail,
@@ -72,3 +73,14 @@ export const composeAllClearMail: ComposeMail = async (services, { payload }) =>
   await assertNoAlertInFlight(services, link);
   return addressToContact(link, renderAllClearMail(link, link.endedAt));
 };
+
+export async function composeCancellationMail(
+  { database }: ServerServices,
+  { payload: { linkId, recipient } }: QueuedMail<'floatPlanCancellation'>,
+): Promise<Mail> {
+  const link = await getLinkDetails(database, linkId);
+  const content = renderCancellationMail(link, recipient);
+  return recipient === 'contact'
+    ? addressToContact(link, content)
+    : { ...content, to: link.skipperEmail };
+}

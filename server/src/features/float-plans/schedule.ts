@@ -101,3 +101,21 @@ export async function closeFloatPlan(context: MutationContext, link: ShareLinkRo
   if (link.alertedDueAt !== null)
     await enqueuePlanMail(context, link, 'floatPlanAllClear', context.now);
 }
+
+/** Tells both parties that `link` was ended without a check-in, so that no alert will follow. */
+export async function cancelFloatPlan(
+  database: Database,
+  link: ShareLinkRow,
+  now: number,
+): Promise<void> {
+  for (const recipient of ['skipper', 'contact'] as const) {
+    await enqueueMail(database, {
+      userId: link.userId,
+      kind: 'floatPlanCancellation',
+      payload: { linkId: link.id, recipient },
+      idempotencyKey: null,
+      dueAt: now,
+      isUrgent: true,
+    });
+  }
+}

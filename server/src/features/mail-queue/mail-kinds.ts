@@ -3,6 +3,7 @@ import type { Mail } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
 import {
   composeAllClearMail,
+  composeCancellationMail,
   composeDepartureMail,
   composeExtensionMail,
   composeOverdueMail,
@@ -56,4 +57,8 @@ export const mailKinds: MailKinds = {
   floatPlanOverdue: { composeMail: composeOverdueMail, ...FLOAT_PLAN_DELIVERY },
   floatPlanExtension: { composeMail: composeExtensionMail, ...FLOAT_PLAN_DELIVERY },
   floatPlanAllClear: { composeMail: composeAllClearMail, ...FLOAT_PLAN_DELIVERY },
+  floatPlanCancellation: {
+    composeMail: composeCancellationMail,
+    retryPolicy: FLOAT_PLAN_DELIVERY.retryPolicy,
+  },
 };

@@ -5,6 +5,7 @@ export type FloatPlanMailKind =
 
 /** What each kind of mail needs in order to be composed when it is sent. */
 interface MailPayloads extends Record<FloatPlanMailKind, { linkId: string; dueAt: number }> {
+  floatPlanCancellation: { linkId: string; recipient: 'skipper' | 'contact' };
   nightlyReport: { date: string };
   monthlyReport: { month: string };
   memberNotice: MemberNotice;

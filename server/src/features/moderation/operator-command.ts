@@ -1,5 +1,7 @@
 import { Value } from 'typebox/value';
 import { Uuid } from '@boat-logging/core/api/primitives';
+import { migrateDatabase } from '../../database/migrate';
+import { recoverFromBackup } from '../backups/recover-from-backup';
 import { COMMAND_PREFIX, describeReport } from './describe-report';
 import {
   dismissReport,
@@ -18,7 +20,8 @@ const USAGE = `Usage: ${COMMAND_PREFIX} COMMAND
   remove-post POST_ID        Delete a post
   remove-message MESSAGE_ID  Delete a message
   suspend USER_ID            Refuse sign-in, hide their posts and permanently delete their messages
-  reinstate USER_ID          Allow sign-in and show their posts again`;
+  reinstate USER_ID          Allow sign-in and show their posts again
+  recover-from-backup        Prepare a restored database: ends every link and float plan`;
 
 const ACTIONS = new Map([
   ['dismiss', { runAction: dismissReport, output: 'Dismissed report' }],
@@ -37,6 +40,13 @@ async function listReports({ database }: OperatorServices): Promise<string> {
     .join('\n\n');
 }
 
+async function runRecovery({ database, clock }: OperatorServices): Promise<string> {
+  // The backup can predate this release's schema.
+  await migrateDatabase(database);
+  const { linkCount, floatPlanCount } = await recoverFromBackup(database, clock.now());
+  return `Links ended: ${linkCount}, of which float plans: ${floatPlanCount}. Start the server now, so that it emails their skippers and contacts.`;
+}
+
 /** Returns the text to print. Throws the usage text if `args` are not a command. */
 export async function runOperatorCommand(
   services: OperatorServices,
@@ -44,6 +54,7 @@ export async function runOperatorCommand(
 ): Promise<string> {
   const [name = '', id = ''] = args;
   if (name === 'reports' && args.length === 1) return listReports(services);
+  if (name === 'recover-from-backup' && args.length === 1) return runRecovery(services);
 
   const action = ACTIONS.get(name);
   if (!action || args.length !== 2) throw new Error(USAGE);

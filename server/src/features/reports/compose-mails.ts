@@ -6,12 +6,13 @@ import type { Trip } from '@boat-logging/core/trips/trip';
 import type { Mail } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
 import { getUserRow } from '../accounts/users';
+import { isBeforeLastRestore } from '../backups/queries';
 import { loadBoats, selectMemberBoatIds } from '../boats/queries';
 import { selectCosts } from '../costs/queries';
 import { selectLogEntries } from '../log-entries/queries';
 import type { QueuedMail } from '../mail-queue/queued-mail';
 import { selectTrips, toTrip } from '../trips/queries';
-import { getMonthlyDueAt } from './due-times';
+import { getMonthlyDueAt, getNightlyDueAt } from './due-times';
 import { renderMonthlyMail } from './mail/monthly-mail';
 import { renderNightlyMail } from './mail/nightly-mail';
 import { shouldMailTrip } from './nightly-schedule';
@@ -48,6 +49,9 @@ export async function composeNightlyMail(
   // The user may have unsubscribed since the trips were scheduled.
   const mailedTrips = claimedTrips.map(toTrip).filter((trip) => shouldMailTrip(user, trip));
   if (mailedTrips.length === 0) return null;
+  const endTimes = mailedTrips.map((trip) => trip.endedAt);
+  const earliestSendAt = Math.max(getNightlyDueAt(date, user.timezone), ...endTimes);
+  if (await isBeforeLastRestore(database, earliestSendAt)) return null;
 
   const trips = await loadTripLogs(database, mailedTrips);
   const unsubscribeUrl = getUnsubscribeUrl(services, userId);
@@ -61,7 +65,9 @@ export async function composeMonthlyMail(
 ): Promise<Mail | null> {
   const { database } = services;
   const { email, units, timezone: timeZone, reportsEnabledAt } = await getUserRow(database, userId);
-  if (reportsEnabledAt === null || reportsEnabledAt > getMonthlyDueAt(month, timeZone)) return null;
+  const dueAt = getMonthlyDueAt(month, timeZone);
+  if (reportsEnabledAt === null || reportsEnabledAt > dueAt) return null;
+  if (await isBeforeLastRestore(database, dueAt)) return null;
 
   const { from, to } = getMonthRange(month, timeZone);
   const trips = await selectTrips(database)

@@ -94,3 +94,22 @@ export function renderAllClearMail(link: LinkDetails, checkedInAt: number): Mail
     footer: createPlanFooter(link),
   });
 }
+
+export function renderCancellationMail(
+  link: LinkDetails,
+  recipient: 'skipper' | 'contact',
+): MailContent {
+  const isContact = recipient === 'contact';
+  const summary =
+    'A fault on our side has ended this float plan. Its link no longer works, and no overdue email will be sent.';
+  const advice = isContact
+    ? `We can't tell whether ${getSkipperLabel(link)} has checked in or changed the due time. If you know they are back, there is nothing to do. Otherwise, once they are due:\n\n${OVERDUE_STEPS}`
+    : 'If you are back, there is nothing to do. If you are still out, make a new float plan and tell your shore contact. We are emailing them too.';
+  return renderMail(`The float plan for ${link.boat.name} has stopped`, {
+    title: 'Float plan stopped',
+    subtitle: link.boat.name,
+    preheader: summary,
+    sections: [[createParagraph(`${summary}\n\n${advice}`)], createPlanSection(link)],
+    footer: isContact ? createPlanFooter(link) : [],
+  });
+}
