@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorBody } from '@boat-logging/core/api/route';
-import { INTERNAL_ERROR_BODY, RequestError } from './request-error';
+import { isDatabaseOutage } from '../database/outage';
+import { DATABASE_UNAVAILABLE_BODY, INTERNAL_ERROR_BODY, RequestError } from './request-error';
 
 const BYTES_PER_MB = 1024 * 1024;
 
@@ -29,5 +30,5 @@ export function handleError(
     return;
   }
   request.log.error({ err: error }, 'Request failed');
-  sendErrorBody(reply, INTERNAL_ERROR_BODY);
+  sendErrorBody(reply, isDatabaseOutage(error) ? DATABASE_UNAVAILABLE_BODY : INTERNAL_ERROR_BODY);
 }

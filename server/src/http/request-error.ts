@@ -34,3 +34,9 @@ export const INTERNAL_ERROR_BODY: ErrorBody = {
   code: 'internal_error',
   message: 'Something went wrong on our side, try again',
 };
+
+export const DATABASE_UNAVAILABLE_BODY: ErrorBody = {
+  statusCode: 503,
+  code: 'database_unavailable',
+  message: 'Boat Logging is unavailable right now, try again soon',
+};

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { ServerServices } from '../services';
-import { RequestError } from './request-error';
+import { DATABASE_UNAVAILABLE_BODY, RequestError } from './request-error';
 
 /** Probes arrive every few seconds, so only their failures are logged. */
 const PROBE_OPTIONS = { logLevel: 'warn' } as const;
@@ -12,8 +12,7 @@ export function registerStatusRoutes(server: FastifyInstance, { database }: Serv
       await sql`select 1`.execute(database);
     } catch (err) {
       request.log.error({ err }, 'Health check failed');
-      const message = 'The database is not answering';
-      throw new RequestError({ statusCode: 503, code: 'database_unavailable', message });
+      throw new RequestError(DATABASE_UNAVAILABLE_BODY);
     }
     return { status: 'ok' };
   });

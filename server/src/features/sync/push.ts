@@ -3,6 +3,7 @@ import { mutations, type Mutation } from '@boat-logging/core/sync/mutations';
 import type { OutboxEntry, PushOutcome } from '@boat-logging/core/sync/routes';
 import { canMutate } from '../../access/access';
 import type { Database, DatabaseTransaction } from '../../database/connect';
+import { isDatabaseOutage } from '../../database/outage';
 import {
   createFieldError,
   createForbiddenError,
@@ -117,6 +118,8 @@ export async function pushEntries(
     try {
       outcomes.push(await applyOrRejectEntry(services, userId, entry));
     } catch (err) {
+      // A phone counts 'failed' outcomes against the entry, but retries a 503 without limit.
+      if (isDatabaseOutage(err)) throw err;
       services.logger.error(
         { err, entryId: entry.id, mutationName: entry.name },
         'Outbox entry failed',
