@@ -5,16 +5,20 @@ interface AppVariant {
   name: string;
   scheme: string;
   applicationId: string;
+  /** The path of `app/assets`, relative to the project. */
+  assetDirectory: string;
   /** The URL protocols that SERVER_URL may use. */
   serverProtocols: string[];
 }
 
+const BACKGROUND_COLOR = '#0B1F33';
+
 const WHILE_USING_LOCATION_TEXT =
-  'Boat Logging uses your location to show your boat on the map and record your trips.';
+  'Boat Logging uses your location to show your boat on the map, record your trips and share your position when you choose to.';
 const ALWAYS_LOCATION_TEXT =
-  'Boat Logging uses your location to keep recording a trip while the screen is off or you use other apps.';
-const CAMERA_TEXT = 'Boat Logging uses the camera to add photos to your trips.';
-const PHOTO_LIBRARY_TEXT = 'Boat Logging adds the photos that you choose to your trips.';
+  'Boat Logging uses your location to keep recording a trip, or sharing your position, while the screen is off or you use other apps.';
+const CAMERA_TEXT = 'Boat Logging uses the camera to add photos to your trips and posts.';
+const PHOTO_LIBRARY_TEXT = 'Boat Logging adds the photos that you choose to your trips and posts.';
 const MOTION_TEXT =
   "Boat Logging reads your phone's barometer to log the air pressure during a trip.";
 
@@ -23,6 +27,7 @@ export default function createProductionConfig(): ExpoConfig {
     name: 'Boat Logging',
     scheme: 'boatlogging',
     applicationId: 'com.boatlogging.app',
+    assetDirectory: './assets',
     // Both platforms block cleartext HTTP in release builds.
     serverProtocols: ['https:'],
   });
@@ -35,11 +40,13 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
     hasGoogleMapsKey: googleMapsApiKey !== '',
     easProjectId: readEnvironmentVariable('EAS_PROJECT_ID') || undefined,
   };
+  const foregroundImage = `${variant.assetDirectory}/foreground-icon.png`;
 
   return {
     name: variant.name,
     slug: variant.scheme,
     scheme: variant.scheme,
+    icon: `${variant.assetDirectory}/icon.png`,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -50,6 +57,11 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
     },
     android: {
       package: variant.applicationId,
+      adaptiveIcon: {
+        foregroundImage,
+        monochromeImage: foregroundImage,
+        backgroundColor: BACKGROUND_COLOR,
+      },
       googleServicesFile: readEnvironmentVariable('GOOGLE_SERVICES_FILE') || undefined,
       permissions: [
         // expo-task-manager schedules persisted jobs, which need this, but does not declare it.
@@ -87,7 +99,11 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
         },
       ],
       ['expo-sensors', { motionPermission: MOTION_TEXT }],
-      'expo-notifications',
+      ['expo-notifications', { icon: `${variant.assetDirectory}/notification-icon.png` }],
+      [
+        'expo-splash-screen',
+        { image: foregroundImage, imageWidth: 240, backgroundColor: BACKGROUND_COLOR },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
     ],

@@ -9,6 +9,7 @@ export default function createDevelopmentConfig(): ExpoConfig {
     name: 'Boat Logging Dev',
     scheme: 'boatlogging-dev',
     applicationId: 'com.boatlogging.app.dev',
+    assetDirectory: '../../app/assets',
     serverProtocols: ['http:', 'https:'],
   });
 }
