@@ -85,8 +85,10 @@ function ensureDatabase(databaseName: string): Promise<string> {
 }
 
 async function dropDatabase(databaseName: string): Promise<void> {
+  const statement = `drop database if exists ${escapeIdentifier(databaseName)}`;
+  // A plain drop waits 5 s for closing connections, which a forced one would end with an error.
   await runOnPostgres((client) =>
-    client.query(`drop database if exists ${escapeIdentifier(databaseName)} with (force)`),
+    client.query(statement).catch(() => client.query(`${statement} with (force)`)),
   );
 }
 

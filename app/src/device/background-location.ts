@@ -23,7 +23,7 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
   showsBackgroundLocationIndicator: true,
   foregroundService: {
     notificationTitle: 'Following your boat',
-    notificationBody: 'Boat Logging is using your location for your trip or Track Me.',
+    notificationBody: 'Boat Logging is using your location for your trip, standby or Track Me.',
   },
 };
 

@@ -149,3 +149,9 @@ describe('two phones on one boat', () => {
     expect(report.totals.tripCount).toBe(2);
   });
 });
+
+test('a trip without times adds its distance but no hours', () => {
+  const trip = createSixKnotTrip('2026-10-03T09:00Z', 1, { hasTimes: false });
+
+  expect(buildReport([trip]).totals).toMatchObject({ durationMs: 0, distanceNm: trip.distanceNm });
+});

@@ -5,7 +5,7 @@ import type { Trip } from '../trips/trip';
 export type Outing = [Trip, ...Trip[]];
 
 export function hasDuration(trip: Trip): boolean {
-  return trip.endedAt > trip.startedAt;
+  return trip.hasTimes !== false && trip.endedAt > trip.startedAt;
 }
 
 /** `trips` belong to one boat. A trip with no duration overlaps nothing. */
