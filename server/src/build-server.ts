@@ -1,6 +1,9 @@
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { PUSH_MAX_BYTES } from '@boat-logging/core/sync/routes';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import { registerDeletionPageRoutes } from './features/account-deletion/page-routes';
+import { registerAccountDeletionRoutes } from './features/account-deletion/routes';
+import { registerAccountExportRoutes } from './features/account-export/routes';
 import { registerAccountRoutes } from './features/accounts/routes';
 import { authenticateUser } from './features/accounts/sessions';
 import { registerBlockRoutes } from './features/blocks/routes';
@@ -16,6 +19,7 @@ import { registerPhotoRoutes } from './features/photos/routes';
 import { registerPositionRoutes } from './features/positions/routes';
 import { registerProfileRoutes } from './features/profiles/routes';
 import { registerPushRoutes } from './features/push/routes';
+import { registerRequestRates } from './features/rate-limits/request-rates';
 import { registerRealtimeRoutes } from './features/realtime/routes';
 import { registerUnsubscribeRoutes } from './features/reports/unsubscribe-routes';
 import { getShareUrlError, registerSharingRoutes } from './features/sharing/routes';
@@ -51,15 +55,19 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
     throw createNotFoundError('Not found');
   });
 
+  await registerRequestRates(server);
   await registerOpenApi(server);
   await registerRealtimeRoutes(server, services);
   registerStatusRoutes(server, services);
   registerUnsubscribeRoutes(server, services);
+  registerDeletionPageRoutes(server, services);
 
   const registerRoute = createRouteRegistrar(server, (header) =>
     authenticateUser(services, header),
   );
   registerAccountRoutes(registerRoute, services);
+  registerAccountDeletionRoutes(registerRoute, services);
+  registerAccountExportRoutes(registerRoute, services);
   registerSyncRoutes(registerRoute, services);
   registerMemberRoutes(registerRoute, services);
   registerCostRoutes(registerRoute, services);

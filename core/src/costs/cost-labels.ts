@@ -1,3 +1,4 @@
+import { FORMER_MEMBER_NAME } from '../members/member-names';
 import { formatDate, formatDuration } from '../format/time';
 import { SECOND_MS } from '../time/durations';
 import type { CostDetails } from './cost';
@@ -25,7 +26,7 @@ export interface NamedMember {
 }
 
 export function getMemberName(members: readonly NamedMember[], userId: string): string {
-  return members.find((member) => member.userId === userId)?.name ?? 'Former member';
+  return members.find((member) => member.userId === userId)?.name ?? FORMER_MEMBER_NAME;
 }
 
 /** The member who received a repayment. Null for any other cost. */

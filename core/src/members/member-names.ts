@@ -1,5 +1,8 @@
 import type { Member } from './member';
 
+/** Replaces the name of a member who has deleted their account. */
+export const FORMER_MEMBER_NAME = 'Former member';
+
 /**
  * Sorts a boat's present and former members in joining order, and gives each a distinct `name`.
  * A member without a display name is numbered, because others must not see their address.

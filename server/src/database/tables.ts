@@ -8,6 +8,7 @@ import type { Invitation, Member } from '@boat-logging/core/members/member';
 import type { Position } from '@boat-logging/core/positions/position';
 import type { ShareLink } from '@boat-logging/core/sharing/share-link';
 import type { EntityName } from '@boat-logging/core/sync/entities';
+import type { Receipt } from '@boat-logging/core/sync/routes';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import type { ChatTables } from '../features/chat/tables';
 import type { FeedTables } from '../features/feed/tables';
@@ -41,7 +42,7 @@ interface SessionRow {
 export interface OneTimeCodeRow {
   email: string;
   /** An invitation's purpose ends with the id of its boat. */
-  purpose: 'signIn' | 'confirmEmail' | `invitation:${string}`;
+  purpose: 'signIn' | 'confirmEmail' | 'deleteAccount' | `invitation:${string}`;
   codeHash: Buffer;
   attemptCount: number;
   expiresAt: number;
@@ -67,6 +68,15 @@ interface PushOutcomeRow {
   entryId: string;
   /** Null if the entry was applied. */
   error: ErrorBody | null;
+}
+
+interface ReceiptRow extends Receipt {
+  userId: string;
+  name: string;
+  scopeId: string;
+  entityId: string;
+  /** The fields that the entry set, and that a replay of an earlier one must not overwrite. */
+  fieldNames: string[];
 }
 
 interface BoatTable extends Omit<Boat, 'ownerId' | 'shares'> {
@@ -116,7 +126,8 @@ interface TripRangeRow {
 
 export interface PhotoRow {
   id: string;
-  userId: string;
+  /** Null once the owner's account is deleted. */
+  userId: string | null;
   /** A deleted photo keeps its row, so that a late upload cannot restore its files. */
   status: 'pending' | 'stored' | 'deleted';
   referenceCount: number;
@@ -171,6 +182,7 @@ export interface Tables extends ChatTables, FeedTables, GroupTables, ModerationT
   changes: ChangeRow;
   scopeRemovals: { userId: string; scopeId: string };
   pushOutcomes: PushOutcomeRow;
+  receipts: ReceiptRow;
   boats: BoatTable;
   boatMembers: MemberRow;
   invitations: Invitation & {

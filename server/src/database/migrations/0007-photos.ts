@@ -5,7 +5,7 @@ export const photosMigration: Migration = {
     await sql`
       create table photos (
         id uuid primary key,
-        user_id uuid not null references users,
+        user_id uuid references users,
         status text not null check (status in ('pending', 'stored', 'deleted')),
         reference_count integer not null check (reference_count >= 0),
         expires_at bigint not null

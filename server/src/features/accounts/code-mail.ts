@@ -6,6 +6,7 @@ import type { AccountCodeTarget } from './one-time-codes';
 const WORDING = {
   signIn: { codeName: 'sign-in code', action: 'sign in' },
   confirmEmail: { codeName: 'confirmation code', action: 'confirm your email address' },
+  deleteAccount: { codeName: 'account deletion code', action: 'delete your account for good' },
 };
 
 /** Contains no user input, so it cannot carry a message to a third party. */

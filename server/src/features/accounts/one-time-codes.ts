@@ -12,7 +12,9 @@ import { buildCodeMail } from './code-mail';
 
 /** A code proves control of the address it was mailed to, so it is keyed by address, not user. */
 export type CodeTarget = Pick<OneTimeCodeRow, 'email' | 'purpose'>;
-export type AccountCodeTarget = CodeTarget & { purpose: 'signIn' | 'confirmEmail' };
+export type AccountCodeTarget = CodeTarget & {
+  purpose: 'signIn' | 'confirmEmail' | 'deleteAccount';
+};
 
 const CODE_LIFETIME_MINUTES = 15;
 const MAX_ATTEMPTS_PER_CODE = 5;

@@ -3,22 +3,23 @@ import type { accountRoutes, Session } from '@boat-logging/core/accounts/routes'
 import type { RouteRequest } from '../../http/register-route';
 import { createFieldError, type RequestError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
-import { limitFailures } from '../rate-limits/rate-limits';
-import { getPasswordLimits } from './account-limits';
+import { countAttempt, limitFailures } from '../rate-limits/rate-limits';
+import { getPasswordLimits, getSignUpLimits } from './account-limits';
 import { createInvalidCodeError, issueCode, redeemCode } from './one-time-codes';
 import { hashPassword, verifyPassword } from './passwords';
 import { createSession, revokeUserSessions } from './sessions';
 import { createEmailTakenError, findUserRow, insertUser, lockUser, updateUser } from './users';
 
-function createWrongPasswordError(): RequestError {
+export function createWrongPasswordError(): RequestError {
   const message = 'Wrong email or password';
   return createFieldError('password', message, { statusCode: 401, code: 'invalid_credentials' });
 }
 
 export async function signUp(
   services: ServerServices,
-  { body }: RouteRequest<typeof accountRoutes.signUp>,
+  { body, ipAddress }: RouteRequest<typeof accountRoutes.signUp>,
 ): Promise<Session> {
+  await countAttempt(services, getSignUpLimits(ipAddress));
   const passwordHash = await hashPassword(body.password);
   return services.database.transaction().execute(async (transaction) => {
     const user = await insertUser(transaction, {

@@ -3,10 +3,25 @@ import { deleteLogEntries } from '../log-entries/mutations';
 import { addMember } from '../members/member-rows';
 import { enqueueDeletionNotices } from '../members/notices';
 import { endLinks } from '../sharing/mutations';
-import type { MutationHandlers } from '../sync/mutation-handlers';
+import type { MutationContext, MutationHandlers } from '../sync/mutation-handlers';
 import { closeScope, recordChange } from '../sync/scopes';
 import { deleteTrips } from '../trips/mutations';
 import { getMemberRoles } from './queries';
+
+export async function deleteBoat(context: MutationContext, boatId: string): Promise<void> {
+  const { transaction } = context;
+  const memberRoles = await getMemberRoles(transaction, boatId);
+  const isAlreadyDeleted = memberRoles.size === 0;
+  if (isAlreadyDeleted) return;
+  await enqueueDeletionNotices(context, boatId);
+  // Sorted, because each call locks a user's scope.
+  const memberIds = [...memberRoles.keys()].sort();
+  for (const userId of memberIds) await endLinks(context, { userId, boatId });
+  await deleteLogEntries(transaction, 'boatId', [boatId]);
+  await deleteTrips(transaction, { boatId });
+  await transaction.deleteFrom('boats').where('id', '=', boatId).execute();
+  await closeScope(transaction, boatId, memberIds);
+}
 
 export const boatMutationHandlers = {
   async 'boat.create'({ transaction, isNewScope, now }, { entityId: boatId, fields }) {
@@ -39,18 +54,5 @@ export const boatMutationHandlers = {
     await recordChange(transaction, { scopeId: boatId, entity: 'boat', entityId: boatId });
   },
 
-  async 'boat.delete'(context, { entityId: boatId }) {
-    const { transaction } = context;
-    const memberRoles = await getMemberRoles(transaction, boatId);
-    const isAlreadyDeleted = memberRoles.size === 0;
-    if (isAlreadyDeleted) return;
-    await enqueueDeletionNotices(context, boatId);
-    // Sorted, because each call locks a user's scope.
-    const memberIds = [...memberRoles.keys()].sort();
-    for (const userId of memberIds) await endLinks(context, { userId, boatId });
-    await deleteLogEntries(transaction, 'boatId', [boatId]);
-    await deleteTrips(transaction, { boatId });
-    await transaction.deleteFrom('boats').where('id', '=', boatId).execute();
-    await closeScope(transaction, boatId, memberIds);
-  },
+  'boat.delete': (context, { entityId }) => deleteBoat(context, entityId),
 } satisfies Partial<MutationHandlers>;

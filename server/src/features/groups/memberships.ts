@@ -54,7 +54,7 @@ export function updateMembership(
 }
 
 /** The member who joined first becomes the owner. A group without members is deleted. */
-async function replaceOwner(transaction: DatabaseTransaction, groupId: string) {
+export async function replaceOwner(transaction: DatabaseTransaction, groupId: string) {
   const [ownerId] = await getGroupMemberIds(transaction, groupId);
   if (ownerId) {
     await transaction.updateTable('groups').set({ ownerId }).where('id', '=', groupId).execute();

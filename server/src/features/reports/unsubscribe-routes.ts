@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { FORM_PAGE_HEADERS } from '../../http/form-page';
 import { registerRawBodyScope } from '../../http/raw-body-scope';
 import { createNotFoundError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
@@ -9,13 +10,6 @@ import { UNSUBSCRIBE_PATH, verifyUnsubscribeToken } from './unsubscribe-token';
 interface UnsubscribeRoute {
   Params: { token: string };
 }
-
-const PAGE_HEADERS = {
-  'content-type': 'text/html; charset=utf-8',
-  'cache-control': 'no-store',
-  'referrer-policy': 'no-referrer',
-  'content-security-policy': "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'",
-};
 
 function requireUserId(services: ServerServices, token: string): string {
   const userId = verifyUnsubscribeToken(services, token);
@@ -40,11 +34,11 @@ export function registerUnsubscribeRoutes(server: FastifyInstance, services: Ser
     // Mail scanners follow links, so a GET only asks for confirmation.
     scope.get<UnsubscribeRoute>(url, ({ params }, reply) => {
       requireUserId(services, params.token);
-      return reply.headers(PAGE_HEADERS).send(renderUnsubscribePage({ isDone: false }));
+      return reply.headers(FORM_PAGE_HEADERS).send(renderUnsubscribePage({ isDone: false }));
     });
     scope.post<UnsubscribeRoute>(url, async ({ params }, reply) => {
       await unsubscribeUser(services, requireUserId(services, params.token));
-      return reply.headers(PAGE_HEADERS).send(renderUnsubscribePage({ isDone: true }));
+      return reply.headers(FORM_PAGE_HEADERS).send(renderUnsubscribePage({ isDone: true }));
     });
   });
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../database/connect';
 import type { ChangeRow } from '../../database/tables';
 import { publishEvent } from '../realtime/publish-event';
@@ -25,16 +26,21 @@ export async function lockScope(
   return { isNewScope: version === 0 };
 }
 
+async function incrementVersion(transaction: DatabaseTransaction, scopeId: string, count: number) {
+  const { version } = await transaction
+    .updateTable('scopes')
+    .set((eb) => ({ version: eb('version', '+', count) }))
+    .where('id', '=', scopeId)
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  return version;
+}
+
 async function stampChange(
   transaction: DatabaseTransaction,
   { isDeleted, ...key }: Omit<ChangeRow, 'version'>,
 ): Promise<void> {
-  const { version } = await transaction
-    .updateTable('scopes')
-    .set((eb) => ({ version: eb('version', '+', 1) }))
-    .where('id', '=', key.scopeId)
-    .returning('version')
-    .executeTakeFirstOrThrow();
+  const version = await incrementVersion(transaction, key.scopeId, 1);
   await transaction
     .insertInto('changes')
     .values({ ...key, version, isDeleted })
@@ -53,6 +59,24 @@ export function recordChange(transaction: DatabaseTransaction, key: ChangeKey): 
 /** Makes the next pull of the scope return a tombstone for the record. */
 export function recordDeletion(transaction: DatabaseTransaction, key: ChangeKey): Promise<void> {
   return stampChange(transaction, { ...key, isDeleted: true });
+}
+
+/** `recordChange` or `recordDeletion` for many `records` of one entity, in one statement. */
+export async function recordChanges(
+  transaction: DatabaseTransaction,
+  { scopeId, entity, isDeleted }: Pick<ChangeRow, 'scopeId' | 'entity' | 'isDeleted'>,
+  records: { id: string }[],
+): Promise<void> {
+  const ids = records.map(({ id }) => id);
+  const version = await incrementVersion(transaction, scopeId, ids.length);
+  await sql`
+    insert into changes (scope_id, entity, entity_id, version, is_deleted)
+    select ${scopeId}, ${entity}, id, ${version - ids.length} + ordinality, ${isDeleted}
+    from unnest(${ids}::uuid[]) with ordinality as records (id, ordinality)
+    on conflict (scope_id, entity, entity_id)
+    do update set version = excluded.version, is_deleted = excluded.is_deleted
+  `.execute(transaction);
+  await publishEvent(transaction, { type: 'scopeChanged', scopeId, version });
 }
 
 /** True if the record is in the scope or was deleted from it. `isDeleted` selects one case. */

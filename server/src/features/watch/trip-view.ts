@@ -1,5 +1,4 @@
 import { createHmac } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type { UnitSystem } from '@boat-logging/core/accounts/user';
 import { formatDuration } from '@boat-logging/core/format/time';
@@ -12,16 +11,13 @@ import {
   type TrimSecret,
 } from '@boat-logging/core/sharing/shared-trip';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
-import { decodeChunk } from '@boat-logging/core/track/chunk-codec';
-import type { TrackPoint } from '@boat-logging/core/track/types';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { formatTripDate } from '@boat-logging/core/trips/trip-labels';
-import type { Database } from '../../database/connect';
 import type { ServerServices } from '../../services';
 import { loadUsers } from '../accounts/users';
 import { loadBoats } from '../boats/queries';
 import { loadTrips } from '../trips/queries';
-import { getTripTrack } from '../trips/trip-chunks';
+import { loadTripPoints } from '../trips/trip-points';
 import type { Readout } from './page-parts';
 
 /** The only input of a trip's page and image. It holds no coordinate that the share omits. */
@@ -51,20 +47,6 @@ function getTrimSecret(authSecret: string, tripId: string): TrimSecret {
   const digest = createHmac('sha256', authSecret).update(`trim:${tripId}`).digest();
   const readFraction = (index: number) => digest.readUInt32BE(index * 4) / 2 ** 32;
   return { radius: readFraction(0), offset: readFraction(1), bearing: readFraction(2) };
-}
-
-async function loadTripPoints(database: Database, trip: Trip): Promise<TrackPoint[]> {
-  const points: TrackPoint[] = [];
-  const { chunks } = await getTripTrack(database, trip.userId, trip.id);
-  for (const { recordingId, data } of chunks) {
-    const ranges = trip.ranges.filter((range) => range.recordingId === recordingId);
-    points.push(
-      ...decodeChunk(data).filter(({ t }) => ranges.some(({ from, to }) => from <= t && t <= to)),
-    );
-    // An ocean passage has hundreds of chunks. Other requests run between them.
-    await setImmediate();
-  }
-  return points.sort((first, second) => first.t - second.t);
 }
 
 async function loadSharedTrip({ services, trip, isWholeTrack }: SharedTripInput) {

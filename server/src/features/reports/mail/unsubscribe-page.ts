@@ -1,9 +1,7 @@
 import { html } from '@remix-run/html-template';
+import { BUTTON_STYLE } from '../../../http/form-page';
 import { createParagraph, type MailBlock } from '../../../mail/mail-blocks';
 import { renderHtmlDocument } from '../../../mail/mail-layout';
-import { COLORS, getTextStyle } from '../../../mail/mail-theme';
-
-const BUTTON_STYLE = `width:100%;min-height:48px;border:0;border-radius:6px;cursor:pointer;background:${COLORS.accent};${getTextStyle(17, 'surface', 600)}`;
 
 /** Mail scanners follow links, so only a POST unsubscribes. Without `action` it keeps the URL. */
 const UNSUBSCRIBE_FORM: MailBlock = {

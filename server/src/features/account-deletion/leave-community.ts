@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { publishGroupChange } from '../groups/group-changes';
+import { replaceOwner } from '../groups/memberships';
+import { publishEvent } from '../realtime/publish-event';
+import type { DeletionContext } from './former-member';
+
+async function leaveGroups({ transaction, userId }: DeletionContext): Promise<void> {
+  const groups = await transaction
+    .selectFrom('groups')
+    .innerJoin('groupMembers', 'groupMembers.groupId', 'groups.id')
+    .select(['id', 'ownerId'])
+    .where('userId', '=', userId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await transaction.deleteFrom('groupMembers').where('userId', '=', userId).execute();
+  for (const { id, ownerId } of groups) {
+    if (ownerId === userId) await replaceOwner(transaction, id);
+    await publishGroupChange(transaction, id, userId);
+  }
+}
+
+async function deleteDirectThreads({ transaction, userId }: DeletionContext): Promise<void> {
+  const threads = await transaction
+    .deleteFrom('threads')
+    .where((eb) => eb.or({ firstUserId: userId, secondUserId: userId }))
+    .returning(['firstUserId', 'secondUserId'])
+    .execute();
+  const userIds = threads
+    .flatMap(({ firstUserId, secondUserId }) => [firstUserId, secondUserId])
+    .filter((id) => id !== null);
+  await publishEvent(transaction, { type: 'accessChanged', userIds });
+  await publishEvent(transaction, { type: 'inboxChanged', userIds });
+}
+
+/** Leaves tombstones with new versions, which replace the copies on other members' phones. */
+async function eraseThreadMessages(context: DeletionContext, threadId: string, ids: string[]) {
+  const { transaction } = context;
+  await sql`
+    with thread as (
+      update threads set version = version + ${ids.length} where id = ${threadId} returning version
+    )
+    update messages set
+      sender_id = ${await context.getFormerMemberId()},
+      is_deleted = true, body = '', position = null,
+      version = thread.version - ${ids.length} + erased.ordinality
+    from thread, unnest(${ids}::uuid[]) with ordinality as erased (id, ordinality)
+    where messages.id = erased.id
+  `.execute(transaction);
+  for (const messageId of ids) {
+    await publishEvent(transaction, { type: 'messageChanged', threadId, messageId });
+  }
+  const entries = await transaction
+    .selectFrom('inboxEntries')
+    .select('userId')
+    .where('threadId', '=', threadId)
+    .execute();
+  const userIds = entries.map((entry) => entry.userId);
+  await publishEvent(transaction, { type: 'inboxChanged', userIds });
+}
+
+export async function leaveCommunity(context: DeletionContext): Promise<void> {
+  await leaveGroups(context);
+  await deleteDirectThreads(context);
+  const groupThreads = await context.transaction
+    .selectFrom('messages')
+    .select(['threadId', sql<string[]>`array_agg(id order by sequence)`.as('messageIds')])
+    .where('senderId', '=', context.userId)
+    .groupBy('threadId')
+    .orderBy('threadId')
+    .execute();
+  for (const { threadId, messageIds } of groupThreads) {
+    await eraseThreadMessages(context, threadId, messageIds);
+  }
+}

@@ -1,0 +1,26 @@
+import { accountDeletionRoutes } from '@boat-logging/core/account-deletion/routes';
+import type { RegisterRoute } from '../../http/register-route';
+import { createForbiddenError } from '../../http/request-error';
+import type { ServerServices } from '../../services';
+import { loadUsers } from '../accounts/users';
+import { deleteUser } from './delete-user';
+import { issueDeletionCode, verifyCredentials } from './verify-credentials';
+
+export function registerAccountDeletionRoutes(
+  registerRoute: RegisterRoute,
+  services: ServerServices,
+): void {
+  registerRoute(accountDeletionRoutes.requestDeletionCode, async ({ body, ipAddress }) => {
+    await issueDeletionCode(services, body.email, ipAddress);
+    return {};
+  });
+  registerRoute(accountDeletionRoutes.deleteAccount, async ({ body, ipAddress }) => {
+    // A retry after a lost reply succeeds, so that the phone goes on to erase its copy.
+    const [existingUser] = await loadUsers(services.database, [body.userId]);
+    if (!existingUser) return {};
+    const user = await verifyCredentials(services, body, ipAddress);
+    if (user.id !== body.userId) throw createForbiddenError();
+    await deleteUser(services, user);
+    return {};
+  });
+}

@@ -1,0 +1,20 @@
+import { setImmediate } from 'node:timers/promises';
+import { decodeChunk } from '@boat-logging/core/track/chunk-codec';
+import type { TrackPoint } from '@boat-logging/core/track/types';
+import type { Trip } from '@boat-logging/core/trips/trip';
+import type { Database } from '../../database/connect';
+import { getTripTrack } from './trip-chunks';
+
+export async function loadTripPoints(database: Database, trip: Trip): Promise<TrackPoint[]> {
+  const points: TrackPoint[] = [];
+  const { chunks } = await getTripTrack(database, trip.userId, trip.id);
+  for (const { recordingId, data } of chunks) {
+    const ranges = trip.ranges.filter((range) => range.recordingId === recordingId);
+    points.push(
+      ...decodeChunk(data).filter(({ t }) => ranges.some(({ from, to }) => from <= t && t <= to)),
+    );
+    // An ocean passage has hundreds of chunks. Other requests run between them.
+    await setImmediate();
+  }
+  return points.sort((first, second) => first.t - second.t);
+}
