@@ -3,14 +3,17 @@ import type { ErrorBody } from '@boat-logging/core/api/route';
 import { isDatabaseOutage } from '../database/outage';
 import { DATABASE_UNAVAILABLE_BODY, INTERNAL_ERROR_BODY, RequestError } from './request-error';
 
-const BYTES_PER_MB = 1024 * 1024;
+const BYTES_PER_KB = 1024;
+const BYTES_PER_MB = 1024 * BYTES_PER_KB;
 
 function sendErrorBody(reply: FastifyReply, body: ErrorBody): void {
   reply.status(body.statusCode).send(body);
 }
 
-function describeBodyLimit({ routeOptions }: FastifyRequest): string {
-  return `This is too large to upload, the limit is ${routeOptions.bodyLimit / BYTES_PER_MB} MB`;
+function describeBodyLimit({ routeOptions: { bodyLimit } }: FastifyRequest): string {
+  const size =
+    bodyLimit < BYTES_PER_MB ? `${bodyLimit / BYTES_PER_KB} KB` : `${bodyLimit / BYTES_PER_MB} MB`;
+  return `This is too large to upload, the limit is ${size}`;
 }
 
 export function handleError(

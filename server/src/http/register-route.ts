@@ -7,6 +7,7 @@ import {
   type RouteResponse,
 } from '@boat-logging/core/api/route';
 import { registerRawBodyScope } from './raw-body-scope';
+import { getIdentity, getIpAddress, type Identity } from './request-client';
 import { compileJsonValidator, compileUrlValidator } from './validation';
 
 export type RouteRequest<R extends Route> = RouteInput<R> & {
@@ -18,6 +19,8 @@ export type RouteRequest<R extends Route> = RouteInput<R> & {
 interface HttpOptions {
   /** In bytes. It replaces the server's default. */
   bodyLimit?: number;
+  /** Per user, or per address on a public route. It replaces the server's default. */
+  maxRequestsPerMinute?: number;
   /** Never sent with an error. */
   successHeaders?: Record<string, string>;
   /** Replaces the 400 for a request that does not match the route's schemas. */
@@ -29,11 +32,6 @@ export type RegisterRoute = <R extends Route>(
   handleRequest: (request: RouteRequest<R>) => Promise<RouteResponse<R>>,
   options?: HttpOptions,
 ) => void;
-
-export interface Identity {
-  userId: string;
-  sessionId: string;
-}
 
 const ANONYMOUS = { userId: null, sessionId: null };
 
@@ -78,19 +76,22 @@ export function createRouteRegistrar(
     request.setDecorator('identity', await authenticate(request.headers.authorization));
   }
 
-  return (route, handleRequest, { bodyLimit, successHeaders = {}, createValidationError } = {}) => {
+  return (route, handleRequest, options = {}) => {
+    const { bodyLimit, maxRequestsPerMinute, successHeaders = {}, createValidationError } = options;
     const routeOptions: RouteOptions = {
       method: route.method,
       url: route.url,
       schema: getFastifySchema(route),
       bodyLimit,
+      config: maxRequestsPerMinute ? { rateLimit: { max: maxRequestsPerMinute } } : {},
       attachValidation: createValidationError !== undefined,
       // onRequest runs before the body is read, so an anonymous client costs no parsing.
       onRequest: route.isPublic ? [] : [requireUser],
       handler: async (request, reply) => {
         if (createValidationError && request.validationError) throw createValidationError();
-        const { params, query, body, ip: ipAddress } = request;
-        const identity = request.getDecorator<Identity | null>('identity') ?? ANONYMOUS;
+        const { params, query, body } = request;
+        const ipAddress = getIpAddress(request);
+        const identity = getIdentity(request) ?? ANONYMOUS;
         const validated: unknown = { params, query, body, ipAddress, ...identity };
         const response = await handleRequest(validated as RouteRequest<typeof route>);
         return reply.headers(successHeaders).send(response);

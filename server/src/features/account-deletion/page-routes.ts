@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { DeletionCredentials } from '@boat-logging/core/account-deletion/routes';
 import { FORM_PAGE_HEADERS } from '../../http/form-page';
 import { registerRawBodyScope } from '../../http/raw-body-scope';
+import { getIpAddress } from '../../http/request-client';
 import { RequestError } from '../../http/request-error';
 import { compileJsonValidator } from '../../http/validation';
 import type { ServerServices } from '../../services';
@@ -32,10 +33,11 @@ export function registerDeletionPageRoutes(server: FastifyInstance, services: Se
       reply.headers(FORM_PAGE_HEADERS).send(renderEmailPage('')),
     );
     const options = { bodyLimit: FORM_MAX_BYTES };
-    scope.post<{ Body: Buffer | undefined }>(PAGE_PATH, options, async ({ body, ip }, reply) => {
-      const fields = new URLSearchParams(body?.toString());
+    scope.post<{ Body: Buffer | undefined }>(PAGE_PATH, options, async (request, reply) => {
+      const fields = new URLSearchParams(request.body?.toString());
       const form = { email: fields.get('email') ?? '', code: fields.get('code') ?? undefined };
-      const page = await submitForm(services, form, ip).catch((error: unknown) => {
+      const ipAddress = getIpAddress(request);
+      const page = await submitForm(services, form, ipAddress).catch((error: unknown) => {
         if (!(error instanceof RequestError)) throw error;
         reply.code(error.body.statusCode).headers(error.headers);
         const renderPage = form.code === undefined ? renderEmailPage : renderCodePage;

@@ -2,6 +2,14 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import type { RateLimit } from '../rate-limits/rate-limits';
 import type { CodeTarget } from './one-time-codes';
 
+/** Per address. It bounds the time spent on password hashes, and admits a rally of 2,000 boats. */
+export const SIGN_INS_PER_MINUTE = 3000;
+
+export function getSignUpLimits(ipAddress: string): RateLimit[] {
+  // A rally of 2,000 boats can sign up from one network.
+  return [{ key: ['signUpByIpAddress', ipAddress], maxAttempts: 5000, windowMs: HOUR_MS }];
+}
+
 /** No key is the IP address alone, so one person's failures cannot lock out a marina's network. */
 export function getPasswordLimits(email: string, ipAddress: string): RateLimit[] {
   return [

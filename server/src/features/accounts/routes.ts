@@ -1,6 +1,7 @@
 import { accountRoutes } from '@boat-logging/core/accounts/routes';
 import type { RegisterRoute } from '../../http/register-route';
 import type { ServerServices } from '../../services';
+import { SIGN_INS_PER_MINUTE } from './account-limits';
 import { confirmEmail, requestEmailConfirmation } from './email-confirmation';
 import { refreshSession, revokeSession } from './sessions';
 import { requestSignInCode, signInWithCode, signInWithPassword, signUp } from './sign-in';
@@ -10,7 +11,9 @@ export function registerAccountRoutes(
   services: ServerServices,
 ): void {
   registerRoute(accountRoutes.signUp, (request) => signUp(services, request));
-  registerRoute(accountRoutes.signIn, (request) => signInWithPassword(services, request));
+  registerRoute(accountRoutes.signIn, (request) => signInWithPassword(services, request), {
+    maxRequestsPerMinute: SIGN_INS_PER_MINUTE,
+  });
   registerRoute(accountRoutes.requestSignInCode, async (request) => {
     await requestSignInCode(services, request);
     return {};

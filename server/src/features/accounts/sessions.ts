@@ -4,7 +4,7 @@ import { DAY_MS } from '@boat-logging/core/time/durations';
 import { batchQueries } from '../../database/batch-queries';
 import type { Database, DatabaseTransaction } from '../../database/connect';
 import type { UserRow } from '../../database/tables';
-import type { Identity } from '../../http/register-route';
+import type { Identity } from '../../http/request-client';
 import { RequestError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
 import { publishEvent } from '../realtime/publish-event';

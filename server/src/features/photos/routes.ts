@@ -4,6 +4,9 @@ import type { RegisterRoute } from '../../http/register-route';
 import type { ServerServices } from '../../services';
 import { readPhoto, storePhoto } from './photo-files';
 
+/** A phone uploads one photo at a time, and each takes the server a decode and two encodes. */
+const UPLOADS_PER_MINUTE = 240;
+
 const PHOTO_HEADERS = {
   'content-type': 'image/jpeg',
   'x-content-type-options': 'nosniff',
@@ -19,7 +22,7 @@ export function registerPhotoRoutes(registerRoute: RegisterRoute, services: Serv
       await storePhoto(services, request);
       return {};
     },
-    { bodyLimit: PHOTO_MAX_BYTES },
+    { bodyLimit: PHOTO_MAX_BYTES, maxRequestsPerMinute: UPLOADS_PER_MINUTE },
   );
   registerRoute(photoRoutes.getPhoto, (request) => readPhoto(services, request), {
     successHeaders: PHOTO_HEADERS,

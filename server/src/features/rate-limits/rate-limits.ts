@@ -18,7 +18,7 @@ function hashKey({ key }: RateLimit): Buffer {
   return createHash('sha256').update(JSON.stringify(key)).digest();
 }
 
-function createRateLimitError(remainingMs: number): RequestError {
+export function createRateLimitError(remainingMs: number): RequestError {
   const duration = formatDuration(Math.ceil(remainingMs / MINUTE_MS) * MINUTE_MS);
   return new RequestError(
     { statusCode: 429, code: 'rate_limited', message: `Too many tries, try again in ${duration}` },

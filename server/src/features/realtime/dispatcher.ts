@@ -11,6 +11,8 @@ import { closeSocket } from './transport';
 const BATCH_INTERVAL_MS = 100;
 /** A vessel becomes stale without any event. */
 const IDLE_BATCH_INTERVAL_MS = 5 * SECOND_MS;
+/** A phone has one socket, and leaves a dead one behind for 40 s at each loss of signal. */
+const MAX_SOCKETS_PER_USER = 50;
 
 export interface Dispatcher extends EventHandlers {
   /** The connection is removed when its socket closes. */
@@ -26,6 +28,7 @@ export interface Dispatcher extends EventHandlers {
  */
 export function startDispatcher(services: ServerServices): Dispatcher {
   const connections = new Set<Connection>();
+  const socketCountsByUser = new Map<string, number>();
   const queuedEvents: BatchEvent[] = [];
   const { requestRun: requestBatch, waitUntilIdle } = createCoalescingLoop(() =>
     Promise.all([runBatch(), setTimeout(BATCH_INTERVAL_MS)]),
@@ -44,10 +47,24 @@ export function startDispatcher(services: ServerServices): Dispatcher {
     }
   }
 
+  function changeSocketCount(userId: string, difference: number): number {
+    const socketCount = (socketCountsByUser.get(userId) ?? 0) + difference;
+    if (socketCount === 0) socketCountsByUser.delete(userId);
+    else socketCountsByUser.set(userId, socketCount);
+    return socketCount;
+  }
+
   return {
     addConnection(connection) {
+      const { socket, userId } = connection;
       connections.add(connection);
-      connection.socket.on('close', () => connections.delete(connection));
+      socket.on('close', () => {
+        connections.delete(connection);
+        changeSocketCount(userId, -1);
+      });
+      if (changeSocketCount(userId, 1) > MAX_SOCKETS_PER_USER) {
+        closeSocket(socket, CLOSE_CODES.policyViolation, 'Too many sockets');
+      }
     },
     requestBatch,
     handleEvent(event) {

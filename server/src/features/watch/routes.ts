@@ -15,6 +15,7 @@ import { buildTripPage } from './trip-page';
 import { loadTripView } from './trip-view';
 
 const PAGE_RENDERERS = { '/w/:token': renderDocument, '/w/:token/panel': renderPanel };
+const IMAGES_PER_MINUTE = 60;
 const IMAGE_HEADERS = { 'content-type': 'image/png', 'cache-control': 'no-store' };
 
 /** Null for a link that has ended or never existed. */
@@ -72,6 +73,7 @@ export function registerWatchRoutes(
   });
 
   registerRoute(sharingRoutes.getTripImage, (request) => getTripImage(services, request), {
+    maxRequestsPerMinute: IMAGES_PER_MINUTE,
     successHeaders: IMAGE_HEADERS,
   });
 }
