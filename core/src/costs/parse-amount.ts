@@ -9,7 +9,8 @@ const NOT_A_NUMBER = 'Enter the amount as a number, such as 86.40';
 /** Arabic-Indic, Persian and full-width digits. Each code point modulo 16 is the digit's value. */
 const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 const ARABIC_DECIMAL_SEPARATOR = '\u066b';
-const SPACES_AND_APOSTROPHES = /[\s'\u2018\u2019\u02bc]+/g;
+/** Spaces, apostrophes and the Arabic thousands separator. */
+const GROUP_SEPARATORS = /[\s'\u2018\u2019\u02bc\u066c]+/g;
 
 /** The text before and after the number. A dot after a letter belongs to the prefix: "Fr. 20". */
 const AFFIXES_PATTERN = /^([^\d.,]*[a-z]\.|[^\d.,]*)(.*\d)[.,]?(\D*)$/i;
@@ -48,7 +49,7 @@ function normalizeText(text: string): string {
     text
       .replace(NON_ASCII_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
       .replace(ARABIC_DECIMAL_SEPARATOR, '.')
-      .replace(SPACES_AND_APOSTROPHES, ' ')
+      .replace(GROUP_SEPARATORS, ' ')
       // "86,-" is a whole amount.
       .replace(/(\d)[.,][-–—]+(?=\D*$)/, '$1')
       .trim()

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import fc from 'fast-check';
 import { PbfWriter } from 'pbf';
 import { describe, expect, test } from 'vitest';
@@ -99,6 +100,31 @@ describe('decodeChunk', () => {
   ])('refuses %s', (_, data, message) => {
     expect(() => decodeChunk(data)).toThrow(ChunkFormatError);
     expect(() => decodeChunk(data)).toThrow(message);
+  });
+
+  test('a corrupted chunk is refused, or holds points that can be encoded again', () => {
+    const validData = encodeChunk(simulateFixes([createMovingLeg(1, 6)]));
+    const changesArbitrary = fc.array(fc.tuple(fc.nat(), fc.nat(255)), {
+      minLength: 1,
+      maxLength: 3,
+    });
+    fc.assert(
+      fc.property(changesArbitrary, (changes) => {
+        const bytes = Buffer.from(validData, 'base64');
+        for (const [index, value] of changes) bytes[index % bytes.length] = value;
+        const [error, points] = attempt(() => decodeChunk(bytes.toString('base64')));
+        if (error) expect(error).toBeInstanceOf(ChunkFormatError);
+        else expect(decodeChunk(encodeChunk(points))).toEqual(points);
+      }),
+    );
+  });
+
+  test('any declared point count above the limit is refused', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: CHUNK_MAX_POINTS + 1, max: 2 ** 48 }), (rowCount) => {
+        expect(() => decodeChunk(writeRawChunk({ rowCount }))).toThrow(String(CHUNK_MAX_POINTS));
+      }),
+    );
   });
 
   test('refuses a valid chunk truncated at any byte', () => {
