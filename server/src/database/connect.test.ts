@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { sendRequest } from '../../test/api-client';
 import { useTestServer } from '../../test/use-test-server';
+import { connectDatabase } from './connect';
+import { migrateDatabase } from './migrate';
 
 const server = await useTestServer();
 const { database } = server.services;
@@ -31,4 +33,15 @@ test('the server survives the loss of a connection in mid-transaction', async ()
   });
   await expect(commit).rejects.toThrow('not queryable');
   expect((await sendRequest(server, '/health')).status).toBe(200);
+});
+
+test('statements have a timeout, also on the connection that migrated', async () => {
+  const migratedDatabase = connectDatabase(
+    server.services.settings.databaseUrl,
+    server.services.logger,
+  );
+  onTestFinished(() => migratedDatabase.destroy());
+  await migrateDatabase(migratedDatabase);
+  const { rows } = await sql`show statement_timeout`.execute(migratedDatabase);
+  expect(rows).toEqual([{ statementTimeout: '20s' }]);
 });

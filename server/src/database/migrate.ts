@@ -1,4 +1,4 @@
-import { Migrator, type Migration } from 'kysely';
+import { Migrator, sql, type Migration } from 'kysely';
 import type { Database } from './connect';
 import { accountsMigration } from './migrations/0001-accounts';
 import { rateLimitsMigration } from './migrations/0002-rate-limits';
@@ -42,6 +42,11 @@ const migrations: Record<string, Migration> = {
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it migrates. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(migrations) };
-  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
-  if (error !== undefined) throw new Error('Database migration failed', { cause: error });
+  await database.connection().execute(async (connection) => {
+    // A migration of a large table, or the wait for another process's, can take minutes.
+    await sql`set statement_timeout = 0`.execute(connection);
+    const { error } = await new Migrator({ db: connection, provider }).migrateToLatest();
+    if (error !== undefined) throw new Error('Database migration failed', { cause: error });
+    await sql`reset statement_timeout`.execute(connection);
+  });
 }
