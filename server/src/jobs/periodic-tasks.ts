@@ -1,3 +1,4 @@
+import { purgeMails } from '../features/mail-queue/purge-mails';
 import { sendQueuedMails } from '../features/mail-queue/send-queued-mails';
 import { purgePhotos } from '../features/photos/photo-files';
 import { purgePositions } from '../features/positions/trail';
@@ -13,6 +14,7 @@ type PeriodicTask = (services: ServerServices, signal?: AbortSignal) => Promise<
 /** Each task queries for what is due, so it tolerates missed, repeated and overlapping runs. */
 const periodicTasks: Record<string, PeriodicTask> = {
   purgeExpiredRows,
+  purgeMails,
   purgePhotos,
   purgePositions,
   enqueueNightlyMails,

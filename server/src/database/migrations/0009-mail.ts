@@ -18,6 +18,7 @@ export const mailMigration: Migration = {
         unique (user_id, kind, idempotency_key)
       );
       create index on queued_mails (is_urgent desc, due_at) where status = 'pending';
+      create index on queued_mails (due_at) where kind not in ('nightlyReport', 'monthlyReport');
 
       create table trip_mails (
         trip_id uuid primary key references trips on delete cascade,
