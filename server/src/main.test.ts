@@ -7,6 +7,8 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'vite';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { CLOSE_CODES } from '@boat-logging/core/realtime/protocol';
+import { CHUNK_MAX_POINTS } from '@boat-logging/core/track/chunk-codec';
 import { createTemporaryDatabase } from '../../dev/server/databases';
 import { startMailCatcher } from '../../dev/server/mail-catcher';
 import {
@@ -17,7 +19,10 @@ import {
   sendRequest,
   signUp,
 } from '../test/api-client';
+import { buildRecording, buildTripCreate } from '../test/entries';
 import { downloadPhoto, uploadPhoto } from '../test/photo-client';
+import { connectSocket } from '../test/socket-client';
+import { lockTable } from '../test/table-lock';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const LISTENING_PATTERN = /listening at (http:[^"]+)/;
@@ -125,4 +130,40 @@ test('SIGTERM lets a request in flight finish, then exits with 0', async () => {
   const server = await startServer(await createEnvironment(() => server.child.kill('SIGTERM')));
   expect((await sendRequest(server, '/auth/otp', { email: generateEmail() })).status).toBe(200);
   expect(await server.exitCode).toBe(0);
+});
+
+test('SIGTERM tells open sockets to reconnect, then exits with 0', async () => {
+  const server = await startServer(await createEnvironment());
+  const socket = await connectSocket(server, await signUp(server));
+  server.child.kill('SIGTERM');
+  expect(await socket.waitForClose()).toBe(CLOSE_CODES.goingAway);
+  expect(await server.exitCode).toBe(0);
+});
+
+test('SIGKILL in mid-upload loses no acknowledged write, and another process takes the rest', async () => {
+  const env = await createEnvironment();
+  const [killedServer, otherServer] = await runConcurrently(2, () => startServer(env));
+  const client = await signUp(killedServer);
+  const { userId } = client;
+  const boat = await client.createBoat();
+  const { entries, range } = buildRecording(userId, 6 * CHUNK_MAX_POINTS);
+  const trip = buildTripCreate({ userId, boatId: boat.entityId, ranges: [range] });
+  const photoId = randomUUID();
+  await uploadPhoto(killedServer, client, photoId);
+  await client.applyEntries(...entries.slice(0, 3));
+
+  // The process dies with these chunks committed and the trip's transaction open.
+  const unacknowledgedEntries = [...entries.slice(3), trip];
+  const lock = await lockTable(env.DATABASE_URL, 'trips');
+  await Promise.all([
+    expect(client.pushEntries(...unacknowledgedEntries)).rejects.toThrow('fetch failed'),
+    lock.waitForWriter().then(() => killedServer.child.kill('SIGKILL')),
+  ]);
+  await lock.release();
+
+  const otherClient = createClient(otherServer, client);
+  await otherClient.applyEntries(...unacknowledgedEntries);
+  const { body } = await otherClient.request(`/trips/${trip.entityId}/track`);
+  expect(body.chunks).toMatchObject(entries.map(({ fields }) => ({ data: fields.data })));
+  expect((await downloadPhoto(otherServer, client, photoId)).status).toBe(200);
 });
