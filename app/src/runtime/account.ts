@@ -24,6 +24,7 @@ import { startPushRegistration } from '../features/push/push-registration';
 import { startRealtime, type Realtime } from '../features/realtime/realtime';
 import { startFloatPlanReminders } from '../features/sharing/float-plan-reminders';
 import { getLinkAudiences } from '../features/sharing/local-links';
+import { startLostPlanWarnings } from '../features/sharing/lost-float-plans';
 import { createLinkRetry, hasUnconfirmedLink } from '../features/sharing/unconfirmed-links';
 import { isRecordingOrOnStandby } from '../features/standby/active-standby';
 import type { Recording } from '../features/track/active-recording';
@@ -112,6 +113,7 @@ export function openAccount(options: AccountOptions): Account {
     startPhotoUploads(context),
     startPhotoDeletions(context, photoDownloads),
     startFloatPlanReminders(context),
+    startLostPlanWarnings(context),
     startPushRegistration(context),
     startPromptedPulls(store, sync, realtime.observeChannel('user')),
     store
