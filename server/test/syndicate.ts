@@ -49,6 +49,29 @@ export async function getLatestMail(server, { email }) {
   return server.mailCatcher.messages.findLast(({ to }) => to === email);
 }
 
+/** By default 100.00 EUR, paid by `author` and split equally among `members`. */
+export function buildCostCreate(boat, author, members, fields = {}) {
+  return buildEntry(
+    'cost.create',
+    { scopeId: boat.entityId, entityId: randomUUID() },
+    {
+      boatId: boat.entityId,
+      authorId: author.userId,
+      createdAt: Date.UTC(2026, 7, 10),
+      payerId: author.userId,
+      amount: '100.00',
+      currency: 'EUR',
+      category: 'fuel',
+      date: '2026-08-10',
+      note: '',
+      split: 'equal',
+      period: null,
+      weights: members.map(({ userId }) => ({ userId, weight: '1' })),
+      ...fields,
+    },
+  );
+}
+
 /** The boat Curlew, with Ada as its owner and Ben and Cy as co-owners. */
 export async function createSyndicate(server) {
   const members = await Promise.all(
@@ -62,26 +85,6 @@ export async function createSyndicate(server) {
   const boat = await ada.createBoat();
   await Promise.all([ben, cy].map((user) => joinBoat(server, ada, boat, user)));
 
-  /** By default 100.00 EUR, paid by `author` and split equally among the three. */
-  const buildCost = (author, fields = {}) =>
-    buildEntry(
-      'cost.create',
-      { scopeId: boat.entityId, entityId: randomUUID() },
-      {
-        boatId: boat.entityId,
-        authorId: author.userId,
-        createdAt: Date.UTC(2026, 7, 10),
-        payerId: author.userId,
-        amount: '100.00',
-        currency: 'EUR',
-        category: 'fuel',
-        date: '2026-08-10',
-        note: '',
-        split: 'equal',
-        period: null,
-        weights: members.map(({ userId }) => ({ userId, weight: '1' })),
-        ...fields,
-      },
-    );
+  const buildCost = (author, fields = {}) => buildCostCreate(boat, author, members, fields);
   return { ada, ben, cy, boat, buildCost };
 }

@@ -13,10 +13,18 @@ export const CLOSE_CODES = {
   unauthorized: 4401,
 } as const;
 
+const ID_PATTERN = '[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+
+/** The channel names that a client can subscribe to, by kind. */
+export const CHANNEL_PATTERNS = {
+  user: 'user',
+  nearby: 'nearby',
+  thread: `thread:${ID_PATTERN}`,
+  group: `group:${ID_PATTERN}`,
+};
+
 const ChannelName = Type.Unsafe<Channel>(
-  Type.String({
-    pattern: '^(user|nearby|(thread|group):[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})$',
-  }),
+  Type.String({ pattern: `^(${Object.values(CHANNEL_PATTERNS).join('|')})$` }),
 );
 
 export const ClientFrame = Type.Union([

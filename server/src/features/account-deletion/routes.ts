@@ -2,6 +2,7 @@ import { accountDeletionRoutes } from '@boat-logging/core/account-deletion/route
 import type { RegisterRoute } from '../../http/register-route';
 import { createForbiddenError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
+import { SIGN_INS_PER_MINUTE } from '../accounts/account-limits';
 import { loadUsers } from '../accounts/users';
 import { deleteUser } from './delete-user';
 import { issueDeletionCode, verifyCredentials } from './verify-credentials';
@@ -14,13 +15,17 @@ export function registerAccountDeletionRoutes(
     await issueDeletionCode(services, body.email, ipAddress);
     return {};
   });
-  registerRoute(accountDeletionRoutes.deleteAccount, async ({ body, ipAddress }) => {
-    // A retry after a lost reply succeeds, so that the phone goes on to erase its copy.
-    const [existingUser] = await loadUsers(services.database, [body.userId]);
-    if (!existingUser) return {};
-    const user = await verifyCredentials(services, body, ipAddress);
-    if (user.id !== body.userId) throw createForbiddenError();
-    await deleteUser(services, user);
-    return {};
-  });
+  registerRoute(
+    accountDeletionRoutes.deleteAccount,
+    async ({ body, ipAddress }) => {
+      // A retry after a lost reply succeeds, so that the phone goes on to erase its copy.
+      const [existingUser] = await loadUsers(services.database, [body.userId]);
+      if (!existingUser) return {};
+      const user = await verifyCredentials(services, body, ipAddress);
+      if (user.id !== body.userId) throw createForbiddenError();
+      await deleteUser(services, user);
+      return {};
+    },
+    { maxRequestsPerMinute: SIGN_INS_PER_MINUTE },
+  );
 }
