@@ -22,7 +22,7 @@ export function parseServerRecord(row: EntityRow): ServerRecord {
   return { id: row.id, scopeId: row.server_scope_id, value, epoch: row.epoch };
 }
 
-export function parseFields(entry: OutboxRow) {
+export function parseFields(entry: Pick<OutboxRow, 'fields'>) {
   return JSON.parse(entry.fields) as Record<string, unknown>;
 }
 
@@ -49,6 +49,15 @@ export function isDeletion(entry: OutboxRow): boolean {
   return getOperation(entry) === 'delete';
 }
 
+export function isCreation(entry: OutboxRow): boolean {
+  return getOperation(entry) === 'create';
+}
+
+/** Whether `entry` recreates what a restored server lacks. Only those entries are prepended. */
+export function isResent(entry: OutboxRow): boolean {
+  return entry.sequence < 0;
+}
+
 /** A suspended entry still changes the visible value, but is not pushed. */
 export function isSuspended(entry: OutboxRow): boolean {
   return entry.status === 'failed' || entry.status === 'rejected';
@@ -64,9 +73,7 @@ export function buildEntityRow(
   if (value === null) return null;
 
   // A record that the server lacks can be queued again for another scope.
-  const creation = server.value
-    ? undefined
-    : entries.find((entry) => getOperation(entry) === 'create');
+  const creation = server.value ? undefined : entries.find(isCreation);
   const serverScopeId = creation?.scope_id ?? server.scopeId;
   return {
     id: server.id,

@@ -18,6 +18,7 @@ export async function saveServerRecords(
   entity: EntityName,
   records: ServerRecord[],
 ) {
+  if (records.length === 0) return;
   const ids = records.map((record) => record.id);
   const rows = await transaction.getRowsBy(entity, 'id', ids);
   const recordsById = new Map(rows.map((row) => [row.id, parseServerRecord(row)]));
@@ -37,6 +38,7 @@ export async function rebuildRecords(transaction: Transaction, entries: OutboxRo
       if (mutations[name].entity !== entity) continue;
       recordsById.set(id, { id, scopeId, value: null, epoch: null });
     }
+    if (recordsById.size === 0) continue;
     const rows = await transaction.getRowsBy(entity, 'id', [...recordsById.keys()]);
     for (const row of rows) recordsById.set(row.id, parseServerRecord(row));
     await replaceRows(transaction, entity, rows, [...recordsById.values()]);

@@ -38,6 +38,15 @@ export interface OutboxRow {
   error: string | null;
 }
 
+/** An entry that the server has accepted, kept in case the server is restored from a backup. */
+export interface JournalRow extends Omit<OutboxRow, 'status' | 'failure_count' | 'error'> {
+  /** `deferred`: the server rejected the replay, which is repeated after its next change. */
+  status: 'applied' | 'queued' | 'deferred';
+  accepted_at: number;
+  /** JSON. */
+  receipt: string;
+}
+
 interface ChunkRow {
   id: string;
   recording_id: string;
@@ -85,6 +94,7 @@ export interface Rows extends Record<EntityName, EntityRow> {
   /** Indexed columns are derived from `value` on writing. */
   logEntry: EntityRow & { recording_id?: string };
   outbox: OutboxRow;
+  journal: JournalRow;
   chunk: ChunkRow;
   clipped_chunk: ClippedChunkRow;
   trip_recording: { id: string; trip_id: string; recording_id: string };
@@ -136,6 +146,19 @@ export const schema = appSchema({
         { name: 'failure_count', type: 'number' },
         { name: 'error', type: 'string', isOptional: true },
         // Last, so that a scan of the other columns skips SQLite's overflow pages.
+        { name: 'fields', type: 'string' },
+      ],
+    }),
+    tableSchema({
+      name: 'journal',
+      columns: [
+        { name: 'sequence', type: 'number' },
+        { name: 'scope_id', type: 'string' },
+        { name: 'entity_id', type: 'string' },
+        { name: 'name', type: 'string' },
+        { name: 'status', type: 'string', isIndexed: true },
+        { name: 'accepted_at', type: 'number', isIndexed: true },
+        { name: 'receipt', type: 'string' },
         { name: 'fields', type: 'string' },
       ],
     }),

@@ -10,11 +10,8 @@ import { deleteEntries, finalizeDeletions } from '../store/outbox';
 import { saveServerRecords } from '../store/replica';
 import { schema } from '../store/schema';
 import type { Transaction } from '../store/transaction';
-import {
-  requeueAppliedEntries,
-  requeueUnblockedLogEntries,
-  resendMissingRecords,
-} from './recovery';
+import { hasQueuedReplays, queueDeferredReplays, queueLostReplays } from './journal';
+import { deleteKeptRecords, requeueUnblockedLogEntries, resendMissingRecords } from './recovery';
 
 type Page = RouteResponse<typeof syncRoutes.pull>;
 
@@ -59,11 +56,15 @@ export async function pullPage(context: AccountContext) {
   };
 
   await store.runTransaction(async (transaction) => {
-    if (hasEpochChanged) await requeueAppliedEntries(transaction);
-    await savePage(transaction, page);
+    if (hasEpochChanged) await queueLostReplays(transaction, page.appliedEntryIds ?? []);
+    if (page.scopes.some(({ changes }) => changes.length > 0)) {
+      await queueDeferredReplays(transaction);
+    }
+    // The backup can predate the user's return to a boat, so recovery decides what remains of it.
+    await savePage(transaction, nextState.isRecovering ? { ...page, removedScopeIds: [] } : page);
     pullState.setValue(transaction, nextState);
   });
-  if (page.hasMore) return { hasMore: true };
+  if (page.hasMore || (await hasQueuedReplays(store))) return { hasMore: true };
 
   await store.runTransaction(async (transaction) => {
     if (nextState.isRecovering) {
@@ -95,6 +96,10 @@ async function saveChanges(transaction: Transaction, entity: EntityName, page: P
   const purgedRows = await transaction.getRowsBy(entity, 'server_scope_id', page.removedScopeIds);
   const purged = purgedRows.map((row) => ({ ...parseServerRecord(row), value: null, epoch }));
   await saveServerRecords(transaction, entity, [...changed, ...purged]);
+  await deleteKeptRecords(
+    transaction,
+    changed.filter(({ value }) => value === null),
+  );
 }
 
 function advanceCursors(cursors: PullState['cursors'], page: Page): PullState['cursors'] {

@@ -1,9 +1,9 @@
-import { PUSH_MAX_ENTRIES } from '@boat-logging/core/sync/routes';
+import { PUSH_MAX_BYTES, PUSH_MAX_ENTRIES, type OutboxEntry } from '@boat-logging/core/sync/routes';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
 import type { AccountContext } from '../runtime/account-context';
 import { getRecordingIds } from '../store/chunks';
-import { hasPrecondition, isDeletion, parseValue } from '../store/entity-row';
+import { hasPrecondition, isDeletion, parseFields, parseValue } from '../store/entity-row';
 import {
   deleteEntries,
   finalizeDeletions,
@@ -11,19 +11,26 @@ import {
   queueMutations,
   type UuidSource,
 } from '../store/outbox';
-import type { OutboxRow } from '../store/schema';
+import type { JournalRow, OutboxRow } from '../store/schema';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { getUnusedRecordingIds } from '../store/trip-recordings';
 import { findBlockingEntry, getDependencyIds } from './dependencies';
 import { getUrgentEntries } from './urgent-entries';
 
+/** A code unit takes at most 3 bytes in UTF-8. A 24 h trip fits in two batches. */
+export const MAX_BATCH_LENGTH = PUSH_MAX_BYTES / 8;
 /** The JSON around an entry's fields: three UUIDs, a name and the keys. */
 const ENTRY_OVERHEAD_LENGTH = 200;
 const READ_PAGE_SIZE = 25;
 
+export function toOutboxEntry(row: OutboxRow | JournalRow): OutboxEntry {
+  const { id, scope_id: scopeId, entity_id: entityId, name } = row;
+  return { id, scopeId, entityId, name, fields: parseFields(row) };
+}
+
 /** The approximate length of `entries` as JSON, in UTF-16 code units. */
-export function getBatchLength(entries: OutboxRow[]): number {
+export function getBatchLength(entries: { fields: string }[]): number {
   return entries.reduce((sum, entry) => sum + entry.fields.length + ENTRY_OVERHEAD_LENGTH, 0);
 }
 
@@ -49,8 +56,11 @@ export async function getNextBatch(
   }
 }
 
-function limitBatch(entries: OutboxRow[], maxLength: number): OutboxRow[] {
-  const batch: OutboxRow[] = [];
+export function limitBatch<Entry extends { fields: string }>(
+  entries: Entry[],
+  maxLength: number,
+): Entry[] {
+  const batch: Entry[] = [];
   let length = 0;
   for (const entry of entries.slice(0, PUSH_MAX_ENTRIES)) {
     length += getBatchLength([entry]);

@@ -1,7 +1,7 @@
 import { mutations } from '@boat-logging/core/sync/mutations';
 import type { PushOutcome } from '@boat-logging/core/sync/routes';
 import { getEntityDefinition } from '../store/entity-definitions';
-import { hasPrecondition } from '../store/entity-row';
+import { hasPrecondition, isResent } from '../store/entity-row';
 import { rebuildRecords } from '../store/replica';
 import type { OutboxRow } from '../store/schema';
 import type { Transaction } from '../store/transaction';
@@ -56,5 +56,7 @@ function isKeptWhenRejected(entry: OutboxRow): boolean {
   // The points of a rejected part stay with the trip that it was to be split from.
   if (hasPrecondition(entry)) return false;
   const { entity, operation } = mutations[entry.name];
-  return operation === 'create' && getEntityDefinition(entity).isKeptWhenRejected === true;
+  if (operation !== 'create') return false;
+  // A resent record was accepted once, but the backup can lack its author's membership.
+  return isResent(entry) || getEntityDefinition(entity).isKeptWhenRejected === true;
 }

@@ -1,15 +1,14 @@
-import { PUSH_MAX_BYTES, syncRoutes, type PushOutcome } from '@boat-logging/core/sync/routes';
+import type { RouteResponse } from '@boat-logging/core/api/route';
+import { syncRoutes, type PushOutcome } from '@boat-logging/core/sync/routes';
 import { firstValueFrom } from 'rxjs';
 import type { ApiClient } from '../api/api-client';
 import { hasStatusCode, type ApiError } from '../api/errors';
 import type { AccountContext } from '../runtime/account-context';
-import { parseFields } from '../store/entity-row';
 import type { OutboxRow } from '../store/schema';
-import { getBatchLength, getNextBatch } from './push-batch';
+import { addJournalRows } from './journal';
+import { getBatchLength, getNextBatch, MAX_BATCH_LENGTH, toOutboxEntry } from './push-batch';
 import { saveOutcomes } from './push-outcomes';
 
-/** A code unit takes at most 3 bytes in UTF-8. A 24 h trip fits in two batches. */
-const MAX_BATCH_LENGTH = PUSH_MAX_BYTES / 8;
 /** About one chunk. The failure of a smaller request says nothing about the link's speed. */
 const SMALL_BATCH_LENGTH = 8000;
 
@@ -28,18 +27,21 @@ export function createPusher(context: AccountContext) {
 
   /** Returns false if the queue is stalled. */
   async function pushBatch(batch: OutboxRow[], epoch: string | null): Promise<boolean> {
-    const outcomes = await sendBatch(api, batch, epoch).catch(async (error: unknown) => {
-      const length = getBatchLength(batch);
-      // Halving isolates an invalid entry, or finds a size that a slow link sends within the timeout.
-      const isOnline = await firstValueFrom(services.network.isOnline$);
-      if (isInvalidRequest(error) || (isOnline && length > SMALL_BATCH_LENGTH)) {
-        maxBatchLength = length / 2;
-      }
-      throw error;
-    });
-    const remainingEntries = await store.runTransaction((transaction) =>
-      saveOutcomes(transaction, outcomes),
+    const { outcomes, receipts } = await sendBatch(api, batch, epoch).catch(
+      async (error: unknown) => {
+        const length = getBatchLength(batch);
+        // Halving isolates an invalid entry, or finds a size that a slow link sends within the timeout.
+        const isOnline = await firstValueFrom(services.network.isOnline$);
+        if (isInvalidRequest(error) || (isOnline && length > SMALL_BATCH_LENGTH)) {
+          maxBatchLength = length / 2;
+        }
+        throw error;
+      },
     );
+    const remainingEntries = await store.runTransaction(async (transaction) => {
+      await addJournalRows(store, transaction, batch, receipts);
+      return saveOutcomes(transaction, outcomes);
+    });
     const isQueued = (outcome: PushOutcome) =>
       remainingEntries.some(({ id, status }) => id === outcome.id && status === 'queued');
     // A rejected entry that is still queued depends on a kept record, whose message covers it.
@@ -66,20 +68,19 @@ async function sendBatch(
   api: ApiClient,
   batch: OutboxRow[],
   epoch: string | null,
-): Promise<PushOutcome[]> {
-  const entries = batch.map((entry) => ({
-    id: entry.id,
-    scopeId: entry.scope_id,
-    entityId: entry.entity_id,
-    name: entry.name,
-    fields: parseFields(entry),
-  }));
+): Promise<RouteResponse<typeof syncRoutes.push>> {
+  const entries = batch.map(toOutboxEntry);
   try {
-    return (await api.sendRequest(syncRoutes.push, { body: { epoch, entries } })).outcomes;
+    return await api.sendRequest(syncRoutes.push, { body: { epoch, entries } });
   } catch (error) {
     // Halving has isolated an entry that invalidates its whole request.
     if (!isInvalidRequest(error) || batch.length > 1) throw error;
-    return batch.map(({ id }) => ({ id, status: 'failed', error: error.body }));
+    const outcomes = batch.map(({ id }): PushOutcome => ({
+      id,
+      status: 'failed',
+      error: error.body,
+    }));
+    return { outcomes, receipts: [] };
   }
 }
 

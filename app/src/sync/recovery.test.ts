@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { addMember } from '../../../server/src/features/members/member-rows';
+import { createBackup } from '../../../server/test/backup';
 import { addPhoto, getEntries, getPhotoUri, waitForUploads } from '../../test/test-log';
 import { BOAT_DETAILS, setUpTestPhones } from '../../test/test-phone';
 import { getSentPositions, getShareLinks, startTimedLink } from '../../test/test-sharing';
@@ -12,31 +12,6 @@ import { getTripPoints } from '../features/trips/queries';
 const { server, signUpWithBoat, signInOnNewPhone } = await setUpTestPhones();
 const { database } = server.services;
 
-/** Copies every table. The result restores the copy and sets a new epoch, as an operator does. */
-async function createBackup() {
-  // Creation order satisfies the foreign keys.
-  const { rows } = await sql`
-    select relname as name from pg_class
-    where relkind = 'r' and relnamespace = 'public'::regnamespace order by oid
-  `.execute(database);
-  const tables = rows.map((row) => row.name);
-  const runStatements = (...statements) => sql.raw(statements.join(';')).execute(database);
-
-  await runStatements(
-    'create schema backup',
-    ...tables.map((table) => `create table backup.${table} as table ${table}`),
-  );
-  return () =>
-    runStatements(
-      `truncate ${tables.join()}`,
-      ...tables.map(
-        (table) => `insert into ${table} overriding system value table backup.${table}`,
-      ),
-      'update sync_state set epoch = gen_random_uuid()',
-      'drop schema backup cascade',
-    );
-}
-
 /** Leaves `phone` offline, with no request in flight. */
 async function syncAndDisconnectPhone(phone) {
   await phone.runSync();
@@ -46,7 +21,7 @@ async function syncAndDisconnectPhone(phone) {
 
 test('a boat and trip that a restored server lacks are resent whole', async () => {
   const { phone, email } = await signUpWithBoat();
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   const boatId = await createBoat(phone.account, BOAT_DETAILS);
   const { trip, expectedPoints } = await recordTrip(phone, boatId, 90);
   await syncAndDisconnectPhone(phone);
@@ -63,7 +38,7 @@ test('what the backup contains is not resent', async () => {
   const { phone, boatId } = await signUpWithBoat();
   await recordTrip(phone, boatId);
   await syncAndDisconnectPhone(phone);
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   phone.device.requests.length = 0;
 
   await restoreBackup();
@@ -75,7 +50,7 @@ test('what the backup contains is not resent', async () => {
 
 test('an unsent edit of a trip that the server lacks is applied after the trip', async () => {
   const { phone, boatId } = await signUpWithBoat();
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   const { trip } = await recordTrip(phone, boatId);
   await syncAndDisconnectPhone(phone);
   await updateTrip(phone.account, trip.id, { title: 'Race' });
@@ -88,7 +63,7 @@ test('an unsent edit of a trip that the server lacks is applied after the trip',
 
 test('a trip that was accepted but not yet pulled is resent', async () => {
   const { phone, email, boatId } = await signUpWithBoat();
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   const restoreLink = phone.interceptRequests('/sync/push', (_request, forward) => {
     phone.setOnline(false);
     return forward();
@@ -105,7 +80,7 @@ test('a trip that was accepted but not yet pulled is resent', async () => {
 
 test('the uploaded chunks of a running trip are resent, and its open chunk is not', async () => {
   const { phone, email, boatId } = await signUpWithBoat();
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   const fixes = createFixes(phone.device.now, { movingMinutes: 150 });
   await phone.account.recorder.startTrip(boatId);
   await phone.deliverFixes(fixes.slice(0, 1000));
@@ -124,7 +99,7 @@ test('the uploaded chunks of a running trip are resent, and its open chunk is no
 test("a phone without a lost trip's points keeps it until the recording phone resends it", async () => {
   const { phone, email, boatId } = await signUpWithBoat();
   const secondPhone = await signInOnNewPhone(email);
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   await recordTrip(phone, boatId);
   await syncAndDisconnectPhone(phone);
   await syncAndDisconnectPhone(secondPhone);
@@ -149,7 +124,7 @@ test("another member's trip that the server lacks is removed, not resent", async
     joinedAt: phone.device.now,
   };
   await database.transaction().execute((transaction) => addMember(transaction, member));
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   const { trip } = await recordTrip(ownerPhone, boatId);
   await syncAndDisconnectPhone(ownerPhone);
   await phone.runSync();
@@ -164,7 +139,7 @@ test("another member's trip that the server lacks is removed, not resent", async
 
 test('log entries and photo bytes that a restored server lacks are resent', async () => {
   const { phone, email, boatId } = await signUpWithBoat();
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   const { trip } = await recordTrip(phone, boatId);
   const photoId = await addPhoto(phone, trip.id);
   await waitForUploads(phone);
@@ -186,7 +161,7 @@ test('a photo that the backup contains is not uploaded again', async () => {
   const photoId = await addPhoto(phone, trip.id);
   await waitForUploads(phone);
   await syncAndDisconnectPhone(phone);
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
 
   await restoreBackup();
   await phone.runSync();
@@ -198,7 +173,7 @@ test('a photo that the backup contains is not uploaded again', async () => {
 test("a second phone's photo is sent once the first phone has restored its trip", async () => {
   const { phone, email, boatId } = await signUpWithBoat();
   const secondPhone = await signInOnNewPhone(email);
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   const { trip } = await recordTrip(phone, boatId);
   await syncAndDisconnectPhone(phone);
   await syncAndDisconnectPhone(secondPhone);
@@ -212,7 +187,7 @@ test("a second phone's photo is sent once the first phone has restored its trip"
 
 test('a link that a restored server lacks is removed, not resent', async () => {
   const { phone, boatId } = await signUpWithBoat();
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   await startTimedLink(phone, boatId);
   await syncAndDisconnectPhone(phone);
 
@@ -226,7 +201,7 @@ test('a link that a restored server lacks is removed, not resent', async () => {
 
 test('a link that was accepted but not yet pulled is not resent', async () => {
   const { phone, boatId } = await signUpWithBoat();
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(database);
   const restorePull = phone.interceptRequests('/sync/pull', () => Promise.reject(new TypeError()));
   await startTimedLink(phone, boatId);
   await syncAndDisconnectPhone(phone);

@@ -3,41 +3,29 @@ import { mutations, type Mutation } from '@boat-logging/core/sync/mutations';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
 import type { AccountContext } from '../runtime/account-context';
-import { getChunks, getRecordingIds, getTripChunks } from '../store/chunks';
+import { getChunks, getRecordingIds } from '../store/chunks';
 import { ENTITY_NAMES, getEntityDefinition } from '../store/entity-definitions';
-import { parseServerRecord, parseValue, type ServerRecord } from '../store/entity-row';
 import {
-  createChunkMutation,
-  deleteEntries,
-  prependMutations,
-  putEntries,
-  requeueEntries,
-} from '../store/outbox';
+  isCreation,
+  isResent,
+  parseServerRecord,
+  parseValue,
+  type ServerRecord,
+} from '../store/entity-row';
+import { createChunkMutation, deleteEntries, prependMutations, putEntries } from '../store/outbox';
 import { queuePhotoChecks } from '../store/photo-queues';
-import { getRecord } from '../store/records';
 import { saveServerRecords } from '../store/replica';
 import type { OutboxRow } from '../store/schema';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { findBlockingEntry } from './dependencies';
 
-const MISSING_TRACK_MESSAGE = 'Open the app on the phone that recorded this trip to restore it';
-
-/** Runs on an epoch change, because the restored backup may predate these entries. */
-export async function requeueAppliedEntries(transaction: Transaction) {
-  const entries = await transaction.getRowsBy('outbox', 'status', ['applied']);
-  await deleteEntries(transaction, entries.filter(isNeverResent));
-  await requeueEntries(transaction, 'applied');
-}
-
-function isNeverResent(entry: OutboxRow): boolean {
-  const { entity, operation } = mutations[entry.name];
-  return operation === 'create' && getEntityDefinition(entity).isNeverResent === true;
-}
+const MISSING_TRIP_MESSAGE =
+  'Open the app on the phone that recorded this trip, or rejoin its boat, to restore it';
 
 /**
- * Runs once everything has been pulled in a new `epoch`. The restored server lacks the records
- * that were last pulled in another one: the user's own are queued again, and the rest removed.
+ * Runs once the journal has been replayed and everything pulled in a new `epoch`. Of the records
+ * that the server still lacks, the user's own are queued again or kept, and the rest removed.
  */
 export async function resendMissingRecords(
   { userId, services, store }: AccountContext,
@@ -46,13 +34,12 @@ export async function resendMissingRecords(
 ) {
   // Each step prepends, so the outbox ends up with chunks first and then entities in order.
   for (const entity of [...ENTITY_NAMES].reverse()) {
-    const rows = await store.getRows(entity, Q.where('epoch', Q.notEq(epoch)));
-    const missing = rows.map(parseServerRecord);
+    const missing = await getMissingRecords(store, entity, epoch);
     const creations = missing.flatMap((record) => getOwnCreation(entity, record, userId) ?? []);
     const entries = await prependMutations(transaction, services, creations);
     const tombstones = missing.map((record) => ({ ...record, value: null }));
     await saveServerRecords(transaction, entity, tombstones);
-    if (entity === 'trip') await suspendTripsWithoutChunks(transaction, entries);
+    if (entity === 'trip') await suspendTripCreations(transaction, entries);
   }
   const chunks = await getChunks(transaction, await getMissingRecordingIds(store, epoch));
   const chunkMutations = chunks.map((chunk) => createChunkMutation(userId, chunk));
@@ -82,16 +69,31 @@ function getOwnCreation(entity: EntityName, record: ServerRecord, userId: string
   return { name, scopeId: record.scopeId, entityId: id, fields } as Mutation;
 }
 
-/** If this phone resent such a trip, the phone that has its chunks would not see it as missing. */
-async function suspendTripsWithoutChunks(transaction: Transaction, creations: OutboxRow[]) {
-  const suspendedEntries: OutboxRow[] = [];
-  for (const entry of creations) {
-    const trip = await getRecord(transaction, 'trip', entry.entity_id);
-    if (trip && !(await getTripChunks(transaction, trip))) {
-      suspendedEntries.push({ ...entry, status: 'rejected', error: MISSING_TRACK_MESSAGE });
-    }
-  }
-  await putEntries(transaction, suspendedEntries);
+/** The records that the server once accepted, and has not returned in `epoch`. */
+async function getMissingRecords(store: Store, entity: EntityName, epoch: string) {
+  const rows = await store.getRows(entity, Q.where('epoch', Q.notEq(epoch)));
+  const appliedEntries = await store.getRowsBy('outbox', 'status', ['applied']);
+  const unpulledIds = appliedEntries.filter(isCreation).map((entry) => entry.entity_id);
+  return rows.map((row): ServerRecord => {
+    const record = parseServerRecord(row);
+    if (!unpulledIds.includes(row.id)) return record;
+    return { ...record, scopeId: row.scope_id, value: parseValue(row) };
+  });
+}
+
+/** A trip that was resent with its latest ranges would conflict with the replay of its edits. */
+function suspendTripCreations(transaction: Transaction, creations: OutboxRow[]) {
+  return putEntries(
+    transaction,
+    creations.map((entry) => ({ ...entry, status: 'rejected', error: MISSING_TRIP_MESSAGE })),
+  );
+}
+
+/** Removes the records that were kept after a restore, and whose deletion has been replayed. */
+export async function deleteKeptRecords(transaction: Transaction, tombstones: ServerRecord[]) {
+  const ids = tombstones.map(({ id }) => id);
+  const entries = await transaction.getRowsBy('outbox', 'entity_id', ids);
+  await deleteEntries(transaction, entries.filter(isResent));
 }
 
 /** Queues again the log entries that were suspended with a trip that another phone has restored. */

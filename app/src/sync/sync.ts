@@ -23,6 +23,7 @@ import { requeueEntries } from '../store/outbox';
 import type { OutboxRow } from '../store/schema';
 import type { Store } from '../store/store';
 import { getRetryDelayMs } from './backoff';
+import { queueDeferredReplays, replayJournal } from './journal';
 import { hasPulled, pullPage, pullState } from './pull';
 import { createPusher } from './push';
 
@@ -43,7 +44,7 @@ export interface Sync {
   requestSync: () => Promise<boolean>;
   /** Like `requestSync`, but resolves after `timeoutMs` at the latest. The attempt goes on. */
   requestSyncWithin: (timeoutMs: number) => Promise<void>;
-  /** Gives each failed entry one more attempt. */
+  /** Gives each failed entry and each deferred replay one more attempt. */
   retryFailed: () => Promise<void>;
   stopSync: () => void;
 }
@@ -57,14 +58,16 @@ export function startSync(context: AccountContext): Sync {
   let nextAttempt: Promise<boolean> | null = null;
   let failureCount = 0;
 
-  /** Returns false if the push failed. A restored server gets nothing until it has been pulled. */
+  /** Returns false if the push failed. A restored server gets nothing new until it has been pulled. */
   async function pushChanges(): Promise<boolean> {
     const { epoch, isRecovering } = await pullState.getValue(store);
-    if (isRecovering) return true;
-    return pushOutbox(epoch).catch((error: unknown) => {
+    try {
+      await replayJournal(context, epoch);
+      return isRecovering || (await pushOutbox(epoch));
+    } catch (error) {
       if (!(error instanceof UserFacingError)) throw error;
       return error instanceof ApiError && error.body.code === 'epoch_changed';
-    });
+    }
   }
 
   /** Returns false if entries are left to retry. */
@@ -95,7 +98,10 @@ export function startSync(context: AccountContext): Sync {
   const requestSync = () => (nextAttempt ??= mutex.runExclusive(runAttempt));
 
   async function retryFailed() {
-    await store.runTransaction((transaction) => requeueEntries(transaction, 'failed'));
+    await store.runTransaction(async (transaction) => {
+      await requeueEntries(transaction, 'failed');
+      await queueDeferredReplays(transaction);
+    });
     await requestSync();
   }
 

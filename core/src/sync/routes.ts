@@ -1,5 +1,5 @@
 import { Type, type Static } from 'typebox';
-import { Nullable, StrictObject, StringEnum, Uuid } from '../api/primitives';
+import { Nullable, StrictObject, StringEnum, Timestamp, Uuid } from '../api/primitives';
 import { ErrorBody, type Route } from '../api/route';
 
 export const PUSH_MAX_ENTRIES = 200;
@@ -8,6 +8,15 @@ export const PUSH_MAX_BYTES = 1024 * 1024;
 const JsonObject = Type.Record(Type.String(), Type.Unknown());
 const Cursor = Type.Integer({ minimum: 0, maximum: Number.MAX_SAFE_INTEGER });
 
+/** The position of an accepted entry in the server's order of writes. */
+const Receipt = StrictObject({
+  entryId: Uuid,
+  acceptedAt: Timestamp,
+  /** The entries that must be applied before this one. */
+  previousIds: Type.Array(Uuid),
+});
+export type Receipt = Static<typeof Receipt>;
+
 /** `name` and `fields` are validated per entry, so one invalid entry does not fail its request. */
 const OutboxEntry = StrictObject({
   id: Uuid,
@@ -15,6 +24,8 @@ const OutboxEntry = StrictObject({
   entityId: Uuid,
   name: Type.String({ maxLength: 64 }),
   fields: JsonObject,
+  /** Present if the entry is replayed after a restore. Its rejection is then not final. */
+  receipt: Type.Optional(Receipt),
 });
 export type OutboxEntry = Static<typeof OutboxEntry>;
 
@@ -43,7 +54,7 @@ export const syncRoutes = {
       epoch: Type.Optional(Nullable(Uuid)),
       entries: Type.Array(OutboxEntry, { maxItems: PUSH_MAX_ENTRIES }),
     }),
-    response: StrictObject({ outcomes: Type.Array(PushOutcome) }),
+    response: StrictObject({ outcomes: Type.Array(PushOutcome), receipts: Type.Array(Receipt) }),
   },
   pull: {
     method: 'POST',
@@ -62,6 +73,8 @@ export const syncRoutes = {
       /** Scopes among `cursors` that the user was explicitly removed from, or that were deleted. */
       removedScopeIds: Type.Array(Uuid),
       hasMore: Type.Boolean(),
+      /** If the epoch differs: the user's latest applied entries, which need no replay. */
+      appliedEntryIds: Type.Optional(Type.Array(Uuid)),
     }),
   },
 } as const satisfies Record<string, Route>;

@@ -38,6 +38,22 @@ export const syncMigration: Migration = {
         error json,
         primary key (user_id, entry_id)
       );
+
+      create table receipts (
+        user_id uuid not null,
+        entry_id uuid not null,
+        name text not null,
+        scope_id uuid not null,
+        entity_id uuid not null,
+        field_names text[] not null,
+        accepted_at bigint not null,
+        previous_ids uuid[] not null,
+        primary key (entry_id, user_id),
+        foreign key (user_id, entry_id) references push_outcomes on delete cascade
+      );
+      create index on receipts (user_id, accepted_at);
+      create index on receipts (entity_id, accepted_at);
+      create index on receipts (scope_id) where name = 'trip.move';
     `.execute(database);
   },
 };

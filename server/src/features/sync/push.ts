@@ -14,6 +14,7 @@ import { compileJsonValidator } from '../../http/validation';
 import type { ServerServices } from '../../services';
 import { lockMemberBoats, lockMemberships } from '../members/member-locks';
 import { applyMutation } from './mutation-handlers';
+import { prepareReplay, saveReceipt } from './receipts';
 import { lockScope } from './scopes';
 
 const fieldValidators = new Map(
@@ -88,7 +89,10 @@ function applyEntry(
     const mutation = parseMutation(entry);
     const context = { transaction, userId, now: clock.now(), isNewScope };
     if (!(await canMutate(context, mutation))) throw createForbiddenError();
-    if (!isEmptyUpdate(mutation)) await applyMutation(context, mutation);
+    const { receipt } = entry;
+    const change = receipt ? await prepareReplay(transaction, mutation, receipt) : mutation;
+    if (!isEmptyUpdate(change)) await applyMutation(context, change);
+    await saveReceipt(context, entry.id, mutation, receipt);
     return { id: entry.id, status: 'applied' };
   });
 }
@@ -102,6 +106,8 @@ async function applyOrRejectEntry(
     return await applyEntry(services, userId, entry);
   } catch (error) {
     if (!(error instanceof RequestError)) throw error;
+    // A replay can succeed later, once another phone has replayed what it depends on.
+    if (entry.receipt) return { id: entry.id, status: 'rejected', error: error.body };
     // The transaction has rolled back. A concurrent repeat may have stored its outcome first.
     await insertOutcome(services.database, { userId, entryId: entry.id, error: error.body });
     return getStoredOutcome(services.database, userId, entry.id);
