@@ -38,6 +38,8 @@ function createFileStore(directory: string): FileStore {
     },
     readFile: async (path) => (hasFile(path) ? readFileSync(join(directory, path)) : null),
     getFileUri: async (path) => (hasFile(path) ? pathToFileURL(join(directory, path)).href : null),
+    deleteDirectory: async (path) =>
+      rmSync(join(directory, path), { force: true, recursive: true }),
     deleteFile: async (path) => rmSync(join(directory, path), { force: true }),
   };
 }
@@ -129,6 +131,7 @@ export function createTestDevice(serverUrl: string, directory: string) {
     pickDocuments: async () => device.chosenDocuments.splice(0),
     shareSheet: {
       shareFile: async (file) => void device.sharedFiles.push(file),
+      deleteSharedFiles: async () => void device.sharedFiles.splice(0),
       shareText: async () => {},
     },
     printHtml: async (html) => void device.printedPages.push(html),

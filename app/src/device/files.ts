@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../services/files';
 import { generateUuid } from './uuid';
 
@@ -27,6 +27,11 @@ export const files: FileStore = {
   deleteFile(path) {
     const file = getFile(path);
     if (file.exists) file.delete();
+    return Promise.resolve();
+  },
+  deleteDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
     return Promise.resolve();
   },
 };

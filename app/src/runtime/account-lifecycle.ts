@@ -3,6 +3,7 @@ import { SECOND_MS } from '@boat-logging/core/time/durations';
 import { Mutex } from 'async-mutex';
 import { BehaviorSubject, skip } from 'rxjs';
 import type { Tokens } from '../api/api-client';
+import { eraseLocalData } from '../features/account-deletion/erase-local-data';
 import { endLinksForSignOut } from '../features/sharing/local-links';
 import { loadRecording } from '../features/track/active-recording';
 import type { Services } from '../services/services';
@@ -49,6 +50,14 @@ export function createAccountLifecycle(services: Services) {
     storesByUserId.set(userId, store);
     current = { account: openAccount({ userId, services, store, tokens$, recording }), tokens$ };
     state$.next({ status: 'signedIn', account: current.account });
+  }
+
+  async function setSignedOut(account: Account) {
+    await deleteSession(secureStore);
+    await account.locationUpdates.disableUpdates();
+    account.closeAccount();
+    current = null;
+    state$.next({ status: 'signedOut' });
   }
 
   async function openStoredSession() {
@@ -103,12 +112,17 @@ export function createAccountLifecycle(services: Services) {
     await account.recorder.stopTrip();
     await endLinksForSignOut(account);
     await account.sync.requestSyncWithin(SIGN_OUT_SYNC_TIMEOUT_MS);
-    await deleteSession(secureStore);
-    await account.locationUpdates.disableUpdates();
-    account.closeAccount();
-    current = null;
-    state$.next({ status: 'signedOut' });
+    await setSignedOut(account);
     return tokens$.value;
+  }
+
+  async function eraseAccount(userId: string) {
+    // Another user may have signed in while the request was in flight.
+    if (current?.account.userId !== userId) return;
+    const { account } = current;
+    await account.recorder.stopTrip();
+    await setSignedOut(account);
+    await eraseLocalData(account);
   }
 
   return {
@@ -117,6 +131,7 @@ export function createAccountLifecycle(services: Services) {
     beginSession: (session: Session, { isNewUser = false } = {}) =>
       mutex.runExclusive(() => beginSession(session, isNewUser)),
     endSession: () => mutex.runExclusive(endSession),
+    eraseAccount: (userId: string) => mutex.runExclusive(() => eraseAccount(userId)),
   };
 }
 

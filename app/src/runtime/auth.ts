@@ -1,3 +1,7 @@
+import {
+  accountDeletionRoutes,
+  type DeletionCredentials,
+} from '@boat-logging/core/account-deletion/routes';
 import { normalizeCode, normalizeEmail } from '@boat-logging/core/accounts/credentials';
 import { accountRoutes, type Session } from '@boat-logging/core/accounts/routes';
 import { sendRequest } from '../api/send-request';
@@ -14,6 +18,9 @@ export interface Auth {
   signInWithCode: (input: { email: string; code: string; newPassword?: string }) => Promise<void>;
   /** Finishes a running trip. Works offline; unsent changes wait for the user's next sign-in. */
   signOut: () => Promise<void>;
+  requestDeletionCode: (input: { email: string }) => Promise<void>;
+  /** Erases the phone's copy only after the server has confirmed the deletion. */
+  deleteAccount: (input: DeletionCredentials & { userId: string }) => Promise<void>;
 }
 
 export function createAuth(services: Services, lifecycle: AccountLifecycle): Auth {
@@ -53,6 +60,13 @@ export function createAuth(services: Services, lifecycle: AccountLifecycle): Aut
       const tokens = await lifecycle.endSession();
       if (!tokens) return;
       await revocations.queueRevocation(tokens.refreshToken).catch(logFailure('queueRevocation'));
+    },
+    async requestDeletionCode(body) {
+      await sendRequest(network, accountDeletionRoutes.requestDeletionCode, { body });
+    },
+    async deleteAccount(body) {
+      await sendRequest(network, accountDeletionRoutes.deleteAccount, { body });
+      await lifecycle.eraseAccount(body.userId);
     },
   };
 }

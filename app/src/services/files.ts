@@ -7,6 +7,8 @@ export interface FileStore {
   getFileUri: (path: string) => Promise<string | null>;
   /** Does nothing if there is no such file. */
   deleteFile: (path: string) => Promise<void>;
+  /** Recursive. Does nothing if there is no such directory. */
+  deleteDirectory: (path: string) => Promise<void>;
 }
 
 export interface SharedFile {
@@ -16,8 +18,17 @@ export interface SharedFile {
   content: string | Uint8Array<ArrayBuffer>;
 }
 
+interface SharedDownload extends Omit<SharedFile, 'content'> {
+  url: string;
+  headers: Record<string, string>;
+}
+
 export interface ShareSheet {
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Streams `url` to a file, which can exceed the memory. Rejects unless the status is 2xx. */
+  shareDownload: (download: SharedDownload) => Promise<void>;
+  /** Deletes the app's own copies of the files that it has shared. */
+  deleteSharedFiles: () => Promise<void>;
   /** Also resolves if the user cancels, which Android does not report. */
   shareText: (message: string) => Promise<void>;
 }

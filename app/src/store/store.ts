@@ -19,6 +19,8 @@ export interface Store extends RowReader {
   runTransaction: <Result>(
     work: (transaction: Transaction) => Result | Promise<Result>,
   ) => Promise<Result>;
+  /** Deletes every row. Reads that start meanwhile throw. */
+  eraseDatabase: () => Promise<void>;
 }
 
 const modelClasses = Object.keys(schema.tables).map(
@@ -56,6 +58,7 @@ export function openStore(
       ),
 
     runTransaction: (work) => database.write(() => runTransaction(database, store, work)),
+    eraseDatabase: () => database.write(() => database.unsafeResetDatabase()),
   };
   return store;
 }

@@ -36,6 +36,15 @@ export function createFakeFileStore(phoneId: string): FileStore {
       objectUrlsByPath.set(path, url);
       return url;
     },
+    async deleteDirectory(directoryPath) {
+      const cache = await openCache();
+      for (const request of await cache.keys()) {
+        const path = decodeURIComponent(new URL(request.url).pathname.slice(1));
+        if (!path.startsWith(`${directoryPath}/`)) continue;
+        await cache.delete(request);
+        revokeObjectUrl(path);
+      }
+    },
     async deleteFile(path) {
       const cache = await openCache();
       await cache.delete(getCacheKey(path));

@@ -24,12 +24,13 @@ export function createFakeServices(
 ): Services {
   const { tileSource } = server.config;
   const isOnline$ = observeValue(state$, ({ isAirplaneMode }) => !isAirplaneMode);
+  const network = createFakeNetwork(server.url, isOnline$);
   const changeWakeLockCount = (delta: number) =>
     phone.store.setState(({ wakeLockCount }) => ({ wakeLockCount: wakeLockCount + delta }));
 
   return {
     clock: { now: getNow, getTimeZone: () => phone.store.getState().timeZone },
-    network: createFakeNetwork(server.url, isOnline$),
+    network,
     location: createFakeLocation(phone, state$),
     notifications: createFakeNotifications(phone, state$),
     secureStore: createFakeSecureStore(phone.id),
@@ -45,6 +46,13 @@ export function createFakeServices(
         phone.addSharedFile(file);
         return Promise.resolve();
       },
+      async shareDownload({ url, headers, ...file }) {
+        const response = await network.fetch(url, { headers });
+        if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+        phone.addSharedFile({ ...file, content: new Uint8Array(await response.arrayBuffer()) });
+      },
+      // The control panel lists the receiver's copies. The app keeps none.
+      deleteSharedFiles: () => Promise.resolve(),
       shareText(message) {
         phone.addSharedText(message);
         return Promise.resolve();

@@ -22,6 +22,8 @@ export function createEmailSchema(requiredMessage: string) {
 
 const email = createEmailSchema('Enter your email');
 
+export const currentPassword = string().required('Enter your password');
+
 const newPassword = string()
   .defined()
   .min(PASSWORD_LENGTH.min, `Password must have at least ${PASSWORD_LENGTH.min} characters`)
@@ -35,7 +37,7 @@ export const oneTimeCode = string()
   .length(ONE_TIME_CODE_LENGTH, `Code must be the ${ONE_TIME_CODE_LENGTH} digits in the email`);
 
 export const emailSchema = object({ email });
-export const signInSchema = object({ email, password: string().required('Enter your password') });
+export const signInSchema = object({ email, password: currentPassword });
 export const signUpSchema = object({ displayName, email, password: newPassword });
 export const codeSchema = object({ code: oneTimeCode, newPassword: string().defined() });
 export const codeWithPasswordSchema = object({ code: oneTimeCode, newPassword });

@@ -114,6 +114,8 @@ export function SettingsScreen() {
           />
         )}
         <ListRow title="Set a new password" onPress={() => router.push('/new-password')} />
+        <ListRow title="Export my data" onPress={() => router.push('/export')} />
+        <ListRow title="Delete account" onPress={() => router.push('/delete-account')} />
         <ListRow title="About and credits" onPress={() => router.push('/about')} />
       </Section>
       <Column padding="lg">
