@@ -3,6 +3,7 @@ import { mutations } from '@boat-logging/core/sync/mutations';
 import { ENTITY_NAMES, getEntityDefinition } from './entity-definitions';
 import {
   buildEntityRow,
+  isCreation,
   isSuspended,
   parseServerRecord,
   parseValue,
@@ -57,9 +58,7 @@ async function replaceRows(
   for (const record of records) {
     const entries = entriesById.get(record.id) ?? [];
     // Rejected entries only preserve a record that the server does not have.
-    const isObsolete = (entry: OutboxRow) => entry.status === 'rejected' && record.value !== null;
-    const currentEntries = entries.filter((entry) => !isObsolete(entry));
-    transaction.deleteRows('outbox', entries.filter(isObsolete));
+    const currentEntries = record.value ? resolveRejectedEntries(transaction, entries) : entries;
 
     const row = buildEntityRow(entity, record, currentEntries);
     if (row) newRows.push(row);
@@ -69,6 +68,20 @@ async function replaceRows(
   transaction.deleteRows(entity, oldRows);
   transaction.putRows(entity, newRows);
   await runHooks(transaction, entity, { oldRows, newRows });
+}
+
+/** Deletes a rejected creation and queues the edits that waited for it. Returns what remains. */
+function resolveRejectedEntries(transaction: Transaction, entries: OutboxRow[]): OutboxRow[] {
+  return entries.flatMap((entry) => {
+    if (entry.status !== 'rejected') return entry;
+    if (isCreation(entry)) {
+      transaction.deleteRows('outbox', [entry]);
+      return [];
+    }
+    const queuedEntry: OutboxRow = { ...entry, status: 'queued', error: null };
+    transaction.putRows('outbox', [queuedEntry]);
+    return queuedEntry;
+  });
 }
 
 async function getEntriesByRecordId(

@@ -60,8 +60,7 @@ export async function pullPage(context: AccountContext) {
     if (page.scopes.some(({ changes }) => changes.length > 0)) {
       await queueDeferredReplays(transaction);
     }
-    // The backup can predate the user's return to a boat, so recovery decides what remains of it.
-    await savePage(transaction, nextState.isRecovering ? { ...page, removedScopeIds: [] } : page);
+    await savePage(transaction, page);
     pullState.setValue(transaction, nextState);
   });
   if (page.hasMore || (await hasQueuedReplays(store))) return { hasMore: true };

@@ -2,15 +2,26 @@ import { expect, test } from 'vitest';
 import { addMember } from '../../../server/src/features/members/member-rows';
 import { createBackup } from '../../../server/test/backup';
 import { addPhoto, getEntries, getPhotoUri, waitForUploads } from '../../test/test-log';
-import { BOAT_DETAILS, setUpTestPhones } from '../../test/test-phone';
+import { BOAT_DETAILS, loseResponse, setUpTestPhones } from '../../test/test-phone';
 import { getSentPositions, getShareLinks, startTimedLink } from '../../test/test-sharing';
 import { createFixes, getExpectedPoints, recordTrip } from '../../test/test-voyages';
-import { createBoat } from '../features/boats/actions';
-import { updateTrip } from '../features/trips/actions';
+import { createBoat, updateBoat } from '../features/boats/actions';
+import { deleteTrip, updateTrip } from '../features/trips/actions';
 import { getTripPoints } from '../features/trips/queries';
 
 const { server, signUpWithBoat, signInOnNewPhone } = await setUpTestPhones();
 const { database } = server.services;
+
+async function addCoOwner(boatId, phone) {
+  const member = {
+    boatId,
+    userId: phone.account.userId,
+    role: 'coowner',
+    invitationId: null,
+    joinedAt: phone.device.now,
+  };
+  await database.transaction().execute((transaction) => addMember(transaction, member));
+}
 
 /** Leaves `phone` offline, with no request in flight. */
 async function syncAndDisconnectPhone(phone) {
@@ -48,6 +59,54 @@ test('what the backup contains is not resent', async () => {
   expect(await phone.getTrips()).toMatchObject([{ syncState: 'synced' }]);
 });
 
+test('a deletion that had synced after the backup is replayed', async () => {
+  const { phone, boatId } = await signUpWithBoat();
+  const { trip } = await recordTrip(phone, boatId);
+  await syncAndDisconnectPhone(phone);
+  const restoreBackup = await createBackup(database);
+  await deleteTrip(phone.account, trip.id);
+  await syncAndDisconnectPhone(phone);
+
+  await restoreBackup();
+  await phone.runSync();
+
+  expect(await phone.getTrips()).toEqual([]);
+});
+
+test('a replayed edit does not overwrite a later one that was replayed first', async () => {
+  const { phone, email, boatId } = await signUpWithBoat();
+  const secondPhone = await signInOnNewPhone(email);
+  const restoreBackup = await createBackup(database);
+  await updateBoat(phone.account, boatId, { name: 'Earlier', lengthM: 12 });
+  await syncAndDisconnectPhone(phone);
+  await updateBoat(secondPhone.account, boatId, { name: 'Later' });
+  await syncAndDisconnectPhone(secondPhone);
+
+  await restoreBackup();
+  await secondPhone.runSync();
+  await phone.runSync();
+
+  expect(await phone.getBoats()).toMatchObject([{ name: 'Later', lengthM: 12 }]);
+});
+
+test('the trip of a co-owner whom the backup lacks stays on their phone until they rejoin', async () => {
+  const { boatId } = await signUpWithBoat();
+  const { phone } = await signUpWithBoat();
+  const restoreBackup = await createBackup(database);
+  await addCoOwner(boatId, phone);
+  await phone.runSync();
+  const { trip } = await recordTrip(phone, boatId);
+  await syncAndDisconnectPhone(phone);
+  await restoreBackup();
+
+  await phone.runSync();
+  expect(await phone.getTrips()).toMatchObject([{ ...trip, syncState: 'rejected' }]);
+
+  await addCoOwner(boatId, phone);
+  await phone.runSync();
+  expect(await phone.getTrips()).toMatchObject([{ ...trip, syncState: 'synced' }]);
+});
+
 test('an unsent edit of a trip that the server lacks is applied after the trip', async () => {
   const { phone, boatId } = await signUpWithBoat();
   const restoreBackup = await createBackup(database);
@@ -73,6 +132,20 @@ test('a trip that was accepted but not yet pulled is resent', async () => {
 
   await restoreBackup();
   restoreLink();
+  await phone.runSync();
+
+  expect(await (await signInOnNewPhone(email)).getTrips()).toMatchObject([trip]);
+});
+
+test('a trip that was pulled although the response to its push was lost is resent', async () => {
+  const { phone, email, boatId } = await signUpWithBoat();
+  const restoreBackup = await createBackup(database);
+  const restorePush = phone.interceptRequests('/sync/push', loseResponse);
+  const { trip } = await recordTrip(phone, boatId);
+  await syncAndDisconnectPhone(phone);
+
+  await restoreBackup();
+  restorePush();
   await phone.runSync();
 
   expect(await (await signInOnNewPhone(email)).getTrips()).toMatchObject([trip]);
@@ -113,17 +186,25 @@ test("a phone without a lost trip's points keeps it until the recording phone re
   expect(await secondPhone.getTrips()).toMatchObject([{ syncState: 'synced' }]);
 });
 
+test('an unsent edit of a lost trip is applied once another phone has restored the trip', async () => {
+  const { phone, email, boatId } = await signUpWithBoat();
+  const secondPhone = await signInOnNewPhone(email);
+  const restoreBackup = await createBackup(database);
+  const { trip } = await recordTrip(phone, boatId);
+  await syncAndDisconnectPhone(phone);
+  await syncAndDisconnectPhone(secondPhone);
+  await updateTrip(secondPhone.account, trip.id, { title: 'Race' });
+
+  await restoreBackup();
+  for (const nextPhone of [secondPhone, phone, secondPhone, phone]) await nextPhone.runSync();
+
+  expect(await phone.getTrips()).toMatchObject([{ title: 'Race' }]);
+});
+
 test("another member's trip that the server lacks is removed, not resent", async () => {
   const { phone: ownerPhone, boatId } = await signUpWithBoat();
   const { phone } = await signUpWithBoat();
-  const member = {
-    boatId,
-    userId: phone.account.userId,
-    role: 'coowner',
-    invitationId: null,
-    joinedAt: phone.device.now,
-  };
-  await database.transaction().execute((transaction) => addMember(transaction, member));
+  await addCoOwner(boatId, phone);
   const restoreBackup = await createBackup(database);
   const { trip } = await recordTrip(ownerPhone, boatId);
   await syncAndDisconnectPhone(ownerPhone);

@@ -69,15 +69,19 @@ function getOwnCreation(entity: EntityName, record: ServerRecord, userId: string
   return { name, scopeId: record.scopeId, entityId: id, fields } as Mutation;
 }
 
-/** The records that the server once accepted, and has not returned in `epoch`. */
+/** The records that the server has not returned in `epoch`, each with the value to resend. */
 async function getMissingRecords(store: Store, entity: EntityName, epoch: string) {
   const rows = await store.getRows(entity, Q.where('epoch', Q.notEq(epoch)));
-  const appliedEntries = await store.getRowsBy('outbox', 'status', ['applied']);
-  const unpulledIds = appliedEntries.filter(isCreation).map((entry) => entry.entity_id);
+  const ids = rows.map((row) => row.id);
+  const creations = (await store.getRowsBy('outbox', 'entity_id', ids)).filter(isCreation);
+  const creationsById = new Map(creations.map((entry) => [entry.entity_id, entry]));
   return rows.map((row): ServerRecord => {
     const record = parseServerRecord(row);
-    if (!unpulledIds.includes(row.id)) return record;
-    return { ...record, scopeId: row.scope_id, value: parseValue(row) };
+    const creation = creationsById.get(row.id);
+    if (!creation) return record;
+    // A creation whose response was lost is still to be pushed, and a resent one would block it.
+    if (creation.status !== 'applied') return { ...record, value: null };
+    return { ...record, value: record.value ?? parseValue(row) };
   });
 }
 

@@ -1,4 +1,4 @@
-import { differenceBy } from 'es-toolkit/array';
+import { difference, differenceBy } from 'es-toolkit/array';
 import type { RouteResponse } from '@boat-logging/core/api/route';
 import type { Change, syncRoutes } from '@boat-logging/core/sync/routes';
 import { getReadableScopes, getRemovedScopeIds } from '../../access/scope-access';
@@ -81,6 +81,16 @@ async function readScopePage(
   };
 }
 
+async function omitExistingBoats(snapshot: Database, scopeIds: string[]): Promise<string[]> {
+  const boats = await snapshot
+    .selectFrom('boats')
+    .select('id')
+    .where('id', '=', matchAnyId(scopeIds))
+    .execute();
+  const boatIds = boats.map(({ id }) => id);
+  return difference(scopeIds, boatIds);
+}
+
 async function readPage(snapshot: Database, { userId, body }: PullRequest): Promise<PullResponse> {
   const epoch = await getEpoch(snapshot);
   const cursors = new Map(body.cursors.map(({ scopeId, cursor }) => [scopeId, cursor]));
@@ -107,7 +117,14 @@ async function readPage(snapshot: Database, { userId, body }: PullRequest): Prom
   const readableScopeIds = new Set(scopes.map(({ scopeId }) => scopeId));
   const otherScopeIds = [...cursors.keys()].filter((scopeId) => !readableScopeIds.has(scopeId));
   const removedScopeIds = await getRemovedScopeIds(snapshot, userId, otherScopeIds);
-  return { epoch, scopes, removedScopeIds, hasMore };
+  if (body.epoch === epoch) return { epoch, scopes, removedScopeIds, hasMore };
+  // The backup can predate the user's return to a boat, whose purge would delete their records.
+  return {
+    epoch,
+    scopes,
+    removedScopeIds: await omitExistingBoats(snapshot, removedScopeIds),
+    hasMore,
+  };
 }
 
 /** Reads memberships, counters and records from one snapshot, so that they agree. */
