@@ -1,11 +1,12 @@
 import { foldPoints, getFigures, type Figures } from '../track/figures';
 import { isGapBetween } from '../track/gaps';
+import { getImpliedSpeedKn, STILL_SPEED_KN } from '../track/kinematics';
 import type { TrackPoint } from '../track/types';
 import type { RecordingRange } from './trip';
 
 export type TimeSpan = Pick<RecordingRange, 'from' | 'to'>;
 
-function containsTime({ from, to }: TimeSpan, t: number): boolean {
+export function containsTime({ from, to }: TimeSpan, t: number): boolean {
   return from <= t && t <= to;
 }
 
@@ -40,10 +41,16 @@ export function clipRanges(
     .filter((range) => points.some(({ t }) => containsTime(range, t)));
 }
 
+export interface SplitOptions {
+  t: number;
+  /** The times of the trip's photos, notes and weather, each of which must stay in a part. */
+  entryTimes: readonly number[];
+}
+
 /** The ranges before and after `t`. Null unless there are points on both sides. */
 export function splitRanges(
   ranges: readonly RecordingRange[],
-  t: number,
+  { t, entryTimes }: SplitOptions,
   points: readonly TrackPoint[],
 ): [RecordingRange[], RecordingRange[]] | null {
   const nextIndex = points.findIndex((point) => point.t > t);
@@ -56,12 +63,19 @@ export function splitRanges(
   const boundaryIndex = ranges.findIndex(({ from }) => previous.t < from && from <= next.t);
   if (boundaryIndex > 0) return [ranges.slice(0, boundaryIndex), ranges.slice(boundaryIndex)];
 
-  // On a continuous track the parts share a point, so that no distance is lost between them.
-  const splitTime = isGapBetween(last, next) ? t : last.t;
+  // A stop belongs to neither part. Elsewhere they share a point, so that no distance is lost.
+  const stop = findStop(last, next) ?? findStop(previous, last) ?? { from: last.t, to: last.t };
+  const firstEndsAt = Math.max(stop.from, ...entryTimes.filter((time) => time < stop.to));
   return [
-    clipRanges(ranges, { from: -Infinity, to: splitTime }, points),
-    clipRanges(ranges, { from: splitTime, to: Infinity }, points),
+    clipRanges(ranges, { from: -Infinity, to: firstEndsAt }, points),
+    clipRanges(ranges, { from: stop.to, to: Infinity }, points),
   ];
+}
+
+/** The interval between two consecutive points, if it is a gap that adds no distance. */
+function findStop(from: TrackPoint, to: TrackPoint): TimeSpan | null {
+  const isStop = isGapBetween(from, to) && getImpliedSpeedKn(from, to) < STILL_SPEED_KN;
+  return isStop ? { from: from.t, to: to.t } : null;
 }
 
 /** Joins the consecutive ranges of a recording that touch, as the parts of a split do. */

@@ -1,6 +1,13 @@
 import type { BoatType } from '../boats/boat';
 import { buildTripTrack, type TrackSource } from './build-trip';
-import { clipRanges, coalesceRanges, getRangePoints, splitRanges, type TimeSpan } from './ranges';
+import {
+  clipRanges,
+  coalesceRanges,
+  getRangePoints,
+  splitRanges,
+  type SplitOptions,
+  type TimeSpan,
+} from './ranges';
 import { UNTIMED_FIGURES, type RecordingRange, type Trip, type TripDetails } from './trip';
 import { combineDetails, divideEngineTime } from './trip-details';
 
@@ -30,10 +37,10 @@ export function buildTrimmedTrip(trip: Trip, span: TimeSpan, source: TrackSource
 /** The first part keeps the id, the title and the notes. */
 export function buildSplitTrips(
   trip: Trip,
-  { t, secondId }: { t: number; secondId: string },
+  { secondId, ...options }: SplitOptions & { secondId: string },
   source: TrackSource,
 ): [Trip, Trip] | null {
-  const parts = splitRanges(trip.ranges, t, source.points) ?? [];
+  const parts = splitRanges(trip.ranges, options, source.points) ?? [];
   const [first, second] = parts.map((ranges) => rebuildTrip(trip, ranges, source));
   if (!first || !second) return null;
   return divideEngineTime(

@@ -12,12 +12,14 @@ import {
   type TripEdit,
 } from '@boat-logging/core/trips/trip-edits';
 import { isEqual } from 'es-toolkit/predicate';
+import { firstValueFrom } from 'rxjs';
 import { UserFacingError } from '../../api/errors';
 import type { Account } from '../../runtime/account';
 import { parseValue } from '../../store/entity-row';
 import { queueMutations } from '../../store/outbox';
 import { getRecord } from '../../store/records';
 import type { RowReader, Transaction } from '../../store/transaction';
+import { observeTripEntries } from '../log-entries/queries';
 import { getTripPoints } from '../trips/queries';
 import { addEdit, findUndoableEdit, removeEdit } from './edit-history';
 import { createEditMutations } from './edit-mutations';
@@ -34,8 +36,10 @@ export async function trimTrip(account: Account, tripId: string, span: TimeSpan)
 
 export async function splitTrip(account: Account, tripId: string, t: number): Promise<string> {
   const trip = await getEditableTrip(account, tripId);
-  const secondId = account.services.generateUuid();
-  const parts = buildSplitTrips(trip, { t, secondId }, await loadTrackSource(account, [trip]));
+  const entries = await firstValueFrom(observeTripEntries(account, tripId));
+  const entryTimes = entries.map((entry) => entry.t);
+  const options = { t, entryTimes, secondId: account.services.generateUuid() };
+  const parts = buildSplitTrips(trip, options, await loadTrackSource(account, [trip]));
   if (!parts) throw new UserFacingError('Choose a point further from the start and the end');
   return saveEdit(account, { kind: 'split', before: [trip], after: parts });
 }
