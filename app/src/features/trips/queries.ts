@@ -1,5 +1,6 @@
 import { decodeChunk } from '@boat-logging/core/track/chunk-codec';
 import type { TrackPoint } from '@boat-logging/core/track/types';
+import { containsTime } from '@boat-logging/core/trips/ranges';
 import { tripRoutes } from '@boat-logging/core/trips/routes';
 import type { Chunk, Trip } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
@@ -33,11 +34,11 @@ export async function getTripPoints(account: Account, trip: Trip): Promise<Track
   const getStoredChunks = trip.userId === account.userId ? getTripChunks : getClippedChunks;
   const chunks =
     (await getStoredChunks(account.store, trip)) ?? (await downloadChunks(account, trip));
-  return trip.ranges.flatMap(({ recordingId, from, to }) =>
+  return trip.ranges.flatMap((range) =>
     chunks
-      .filter((chunk) => chunk.recordingId === recordingId)
+      .filter((chunk) => chunk.recordingId === range.recordingId)
       .flatMap((chunk) => decodeChunk(chunk.data))
-      .filter((point) => from <= point.t && point.t <= to),
+      .filter(({ t }) => containsTime(range, t)),
   );
 }
 

@@ -1,4 +1,5 @@
 import { decodeChunk, encodeChunk } from '@boat-logging/core/track/chunk-codec';
+import { containsTime } from '@boat-logging/core/trips/ranges';
 import type { Chunk, RecordingRange } from '@boat-logging/core/trips/trip';
 import { getTrackAccess } from '../../access/track-access';
 import type { Database } from '../../database/connect';
@@ -28,7 +29,7 @@ function clipChunk(row: ChunkRow, tripRanges: RecordingRange[]): Chunk | null {
     return chunk;
 
   const points = decodeChunk(chunk.data).filter(({ t }) =>
-    ranges.some(({ from, to }) => from <= t && t <= to),
+    ranges.some((range) => containsTime(range, t)),
   );
   return points.length === 0 ? null : { ...chunk, data: encodeChunk(points) };
 }
