@@ -2,11 +2,15 @@ import type { Trip } from '@boat-logging/core/trips/trip';
 import { canMergeTrips, type TripEdit } from '@boat-logging/core/trips/trip-edits';
 import { Q } from '@nozbe/watermelondb';
 import type { Clause } from '@nozbe/watermelondb/QueryDescription';
+import { compact } from 'es-toolkit/array';
 import { combineLatest, distinctUntilChanged, map, of, switchMap, type Observable } from 'rxjs';
 import type { Account } from '../../runtime/account';
 import { observeRecord, observeRecords, type Synced } from '../../store/records';
 import type { Store } from '../../store/store';
 import { findUndoableEdit } from './edit-history';
+
+/** On each side of a trip. The nearest can be co-owners' recordings of the same outing. */
+const SEARCHED_TRIP_COUNT = 20;
 
 /** The kind of edit that `undoLastEdit` would undo. */
 export function observeLastEdit(
@@ -22,26 +26,30 @@ export function observeLastEdit(
     );
 }
 
-/** Of the boat's previous and next trips, in that order, those that the trip can be merged with. */
+/** The nearest earlier and the nearest later trip, in that order, that the trip can be merged with. */
 export function observeMergeCandidates(
   { store }: Account,
   tripId: string,
 ): Observable<Synced<Trip>[]> {
   return observeRecord(store, 'trip', tripId).pipe(
-    switchMap((trip) => {
-      if (!trip) return of([]);
-      const isCandidate = (other: Synced<Trip>) =>
-        other.syncState !== 'rejected' && canMergeTrips(trip, other);
-      return observeAdjacentTrips(store, trip).pipe(map((trips) => trips.filter(isCandidate)));
-    }),
+    switchMap((trip) => (trip ? observeNearestCandidates(store, trip) : of([]))),
   );
 }
 
-function observeAdjacentTrips(store: Store, { boatId, startedAt }: Trip) {
-  const observeFirstTrip = (...clauses: Clause[]) =>
-    observeRecords(store, 'trip', Q.where('scope_id', boatId), ...clauses, Q.take(1));
+function observeNearestCandidates(store: Store, trip: Trip) {
+  const { boatId, startedAt } = trip;
+  const isCandidate = (other: Synced<Trip>) =>
+    other.syncState !== 'rejected' && canMergeTrips(trip, other);
+  const observeFirstCandidate = (...clauses: Clause[]) =>
+    observeRecords(
+      store,
+      'trip',
+      Q.where('scope_id', boatId),
+      ...clauses,
+      Q.take(SEARCHED_TRIP_COUNT),
+    ).pipe(map((trips) => trips.find(isCandidate)));
   return combineLatest([
-    observeFirstTrip(Q.where('started_at', Q.lt(startedAt)), Q.sortBy('started_at', Q.desc)),
-    observeFirstTrip(Q.where('started_at', Q.gt(startedAt)), Q.sortBy('started_at', Q.asc)),
-  ]).pipe(map((trips) => trips.flat()));
+    observeFirstCandidate(Q.where('started_at', Q.lt(startedAt)), Q.sortBy('started_at', Q.desc)),
+    observeFirstCandidate(Q.where('started_at', Q.gt(startedAt)), Q.sortBy('started_at', Q.asc)),
+  ]).pipe(map((trips) => compact(trips)));
 }
