@@ -1,13 +1,16 @@
+import { partition } from 'es-toolkit/array';
 import { expect, test } from 'vitest';
 import { createGpx, createSegment, findTrips } from '../../test/gpx-files';
 import {
   createMovingLeg,
   createSilentLeg,
   createSwingingLeg,
+  getTimeAt,
   RECEIVERS,
   recordTrip,
   simulateFixes,
 } from '../../test/voyages';
+import { buildMergedTrip } from '../trips/trip-edits';
 import { formatGpx, getGpxFileName } from './format-gpx';
 
 const LEGS = [
@@ -25,6 +28,23 @@ test.each(RECEIVERS)(
     const recorded = recordTrip(simulateFixes(LEGS, receiver));
     expect(await findTrips(formatGpx(recorded.trip, recorded.points))).toMatchObject([
       { distanceNm: expect.closeTo(recorded.trip.distanceNm, 2) },
+    ]);
+  },
+);
+
+test.each([0, 2])(
+  'a merged trip with a gap of 4 h at %i kn imports again as one trip',
+  async (gapSpeedKn) => {
+    const leg = createMovingLeg(10, 6);
+    const fixes = simulateFixes([leg, createSilentLeg(240, gapSpeedKn), leg]);
+    const [first, second] = partition(fixes, ({ t }) => t < getTimeAt(60)).map((part) =>
+      recordTrip(part),
+    );
+    const source = { points: [...first.points, ...second.points], getPlaceName: () => null };
+    const merged = buildMergedTrip([first.trip, second.trip], 'sail', source);
+
+    expect(await findTrips(formatGpx(merged, source.points))).toMatchObject([
+      { distanceNm: expect.closeTo(merged.distanceNm, 2) },
     ]);
   },
 );

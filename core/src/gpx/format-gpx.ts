@@ -3,14 +3,16 @@ import { SECOND_MS } from '../time/durations';
 import { getLocalDate } from '../time/time-zone';
 import { getTravelDistanceM } from '../track/kinematics';
 import type { TrackPoint } from '../track/types';
+import { containsTime } from '../trips/ranges';
 import type { Trip } from '../trips/trip';
 import { getTripTitle } from '../trips/trip-labels';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
+export const GPX_CREATOR = 'Boat Logging';
 
 const ROOT_ATTRIBUTES = [
   'version="1.1"',
-  'creator="Boat Logging"',
+  `creator="${GPX_CREATOR}"`,
   'xmlns="http://www.topografix.com/GPX/1/1"',
   'xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2"',
   'xmlns:boat="urn:boat-logging:gpx:1"',
@@ -23,10 +25,10 @@ const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10fff
 
 /** A GPX 1.1 document with one track, which has a segment for each of the trip's ranges. */
 export function formatGpx(trip: Trip, points: readonly TrackPoint[]): string {
-  const segments = trip.ranges.flatMap(({ from, to }) => [
+  const segments = trip.ranges.flatMap((range) => [
     '    <trkseg>',
     ...points
-      .filter(({ t }) => from <= t && t <= to)
+      .filter(({ t }) => containsTime(range, t))
       .map((point) => `      ${formatPoint(point, trip.hasTimes !== false)}`),
     '    </trkseg>',
   ]);

@@ -85,6 +85,7 @@ test.each([
   ['Fish & chips', 'Fish & chips'],
   ['2013-07-06T14:59:00Z', ''],
   ['ACTIVE LOG 004', ''],
+  ['Round \ufffdle de Groix', ''],
 ])('the track name "%s" gives the title "%s"', async (name, title) => {
   expect(await findTrips(createGpx(`<name>${name}</name>${segment}`))).toMatchObject([{ title }]);
 });

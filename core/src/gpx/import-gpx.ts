@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit/math';
 import { formatCount } from '../format/count';
 import type { BatchListener } from './batches';
 import { selectNewTrips } from './duplicates';
+import { GPX_CREATOR } from './format-gpx';
 import { GpxError } from './gpx-error';
 import { groupTracks, type TimedTrack } from './group-tracks';
 import {
@@ -61,7 +62,9 @@ export async function importGpx(file: GpxFile, options: ImportOptions): Promise<
 
   const onBatch = createListener(pointCount * PASS_COUNT);
   const tracks: FoundTrack[] = [];
-  for (const sequence of sequences) tracks.push(...(await findTimedTrips(sequence, onBatch)));
+  for (const sequence of sequences) {
+    tracks.push(...(await findTimedTrips(sequence, document.creator, onBatch)));
+  }
   for (const { name, points } of untimedTracks) {
     tracks.push({ name, hasTimes: false, points: await sequenceUntimedPoints(points, onBatch) });
   }
@@ -77,6 +80,7 @@ export async function importGpx(file: GpxFile, options: ImportOptions): Promise<
 
 async function findTimedTrips(
   sequence: TimedTrack[],
+  creator: string,
   onBatch: BatchListener,
 ): Promise<FoundTrack[]> {
   // A track can begin with the last point of the one before it.
@@ -84,8 +88,11 @@ async function findTimedTrips(
     sequence.flatMap((track) => track.fixes),
     (fix) => fix.t,
   );
+  const filteredPoints = await filterFixes(fixes, onBatch);
+  // This app exports one trip per file, and a merged trip can have a gap of any length.
+  const pointsByTrip = creator === GPX_CREATOR ? [filteredPoints] : splitIntoTrips(filteredPoints);
   const tracks: FoundTrack[] = [];
-  for (const points of splitIntoTrips(await filterFixes(fixes, onBatch))) {
+  for (const points of pointsByTrip) {
     const startedAt = points[0]?.t ?? 0;
     const name = sequence.find((track) => track.endedAt > startedAt)?.name ?? '';
     tracks.push({ name, hasTimes: true, points: await samplePoints(points, onBatch) });

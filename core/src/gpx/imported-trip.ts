@@ -12,6 +12,8 @@ import type { BatchListener } from './batches';
 
 /** A counter or a timestamp, which says less than the title derived from the trip's places. */
 const GENERATED_NAME = /^(active log|(current )?track|untitled)?[\d\s:.,#/+_TZ-]*$/i;
+/** What the UTF-8 decoder puts for an invalid byte, such as an accented letter in ISO-8859-1. */
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Not yet saved. A trip without times starts at time 0 until `assignDate` is applied. */
 export interface ImportedTrip {
@@ -68,7 +70,8 @@ export async function buildImportedTrip(
 
 function getTitle(trackName: string): string {
   const name = trackName.replace(/\s+/g, ' ');
-  if (GENERATED_NAME.test(name) || !isStorableText(name)) return '';
+  const isReadable = isStorableText(name) && !name.includes(REPLACEMENT_CHARACTER);
+  if (GENERATED_NAME.test(name) || !isReadable) return '';
   // The cut can leave half of a surrogate pair, which the server rejects.
   return name.slice(0, TRIP_TITLE_MAX_LENGTH).replace(/[\ud800-\udbff]$/, '');
 }

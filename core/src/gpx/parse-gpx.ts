@@ -27,6 +27,8 @@ export interface GpxTrack {
 }
 
 export interface GpxDocument {
+  /** The program that wrote the file. */
+  creator: string;
   tracks: GpxTrack[];
   hasRoutes: boolean;
   hasWaypoints: boolean;
@@ -54,6 +56,7 @@ export async function parseGpx(bytes: Uint8Array, onBatch: BatchListener): Promi
 /** Matches elements by local name and parent, so namespace prefixes make no difference. */
 class GpxHandler implements Partial<Handler> {
   readonly document: GpxDocument = {
+    creator: '',
     tracks: [],
     hasRoutes: false,
     hasWaypoints: false,
@@ -73,6 +76,7 @@ class GpxHandler implements Partial<Handler> {
     this.openElements.push(name);
     this.text = '';
 
+    if (name === 'gpx') this.document.creator = attributes.creator ?? '';
     if (name === 'rte') this.document.hasRoutes = true;
     if (name === 'wpt') this.document.hasWaypoints = true;
     if (name === 'trk' && parent === 'gpx') {
