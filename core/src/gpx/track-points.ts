@@ -1,11 +1,10 @@
-import { median } from 'es-toolkit/math';
 import { getDistanceNm } from '../geo/coordinates';
 import { HOUR_MS } from '../time/durations';
 import { quantiseFix } from '../track/chunk-codec';
 import { foldPoints } from '../track/figures';
 import { findRejectionReason } from '../track/fix-checks';
 import { createFilterState, filterFix, flushFilter } from '../track/fix-filter';
-import { MAX_FIX_INTERVAL_MS } from '../track/gaps';
+import { isSparseTrack } from '../track/gaps';
 import { getImpliedSpeedKn } from '../track/kinematics';
 import { selectPoints, type SamplerState } from '../track/sampler';
 import type { Fix, TrackPoint } from '../track/types';
@@ -43,14 +42,6 @@ export async function filterFixes(
       unconfirmedTimes.has(fix.t) && isReachable(fix, fixes[index - 1] ?? fixes[index + 1]),
   );
   return [...points, ...reachableFixes.map(quantiseFix)].sort((a, b) => a.t - b.t);
-}
-
-function isSparseTrack(fixes: readonly Fix[]): boolean {
-  const intervalsMs = fixes.flatMap((fix, index) => {
-    const previous = fixes[index - 1];
-    return previous ? fix.t - previous.t : [];
-  });
-  return median(intervalsMs) > MAX_FIX_INTERVAL_MS;
 }
 
 function isReachable(fix: Fix, neighbour: Fix | undefined): boolean {

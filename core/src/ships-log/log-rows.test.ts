@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createGpx, createSegment, findTrips } from '../../test/gpx-files';
 import {
   createNote,
   createObservation,
@@ -12,8 +13,11 @@ import {
   getTimeAt,
   ORIGIN,
   RECEIVERS,
+  simulateFixes,
 } from '../../test/voyages';
 import { getDistanceNm } from '../geo/coordinates';
+import { MINUTE_MS } from '../time/durations';
+import { buildLogRows } from './log-rows';
 
 const LEGS = [createMovingLeg(90, 6)];
 const NO_POSITION_ERROR = { deviationM: 0, correlationMs: 1 };
@@ -70,6 +74,27 @@ test('an hour in a gap has no position, course, speed or distance', () => {
 
   expect(row).toMatchObject({ position: null, courseDeg: null, speedKn: null, distanceNm: null });
 });
+
+test.each([7, 10])(
+  'an hour of a track with a point every %i min is estimated',
+  async (intervalMinutes) => {
+    const fixes = simulateFixes(LEGS, {
+      intervalMs: intervalMinutes * MINUTE_MS,
+      error: NO_POSITION_ERROR,
+    });
+    const [trip] = await findTrips(createGpx(createSegment(fixes)));
+
+    const [, row] = buildLogRows({ trip, points: trip.points, entries: [] });
+
+    expect(getDistanceNm(ORIGIN, row.position)).toBeCloseTo(6, 1);
+    expect(row).toMatchObject({
+      courseDeg: expect.closeTo(90, 0),
+      speedKn: expect.closeTo(6, 1),
+      distanceNm: expect.closeTo(6, 1),
+      remark: 'Estimated between positions',
+    });
+  },
+);
 
 test('the speed just before a gap excludes the gap', () => {
   const row = getHourRow([

@@ -2,10 +2,16 @@ import { minBy, sortBy } from 'es-toolkit/array';
 import type { LogEntry, WeatherObservation } from '../log-entries/log-entry';
 import { WEATHER_INTERVAL_MS } from '../log-entries/weather-schedule';
 import { decodeActivity } from '../track/activity';
+import { isSparseTrack } from '../track/gaps';
 import type { TrackPoint } from '../track/types';
 import type { Trip } from '../trips/trip';
 import { getFullHours } from './full-hours';
-import { EMPTY_READING, getTrackReading, type TrackReading } from './track-reading';
+import {
+  EMPTY_READING,
+  estimateTrackReading,
+  getTrackReading,
+  type TrackReading,
+} from './track-reading';
 
 /** A value is null if it was not recorded. */
 export interface LogRow extends TrackReading {
@@ -63,18 +69,30 @@ function buildHourRows({ trip, points, entries }: LogSource): LogRow[] {
   const checkpointsByTime = new Map(
     decodeActivity(trip).map((checkpoint) => [checkpoint.t, checkpoint]),
   );
+  const getReading = isSparseTrack(points) ? getSparseHourReading : getHourReading;
   return getFullHours(trip.startedAt, trip.endedAt, trip.timezone).map((t) => {
-    const reading = getTrackReading(points, t);
-    const isInGap = reading.position === null;
+    const reading = getReading(points, t);
     return {
       kind: 'hour',
       t,
       ...reading,
-      distanceNm: isInGap ? null : (checkpointsByTime.get(t)?.distanceNm ?? null),
+      distanceNm: reading.position ? (checkpointsByTime.get(t)?.distanceNm ?? null) : null,
       observation: findObservation(entries, t),
-      remark: isInGap ? 'No position recorded' : '',
     };
   });
+}
+
+function getHourReading(points: readonly TrackPoint[], t: number) {
+  const reading = getTrackReading(points, t);
+  return { ...reading, remark: reading.position ? '' : 'No position recorded' };
+}
+
+/** Nearly every hour of a sparse track is in a gap, so without estimates its log would be empty. */
+function getSparseHourReading(points: readonly TrackPoint[], t: number) {
+  const estimate = estimateTrackReading(points, t);
+  return estimate.position
+    ? { ...estimate, remark: 'Estimated between positions' }
+    : getHourReading(points, t);
 }
 
 function buildNoteRows({ points, entries }: LogSource): LogRow[] {

@@ -22,7 +22,16 @@ export const EMPTY_READING: TrackReading = { position: null, courseDeg: null, sp
 
 /** Empty if `t` is in a gap or outside the track. */
 export function getTrackReading(points: readonly TrackPoint[], t: number): TrackReading {
-  const windowPoints = getWindowPoints(points, t);
+  return measureWindow(getWindowPoints(points, t), t);
+}
+
+/** Assumes a straight line between the points on each side of `t`, across a gap too. */
+export function estimateTrackReading(points: readonly TrackPoint[], t: number): TrackReading {
+  const nextIndex = timeBisector.left(points, t, 1);
+  return measureWindow(points.slice(nextIndex - 1, nextIndex + 1), t);
+}
+
+function measureWindow(windowPoints: readonly TrackPoint[], t: number): TrackReading {
   const first = windowPoints[0];
   const last = windowPoints.at(-1);
   if (!first || !last || t < first.t || t > last.t) return EMPTY_READING;
