@@ -13,7 +13,9 @@ import {
   planVoyage,
   TRIP_AND_STOP,
 } from '../../../test/test-standby';
+import { getRecord } from '../../store/records';
 import { updateSettings } from '../accounts/actions';
+import { queueTrip } from '../track/finish-recording';
 import { deleteTrip } from '../trips/actions';
 import { getTripPoints } from '../trips/queries';
 
@@ -134,6 +136,21 @@ test("a public skipper's position is published once a running leg is kept", asyn
   await phone.deliverFixes(getFixes(35));
 
   await expect.poll(() => getSentPositions(phone)).not.toEqual([]);
+});
+
+test('a leg is not added to a trip without times that is dated during the stop', async () => {
+  const { phone, tripId } = await sailAfterStandby(TRIP_AND_STOP);
+  const { account } = phone;
+  const trip = await getRecord(account.store, 'trip', tripId);
+  const untimedTrip = {
+    ...trip,
+    id: account.services.generateUuid(),
+    hasTimes: false,
+    endedAt: trip.endedAt + 1,
+  };
+  await account.store.runTransaction((transaction) => queueTrip(account, transaction, untimedTrip));
+
+  expect(await answerOldestLeg(phone, 'add')).toMatchObject({ id: tripId });
 });
 
 test('discarding a running leg turns location updates off', async () => {

@@ -44,7 +44,9 @@ export function observePreviousTrip(
     Q.where('scope_id', boatId),
     Q.where('ended_at', Q.between(outing.startedAt, startedAt)),
     Q.sortBy('ended_at', Q.desc),
-  ).pipe(map((trips) => trips.find((trip) => trip.userId === userId) ?? null));
+  ).pipe(
+    map((trips) => trips.find((trip) => trip.userId === userId && trip.hasTimes !== false) ?? null),
+  );
 }
 
 async function getUnansweredLegs(reader: RowReader): Promise<Leg[]> {
