@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { getDistanceM } from '@boat-logging/core/geo/coordinates';
-import { signUpCoowner } from '../../../test/api-client';
 import { buildEntry, buildRecording } from '../../../test/entries';
 import { signUpSharer } from '../../../test/sharing-client';
 import { useTestServer } from '../../../test/use-test-server';
