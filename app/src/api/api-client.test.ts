@@ -44,7 +44,7 @@ test('refreshed tokens survive a restart', async () => {
   const relaunched = phone.relaunchApp();
   await relaunched.waitUntilLoaded();
 
-  expect(await sendEmptyPush(relaunched)).toEqual({ outcomes: [] });
+  expect(await sendEmptyPush(relaunched)).toEqual({ outcomes: [], receipts: [] });
 });
 
 test.each([
@@ -62,7 +62,7 @@ test.each([
 
   restoreLink();
 
-  expect(await sendEmptyPush(phone)).toEqual({ outcomes: [] });
+  expect(await sendEmptyPush(phone)).toEqual({ outcomes: [], receipts: [] });
 });
 
 describe('a session whose refresh token is refused', () => {

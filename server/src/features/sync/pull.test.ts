@@ -96,7 +96,11 @@ test('cursors from another epoch start again from 0', async () => {
   const page = await client.pullPage();
   const epoch = randomUUID();
   await server.services.database.updateTable('syncState').set({ epoch }).execute();
-  expect(await client.pullPage(page)).toEqual({ ...page, epoch });
+  expect(await client.pullPage(page)).toEqual({
+    ...page,
+    epoch,
+    appliedEntryIds: [expect.any(String)],
+  });
 });
 
 test("a cursor past the scope's counter starts again from 0", async () => {
