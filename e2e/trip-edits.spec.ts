@@ -89,4 +89,11 @@ test('the drive home is trimmed offline, and the trim is undone', async ({ phone
   await chooseTripAction(phone, 'Undo trim');
 
   await expectDistance(phone, '6.0 nm');
+
+  await phone.getButton('Keep it all').click();
+  await chooseTripAction(phone, /^Trim/);
+  await phone.getButton('Start later').click();
+  await phone.getButton('Trim trip').click();
+
+  await expect(phone.getText('Trip trimmed')).toBeVisible();
 });

@@ -7,27 +7,30 @@ import { useMemo, type ReactNode } from 'react';
 import { useQuery } from '../../hooks/use-observable';
 import type { Synced } from '../../store/records';
 import { observeBoat } from '../boats/queries';
+import { observeIsOfferDismissed } from '../offers/dismissed-offers';
 import { OfferBanner } from '../offers/offer-banner';
 
 interface TailOfferProps {
   trip: Synced<Trip>;
   points: TrackPoint[] | undefined;
-  /** Shown instead when the trip has no such tail. */
+  /** Shown instead when the trip has no such tail, or the user has declined the offer. */
   fallback: ReactNode;
 }
 
 /** Offers to trim an end of the trip that is too fast for its boat. */
 export function TailOffer({ trip, points, fallback }: TailOfferProps) {
+  const offerId = `tail.${trip.id}`;
+  const isDismissed = useQuery(observeIsOfferDismissed, offerId);
   const boatType = useQuery(observeBoat, trip.boatId)?.type;
   const tailStartedAt = useMemo(
     () => (points && boatType ? findImplausibleTail(points, boatType) : null),
     [points, boatType],
   );
-  if (tailStartedAt === null || trip.hasTimes === false || trip.syncState === 'rejected')
-    return fallback;
+  const canOfferTrim = trip.hasTimes !== false && trip.syncState !== 'rejected';
+  if (tailStartedAt === null || !canOfferTrim || isDismissed) return fallback;
   return (
     <OfferBanner
-      offerId={`tail.${trip.id}`}
+      offerId={offerId}
       icon="car-outline"
       title="Trim the drive home?"
       message={`After ${formatTime(tailStartedAt, trip.timezone)} the track is too fast for this boat.`}
