@@ -31,3 +31,9 @@ test('a deleted file has no bytes and no URI', async () => {
 test('deleting a missing file does nothing', async () => {
   await expect(files.deleteFile('missing.jpg')).resolves.toBeUndefined();
 });
+
+test('deleting a directory deletes the files below it', async () => {
+  await files.deleteDirectory('user');
+
+  expect(await files.readFile(PATH)).toBeNull();
+});

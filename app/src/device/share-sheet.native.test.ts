@@ -32,3 +32,22 @@ test('a link is shared inside the message', async () => {
 
   expect(share).toHaveBeenCalledWith({ message: 'Follow Tern: https://example.com/w/token' });
 });
+
+test('a download is requested with its headers, and its file is shared', async () => {
+  const downloadFile = jest.spyOn(File, 'downloadFileAsync').mockResolvedValue(undefined);
+  const headers = { authorization: 'Bearer token' };
+
+  await shareSheet.shareDownload({ name: 'log.zip', url: 'https://server.test/export', headers });
+
+  const [url, file, options] = downloadFile.mock.lastCall;
+  expect([url, options.headers]).toEqual(['https://server.test/export', headers]);
+  expect(shareAsync.mock.lastCall[0]).toBe(file.uri);
+});
+
+test('shared files can be deleted', async () => {
+  await shareCsv('Cowes');
+
+  await shareSheet.deleteSharedFiles();
+
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});

@@ -6,7 +6,7 @@ import { FormError } from '../../ui/form/submit-button';
 import { FormTextField } from '../../ui/form/text-field';
 import { useSubmitForm } from '../../ui/form/use-submit-form';
 import { currentPassword, oneTimeCode } from '../accounts/form-schemas';
-import { CODE_INPUT_PROPS } from '../accounts/input-props';
+import { CURRENT_PASSWORD_INPUT_PROPS, CODE_INPUT_PROPS } from '../accounts/input-props';
 
 export type ProofKind = 'password' | 'code';
 
@@ -37,14 +37,7 @@ export function DeletionForm({ proofKind }: { proofKind: ProofKind }) {
           {...CODE_INPUT_PROPS}
         />
       ) : (
-        <FormTextField
-          control={form.control}
-          name="password"
-          label="Password"
-          secureTextEntry
-          autoComplete="current-password"
-          autoCapitalize="none"
-        />
+        <FormTextField control={form.control} name="password" {...CURRENT_PASSWORD_INPUT_PROPS} />
       )}
       <FormError form={form} />
       <ConfirmButton

@@ -27,3 +27,10 @@ export const DISPLAY_NAME_INPUT_PROPS = {
   autoComplete: 'name',
   autoCapitalize: 'words',
 } as const;
+
+export const CURRENT_PASSWORD_INPUT_PROPS = {
+  label: 'Password',
+  secureTextEntry: true,
+  autoComplete: 'current-password',
+  autoCapitalize: 'none',
+} as const;

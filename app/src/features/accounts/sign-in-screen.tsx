@@ -8,7 +8,7 @@ import { useSubmitForm } from '../../ui/form/use-submit-form';
 import { Column, Row } from '../../ui/layout';
 import { ScreenFrame, ScreenScrollView } from '../../ui/screen';
 import { signInSchema } from './form-schemas';
-import { EMAIL_INPUT_PROPS } from './input-props';
+import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from './input-props';
 import { completeSignIn } from './sign-in-flow';
 import { SignInHeader } from './sign-in-header';
 
@@ -31,10 +31,7 @@ export function SignInScreen() {
           <FormTextField
             control={form.control}
             name="password"
-            label="Password"
-            secureTextEntry
-            autoComplete="current-password"
-            autoCapitalize="none"
+            {...CURRENT_PASSWORD_INPUT_PROPS}
             onSubmitEditing={form.submitForm}
           />
           <Column>

@@ -1,37 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../ui/badge';
 import { Icon, type IconName } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { radius, useColors, type ColorName } from '../../ui/theme';
+import type { ColorName } from '../../ui/theme';
 
 export function MemberBadge({ name }: { name: string }) {
-  const colors = useColors();
   const [initial = ''] = name;
   return (
-    <View aria-hidden style={[styles.badge, { backgroundColor: colors.panelBorder }]}>
+    <Badge>
       <Text variant="heading" color="onPanel" allowFontScaling={false}>
         {initial.toUpperCase()}
       </Text>
-    </View>
+    </Badge>
   );
 }
 
 /** The badge of someone who has not joined. */
 export function InviteeBadge({ icon, color }: { icon: IconName; color: ColorName }) {
-  const colors = useColors();
   return (
-    <View style={[styles.badge, styles.outline, { borderColor: colors[color] }]}>
+    <Badge outlineColor={color}>
       <Icon name={icon} color={color} size={20} />
-    </View>
+    </Badge>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: {
-    width: 40,
-    height: 40,
-    borderRadius: radius.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  outline: { borderWidth: 1, borderStyle: 'dashed' },
-});
