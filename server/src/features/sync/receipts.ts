@@ -110,7 +110,7 @@ export async function prepareReplay(
     .where('acceptedAt', '>', acceptedAt)
     .execute();
   const laterFieldNames = laterReceipts.flatMap((receipt) => receipt.fieldNames);
-  const fields: Record<string, unknown> = mutation.fields;
+  const fields: Record<string, unknown> = { ...mutation.fields };
   return {
     ...mutation,
     fields: omit(fields, intersection(fieldNames, laterFieldNames)),
