@@ -30,7 +30,8 @@ export function createWriteLog() {
     if (status === 'applied') storedIds.add(entry.id);
     if (entry.receipt) return;
     // An entry whose response and effect were both lost is, to both sides, a new write.
-    entriesById.delete(entry.id);
+    // A creation still precedes the edits of its record.
+    if (status !== 'applied' || !entry.name.endsWith('.create')) entriesById.delete(entry.id);
     if (status !== 'applied') return;
     for (const lostEntry of getLostEntries()) {
       for (const id of getConflictingTripIds(entry, lostEntry)) conflictingTripIds.add(id);
