@@ -1,6 +1,7 @@
 import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
 import { updateBoatTotals } from './boat-totals';
 import { getRecordingIds } from './chunks';
+import { updateLedgerTotals } from './ledger-totals';
 import { getEntryPhotoIds } from './log-entries';
 import type { Transaction } from './transaction';
 import { releaseRecordings, retainRecordings } from './trip-recordings';
@@ -69,8 +70,13 @@ const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]
   member: {},
   invitation: {},
   cost: {
-    indexedColumns: { date: { type: 'string', getValue: (cost) => cost.date } },
+    indexedColumns: {
+      date: { type: 'string', getValue: (cost) => cost.date },
+      // WatermelonDB reserves the name `created_at`.
+      entered_at: { type: 'number', getValue: (cost) => cost.createdAt },
+    },
     getAuthorId: (cost) => cost.authorId,
+    onVisibleChange: updateLedgerTotals,
   },
 };
 

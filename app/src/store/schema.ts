@@ -68,6 +68,15 @@ export interface BoatTotalsRow {
   duration_ms: number;
 }
 
+/** Sums over the costs of the boat `id`. */
+export interface LedgerTotalsRow {
+  id: string;
+  entry_count: number;
+  spending_count: number;
+  /** JSON. */
+  balances: string;
+}
+
 /** A log entry of the running trip. */
 export interface DraftEntryRow {
   id: string;
@@ -99,6 +108,7 @@ export interface Rows extends Record<EntityName, EntityRow> {
   clipped_chunk: ClippedChunkRow;
   trip_recording: { id: string; trip_id: string; recording_id: string };
   boat_totals: BoatTotalsRow;
+  ledger_totals: LedgerTotalsRow;
   draft_entry: DraftEntryRow;
   photo_upload: PhotoUploadRow;
   photo_deletion: { id: string };
@@ -193,6 +203,14 @@ export const schema = appSchema({
         { name: 'trip_count', type: 'number' },
         { name: 'distance_mm', type: 'number' },
         { name: 'duration_ms', type: 'number' },
+      ],
+    }),
+    tableSchema({
+      name: 'ledger_totals',
+      columns: [
+        { name: 'entry_count', type: 'number' },
+        { name: 'spending_count', type: 'number' },
+        { name: 'balances', type: 'string' },
       ],
     }),
     tableSchema({

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createCost, createRepayment, getAmountsByUser } from '../../test/cost-fixtures';
-import { getBalances } from './balances';
+import { getBalances, updateBalances } from './balances';
 import { getEqualWeights } from './weights';
 
 test('a cost keeps its split after C leaves and D joins', () => {
@@ -27,5 +27,21 @@ test('a debt in one currency does not offset a debt in another', () => {
   expect(getBalances(costs).filter(({ userId }) => userId === 'A')).toEqual([
     { userId: 'A', currency: 'EUR', amount: '-50.00' },
     { userId: 'A', currency: 'USD', amount: '50.00' },
+  ]);
+});
+
+test('an edit replaces the debts of the old cost with those of the new one', () => {
+  const original = createCost();
+  const edited = createCost({ amount: '1000', currency: 'JPY', payerId: 'B' });
+
+  const balances = updateBalances(getBalances([original]), {
+    removed: [original],
+    added: [edited],
+  });
+
+  expect(balances).toEqual([
+    { userId: 'A', currency: 'JPY', amount: '-333' },
+    { userId: 'B', currency: 'JPY', amount: '666' },
+    { userId: 'C', currency: 'JPY', amount: '-333' },
   ]);
 });

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { toAmount, type Money } from './money';
 import { getDebts, type SplitCost } from './parts';
 
@@ -10,23 +10,36 @@ export interface Balance extends Money {
 
 /** The balances that are not zero, ordered by currency and user. Currencies are never converted. */
 export function getBalances(costs: readonly SplitCost[]): Balance[] {
-  const costsByCurrency = groupBy(costs, (cost) => cost.currency);
-  const balances = Object.entries(costsByCurrency).flatMap(([currency, currencyCosts]) =>
-    [...sumDebtsByUser(currencyCosts)]
-      .filter(([, total]) => !total.eq(0))
-      .map(([userId, total]) => ({ userId, currency, amount: toAmount(total, currency) })),
-  );
-  return sortBy(balances, ['currency', 'userId']);
+  return updateBalances([], { removed: [], added: costs });
 }
 
-function sumDebtsByUser(costs: readonly SplitCost[]): Map<string, Big> {
-  const totals = new Map<string, Big>();
-  const getTotal = (userId: string) => totals.get(userId) ?? new Big(0);
-  for (const cost of costs) {
+/** Debts are whole minor units, so repeated updates give exactly what `getBalances` would. */
+export function updateBalances(
+  balances: readonly Balance[],
+  { removed, added }: { removed: readonly SplitCost[]; added: readonly SplitCost[] },
+): Balance[] {
+  const totals = new Map<string, { userId: string; currency: string; value: Big }>();
+
+  function addValue(userId: string, currency: string, value: Big) {
+    const key = `${currency} ${userId}`;
+    totals.set(key, { userId, currency, value: value.plus(totals.get(key)?.value ?? 0) });
+  }
+
+  function addCost(cost: SplitCost, sign: 1 | -1) {
     for (const { userId, value } of getDebts(cost)) {
-      totals.set(userId, getTotal(userId).minus(value));
-      totals.set(cost.payerId, getTotal(cost.payerId).plus(value));
+      addValue(userId, cost.currency, value.times(-sign));
+      addValue(cost.payerId, cost.currency, value.times(sign));
     }
   }
-  return totals;
+
+  for (const { userId, currency, amount } of balances) addValue(userId, currency, new Big(amount));
+  for (const cost of removed) addCost(cost, -1);
+  for (const cost of added) addCost(cost, 1);
+  return sortBy([...totals.values()], ['currency', 'userId'])
+    .filter(({ value }) => !value.eq(0))
+    .map(({ userId, currency, value }) => ({
+      userId,
+      currency,
+      amount: toAmount(value, currency),
+    }));
 }

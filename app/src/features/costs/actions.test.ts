@@ -5,16 +5,23 @@ import { recordTrip } from '../../../test/test-voyages';
 import { createCost, deleteCost, setShares, updateCost } from './actions';
 import { createCostFormValues, toCostDetails, toCostFormValues } from './cost-form-values';
 import { createCostFormSchema } from './form-schemas';
-import { observeDefaultCurrency, observeLedger, observeSyndicate } from './queries';
+import {
+  observeCosts,
+  observeDefaultCurrency,
+  observeLedgerTotals,
+  observeSyndicate,
+} from './queries';
 import { getNewBoatShares } from './split-values';
 
 const { addCoOwner, createSharedBoat, signUp } = await setUpSharedBoats();
 
-const getLedger = (phone, boatId) => firstValueFrom(observeLedger(phone.account, boatId));
+const getTotals = (phone, boatId) => firstValueFrom(observeLedgerTotals(phone.account, boatId));
+const getCosts = (phone, boatId, limit = 10) =>
+  firstValueFrom(observeCosts(phone.account, { boatId, limit }));
 const getSyndicate = (phone, boatId) => firstValueFrom(observeSyndicate(phone.account, boatId));
 
 async function getOwnBalance(phone, boatId) {
-  const { balances } = await getLedger(phone, boatId);
+  const { balances } = await getTotals(phone, boatId);
   return balances.find(({ userId }) => userId === phone.account.userId)?.amount;
 }
 
@@ -35,7 +42,7 @@ async function addCost(phone, boatId, split) {
 
 async function editLatestCost(phone, boatId, { amount, split }) {
   const syndicate = await getSyndicate(phone, boatId);
-  const [cost] = (await getLedger(phone, boatId)).costs;
+  const [cost] = await getCosts(phone, boatId);
   const saved = toCostFormValues(cost, syndicate.boat);
   const values = { ...saved, amount, split: { ...saved.split, ...split } };
   await updateCost(phone.account, cost.id, await toCostDetails(phone.account, syndicate, values));
@@ -84,7 +91,31 @@ test('a cost deleted offline leaves the balances at once', async () => {
 
   await deleteCost(ada.account, costId);
 
-  expect(await getLedger(ada, boatId)).toEqual({ costs: [], balances: [] });
+  expect(await getCosts(ada, boatId)).toEqual([]);
+  expect(await getTotals(ada, boatId)).toEqual({ entryCount: 0, spendingCount: 0, balances: [] });
+});
+
+test('a cost counts once after the server has returned it', async () => {
+  const { ada, boatId } = await createSharedBoat();
+  await addCost(ada, boatId);
+
+  await ada.runSync();
+
+  expect(await getTotals(ada, boatId)).toMatchObject({ entryCount: 1, spendingCount: 1 });
+  expect(await getOwnBalance(ada, boatId)).toBe('45.00');
+});
+
+test("a page of one day's costs holds those entered last", async () => {
+  const { ada, boatId } = await createSharedBoat();
+  const ids = [];
+  for (let index = 0; index < 5; index++) {
+    ada.device.now += 1000;
+    ids.push(await addCost(ada, boatId));
+  }
+
+  const costs = await getCosts(ada, boatId, 2);
+
+  expect(costs.map((cost) => cost.id)).toEqual([ids[4], ids[3]]);
 });
 
 test("a split by hours counts a co-owner's trips", async () => {

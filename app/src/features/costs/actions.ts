@@ -1,12 +1,14 @@
-import type { Cost, CostDetails, Weights } from '@boat-logging/core/costs/cost';
+import type { CostDetails, Weights } from '@boat-logging/core/costs/cost';
 import { findCostError } from '@boat-logging/core/costs/cost-rules';
 import { formatLedgerCsv } from '@boat-logging/core/costs/ledger-csv';
 import { CSV_MIME_TYPE } from '@boat-logging/core/csv/csv';
+import { Q } from '@nozbe/watermelondb';
+import { firstValueFrom } from 'rxjs';
 import { UserFacingError } from '../../api/errors';
 import type { Account } from '../../runtime/account';
 import { deleteRecord, updateRecord } from '../../store/edit-record';
 import { queueMutations } from '../../store/outbox';
-import { getRecord } from '../../store/records';
+import { getRecord, observeRecords } from '../../store/records';
 import type { BoatMember } from '../members/queries';
 import { getToday } from './today';
 
@@ -71,10 +73,11 @@ export function setShares(
 }
 
 export async function exportLedgerCsv(
-  { services }: Account,
-  costs: Cost[],
+  { store, services }: Account,
+  boatId: string,
   members: BoatMember[],
 ): Promise<void> {
+  const costs = await firstValueFrom(observeRecords(store, 'cost', Q.where('scope_id', boatId)));
   await services.shareSheet.shareFile({
     name: `boat-costs-${getToday(services.clock)}.csv`,
     mimeType: CSV_MIME_TYPE,

@@ -1,11 +1,9 @@
-import type { Cost } from '@boat-logging/core/costs/cost';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-observable';
 import { Button } from '../../ui/button';
-import { LoadingState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Screen, ScreenFooter } from '../../ui/screen';
 import type { BoatMember } from '../members/queries';
@@ -13,11 +11,11 @@ import { SyncBanner } from '../sync-status/sync-banner';
 import { exportLedgerCsv } from './actions';
 import { LedgerList } from './ledger-list';
 import { SyndicateLoader } from './loaders';
-import { observeLedger, type Syndicate } from './queries';
+import { observeLedgerTotals, type Syndicate } from './queries';
 
-function ExportButton({ costs, members }: { costs: Cost[]; members: BoatMember[] }) {
+function ExportButton({ boatId, members }: { boatId: string; members: BoatMember[] }) {
   const account = useAccount();
-  const [exportCsv, isExporting] = useAction(() => exportLedgerCsv(account, costs, members));
+  const [exportCsv, isExporting] = useAction(() => exportLedgerCsv(account, boatId, members));
   return (
     <IconButton
       label="Export CSV"
@@ -30,7 +28,7 @@ function ExportButton({ costs, members }: { costs: Cost[]; members: BoatMember[]
 
 function Costs({ syndicate }: { syndicate: Syndicate }) {
   const { boat, members, activeMemberIds } = syndicate;
-  const ledger = useQuery(observeLedger, boat.id);
+  const totals = useQuery(observeLedgerTotals, boat.id);
   const boatPath = `/boats/${boat.id}`;
 
   // A co-owner may have just recorded the repayment that the user is about to enter.
@@ -50,14 +48,12 @@ function Costs({ syndicate }: { syndicate: Syndicate }) {
               onPress={() => router.push(`${boatPath}/shares`)}
             />
           )}
-          {ledger && ledger.costs.length > 0 && (
-            <ExportButton costs={ledger.costs} members={members} />
-          )}
+          {totals && totals.entryCount > 0 && <ExportButton boatId={boat.id} members={members} />}
         </>
       }
     >
       <SyncBanner />
-      {ledger ? <LedgerList ledger={ledger} syndicate={syndicate} /> : <LoadingState />}
+      <LedgerList totals={totals} syndicate={syndicate} />
       <ScreenFooter>
         <Button label="Add cost" icon="plus" onPress={() => router.push(`${boatPath}/costs/new`)} />
       </ScreenFooter>

@@ -1,24 +1,17 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
-import { getBalances, type Balance } from '@boat-logging/core/costs/balances';
 import type { Cost, Period, Weights } from '@boat-logging/core/costs/cost';
 import { getLocalCurrency } from '@boat-logging/core/costs/currency-search';
 import { getHourWeights, getPeriodRange } from '@boat-logging/core/costs/weights';
 import { Q } from '@nozbe/watermelondb';
-import { maxBy, orderBy } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
-import { combineLatest, map, of, shareReplay, switchMap, type Observable } from 'rxjs';
+import { maxBy } from 'es-toolkit/array';
+import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
 import type { Account } from '../../runtime/account';
+import { toLedgerTotals, type LedgerTotals } from '../../store/ledger-totals';
 import { observeRecord, observeRecords, type Synced } from '../../store/records';
 import { observeBoat } from '../boats/queries';
 import { observeMembers, type BoatMember } from '../members/queries';
 
 const RECENT_COST_COUNT = 20;
-
-export interface Ledger {
-  /** Newest first. */
-  costs: Synced<Cost>[];
-  balances: Balance[];
-}
 
 /** A boat with the people who share its costs. */
 export interface Syndicate {
@@ -28,33 +21,26 @@ export interface Syndicate {
   activeMemberIds: string[];
 }
 
-const ledgerCaches = new WeakMap<Account, (boatId: string) => Observable<Ledger>>();
-
-/** Boat Detail and Costs are mounted together, and share one read of all the boat's costs. */
-export function observeLedger(account: Account, boatId: string): Observable<Ledger> {
-  const observeCachedLedger =
-    ledgerCaches.get(account) ?? memoize((id: string) => createLedgerObservable(account, id));
-  ledgerCaches.set(account, observeCachedLedger);
-  return observeCachedLedger(boatId);
+/** Newest first. */
+export function observeCosts(
+  { store }: Account,
+  { boatId, limit }: { boatId: string; limit: number },
+): Observable<Synced<Cost>[]> {
+  const order = ['date', 'entered_at', 'id'].map((column) => Q.sortBy(column, Q.desc));
+  return observeRecords(store, 'cost', Q.where('scope_id', boatId), ...order, Q.take(limit));
 }
 
-function createLedgerObservable({ store }: Account, boatId: string): Observable<Ledger> {
-  return observeRecords(store, 'cost', Q.where('scope_id', boatId)).pipe(
-    map((costs) => ({
-      costs: orderBy(costs, ['date', 'createdAt', 'id'], ['desc']),
-      balances: getBalances(costs),
-    })),
-    shareReplay({ bufferSize: 1, refCount: true }),
-  );
+export function observeLedgerTotals({ store }: Account, boatId: string): Observable<LedgerTotals> {
+  return store.observeRow('ledger_totals', boatId).pipe(map(toLedgerTotals));
 }
 
 export function observeLedgerSummary(
   account: Account,
   boatId: string,
 ): Observable<{ costCount: number; hasOpenBalances: boolean }> {
-  return observeLedger(account, boatId).pipe(
-    map(({ costs, balances }) => ({
-      costCount: costs.filter((cost) => cost.category !== 'repayment').length,
+  return observeLedgerTotals(account, boatId).pipe(
+    map(({ spendingCount, balances }) => ({
+      costCount: spendingCount,
       hasOpenBalances: balances.length > 0,
     })),
   );
