@@ -41,7 +41,7 @@ async function printTrips(args: string[]): Promise<void> {
       userId: randomUUID(),
       boatId: randomUUID(),
       generateUuid: randomUUID,
-      getPlaceName: (coordinates) => gazetteer.findNearestPlace(coordinates)?.name ?? null,
+      getPlaceName: gazetteer.getPlaceName,
     },
   );
   if (warning) console.error(`gpx: ${warning}`);

@@ -93,7 +93,7 @@ async function runReplay(args: string[]): Promise<void> {
     timezone: 'UTC',
     finish,
     points,
-    getPlaceName: (coordinates) => gazetteer.findNearestPlace(coordinates)?.name ?? null,
+    getPlaceName: gazetteer.getPlaceName,
   });
   if (!trip) throw new Error(`No trip: the filter rejected all ${fixes.length} fixes`);
 

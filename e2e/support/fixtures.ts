@@ -40,6 +40,11 @@ function monitorContext(context: BrowserContext) {
     const { stack, message } = webError.error();
     pageErrors.push(stack || message);
   });
+  // React reports an error that a boundary has caught only to the console.
+  context.on('console', (message) => {
+    if (message.type() === 'error' && /^\w*Error: /.test(message.text()))
+      console.error(message.text());
+  });
   context.on('request', (request) => {
     if (OUTSIDE_URL_PATTERN.test(request.url())) outsideUrls.push(request.url());
   });

@@ -16,6 +16,8 @@ const PROMINENCE_PER_DOUBLED_DISTANCE = 12;
 export interface Gazetteer {
   /** The nearest place within `maxDistanceNm`, with distances weighted in favour of larger places. */
   findNearestPlace: (coordinates: Coordinates, maxDistanceNm?: number) => Place | null;
+  /** The name for a trip's end. Null if no place is within the default distance. */
+  getPlaceName: (coordinates: Coordinates) => string | null;
   /** Best match first. `query` may end with a region or country: "Newport, Rhode". */
   searchPlaces: (query: string, options: SearchOptions) => Place[];
   /** The places worth labelling on a chart of `bounds`, most prominent first. */
@@ -34,12 +36,15 @@ export function createGazetteer(file: PlacesFile): Gazetteer {
     return (distanceNm + POSITION_TOLERANCE_NM) / weight;
   }
 
+  function findNearestPlace(coordinates: Coordinates, maxDistanceNm = DEFAULT_MAX_DISTANCE_NM) {
+    const rows = spatialIndex.findRowsWithin(coordinates, maxDistanceNm);
+    const nearestRow = minBy(rows, (row) => getWeightedDistance(row, coordinates));
+    return nearestRow === undefined ? null : table.getPlace(nearestRow);
+  }
+
   return {
-    findNearestPlace: (coordinates, maxDistanceNm = DEFAULT_MAX_DISTANCE_NM) => {
-      const rows = spatialIndex.findRowsWithin(coordinates, maxDistanceNm);
-      const nearestRow = minBy(rows, (row) => getWeightedDistance(row, coordinates));
-      return nearestRow === undefined ? null : table.getPlace(nearestRow);
-    },
+    findNearestPlace,
+    getPlaceName: (coordinates) => findNearestPlace(coordinates)?.name ?? null,
     searchPlaces: (query, options) => searchRows(query, options).map(table.getPlace),
     findPlacesInBounds: (bounds, limit) =>
       spatialIndex

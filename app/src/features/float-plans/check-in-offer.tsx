@@ -28,6 +28,7 @@ export function CheckInOffer({ tripId, fallback }: { tripId: string; fallback: R
   return (
     <OfferBanner
       offerId={`checkIn.${tripId}`}
+      fallback={fallback}
       icon="lifebuoy"
       title="Back safely?"
       message="Your float plan stays open until you check in."

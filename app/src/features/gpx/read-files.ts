@@ -52,7 +52,7 @@ export async function readGpxFiles(
         userId,
         boatId,
         generateUuid: services.generateUuid,
-        getPlaceName: (coordinates) => gazetteer.findNearestPlace(coordinates)?.name ?? null,
+        getPlaceName: gazetteer.getPlaceName,
         onProgress: (fraction) =>
           yieldIfDue({
             label: `Reading ${fileName}`,

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-observable';
@@ -13,6 +14,8 @@ interface OfferBannerProps {
   acceptLabel: string;
   declineLabel: string;
   onAccept: () => void;
+  /** Shown once the user has declined. */
+  fallback?: ReactNode;
 }
 
 /** A question that this phone stops asking once the user declines it. */
@@ -21,12 +24,14 @@ export function OfferBanner({
   acceptLabel,
   declineLabel,
   onAccept,
+  fallback,
   ...banner
 }: OfferBannerProps) {
   const account = useAccount();
   const isDismissed = useQuery(observeIsOfferDismissed, offerId);
   const [declineOffer] = useAction(() => dismissOffer(account, offerId));
-  if (isDismissed !== false) return null;
+  if (isDismissed === undefined) return null;
+  if (isDismissed) return fallback;
   return (
     <Banner
       {...banner}

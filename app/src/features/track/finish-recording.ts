@@ -88,6 +88,6 @@ async function buildRecordedTrip(
     recordingId,
     finish,
     points,
-    getPlaceName: (coordinates) => gazetteer?.findNearestPlace(coordinates)?.name ?? null,
+    getPlaceName: (coordinates) => gazetteer?.getPlaceName(coordinates) ?? null,
   });
 }

@@ -117,7 +117,7 @@ async function loadTrackSource(account: Account, trips: EditedTrips): Promise<Tr
   const gazetteer = await loadGazetteer();
   return {
     points: tracks.flat(),
-    getPlaceName: (coordinates) => gazetteer.findNearestPlace(coordinates)?.name ?? null,
+    getPlaceName: gazetteer.getPlaceName,
   };
 }
 

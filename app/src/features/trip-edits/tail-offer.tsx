@@ -7,7 +7,6 @@ import { useMemo, type ReactNode } from 'react';
 import { useQuery } from '../../hooks/use-observable';
 import type { Synced } from '../../store/records';
 import { observeBoat } from '../boats/queries';
-import { observeIsOfferDismissed } from '../offers/dismissed-offers';
 import { OfferBanner } from '../offers/offer-banner';
 
 interface TailOfferProps {
@@ -19,18 +18,17 @@ interface TailOfferProps {
 
 /** Offers to trim an end of the trip that is too fast for its boat. */
 export function TailOffer({ trip, points, fallback }: TailOfferProps) {
-  const offerId = `tail.${trip.id}`;
-  const isDismissed = useQuery(observeIsOfferDismissed, offerId);
   const boatType = useQuery(observeBoat, trip.boatId)?.type;
   const tailStartedAt = useMemo(
     () => (points && boatType ? findImplausibleTail(points, boatType) : null),
     [points, boatType],
   );
   const canOfferTrim = trip.hasTimes !== false && trip.syncState !== 'rejected';
-  if (tailStartedAt === null || !canOfferTrim || isDismissed) return fallback;
+  if (tailStartedAt === null || !canOfferTrim) return fallback;
   return (
     <OfferBanner
-      offerId={offerId}
+      offerId={`tail.${trip.id}`}
+      fallback={fallback}
       icon="car-outline"
       title="Trim the drive home?"
       message={`After ${formatTime(tailStartedAt, trip.timezone)} the track is too fast for this boat.`}

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { decodeChunk } from '@boat-logging/core/track/chunk-codec';
 import type { TrackPoint } from '@boat-logging/core/track/types';
+import { containsTime } from '@boat-logging/core/trips/ranges';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import type { Database } from '../../database/connect';
 import { getTripTrack } from './trip-chunks';
@@ -11,7 +12,7 @@ export async function loadTripPoints(database: Database, trip: Trip): Promise<Tr
   for (const { recordingId, data } of chunks) {
     const ranges = trip.ranges.filter((range) => range.recordingId === recordingId);
     points.push(
-      ...decodeChunk(data).filter(({ t }) => ranges.some(({ from, to }) => from <= t && t <= to)),
+      ...decodeChunk(data).filter(({ t }) => ranges.some((range) => containsTime(range, t))),
     );
     // An ocean passage has hundreds of chunks. Other requests run between them.
     await setImmediate();

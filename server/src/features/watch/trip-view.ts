@@ -56,7 +56,7 @@ async function loadSharedTrip({ services, trip, isWholeTrack }: SharedTripInput)
     points: await loadTripPoints(services.database, trip),
     isWholeTrack,
     secret: getTrimSecret(services.settings.authSecret, trip.id),
-    getPlaceName: (position) => gazetteer.findNearestPlace(position)?.name ?? null,
+    getPlaceName: gazetteer.getPlaceName,
   });
 }
 
