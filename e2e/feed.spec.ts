@@ -83,7 +83,7 @@ test('a post written offline reaches a follower, who shares and reports it, then
 });
 
 test('Community has no Feed while feedEnabled is off', async ({ context, phone }) => {
-  await context.route('**/config', (route) => route.fulfill({ json: { feedEnabled: false } }));
+  await context.route('/config', (route) => route.fulfill({ json: { feedEnabled: false } }));
   await phone.setUpAccount('Shearwater');
 
   await phone.openTab('Community');
