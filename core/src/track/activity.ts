@@ -87,7 +87,7 @@ function encodeActivity(activity: Activity, trip: TripTimes): string {
  */
 export function decodeActivity(trip: TripTimes & Progress & Pick<Trip, 'activity'>): Activity {
   const departure = { t: trip.startedAt, ...NO_PROGRESS };
-  const [, rows] = attempt(() => decodeRows(ACTIVITY_FORMAT, trip.activity));
+  const [, rows] = attempt(() => decodeRows(ACTIVITY_FORMAT, trip.activity, readProgress));
   if (!rows || !isConsistentWithTrip(rows, trip)) {
     return [departure, { t: trip.endedAt, distanceNm: trip.distanceNm, movingMs: trip.movingMs }];
   }
@@ -154,4 +154,8 @@ function getIntervalEnd({ startedAt, endedAt }: TripTimes, index: number): numbe
 
 function roundDistanceUp(distanceNm: number): number {
   return Math.ceil(distanceNm * DISTANCE_SCALE) / DISTANCE_SCALE;
+}
+
+function readProgress(readValue: () => number): Progress {
+  return { distanceNm: readValue(), movingMs: readValue() };
 }

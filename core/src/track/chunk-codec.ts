@@ -53,7 +53,7 @@ export function encodeChunk(points: readonly TrackPoint[]): string {
 /** Safe on untrusted input: anything that is not a valid chunk throws `ChunkFormatError`. */
 export function decodeChunk(data: string): TrackPoint[] {
   try {
-    const points = decodeRows(CHUNK_FORMAT, data).map(convertRowToPoint);
+    const points = decodeRows(CHUNK_FORMAT, data, readPoint);
     assertTimeOrder(points);
     return points;
   } catch (error) {
@@ -80,14 +80,18 @@ function convertPointToRow(point: TrackPoint): Row<keyof TrackPoint> {
   };
 }
 
-function convertRowToPoint(row: Row<keyof TrackPoint>): TrackPoint {
+function decodeOptional(value: number): number | null {
+  return value < 0 ? null : value;
+}
+
+function readPoint(readValue: () => number): TrackPoint {
   return {
-    t: row.t,
-    lat: row.lat,
-    lon: row.lon,
-    sogKn: row.sogKn < 0 ? null : row.sogKn,
-    cogDeg: row.cogDeg < 0 ? null : row.cogDeg,
-    accuracyM: row.accuracyM < 0 ? null : row.accuracyM,
+    t: readValue(),
+    lat: readValue(),
+    lon: readValue(),
+    sogKn: decodeOptional(readValue()),
+    cogDeg: decodeOptional(readValue()),
+    accuracyM: decodeOptional(readValue()),
   };
 }
 

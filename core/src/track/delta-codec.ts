@@ -47,11 +47,15 @@ export function encodeRows<Name extends string>(
   return fromByteArray(writer.finish());
 }
 
-/** Throws if `data` is malformed, oversized or holds a value outside the format's bounds. */
-export function decodeRows<Name extends string>(
-  format: DeltaFormat<Name>,
+/**
+ * `readRow` must call `readValue` once for each column, in order. Throws if `data` is malformed,
+ * oversized or holds a value outside the format's bounds.
+ */
+export function decodeRows<DecodedRow>(
+  format: DeltaFormat<string>,
   data: string,
-): Row<Name>[] {
+  readRow: (readValue: () => number) => DecodedRow,
+): DecodedRow[] {
   const maxByteCount = (2 + format.maxRowCount * format.columns.length) * MAX_VARINT_BYTES;
   assertInRange('data length', data.length, 4, Math.ceil(maxByteCount / 3) * 4);
   if (data.length % 4 !== 0 || !BASE64_PATTERN.test(data)) throw new Error('data is not base64');
@@ -62,30 +66,27 @@ export function decodeRows<Name extends string>(
   const rowCount = reader.readVarint();
   assertInRange('row count', rowCount, 1, format.maxRowCount);
 
-  const rows: Row<Name>[] = [];
-  let previousRow: Row<Name> | undefined;
-  while (rows.length < rowCount) {
-    previousRow = readRow(reader, format, previousRow);
-    rows.push(previousRow);
-  }
+  const readValue = createValueReader(reader, format);
+  const rows: DecodedRow[] = [];
+  while (rows.length < rowCount) rows.push(readRow(readValue));
   if (reader.pos < reader.length) throw new Error(`data continues after row ${rowCount}`);
   return rows;
 }
 
-function readRow<Name extends string>(
-  reader: PbfReader,
-  format: DeltaFormat<Name>,
-  previousRow: Row<Name> | undefined,
-): Row<Name> {
-  const row = {} as Row<Name>;
-  for (const { name, scale, min, max } of format.columns) {
+/** Each call of the result reads the next column, and the first again after the last. */
+function createValueReader(reader: PbfReader, format: DeltaFormat<string>): () => number {
+  const columnStates = format.columns.map((column) => ({ column, scaledValue: 0 }));
+  let valueCount = 0;
+  return () => {
+    const state = columnStates[valueCount++ % columnStates.length];
+    if (!state) throw new Error('format has no columns');
     if (reader.pos >= reader.length) throw new Error('data is truncated');
-    const previousValue = previousRow?.[name] ?? 0;
-    const value = (Math.round(previousValue * scale) + reader.readSVarint()) / scale;
+    state.scaledValue += reader.readSVarint();
+    const { name, scale, min, max } = state.column;
+    const value = state.scaledValue / scale;
     assertInRange(name, value, min, max);
-    row[name] = value;
-  }
-  return row;
+    return value;
+  };
 }
 
 function assertInRange(name: string, value: number, min: number, max: number): void {

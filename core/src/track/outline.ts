@@ -28,10 +28,14 @@ export function encodeOutline(points: readonly TrackPoint[]): string {
 /** A malformed outline gives no segments, so that one bad trip cannot break a list or a report. */
 export function decodeOutline(outline: string): TrackSegment[] {
   try {
-    return groupRows(decodeRows(OUTLINE_FORMAT, outline));
+    return groupRows(decodeRows(OUTLINE_FORMAT, outline, readRow));
   } catch {
     return [];
   }
+}
+
+function readRow(readValue: () => number): Row<OutlineColumn> {
+  return { lat: readValue(), lon: readValue(), gapFlag: readValue() };
 }
 
 /** Solid and gap segments alternate, so a change of `gapFlag` starts the next segment. */
