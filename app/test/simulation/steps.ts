@@ -31,7 +31,7 @@ async function getRecords({ account }: Context, entity, isMatch) {
 }
 
 /** Ends the step if the phone shows no matching record. */
-async function pickRecord(context: Context, entity, isMatch = (_record) => true) {
+async function pickRecord(context: Context, entity, isMatch = () => true) {
   const record = context.random.pickItem(await getRecords(context, entity, isMatch));
   if (!record) throw new UserFacingError(`No ${entity} matches`);
   context.logLine(`  picks ${entity} ${record.id.slice(0, 4)}`);
