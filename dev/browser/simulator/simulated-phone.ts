@@ -35,6 +35,8 @@ export interface SimulatedPhone extends PhoneIdentity {
   boat: SimulatedBoat;
   /** Starts `playback` now if the current trip can include it, or else with the next trip. */
   loadPlayback: (playback: Playback) => void;
+  /** Resolves once the app has handled `fixes`, which bypass the boat and the GPS switch. */
+  deliverFixes: (fixes: Fix[]) => Promise<void>;
   /** Resolves once the app has handled the boat's due fixes. */
   deliverDueFixes: () => Promise<void>;
   setFixHandler: (handleFixes: FixHandler) => void;
@@ -100,6 +102,7 @@ export function createSimulatedPhone(
       if (isNewTrip || distanceM < CONTINUATION_RADIUS_M) boat.startPlayback(playback);
       else boat.queuePlayback(playback);
     },
+    deliverFixes,
     async deliverDueFixes() {
       await deliverFixes(getVisibleFixes(boat.takeDueFixes(), store.getState()));
       boat.finishCompletedRun();
