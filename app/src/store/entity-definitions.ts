@@ -6,6 +6,8 @@ import { getEntryPhotoIds } from './log-entries';
 import type { Transaction } from './transaction';
 import { releaseRecordings, retainRecordings } from './trip-recordings';
 
+const MAX_TIMESTAMP_DIGIT_COUNT = 16;
+
 interface EntityDefinition<Value> {
   /** Columns that queries can filter and sort by, in addition to `id` and `scope_id`. */
   indexedColumns?: Record<
@@ -30,6 +32,11 @@ interface EntityDefinition<Value> {
   onVisibleChange?: (transaction: Transaction, removed: Value[], added: Value[]) => Promise<void>;
   /** Frees what belongs to records whose removal is final. */
   onRemove?: (transaction: Transaction, values: Value[]) => Promise<void>;
+}
+
+/** Orders by date, then time of entry. One column, so that SQLite reads a page from its index. */
+function getCostSortKey({ date, createdAt, id }: Entities['cost']): string {
+  return `${date} ${String(createdAt).padStart(MAX_TIMESTAMP_DIGIT_COUNT, '0')} ${id}`;
 }
 
 /** Each entity follows those it depends on: records are resent in this order. */
@@ -72,8 +79,7 @@ const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]
   cost: {
     indexedColumns: {
       date: { type: 'string', getValue: (cost) => cost.date },
-      // WatermelonDB reserves the name `created_at`.
-      entered_at: { type: 'number', getValue: (cost) => cost.createdAt },
+      sort_key: { type: 'string', getValue: getCostSortKey },
     },
     getAuthorId: (cost) => cost.authorId,
     onVisibleChange: updateLedgerTotals,

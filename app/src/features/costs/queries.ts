@@ -26,8 +26,8 @@ export function observeCosts(
   { store }: Account,
   { boatId, limit }: { boatId: string; limit: number },
 ): Observable<Synced<Cost>[]> {
-  const order = ['date', 'entered_at', 'id'].map((column) => Q.sortBy(column, Q.desc));
-  return observeRecords(store, 'cost', Q.where('scope_id', boatId), ...order, Q.take(limit));
+  const order = Q.sortBy('sort_key', Q.desc);
+  return observeRecords(store, 'cost', Q.where('scope_id', boatId), order, Q.take(limit));
 }
 
 export function observeLedgerTotals({ store }: Account, boatId: string): Observable<LedgerTotals> {
