@@ -5,12 +5,15 @@ import {
   toDegrees,
   type Coordinates,
 } from '@boat-logging/core/geo/coordinates';
-import { NEARBY_MAX_AGE_MS, NEARBY_MAX_VESSEL_COUNT } from '@boat-logging/core/nearby/nearby';
+import { NEARBY_MAX_AGE_MS } from '@boat-logging/core/nearby/nearby';
 import type { Vessel } from '@boat-logging/core/positions/vessel';
 import { matchPublicUsers } from '../../access/community-access';
 import type { Database } from '../../database/connect';
 import type { ServerServices } from '../../services';
 import { boatColumn, positionColumn } from './vessel-columns';
+
+/** Holds a regatta of 400 boats, in a snapshot of about 130 KB. */
+const MAX_VESSEL_COUNT = 500;
 
 /** One `Profile` for each boat of each user whom `viewerId` may find. */
 export function selectPublicBoats(database: Database, viewerId: string) {
@@ -57,6 +60,6 @@ export function findNearbyVessels(
     .where('positions.lat', '<=', lat + toDegrees(radiusRad))
     .where(haversine, '<=', Math.sin(radiusRad / 2) ** 2)
     .orderBy(haversine)
-    .limit(NEARBY_MAX_VESSEL_COUNT)
+    .limit(MAX_VESSEL_COUNT)
     .execute();
 }
