@@ -32,6 +32,7 @@ import { registerOpenApi } from './http/openapi';
 import { createRouteRegistrar } from './http/register-route';
 import { createNotFoundError } from './http/request-error';
 import { registerStatusRoutes } from './http/status-routes';
+import { RequestLogController } from './logger';
 import type { ServerServices } from './services';
 
 /** Long enough to receive the largest push, or a compressed photo, over a 30 kbit/s link. */
@@ -42,6 +43,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   const loggerInstance: FastifyBaseLogger = services.logger;
   const server = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     bodyLimit: PUSH_MAX_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: services.settings.trustedProxies,

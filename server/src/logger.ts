@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 /** Logs the route pattern instead of the URL, whose parameters can be tokens or positions. */
@@ -11,6 +11,23 @@ function serializeError(error: unknown) {
   if (!(error instanceof Error)) return { message: String(error) };
   const code = 'code' in error ? error.code : undefined;
   return { type: error.name, code, message: error.message, stack: error.stack };
+}
+
+/** Logs one line per request at `info`. Fastify's default logs two. */
+export class RequestLogController extends LogController {
+  override incomingRequest(request: FastifyRequest): void {
+    request.log.debug({ req: request }, 'incoming request');
+  }
+
+  override requestCompleted(
+    err: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (err) request.log.error({ ...fields, err }, 'request errored');
+    else request.log.info(fields, 'request completed');
+  }
 }
 
 /** Writes JSON lines to `destination`, or to standard output. */

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { trimEnd } from 'es-toolkit/string';
+import { destination } from 'pino';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import { buildServer } from './build-server';
 import { connectDatabase } from './database/connect';
@@ -21,7 +22,8 @@ const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
 async function startServer(): Promise<void> {
   const environment = readEnvironment();
-  const logger = createLogger(environment.LOG_LEVEL);
+  // Lines that arrive during a write share the next one. Pino flushes them at exit.
+  const logger = createLogger(environment.LOG_LEVEL, destination({ sync: false }));
   const systemClock: Clock = { now: Date.now };
   const services: ServerServices = {
     database: connectDatabase(environment.DATABASE_URL, logger),

@@ -1,24 +1,40 @@
+import { setTimeout } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import { memoize } from 'es-toolkit/function';
 import type { Database } from './connect';
 
 const MAX_BATCH_SIZE = 500;
+/** Bounds the wait for the previous batch, which may be waiting for a lock. */
+const MAX_BATCH_DELAY_MS = 20;
 
 /**
- * Combines the calls of one event loop turn into one `runBatch`, which returns a result per input,
- * in order. No result is cached, so a call sees everything that was committed before it.
+ * Combines the calls made during one event loop turn, or during the previous batch, into one
+ * `runBatch`, which returns a result per input, in order. No result is cached, so a call sees
+ * everything that was committed before it.
  */
 export function batchQueries<Input, Result>(
   runBatch: (database: Database, inputs: readonly Input[]) => Promise<Result[]>,
 ): (database: Database, input: Input) => Promise<Result> {
-  const getLoader = memoize(
-    (database: Database) =>
-      new DataLoader<Input, Result>((inputs) => runBatch(database, inputs), {
+  const getLoader = memoize((database: Database) => {
+    let previousBatch: Promise<Result[]> | undefined;
+
+    async function scheduleBatch(dispatch: () => void) {
+      await Promise.race([Promise.allSettled([previousBatch]), setTimeout(MAX_BATCH_DELAY_MS)]);
+      // An earlier dispatch would precede the next socket read, so requests would never combine.
+      setImmediate(dispatch);
+    }
+
+    return new DataLoader<Input, Result>(
+      (inputs) => {
+        previousBatch = runBatch(database, inputs);
+        return previousBatch;
+      },
+      {
         cache: false,
         maxBatchSize: MAX_BATCH_SIZE,
-        // The default dispatches before the next socket is read, so requests would never combine.
-        batchScheduleFn: (dispatch) => setImmediate(dispatch),
-      }),
-  );
+        batchScheduleFn: (dispatch) => void scheduleBatch(dispatch),
+      },
+    );
+  });
   return (database, input) => getLoader(database).load(input);
 }

@@ -94,7 +94,8 @@ export function createRouteRegistrar(
         const identity = getIdentity(request) ?? ANONYMOUS;
         const validated: unknown = { params, query, body, ipAddress, ...identity };
         const response = await handleRequest(validated as RouteRequest<typeof route>);
-        return reply.headers(successHeaders).send(response);
+        reply.headers(successHeaders);
+        return response;
       },
     };
     if (route.body === Bytes) registerRawBodyScope(server, (scope) => scope.route(routeOptions));

@@ -32,6 +32,13 @@ describe('access token', () => {
     expect(await client.isAuthenticated()).toBe(false);
   });
 
+  test('it expires even if it has been verified before', async () => {
+    const client = await signUp(server);
+    expect(await client.isAuthenticated()).toBe(true);
+    server.services.realClock.advance(15 * MINUTE_MS);
+    expect(await client.isAuthenticated()).toBe(false);
+  });
+
   test('advancing the domain clock does not expire it', async () => {
     const client = await signUp(server);
     server.services.clock.advance(5000 * DAY_MS);

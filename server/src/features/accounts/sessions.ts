@@ -3,6 +3,7 @@ import type { Session } from '@boat-logging/core/accounts/routes';
 import { DAY_MS } from '@boat-logging/core/time/durations';
 import { batchQueries } from '../../database/batch-queries';
 import type { Database, DatabaseTransaction } from '../../database/connect';
+import { matchAnyId } from '../../database/match-any-id';
 import type { UserRow } from '../../database/tables';
 import type { Identity } from '../../http/request-client';
 import { RequestError } from '../../http/request-error';
@@ -98,7 +99,7 @@ const findSession = batchQueries(async (database, ids: readonly string[]) => {
   const sessions = await database
     .selectFrom('sessions')
     .select(['id', 'userId', 'expiresAt'])
-    .where('id', 'in', ids)
+    .where('id', '=', matchAnyId(ids))
     .execute();
   const sessionsById = new Map(sessions.map((session) => [session.id, session]));
   return ids.map((id) => sessionsById.get(id));

@@ -1,17 +1,24 @@
-import { createHash, createHmac, randomBytes, subtle } from 'node:crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { memoize } from 'es-toolkit/function';
 import { errors, jwtVerify, SignJWT } from 'jose';
-import { MINUTE_MS } from '@boat-logging/core/time/durations';
+import { LRUCache } from 'lru-cache';
+import { MINUTE_MS, SECOND_MS } from '@boat-logging/core/time/durations';
 import type { ServerServices } from '../../services';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const JWT_ALGORITHM = 'HS256';
+const MAX_VERIFIED_TOKEN_COUNT = 20_000;
 
 interface AccessTokenClaims {
   /** The user's id. */
   sub: string;
   /** The session's id. */
   sid: string;
+}
+
+interface VerifiedClaims extends AccessTokenClaims {
+  /** The expiry, in epoch seconds. */
+  exp: number;
 }
 
 export function signAccessToken(
@@ -26,22 +33,27 @@ export function signAccessToken(
     .sign(Buffer.from(settings.authSecret));
 }
 
-/** Given raw bytes, jose would import the key again for every request. */
-const importVerificationKey = memoize((secret: string) =>
-  subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, [
-    'verify',
-  ]),
+/** One cache per secret. It saves the signature check only: the caller still reads the session. */
+const getVerifiedTokens = memoize<(secret: string) => LRUCache<string, VerifiedClaims>>(
+  () => new LRUCache({ max: MAX_VERIFIED_TOKEN_COUNT }),
 );
 
 /** Returns null if `accessToken` is malformed, forged or expired. */
 export async function verifyAccessToken(
-  { settings, realClock }: ServerServices,
+  { settings: { authSecret }, realClock }: ServerServices,
   accessToken: string,
 ): Promise<AccessTokenClaims | null> {
-  const key = await importVerificationKey(settings.authSecret);
-  const options = { algorithms: [JWT_ALGORITHM], currentDate: new Date(realClock.now()) };
+  const now = realClock.now();
+  const verifiedTokens = getVerifiedTokens(authSecret);
+  const cachedClaims = verifiedTokens.get(accessToken);
+  if (cachedClaims && now < cachedClaims.exp * SECOND_MS) return cachedClaims;
+
+  const key = Buffer.from(authSecret);
+  const options = { algorithms: [JWT_ALGORITHM], currentDate: new Date(now) };
   try {
-    return (await jwtVerify<AccessTokenClaims>(accessToken, key, options)).payload;
+    const { payload } = await jwtVerify<VerifiedClaims>(accessToken, key, options);
+    verifiedTokens.set(accessToken, payload);
+    return payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

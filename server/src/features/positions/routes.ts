@@ -18,11 +18,12 @@ export function registerPositionRoutes(
 ): void {
   registerRoute(positionRoutes.publishPosition, async ({ userId, body }) => {
     const receivedAt = clock.now();
-    const { sentAt = receivedAt, ...fix } = body;
+    const { boatId, lat, lon, sogKn, cogDeg, sentAt = receivedAt } = body;
     // A fix dated in the future would make every later one look late.
-    const reportedAt = Math.min(fix.updatedAt, receivedAt);
+    const reportedAt = Math.min(body.updatedAt, receivedAt);
     const updatedAt = Math.min(reportedAt + getClockLagMs(sentAt, receivedAt), receivedAt);
-    await storePosition(database, { ...fix, userId, updatedAt, reportedAt, receivedAt });
+    const upload = { userId, boatId, lat, lon, sogKn, cogDeg, updatedAt, reportedAt, receivedAt };
+    await storePosition(database, upload);
     return {};
   });
 }

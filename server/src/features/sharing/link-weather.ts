@@ -37,7 +37,9 @@ export async function getLinkWeather(
   position: Coordinates,
 ): Promise<Weather | undefined> {
   const cache = getWeatherCache(services);
-  await Promise.race([cache.fetch(linkId, { context: position }), setImmediate()]);
+  if (!cache.has(linkId)) {
+    await Promise.race([cache.fetch(linkId, { context: position }), setImmediate()]);
+  }
   const weather = cache.peek(linkId, { allowStale: true })?.weather;
   return weather && services.clock.now() - weather.t <= MAX_WEATHER_AGE_MS ? weather : undefined;
 }

@@ -5,6 +5,7 @@ import { isLinkActive } from '@boat-logging/core/sharing/link-status';
 import { ShareToken, type ShareLink } from '@boat-logging/core/sharing/share-link';
 import { batchQueries } from '../../database/batch-queries';
 import type { Database } from '../../database/connect';
+import { matchAnyId } from '../../database/match-any-id';
 import { compileJsonValidator } from '../../http/validation';
 import type { ServerServices } from '../../services';
 
@@ -51,7 +52,7 @@ export function getLinkDetails(database: Database, id: string) {
 const findLinkByToken = batchQueries(async (database, tokens: readonly string[]) => {
   const links = await selectLinkDetails(database)
     .leftJoin('trips', 'trips.id', 'link.tripId')
-    .where('token', 'in', [...new Set(tokens)])
+    .where('token', '=', matchAnyId(tokens))
     // A link can arrive before its trip, when the author cannot be checked yet.
     .where((eb) => eb('trips.id', 'is', null).or('trips.userId', '=', eb.ref('link.userId')))
     .execute();

@@ -21,7 +21,10 @@ export async function getShareView(
   const { position, options } = link;
   const now = services.clock.now();
   const view: ShareView = {
-    ...pick(link, ['expiresAt', 'skipperName', 'units', 'timezone']),
+    expiresAt: link.expiresAt,
+    skipperName: link.skipperName,
+    units: link.units,
+    timezone: link.timezone,
     status: 'waiting',
     now,
     boat: pick(link.boat, ['name', 'type', 'lengthM']),
@@ -38,9 +41,10 @@ export async function getShareView(
   });
   const hasSignal = now - position.updatedAt <= NO_SIGNAL_AGE_MS;
   const motion = isMoving ? 'moving' : 'stopped';
-  return {
-    ...view,
-    ...pick(position, ['lat', 'lon', 'updatedAt']),
+  const positionFields: Partial<ShareView> = {
+    lat: position.lat,
+    lon: position.lon,
+    updatedAt: position.updatedAt,
     status: hasSignal ? motion : 'noSignal',
     nearestPlace,
     ...(hasSignal && { cogDeg: position.cogDeg }),
@@ -49,4 +53,5 @@ export async function getShareView(
     ...(options.showSpeed && { trail }),
     ...(options.showWeather && { weather: await getLinkWeather(services, link.id, position) }),
   };
+  return Object.assign(view, positionFields);
 }
