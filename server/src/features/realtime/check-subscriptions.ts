@@ -37,6 +37,7 @@ async function checkSubscription(services: ServerServices, subscription: Subscri
   }
   subscription.status = status;
   subscription.vessels = new Map(vessels?.map((vessel) => [vessel.id, vessel]));
+  subscription.freshUntil = 0;
   if (vessels) {
     sendEvent(subscription, { type: 'vesselsChanged', isSnapshot: true, vessels, removedIds: [] });
   }

@@ -1,5 +1,6 @@
+import { difference, partition } from 'es-toolkit/array';
 import { getDistanceNm } from '@boat-logging/core/geo/coordinates';
-import { isPositionStale } from '@boat-logging/core/nearby/nearby';
+import { NEARBY_MAX_AGE_MS } from '@boat-logging/core/nearby/nearby';
 import type { Vessel } from '@boat-logging/core/positions/vessel';
 import type { Database } from '../../database/connect';
 import { matchAnyId } from '../../database/match-any-id';
@@ -19,6 +20,18 @@ async function loadPublicVessels(database: Database, userIds: string[]): Promise
     .execute();
 }
 
+function getExpiryTime({ position }: Vessel): number {
+  return position ? position.updatedAt + NEARBY_MAX_AGE_MS : 0;
+}
+
+/** Returns the ids of the stale vessels, and sets `freshUntil` from the others. */
+function checkStaleness(subscription: Subscription, now: number): string[] {
+  const vessels = [...subscription.vessels.values()];
+  const [freshVessels, staleVessels] = partition(vessels, (vessel) => now <= getExpiryTime(vessel));
+  subscription.freshUntil = Math.min(...freshVessels.map(getExpiryTime));
+  return staleVessels.map(({ id }) => id);
+}
+
 /** Keeps each subscriber's `findNearbyVessels` snapshot current, with two queries for them all. */
 export async function deliverNearbyChanges(
   { database, clock, settings }: ServerServices,
@@ -30,22 +43,32 @@ export async function deliverNearbyChanges(
   // Read after the positions, so that a position published after a block is never delivered.
   const isBlocked = await loadBlocks(database, changedUserIds);
   const now = clock.now();
-  const isStale = ({ position }: Vessel) => !position || isPositionStale(position, now);
+  const freshVessels = changedVessels.filter((vessel) => now <= getExpiryTime(vessel));
+  const freshUntil = Math.min(...freshVessels.map(getExpiryTime));
+  const absentIds = difference(
+    changedUserIds,
+    freshVessels.map(({ id }) => id),
+  );
   const sendVessels = createVesselSender('nearby');
 
   function isVisible(vessel: Vessel, { connection: { userId }, centre }: Subscription): boolean {
-    if (!centre || !vessel.position || isStale(vessel)) return false;
+    if (!centre || !vessel.position) return false;
     if (vessel.id === userId || isBlocked(vessel.id, userId)) return false;
     return getDistanceNm(centre, vessel.position) <= settings.flags.nearbyRadiusNm;
   }
 
   for (const subscription of subscriptions) {
-    const vessels = changedVessels.filter((vessel) => isVisible(vessel, subscription));
-    const removedIds = new Set(changedUserIds.filter((id) => subscription.vessels.has(id)));
-    for (const vessel of subscription.vessels.values()) {
-      if (isStale(vessel)) removedIds.add(vessel.id);
-    }
-    for (const { id } of vessels) removedIds.delete(id);
-    sendVessels(subscription, vessels, [...removedIds]);
+    const [vessels, hiddenVessels] = partition(freshVessels, (vessel) =>
+      isVisible(vessel, subscription),
+    );
+    const hiddenIds = [...absentIds, ...hiddenVessels.map(({ id }) => id)];
+    const removedIds = [
+      ...hiddenIds.filter((id) => subscription.vessels.has(id)),
+      ...(now > subscription.freshUntil
+        ? difference(checkStaleness(subscription, now), changedUserIds)
+        : []),
+    ];
+    subscription.freshUntil = Math.min(subscription.freshUntil, freshUntil);
+    sendVessels(subscription, vessels, removedIds);
   }
 }

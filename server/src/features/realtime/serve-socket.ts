@@ -57,6 +57,7 @@ export function serveSocket(
         centre,
         status: 'pending',
         vessels: new Map(),
+        freshUntil: 0,
       });
       if (subscriptions.size <= MAX_SUBSCRIPTION_COUNT) dispatcher.requestBatch();
       else closeSocket(socket, CLOSE_CODES.policyViolation, 'Too many subscriptions');

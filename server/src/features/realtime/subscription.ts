@@ -20,6 +20,8 @@ export interface Subscription {
   status: 'pending' | 'allowed' | 'denied';
   /** The vessels that the subscriber has, by id. */
   vessels: Map<string, Vessel>;
+  /** None of `vessels` is stale until this time. 0 if they have not been checked. */
+  freshUntil: number;
 }
 
 /** Subscriptions by channel. */
