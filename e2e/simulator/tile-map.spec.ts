@@ -55,6 +55,41 @@ test('a trip across the antimeridian is a short line from west to east', async (
   await captureScreen(phone, 'trip-tiles');
 });
 
+test('dragging on the speed chart moves a marker along the coloured track', async ({
+  page,
+  phone,
+}) => {
+  await phone.setUpAccount();
+  await phone.startTrip();
+  for (const [speedKn, headingDeg] of [
+    [2, 90],
+    [4, 150],
+    [7, 40],
+    [12, 130],
+  ]) {
+    await phone.controls.sailLeg({ minutes: 6, speedKn, headingDeg });
+  }
+  await phone.stopTrip();
+  const chart = phone.app.getByRole('img', { name: /^Speed from/ });
+  const marker = phone.app.getByRole('img', { name: 'Selected position' });
+
+  await chart.click({ position: { x: 40, y: 30 } });
+  await expect(phone.getText(/^\d\d:\d\d · [12]\.\d kn$/)).toBeVisible();
+  const initialX = (await marker.boundingBox()).x;
+
+  const { x, y, width } = await chart.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.9, y, { steps: 5 });
+  await page.mouse.up();
+  await expect(phone.getText(/^\d\d:\d\d · 1[12]\.\d kn$/)).toBeVisible();
+  expect((await marker.boundingBox()).x).toBeGreaterThan(initialX + 80);
+  await captureScreen(phone, 'trip-speed-tiles');
+
+  await phone.getButton('Show grid chart').click();
+  await expect(marker).toBeInViewport();
+  await captureScreen(phone, 'trip-speed-grid');
+});
+
 test('the grid chart replaces a map whose tiles fail', async ({ page, phone }) => {
   await page.route('**/tiles/**', (route) => route.abort());
 

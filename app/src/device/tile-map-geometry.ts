@@ -47,19 +47,19 @@ export function getContentRegion(
 }
 
 /** Splits a segment wherever it crosses ±180°, so that no map draws the crossing around the globe. */
-export function splitAtAntimeridian({ isGap, coordinates }: TrackSegment): TrackSegment[] {
+export function splitAtAntimeridian(segment: TrackSegment): TrackSegment[] {
   const parts: TrackSegment[] = [];
   let current: Coordinates[] = [];
-  for (const position of coordinates) {
+  for (const position of segment.coordinates) {
     const previous = current.at(-1);
     if (previous && Math.abs(position.lon - previous.lon) > 180) {
       const crossing = getAntimeridianCrossing(previous, position);
-      parts.push({ isGap, coordinates: [...current, crossing] });
+      parts.push({ ...segment, coordinates: [...current, crossing] });
       current = [{ lat: crossing.lat, lon: -crossing.lon }];
     }
     current.push(position);
   }
-  return [...parts, { isGap, coordinates: current }];
+  return [...parts, { ...segment, coordinates: current }];
 }
 
 /** The returned longitude is 180 with the sign of `from.lon`. */

@@ -12,19 +12,28 @@ const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 const FIRST_REDRAW_DELAY_MS = 250;
 const MAX_REDRAW_DELAY_MS = 8000;
 
-type TileMapOverlaysProps = Pick<TileMapProps, 'segments' | 'markers' | 'trackColor'>;
+type TileMapOverlaysProps = Pick<
+  TileMapProps,
+  'segments' | 'markers' | 'cursor' | 'getSegmentColor'
+>;
 
-export function TileMapOverlays({ segments, markers, trackColor }: TileMapOverlaysProps) {
+export function TileMapOverlays({
+  segments,
+  markers,
+  cursor,
+  getSegmentColor,
+}: TileMapOverlaysProps) {
   const polylines = useMemo(
     () =>
       segments
         .flatMap(splitAtAntimeridian)
         .filter(({ coordinates }) => coordinates.length > 1)
-        .map(({ isGap, coordinates }) => ({
-          isGap,
-          coordinates: coordinates.map(convertToLatLng),
+        .map((segment) => ({
+          isGap: segment.isGap,
+          color: getSegmentColor(segment),
+          coordinates: segment.coordinates.map(convertToLatLng),
         })),
-    [segments],
+    [segments, getSegmentColor],
   );
 
   // On Android, inserting a child overwrites the map's reference to the child at that index
@@ -36,11 +45,11 @@ export function TileMapOverlays({ segments, markers, trackColor }: TileMapOverla
 
   return (
     <Fragment key={childListKey}>
-      {polylines.map(({ isGap, coordinates }, index) => (
+      {polylines.map(({ isGap, color, coordinates }, index) => (
         <Polyline
           key={index}
           coordinates={coordinates}
-          strokeColor={trackColor}
+          strokeColor={color}
           strokeWidth={TRACK_WIDTH}
           lineCap={isGap ? 'butt' : 'round'}
           lineDashPattern={isGap ? GAP_DASH_PATTERN : undefined}
@@ -49,11 +58,20 @@ export function TileMapOverlays({ segments, markers, trackColor }: TileMapOverla
       {markers.map((marker) => (
         <IconMarker key={marker.id} {...marker} />
       ))}
+      {cursor && <IconMarker {...cursor} zIndex={1} />}
     </Fragment>
   );
 }
 
-function IconMarker({ id, position, accessibilityLabel, icon, size, onPress }: MapMarker) {
+function IconMarker({
+  id,
+  position,
+  accessibilityLabel,
+  icon,
+  size,
+  onPress,
+  zIndex,
+}: MapMarker & { zIndex?: number }) {
   const markerRef = useRef<ComponentRef<typeof Marker>>(null);
   // Android shows a bitmap of the children, which goes stale when only their content changes. It
   // is not told when a nested image loads, which can be minutes later, so the redraw repeats.
@@ -77,6 +95,7 @@ function IconMarker({ id, position, accessibilityLabel, icon, size, onPress }: M
       identifier={id}
       coordinate={convertToLatLng(position)}
       anchor={CENTRE_ANCHOR}
+      zIndex={zIndex}
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
     >

@@ -23,7 +23,7 @@ const DEFAULT_PROPS = {
   segments: [],
   markers: [BOAT_MARKER],
   insets: { top: 100, bottom: 300 },
-  trackColor: '#08609F',
+  getSegmentColor: () => '#08609F',
   onTileError: jest.fn(),
 };
 
@@ -62,6 +62,15 @@ describe('overlays', () => {
       { coordinates: [{ longitude: 179.99 }, { longitude: 180 }] },
       { coordinates: [{ longitude: -180 }, { longitude: -179.99 }] },
     ]);
+  });
+
+  test('each segment has the colour of its speed band', () => {
+    renderReadyMap({
+      segments: [0, 1].map((speedBand) => ({ ...createSegment([1, 2]), speedBand })),
+      getSegmentColor: ({ speedBand }) => ['green', 'blue'][speedBand],
+    });
+
+    expect(getPolylineProps()).toMatchObject([{ strokeColor: 'green' }, { strokeColor: 'blue' }]);
   });
 
   test('pressing a marker calls its handler', () => {
@@ -120,6 +129,16 @@ describe('camera', () => {
 
     const [region] = setRegion.mock.lastCall;
     expect(region.latitudeDelta / region.longitudeDelta).toBeCloseTo(1);
+  });
+
+  test('is not refitted when the cursor is shown', () => {
+    renderReadyMap();
+    setRegion.mockClear();
+
+    updateMap({ cursor: { ...MOVED_MARKER, id: 'cursor', accessibilityLabel: 'Cursor' } });
+
+    expect(screen.getByLabelText('Cursor')).toBeOnTheScreen();
+    expect(setRegion).not.toHaveBeenCalled();
   });
 
   test('keeps following the content after its own movement', () => {

@@ -13,7 +13,14 @@ export function TileMap(props: TileMapProps) {
   return <NativeMap key={useColorScheme()} {...props} />;
 }
 
-function NativeMap({ segments, markers, insets, trackColor, onTileError }: TileMapProps) {
+function NativeMap({
+  segments,
+  markers,
+  cursor,
+  insets,
+  getSegmentColor,
+  onTileError,
+}: TileMapProps) {
   const mapRef = useRef<MapView>(null);
   const hasUserMovedRef = useRef(false);
   const [isReady, setIsReady] = useState(false);
@@ -52,7 +59,12 @@ function NativeMap({ segments, markers, insets, trackColor, onTileError }: TileM
       onPanDrag={stopFittingCamera}
       onDoublePress={stopFittingCamera}
     >
-      <TileMapOverlays segments={segments} markers={markers} trackColor={trackColor} />
+      <TileMapOverlays
+        segments={segments}
+        markers={markers}
+        cursor={cursor}
+        getSegmentColor={getSegmentColor}
+      />
     </MapView>
   );
 }

@@ -15,12 +15,14 @@ export interface MapMarker {
 export interface MapProps {
   segments: TrackSegment[];
   markers: MapMarker[];
+  /** Drawn over `markers`. It is not fitted, so moving it leaves the camera and labels alone. */
+  cursor?: MapMarker;
   /** Edges covered by other views, in points. Content and attribution stay inside them. */
   insets: { top: number; bottom: number };
 }
 
 export interface TileMapProps extends MapProps {
-  trackColor: string;
+  getSegmentColor: (segment: TrackSegment) => string;
   /** Called when tiles cannot be loaded, so that the caller can draw the grid chart instead. */
   onTileError: () => void;
 }

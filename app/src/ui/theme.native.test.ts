@@ -1,5 +1,5 @@
 import { hex as getContrastRatio } from 'wcag-contrast';
-import { palettes } from './theme';
+import { getSpeedBandColor, palettes } from './theme';
 
 const BACKGROUNDS_BY_TEXT_COLOR = {
   text: ['background', 'surface', 'accentSurface', 'alertSurface', 'water'],
@@ -28,3 +28,17 @@ test.each(cases)(
     expect(getContrastRatio(colors[text], colors[background])).toBeGreaterThanOrEqual(4.5);
   },
 );
+
+describe.each(Object.keys(palettes))('speed bands in the %s scheme', (scheme) => {
+  const colors = palettes[scheme];
+  const getWaterContrast = (band) =>
+    getContrastRatio(getSpeedBandColor(colors, band), colors.water);
+
+  test('the slowest band meets WCAG AA for graphics', () => {
+    expect(getWaterContrast(0)).toBeGreaterThanOrEqual(3);
+  });
+
+  test.each([1, 2, 3])('band %i differs from the previous one in luminance', (band) => {
+    expect(getWaterContrast(band) / getWaterContrast(band - 1)).toBeGreaterThanOrEqual(1.5);
+  });
+});

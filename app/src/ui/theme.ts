@@ -52,6 +52,10 @@ const light = {
   onPanelAccent: '#7CC7FA',
   water: '#DAEAF5',
   graticule: '#B4CFE2',
+  speedSlowest: '#3B9140',
+  speedSlow: '#146A8C',
+  speedFast: '#4A2C9E',
+  speedFastest: '#33042E',
   backdrop: '#030A12A6',
 };
 
@@ -74,9 +78,20 @@ const dark: Colors = {
   panel: '#10283F',
   water: '#081A2C',
   graticule: '#1A3854',
+  speedSlowest: '#7A5CD6',
+  speedSlow: '#35A3D6',
+  speedFast: '#5FD68A',
+  speedFastest: '#FFF06B',
 };
 
 export const palettes = { light, dark };
+
+/** Contrast with the water rises with speed, so the order does not depend on seeing hue. */
+const SPEED_BAND_COLORS: ColorName[] = ['speedSlowest', 'speedSlow', 'speedFast', 'speedFastest'];
+
+export function getSpeedBandColor(colors: Colors, speedBand: number): string {
+  return colors[SPEED_BAND_COLORS[speedBand] ?? 'speedFastest'];
+}
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? palettes.dark : palettes.light;

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import type { UnitSystem } from '../accounts/user';
 import type { Coordinates } from '../geo/coordinates';
 import type { TrackSegment } from '../track/types';
@@ -47,7 +48,9 @@ export interface GridChartOptions {
 
 /** Every `path` is SVG path data, to be stroked and not filled. */
 export interface GridChart extends Annotations {
+  /** The solid segments that have no speed band. */
   trackPath: string;
+  speedBandPaths: { speedBand: number; path: string }[];
   /** Drawn dashed. */
   gapPath: string;
   start: Point | null;
@@ -97,9 +100,21 @@ export function layoutGridChart(options: GridChartOptions): GridChart {
       })
     : layoutUnlabelledGrid(projection, canvas);
 
+  const speedBands = uniq(segments.flatMap((segment) => segment.speedBand ?? []));
+  const createSolidPath = (speedBand?: number) =>
+    createPathData(
+      polylines.filter(
+        (_, index) => !segments[index]?.isGap && segments[index]?.speedBand === speedBand,
+      ),
+    );
+
   return {
     ...annotations,
-    trackPath: createPathData(polylines.filter((_, index) => !segments[index]?.isGap)),
+    trackPath: createSolidPath(),
+    speedBandPaths: speedBands.map((speedBand) => ({
+      speedBand,
+      path: createSolidPath(speedBand),
+    })),
     gapPath: createPathData(polylines.filter((_, index) => segments[index]?.isGap)),
     start: endPoints[0] ?? null,
     end: endPoints[1] ?? null,

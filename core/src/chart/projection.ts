@@ -31,9 +31,9 @@ export function unwrapCoordinates({ lat, lon }: Coordinates, referenceLon: numbe
 /** Makes longitudes continuous along the track, so that an antimeridian crossing stays short. */
 export function unwrapSegments(segments: TrackSegment[]): TrackSegment[] {
   let previousLon = 0;
-  return segments.map(({ isGap, coordinates }) => ({
-    isGap,
-    coordinates: coordinates.map((position) => {
+  return segments.map((segment) => ({
+    ...segment,
+    coordinates: segment.coordinates.map((position) => {
       const unwrapped = unwrapCoordinates(position, previousLon);
       previousLon = unwrapped.lon;
       return unwrapped;

@@ -5,18 +5,24 @@ import type { TrackPoint, TrackSegment } from './types';
 /**
  * The line to draw for points in time order, with at most `maxPointCount` coordinates in total.
  * Solid and gap segments alternate, and each starts at the last coordinate of the one before.
+ * With `getSpeedBand`, a segment also ends wherever the band changes, and those ends are kept
+ * even if they exceed `maxPointCount`.
  */
 export function getTrackSegments(
   points: readonly TrackPoint[],
   maxPointCount: number,
+  getSpeedBand?: (t: number) => number,
 ): TrackSegment[] {
-  return simplifySegments(splitAtGaps(points), maxPointCount).map(({ isGap, coordinates }) => ({
-    isGap,
-    coordinates: coordinates.map(({ lat, lon }) => ({ lat, lon })),
+  return simplifySegments(splitTrack(points, getSpeedBand), maxPointCount).map((segment) => ({
+    ...segment,
+    coordinates: segment.coordinates.map(({ lat, lon }) => ({ lat, lon })),
   }));
 }
 
-function splitAtGaps(points: readonly TrackPoint[]): TrackSegment[] {
+function splitTrack(
+  points: readonly TrackPoint[],
+  getSpeedBand?: (t: number) => number,
+): TrackSegment[] {
   if (points.length === 1) return [{ isGap: false, coordinates: [...points] }];
 
   const segments: TrackSegment[] = [];
@@ -25,8 +31,9 @@ function splitAtGaps(points: readonly TrackPoint[]): TrackSegment[] {
   for (const point of points) {
     if (previous) {
       const isGap = isGapBetween(previous, point);
-      if (segment?.isGap !== isGap) {
-        segment = { isGap, coordinates: [previous] };
+      const speedBand = getSpeedBand?.(point.t);
+      if (segment?.isGap !== isGap || segment.speedBand !== speedBand) {
+        segment = { isGap, speedBand, coordinates: [previous] };
         segments.push(segment);
       }
       segment.coordinates.push(point);

@@ -28,18 +28,20 @@ export function simplifySegments(segments: TrackSegment[], maxPointCount: number
   const stride = Math.ceil(pointCount / (maxPointCount * MAX_INPUT_FACTOR));
   // A gap adds 4 segment ends, which are never removed. They get at most half of the output.
   const lines = limitGapCount(segments, Math.floor(maxPointCount / 8)).map((segment) => ({
-    isGap: segment.isGap,
+    segment,
     vertices: projectCoordinates(decimateCoordinates(segment.coordinates, stride)),
   }));
 
+  // Speed bands can add more segment ends than `maxPointCount`, and the loop must still terminate.
+  const targetCount = Math.max(maxPointCount, 2 * lines.length);
   let toleranceM = INITIAL_TOLERANCE_M;
-  while (lines.reduce((count, line) => count + line.vertices.length, 0) > maxPointCount) {
+  while (lines.reduce((count, line) => count + line.vertices.length, 0) > targetCount) {
     // The library returns a subset of the objects that it is given, but is not typed generically.
     for (const line of lines) line.vertices = simplify(line.vertices, toleranceM) as Vertex[];
     toleranceM *= TOLERANCE_GROWTH_FACTOR;
   }
-  return lines.map(({ isGap, vertices }) => ({
-    isGap,
+  return lines.map(({ segment, vertices }) => ({
+    ...segment,
     coordinates: vertices.map((vertex) => vertex.coordinates),
   }));
 }
@@ -58,11 +60,11 @@ function limitGapCount(segments: TrackSegment[], maxGapCount: number): TrackSegm
   for (const segment of segments) {
     const isGap = keptGaps.has(segment);
     const previous = merged.at(-1);
-    if (previous?.isGap === isGap) {
+    if (previous?.isGap === isGap && previous.speedBand === segment.speedBand) {
       for (const coordinates of segment.coordinates.slice(1))
         previous.coordinates.push(coordinates);
     } else {
-      merged.push({ isGap, coordinates: [...segment.coordinates] });
+      merged.push({ ...segment, isGap, coordinates: [...segment.coordinates] });
     }
   }
   return merged;

@@ -14,5 +14,7 @@ export type TrackPoint = Fix;
 /** A polyline to draw. A gap joins the fixes on either side of a GPS outage and is drawn dashed. */
 export interface TrackSegment {
   isGap: boolean;
+  /** Set on a track that is coloured by speed. Band 0 is the slowest. */
+  speedBand?: number;
   coordinates: Coordinates[];
 }

@@ -48,21 +48,21 @@ export function TileLayer({ map, tileSource, onTileError }: TileLayerProps) {
 
 interface TrackLayerProps extends LayerProps {
   segments: TrackSegment[];
-  color: string;
+  getSegmentColor: (segment: TrackSegment) => string;
 }
 
-export function TrackLayer({ map, segments, color }: TrackLayerProps) {
+export function TrackLayer({ map, segments, getSegmentColor }: TrackLayerProps) {
   const layer = useMemo(() => {
-    const polylines = segments.map(({ isGap, coordinates }) =>
-      Leaflet.polyline(coordinates.map(convertToLatLng), {
-        color,
+    const polylines = segments.map((segment) =>
+      Leaflet.polyline(segment.coordinates.map(convertToLatLng), {
+        color: getSegmentColor(segment),
         weight: TRACK_WIDTH,
-        dashArray: isGap ? GAP_DASH_PATTERN : undefined,
+        dashArray: segment.isGap ? GAP_DASH_PATTERN : undefined,
         interactive: false,
       }),
     );
     return Leaflet.layerGroup(polylines);
-  }, [segments, color]);
+  }, [segments, getSegmentColor]);
   useLayer(map, layer);
   return null;
 }
@@ -75,12 +75,13 @@ export function MarkerLayer({
   icon,
   accessibilityLabel,
   onPress,
-}: LayerProps & MapMarker) {
+  zIndexOffset = 0,
+}: LayerProps & MapMarker & { zIndexOffset?: number }) {
   const [container] = useState(() => document.createElement('div'));
   const layer = useMemo(() => {
     const divIcon = Leaflet.divIcon({ html: container, className: '', iconSize: [size, size] });
-    return Leaflet.marker([0, 0], { icon: divIcon, keyboard: false });
-  }, [container, size]);
+    return Leaflet.marker([0, 0], { icon: divIcon, keyboard: false, zIndexOffset });
+  }, [container, size, zIndexOffset]);
   useEffect(() => {
     layer.setLatLng(convertToLatLng(position));
   }, [layer, position]);

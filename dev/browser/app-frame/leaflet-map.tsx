@@ -1,5 +1,5 @@
 import './leaflet-map.css';
-import type { TileMap, TileMapProps } from '@boat-logging/app/src/services/tile-map';
+import type { MapMarker, TileMap, TileMapProps } from '@boat-logging/app/src/services/tile-map';
 import { unwrapCoordinates, unwrapSegments } from '@boat-logging/core/chart/projection';
 import type { Coordinates } from '@boat-logging/core/geo/coordinates';
 import * as Leaflet from 'leaflet';
@@ -10,6 +10,7 @@ import { convertToLatLng, MarkerLayer, TileLayer, TrackLayer } from './leaflet-l
 const CAMERA_PADDING = 48;
 /** Keeps some shoreline in view around a single position. */
 const MAX_FITTED_ZOOM = 14;
+const CURSOR_Z_INDEX_OFFSET = 1000;
 
 // The z-index keeps Leaflet's panes below the views that the app draws over the map.
 const CONTAINER_STYLE: CSSProperties = {
@@ -44,6 +45,10 @@ export function createLeafletMap(tileSource: TileSource): TileMap {
   };
 }
 
+function unwrapMarker(marker: MapMarker, referenceLon: number): MapMarker {
+  return { ...marker, position: unwrapCoordinates(marker.position, referenceLon) };
+}
+
 interface MapContentProps extends TileMapProps {
   map: Leaflet.Map;
   tileSource: TileSource;
@@ -53,20 +58,27 @@ function MapContent({
   map,
   tileSource,
   insets,
-  trackColor,
+  cursor,
+  getSegmentColor,
   onTileError,
   ...content
 }: MapContentProps) {
   // Leaflet accepts longitudes beyond ±180°, which keeps an antimeridian crossing short.
   const segments = useMemo(() => unwrapSegments(content.segments), [content.segments]);
-  const trackPositions = segments.flatMap(({ coordinates }) => coordinates);
-  const referenceLon = (trackPositions[0] ?? content.markers[0]?.position)?.lon ?? 0;
-  const markers = content.markers.map((marker) => ({
-    ...marker,
-    position: unwrapCoordinates(marker.position, referenceLon),
-  }));
+  const referenceLon = (segments[0]?.coordinates[0] ?? content.markers[0]?.position)?.lon ?? 0;
+  const markers = useMemo(
+    () => content.markers.map((marker) => unwrapMarker(marker, referenceLon)),
+    [content.markers, referenceLon],
+  );
+  const fittedPositions = useMemo(
+    () => [
+      ...segments.flatMap(({ coordinates }) => coordinates),
+      ...markers.map(({ position }) => position),
+    ],
+    [segments, markers],
+  );
 
-  useFittedCamera(map, [...trackPositions, ...markers.map(({ position }) => position)], insets);
+  useFittedCamera(map, fittedPositions, insets);
   useEffect(() => {
     map.attributionControl.getContainer()?.style.setProperty('margin-bottom', `${insets.bottom}px`);
   }, [map, insets.bottom]);
@@ -74,10 +86,17 @@ function MapContent({
   return (
     <>
       <TileLayer map={map} tileSource={tileSource} onTileError={onTileError} />
-      <TrackLayer map={map} segments={segments} color={trackColor} />
+      <TrackLayer map={map} segments={segments} getSegmentColor={getSegmentColor} />
       {markers.map((marker) => (
         <MarkerLayer key={marker.id} map={map} {...marker} />
       ))}
+      {cursor && (
+        <MarkerLayer
+          map={map}
+          {...unwrapMarker(cursor, referenceLon)}
+          zIndexOffset={CURSOR_Z_INDEX_OFFSET}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,8 @@
 import type { GridChart } from '@boat-logging/core/chart/grid-chart';
 import { CHART_FONT_SIZE, type ChartLabel } from '@boat-logging/core/chart/label';
+import { memo } from 'react';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
-import { fonts, useColors } from '../../ui/theme';
+import { fonts, getSpeedBandColor, useColors } from '../../ui/theme';
 
 function Label({ label, color }: { label: ChartLabel; color: string }) {
   return (
@@ -24,7 +25,12 @@ interface GridChartDrawingProps {
   trackWidth: number;
 }
 
-export function GridChartDrawing({ chart, width, height, trackWidth }: GridChartDrawingProps) {
+export const GridChartDrawing = memo(function GridChartDrawing({
+  chart,
+  width,
+  height,
+  trackWidth,
+}: GridChartDrawingProps) {
   const colors = useColors();
   const { graticule, places, scaleBar } = chart;
   return (
@@ -40,6 +46,9 @@ export function GridChartDrawing({ chart, width, height, trackWidth }: GridChart
         strokeLinejoin="round"
       >
         <Path d={chart.trackPath} />
+        {chart.speedBandPaths.map(({ speedBand, path }) => (
+          <Path key={speedBand} d={path} stroke={getSpeedBandColor(colors, speedBand)} />
+        ))}
         <Path d={chart.gapPath} strokeDasharray={[trackWidth, trackWidth * 2.5]} />
       </G>
       {places.map(({ dot, label }, index) => (
@@ -56,4 +65,4 @@ export function GridChartDrawing({ chart, width, height, trackWidth }: GridChart
       )}
     </Svg>
   );
-}
+});

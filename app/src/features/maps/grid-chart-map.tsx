@@ -29,6 +29,7 @@ function ChartMarker({ marker, point }: { marker: MapMarker; point: Point }) {
 function SizedChart({
   segments,
   markers,
+  cursor,
   insets,
   width,
   height,
@@ -46,6 +47,7 @@ function SizedChart({
       {markers.map((marker) => (
         <ChartMarker key={marker.id} marker={marker} point={chart.project(marker.position)} />
       ))}
+      {cursor && <ChartMarker marker={cursor} point={chart.project(cursor.position)} />}
     </>
   );
 }

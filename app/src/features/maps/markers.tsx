@@ -7,6 +7,8 @@ import { useColors, type ColorName } from '../../ui/theme';
 
 const ENDPOINT_SIZE = 18;
 const BOAT_SIZE = 44;
+/** One element for every position, since Android redraws a marker whose icon changes. */
+const CURSOR_ICON = <CursorIcon />;
 
 function EndpointIcon({ isStart }: { isStart: boolean }) {
   const colors = useColors();
@@ -18,6 +20,15 @@ function EndpointIcon({ isStart }: { isStart: boolean }) {
         fill={isStart ? colors.surface : colors.text}
         stroke={isStart ? colors.accent : colors.surface}
       />
+    </Svg>
+  );
+}
+
+function CursorIcon() {
+  const colors = useColors();
+  return (
+    <Svg width={ENDPOINT_SIZE} height={ENDPOINT_SIZE} viewBox="-9 -9 18 18">
+      <Circle r={7.5} strokeWidth={2} fill={colors.signal} stroke={colors.panel} />
     </Svg>
   );
 }
@@ -58,6 +69,16 @@ export function createEndpointMarkers(
 export function createBoatMarker(position: Coordinates, cogDeg: number | null): MapMarker {
   const icon = <BoatIcon cogDeg={cogDeg} color="signal" />;
   return { id: 'boat', accessibilityLabel: 'Your position', position, icon, size: BOAT_SIZE };
+}
+
+export function createCursorMarker(position: Coordinates): MapMarker {
+  return {
+    id: 'cursor',
+    accessibilityLabel: 'Selected position',
+    position,
+    icon: CURSOR_ICON,
+    size: ENDPOINT_SIZE,
+  };
 }
 
 export function createHomePortMarker(position: Coordinates): MapMarker {

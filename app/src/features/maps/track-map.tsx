@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import type { TrackSegment } from '@boat-logging/core/track/types';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useObservable } from '../../hooks/use-observable';
 import { useServices } from '../../hooks/use-runtime';
 import type { MapProps } from '../../services/tile-map';
 import { IconButton } from '../../ui/icon-button';
-import { radius, space, useColors } from '../../ui/theme';
+import { getSpeedBandColor, radius, space, useColors } from '../../ui/theme';
 import { GridChartMap } from './grid-chart-map';
 
 const NO_INSETS = { top: 0, bottom: 0 };
@@ -30,6 +31,12 @@ export function TrackMap({ style, ...content }: TrackMapProps) {
     return () => subscription.unsubscribe();
   }, [network]);
 
+  const getSegmentColor = useCallback(
+    ({ isGap, speedBand }: TrackSegment) =>
+      isGap || speedBand === undefined ? colors.accent : getSpeedBandColor(colors, speedBand),
+    [colors],
+  );
+
   const canShowTiles = TileMap !== null && isOnline;
   const showsTiles = canShowTiles && mode === 'tiles';
   return (
@@ -39,7 +46,7 @@ export function TrackMap({ style, ...content }: TrackMapProps) {
           key={cameraResetCount}
           {...content}
           insets={NO_INSETS}
-          trackColor={colors.accent}
+          getSegmentColor={getSegmentColor}
           onTileError={() => setMode('tileError')}
         />
       ) : (

@@ -17,7 +17,6 @@ import { observeTripEntries } from '../log-entries/queries';
 import { PhotoViewer } from '../photos/photo-viewer';
 import { AuthorActions, AuthorOffer } from './author-actions';
 import { RejectedTripBanner } from './rejected-trip-banner';
-import { SpeedChart } from './speed-chart';
 import { TimelineItemView } from './timeline-item-view';
 import { TripActionsSheet } from './trip-actions-sheet';
 import { TripLoader } from './trip-loader';
@@ -74,15 +73,12 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
             {isRejected && <RejectedTripBanner trip={trip} />}
             {isAuthor && <AuthorOffer trip={trip} points={points} />}
             <TripMap
-              outline={trip.outline}
+              trip={trip}
               points={points}
               photos={trip.hasTimes === false ? NO_PHOTOS : photos}
               onOpenPhoto={setOpenPhotoId}
             />
             <TripSummary trip={trip} />
-            {points && trip.hasTimes !== false && trip.maxSogKn > 0 && (
-              <SpeedChart trip={trip} points={points} />
-            )}
             <SectionHeader title="Log" />
           </>
         }

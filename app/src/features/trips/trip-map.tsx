@@ -1,27 +1,41 @@
 import { getPositionAt } from '@boat-logging/core/track/interpolation';
 import { decodeOutline } from '@boat-logging/core/track/outline';
 import { getTrackSegments } from '@boat-logging/core/track/segments';
+import { createSpeedProfile } from '@boat-logging/core/track/speed-profile';
 import type { TrackPoint } from '@boat-logging/core/track/types';
-import { useMemo } from 'react';
-import { createEndpointMarkers } from '../maps/markers';
+import type { Trip } from '@boat-logging/core/trips/trip';
+import { useMemo, useState } from 'react';
+import { createCursorMarker, createEndpointMarkers } from '../maps/markers';
 import { TrackMap } from '../maps/track-map';
 import { createPhotoMarker } from '../photos/photo-marker';
+import { SpeedChart } from './speed-chart';
 
 const MAX_DRAWN_POINT_COUNT = 2000;
 
 interface TripMapProps {
-  /** Drawn until `points` are available. */
-  outline: string;
+  /** Its outline is drawn until `points` are available. */
+  trip: Trip;
   points: TrackPoint[] | undefined;
   photos: { id: string; t: number; caption: string }[];
   onOpenPhoto: (photoId: string) => void;
 }
 
-export function TripMap({ outline, points, photos, onOpenPhoto }: TripMapProps) {
+/** The map and its speed chart. The cursor's state is here so that a drag renders only these two. */
+export function TripMap({ trip, points, photos, onOpenPhoto }: TripMapProps) {
+  const [cursorTime, setCursorTime] = useState<number | null>(null);
+  const { outline, startedAt, endedAt, maxSogKn } = trip;
+  const hasSpeeds = trip.hasTimes !== false && maxSogKn > 0;
+  const profile = useMemo(
+    () =>
+      points && hasSpeeds ? createSpeedProfile(points, { startedAt, endedAt, maxSogKn }) : null,
+    [points, hasSpeeds, startedAt, endedAt, maxSogKn],
+  );
   const segments = useMemo(
     () =>
-      points?.length ? getTrackSegments(points, MAX_DRAWN_POINT_COUNT) : decodeOutline(outline),
-    [points, outline],
+      points?.length
+        ? getTrackSegments(points, MAX_DRAWN_POINT_COUNT, profile?.getSpeedBand)
+        : decodeOutline(outline),
+    [points, profile, outline],
   );
   const markers = useMemo(
     () => [
@@ -37,5 +51,24 @@ export function TripMap({ outline, points, photos, onOpenPhoto }: TripMapProps) 
     ],
     [segments, points, photos, onOpenPhoto],
   );
-  return <TrackMap segments={segments} markers={markers} style={{ aspectRatio: 4 / 3 }} />;
+  const cursorPosition = cursorTime === null ? null : getPositionAt(points ?? [], cursorTime);
+
+  return (
+    <>
+      <TrackMap
+        segments={segments}
+        markers={markers}
+        cursor={cursorPosition ? createCursorMarker(cursorPosition) : undefined}
+        style={{ aspectRatio: 4 / 3 }}
+      />
+      {profile && (
+        <SpeedChart
+          trip={trip}
+          profile={profile}
+          cursorTime={cursorTime}
+          onCursorTimeChange={setCursorTime}
+        />
+      )}
+    </>
+  );
 }
