@@ -13,6 +13,8 @@ export const DEV_PATHS = {
   leafletCss: '/dev/leaflet.css',
 } as const;
 
+export const DEMO_CREDENTIALS = { email: 'alex@demo.example', password: 'fair-winds-demo' };
+
 export interface DevConfig {
   /** Null when TILE_URL is empty. */
   tileSource: TileSource | null;
@@ -25,6 +27,7 @@ export interface DevServerState {
   clockOffsetMs: number;
   mailCount: number;
   pushCount: number;
+  isDemoReady: boolean;
 }
 
 /** An Expo push message that the local push service accepted. */

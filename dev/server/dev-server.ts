@@ -36,7 +36,7 @@ const CORS_OPTIONS: FastifyCorsOptions = {
   maxAge: 3600,
 };
 
-interface DevServerOptions {
+export interface DevServerOptions {
   databaseUrl: string;
   host: string;
   port: number;
@@ -55,6 +55,8 @@ export interface DevServer {
   /** The base URL, without a trailing slash. */
   url: string;
   services: ServerServices;
+  /** Makes the control panel offer the demo account. */
+  markDemoReady: () => void;
   close: () => Promise<void>;
 }
 
@@ -66,6 +68,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   await migrateDatabase(database);
 
   const stateChanged$ = new BehaviorSubject(null);
+  let isDemoReady = false;
   const clock = await loadSimulatedClock(database);
   // Deferred, because the catcher adds a message to `messages` after this callback returns.
   const mailCatcher = await startMailCatcher(() => setImmediate(() => stateChanged$.next(null)));
@@ -105,6 +108,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
         clockOffsetMs: clock.getOffsetMs(),
         mailCount: mailCatcher.messages.length,
         pushCount: pushService.pushes.length,
+        isDemoReady,
       })),
     ),
     async raiseClockOffset(offsetMs) {
@@ -123,6 +127,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   return {
     url,
     services,
+    markDemoReady() {
+      isDemoReady = true;
+      stateChanged$.next(null);
+    },
     async close() {
       await Promise.all([server.close(), jobs.stop()]);
       await Promise.all([database.destroy(), mailCatcher.close(), pushService.close()]);

@@ -1,5 +1,6 @@
 import { getFlags } from '@boat-logging/server/features/flags/flag-variables';
 import { getTileSource } from '@boat-logging/server/features/watch/tile-source';
+import { startDemo } from '../demo/start-demo';
 import { ensureDevDatabase } from './databases';
 import { DEV_PATHS } from './dev-api';
 import { getWeatherProvider, LOOPBACK_HOST, readDevEnvironment } from './dev-environment';
@@ -33,6 +34,10 @@ await runCommand(async (addCleanup) => {
     if (exitCode !== 0 && signal !== 'SIGINT') {
       throw new Error(`Metro exited with ${String(exitCode ?? signal)}`);
     }
+  });
+  // Runs while Metro builds. The app is usable without the demo, so a failure is only reported.
+  await startDemo(server).then(addCleanup, (error: unknown) => {
+    console.warn(`The demo did not start. Drop the database to seed it again. ${String(error)}`);
   });
   await waitForBundle(webPort);
 

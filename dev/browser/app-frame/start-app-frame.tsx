@@ -4,6 +4,7 @@ import { Toaster } from 'burnt/web';
 import { createRoot } from 'react-dom/client';
 import { BehaviorSubject, queueScheduler } from 'rxjs';
 import { DEV_PATHS } from '../../server/dev-api';
+import { signInToDemo } from './demo-sign-in';
 import { createFakeServices } from './fake-services';
 import { isolateFrameHistory } from './frame-history';
 
@@ -36,5 +37,8 @@ export function startAppFrame(): void {
       <Toaster position="top-center" theme="system" style={{ pointerEvents: 'none' }} />
     </>,
   );
-  startApp(createFakeServices(simulator, phone, state$));
+
+  const services = createFakeServices(simulator, phone, state$);
+  if (state$.value.demoStatus === 'signingIn') void signInToDemo(phone, services);
+  else startApp(services);
 }

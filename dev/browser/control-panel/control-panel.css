@@ -66,6 +66,18 @@
   color: var(--color-on-panel-muted);
 }
 
+.demo-offer {
+  display: grid;
+  gap: 8px;
+  padding: 16px;
+  text-align: center;
+}
+
+.demo-offer .button {
+  min-height: 56px;
+  font-size: 20px;
+}
+
 .run-status {
   display: flex;
   align-items: center;

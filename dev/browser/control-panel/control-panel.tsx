@@ -1,6 +1,7 @@
 import './control-panel.css';
 import type { PhoneProps } from '../ui/phone-props';
 import { ClockSection } from './clock-section';
+import { DemoOffer } from './demo-offer';
 import { MailSection } from './mail-section';
 import { NotificationSection } from './notification-section';
 import { PanelHeader } from './panel-header';
@@ -18,6 +19,7 @@ export function ControlPanel(props: PhoneProps) {
   return (
     <aside className="control-panel" aria-label="Helm">
       <PanelHeader {...props} />
+      <DemoOffer {...props} />
       <RunStatus {...props} />
       <div className="panel-sections">
         <SailSection {...props} />

@@ -84,7 +84,8 @@
   border: 0;
 }
 
-.photo-screen canvas {
+.photo-screen img {
+  aspect-ratio: 4 / 3;
   display: block;
   width: 100%;
   border-radius: var(--radius-control);

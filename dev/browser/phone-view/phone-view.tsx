@@ -11,7 +11,7 @@ import { StatusBar } from './status-bar';
 
 /** The app runs in a frame, so it has a phone's window size, and unloading the frame kills it. */
 export function PhoneView({ simulator, phone, isSelected }: PhoneProps & { isSelected: boolean }) {
-  const { screen, isAppRunning, prompts, photoRequest } = useStore(phone.store);
+  const { screen, isAppRunning, prompts, photoRequest, demoStatus } = useStore(phone.store);
   const [prompt] = prompts;
   const phoneRef = useRef<HTMLElement>(null);
 
@@ -31,6 +31,7 @@ export function PhoneView({ simulator, phone, isSelected }: PhoneProps & { isSel
       <div className="phone-display">
         {isAppRunning && (
           <iframe
+            key={demoStatus}
             name={phone.id}
             title={`App on ${phone.name}`}
             src="/"

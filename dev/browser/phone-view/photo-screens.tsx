@@ -1,7 +1,7 @@
 import { randomInt, range } from 'es-toolkit';
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { drawSeascape } from '../../simulation/seascape';
 import { renderJpeg } from '../photos/render-jpeg';
-import { drawSeascape } from '../photos/seascape';
 import type { PhotoRequest } from '../simulator/phone-state';
 import { Button, Section } from '../ui/controls';
 
@@ -10,19 +10,24 @@ const PHOTO_SIZE_PX = { width: 2400, height: 1800 };
 const SAMPLE_SEEDS = range(1, 7);
 const CAMERA_SEED_COUNT = 100_000;
 
+function getSeascapeUrl(seed: number): string {
+  return `data:image/svg+xml,${encodeURIComponent(drawSeascape(seed))}`;
+}
+
 async function pickSeascape(seed: number, onPick: PhotoRequest['onPick']): Promise<void> {
-  onPick([await renderJpeg(PHOTO_SIZE_PX, (context) => drawSeascape(context, seed))]);
+  const { width, height } = PHOTO_SIZE_PX;
+  const image = new Image();
+  image.src = getSeascapeUrl(seed);
+  await image.decode();
+  const jpeg = await renderJpeg(PHOTO_SIZE_PX, (context) =>
+    context.drawImage(image, 0, 0, width, height),
+  );
+  onPick([jpeg]);
 }
 
 function SeascapePreview({ seed }: { seed: number }) {
-  const drawPreview = useCallback(
-    (canvas: HTMLCanvasElement | null) => {
-      const context = canvas?.getContext('2d');
-      if (context) drawSeascape(context, seed);
-    },
-    [seed],
-  );
-  return <canvas ref={drawPreview} width={640} height={480} />;
+  const url = useMemo(() => getSeascapeUrl(seed), [seed]);
+  return <img src={url} alt="" />;
 }
 
 export function CameraScreen({ onPick }: PhotoRequest) {

@@ -1,10 +1,8 @@
 const JPEG_QUALITY = 0.8;
 
-export type DrawingContext = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
-
 export function renderJpeg(
   { width, height }: { width: number; height: number },
-  drawImage: (context: DrawingContext) => void,
+  drawImage: (context: OffscreenCanvasRenderingContext2D) => void,
 ): Promise<Blob> {
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');

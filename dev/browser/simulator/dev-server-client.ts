@@ -50,6 +50,7 @@ export async function connectToDevServer(url: string): Promise<DevServerClient> 
     messages: [],
     pushCount: 0,
     pushes: [],
+    isDemoReady: false,
   }));
 
   async function refreshMessages() {

@@ -41,6 +41,8 @@ export interface PhoneState {
   notifications: PostedNotification[];
   scheduledNotifications: ScheduledNotification[];
   lastPushId: string | null;
+  /** Every change restarts the app. */
+  demoStatus: 'unopened' | 'signingIn' | 'opened' | 'failed';
 
   /** What fills the display. A running app is in the background unless this is 'app'. */
   screen: 'app' | 'home' | 'settings';
@@ -77,6 +79,7 @@ const PERSISTED_KEYS = [
   'notifications',
   'scheduledNotifications',
   'lastPushId',
+  'demoStatus',
 ] as const;
 
 /** A fresh install: the app is open and has been granted nothing. */
@@ -94,6 +97,7 @@ function createInitialState(): PhoneState {
     notifications: [],
     scheduledNotifications: [],
     lastPushId: null,
+    demoStatus: 'unopened',
     screen: 'app',
     isAppRunning: true,
     prompts: [],

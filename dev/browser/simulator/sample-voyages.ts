@@ -20,6 +20,18 @@ type LegRow = [distanceNm: number, speedKn: number, headingDeg: number];
 
 const createLegs = (rows: LegRow[]) => rows.map((row) => createDistanceLeg(...row));
 
+/** Takes under half a minute at the default clock speed. */
+export const DEMO_VOYAGE: Omit<SampleVoyage, 'description'> = {
+  name: 'A short sail from Cowes',
+  origin: DEFAULT_POSITION,
+  legs: createLegs([
+    [0.5, 4.8, 290],
+    [0.6, 5.7, 215],
+    [0.6, 6.4, 295],
+    [0.8, 6.9, 215],
+  ]),
+};
+
 export const SAMPLE_VOYAGES: SampleVoyage[] = [
   {
     name: 'Cowes to Yarmouth',

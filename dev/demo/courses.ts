@@ -1,0 +1,63 @@
+import { getBearingDeg, getDistanceNm } from '@boat-logging/core/geo/coordinates';
+import { SECOND_MS } from '@boat-logging/core/time/durations';
+import type { Fix } from '@boat-logging/core/track/types';
+import { randomLcg, randomNormal } from 'd3-random';
+import { createDistanceLeg } from '../browser/simulator/playback';
+import { generateFixes, type Leg } from '../simulation/fix-generator';
+
+export const FIX_INTERVAL_MS = 10 * SECOND_MS;
+const LEG_DISTANCE_NM = 0.04;
+const HEADING_DEVIATION_DEG = 4;
+const GUST_DEVIATION = 0.2;
+/** The part of the difference to its target speed that a boat makes up in one leg. */
+const SPEED_RESPONSE = 0.2;
+
+/** `speedKn` is the speed on the way to the waypoint. */
+type Waypoint = [lat: number, lon: number, speedKn: number];
+type Course = [Waypoint, ...Waypoint[]];
+
+const COWES: Waypoint = [50.7635, -1.2955, 3];
+const COWES_FAIRWAY: Waypoint = [50.77, -1.298, 4];
+
+// Every course was checked against the OpenStreetMap coastline.
+// prettier-ignore
+const COURSES = {
+  toYarmouth: [COWES, COWES_FAIRWAY, [50.775, -1.305, 4.5], [50.772, -1.344, 5.6], [50.751, -1.364, 6.1], [50.753, -1.419, 7], [50.73, -1.455, 7.6], [50.728, -1.489, 6.2], [50.711, -1.5, 4.2]],
+  fromYarmouth: [[50.711, -1.5, 3], [50.731, -1.475, 5], [50.737, -1.41, 6.4], [50.764, -1.375, 6.8], [50.766, -1.33, 6], [50.773, -1.308, 5], COWES_FAIRWAY, COWES],
+  toHamble: [COWES, COWES_FAIRWAY, [50.781, -1.318, 5], [50.795, -1.305, 5.8], [50.814, -1.285, 6.2], [50.835, -1.311, 5.4], [50.848, -1.311, 3.5]],
+  fromHamble: [[50.848, -1.311, 3], [50.834, -1.31, 4], [50.812, -1.275, 5.5], [50.794, -1.25, 6.3], [50.778, -1.275, 5.8], COWES_FAIRWAY, COWES],
+  toPortsmouth: [COWES, COWES_FAIRWAY, [50.779, -1.26, 5.5], [50.755, -1.2, 6.4], [50.765, -1.13, 6.8], [50.78, -1.1, 5.2], [50.792, -1.111, 4], [50.797, -1.113, 3]],
+  fromPortsmouth: [[50.797, -1.113, 3], [50.792, -1.111, 4], [50.778, -1.1, 4.5], [50.752, -1.15, 5.6], [50.78, -1.19, 5.2], [50.755, -1.225, 5.9], [50.787, -1.262, 6.1], COWES_FAIRWAY, COWES],
+  race: [COWES, COWES_FAIRWAY, [50.783, -1.275, 5], [50.769, -1.254, 5.3], [50.784, -1.238, 5.6], [50.764, -1.218, 5.2], [50.779, -1.196, 5.8], [50.806, -1.258, 7.8], [50.802, -1.298, 7], [50.783, -1.316, 6.2], COWES_FAIRWAY, COWES],
+  osborneBay: [COWES, COWES_FAIRWAY, [50.772, -1.275, 4.4], [50.759, -1.249, 3.8], [50.756, -1.24, 1], [50.775, -1.235, 4.6], [50.781, -1.275, 5.2], COWES_FAIRWAY, COWES],
+  roundTheIsland: [COWES, COWES_FAIRWAY, [50.773, -1.32, 5], [50.735, -1.45, 6.8], [50.714, -1.53, 7.4], [50.7, -1.548, 8.2], [50.664, -1.608, 7], [50.648, -1.59, 5.6], [50.61, -1.43, 6.4], [50.56, -1.3, 7.2], [50.585, -1.17, 6.6], [50.66, -1.07, 5.8], [50.69, -1.045, 5.2], [50.748, -1.1, 5], [50.755, -1.19, 5.6], [50.779, -1.265, 6], COWES_FAIRWAY, COWES],
+  gurnardBay: [COWES, [50.7685, -1.299, 2.5], [50.7695, -1.314, 3.2], [50.762, -1.33, 3.4], [50.756, -1.345, 2.8], [50.765, -1.334, 2.4], [50.771, -1.314, 3], [50.769, -1.298, 2.8], COWES],
+  westSolent: [[50.768, -1.34, 5], [50.745, -1.385, 5.5], [50.75, -1.42, 6], [50.768, -1.34, 6.5]],
+  eastSolent: [[50.785, -1.27, 12], [50.755, -1.2, 14], [50.775, -1.19, 16], [50.785, -1.27, 13]],
+  calshotReach: [[50.785, -1.31, 4], [50.812, -1.292, 5], [50.8, -1.265, 5.5], [50.785, -1.31, 4.5]],
+} satisfies Record<string, Course>;
+
+export type CourseName = keyof typeof COURSES;
+
+/** Steers from waypoint to waypoint, with a heading and a speed that vary by `seed`. */
+export function generateCourseFixes(name: CourseName, seed: number, startedAt: number): Fix[] {
+  const [[originLat, originLon, initialSpeedKn], ...waypoints] = COURSES[name];
+  const getNormalSample = randomNormal.source(randomLcg(seed))();
+  const origin = { lat: originLat, lon: originLon };
+  const legs: Leg[] = [];
+  let position = origin;
+  let speedKn = initialSpeedKn;
+
+  for (const [lat, lon, meanSpeedKn] of waypoints) {
+    while (getDistanceNm(position, { lat, lon }) > LEG_DISTANCE_NM) {
+      const targetSpeedKn = meanSpeedKn * (1 + GUST_DEVIATION * getNormalSample());
+      speedKn += SPEED_RESPONSE * (targetSpeedKn - speedKn);
+      const errorDeg = HEADING_DEVIATION_DEG * getNormalSample();
+      const headingDeg = (getBearingDeg(position, { lat, lon }) + errorDeg + 360) % 360;
+      const leg = createDistanceLeg(LEG_DISTANCE_NM, speedKn, headingDeg);
+      legs.push(leg);
+      position = leg.getMotion(position, leg.durationMs);
+    }
+  }
+  return generateFixes({ seed, origin, startedAt, legs, intervalMs: FIX_INTERVAL_MS });
+}
