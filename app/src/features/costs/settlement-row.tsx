@@ -8,6 +8,8 @@ import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import type { Syndicate } from './queries';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface SettlementRowProps {
   settlement: Settlement;
   syndicate: Syndicate;
@@ -34,7 +36,7 @@ export function SettlementRow({ settlement, syndicate: { boat, members } }: Sett
           <Column isFlexible>
             <Text>
               {`${payerName} owes ${recipientName} `}
-              <Text variant="strong">{moneyText}</Text>
+              <Text variant="strong">{moneyText.replace(' ', NO_BREAK_SPACE)}</Text>
             </Text>
             {formerMembers.map(({ userId, name }) => (
               <Text key={userId} variant="caption" color="textMuted">

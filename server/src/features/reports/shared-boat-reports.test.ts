@@ -25,6 +25,7 @@ async function createAugustSyndicate() {
       ranges: [range],
       startedAt,
       endedAt: startedAt + 2 * HOUR_MS,
+      movingMs: 2 * HOUR_MS,
     }),
   );
   return syndicate;
