@@ -1,6 +1,6 @@
 import configPlugins from 'expo/config-plugins';
 import assert from 'node:assert/strict';
-import { copyFile, mkdtemp, readFile, symlink } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import plist from 'plist';
 import { assertIncludesAll } from './assert-includes-all';
@@ -63,10 +63,18 @@ async function copyProjectConfig(
   projectDirectory: string,
   temporaryDirectory: string,
 ): Promise<string> {
-  const copyDirectory = await mkdtemp(path.join(temporaryDirectory, 'prebuild-'));
-  for (const fileName of ['package.json', 'app.config.ts']) {
-    await copyFile(path.join(projectDirectory, fileName), path.join(copyDirectory, fileName));
+  const rootDirectory = await mkdtemp(path.join(temporaryDirectory, 'prebuild-'));
+  // The copy keeps the repository's layout, because a config names its assets by relative path.
+  const getCopyPath = (sourcePath: string) =>
+    path.join(rootDirectory, path.relative(REPOSITORY_DIRECTORY, sourcePath));
+  for (const sourcePath of [
+    path.join(projectDirectory, 'package.json'),
+    path.join(projectDirectory, 'app.config.ts'),
+    path.join(PRODUCTION_PROJECT_DIRECTORY, 'assets'),
+  ]) {
+    await cp(sourcePath, getCopyPath(sourcePath), { recursive: true });
   }
+  const copyDirectory = getCopyPath(projectDirectory);
   await symlink(
     path.join(REPOSITORY_DIRECTORY, 'node_modules'),
     path.join(copyDirectory, 'node_modules'),
