@@ -1,9 +1,5 @@
-import { mkdtemp, rm } from 'node:fs/promises';
 import { register } from 'node:module';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test as base, expect, type BrowserContext } from '@playwright/test';
-import { createTemporaryDatabase } from '@boat-logging/dev/server/databases.ts';
 import type { TileSource } from '@boat-logging/dev/server/dev-api.ts';
 import type { DevServer } from '@boat-logging/dev/server/dev-server.ts';
 import { getWatchDirectory, getWebDirectory } from './global-setup';
@@ -13,7 +9,7 @@ import { WatcherPage } from './watcher-page';
 
 // The server runs in this process, and imports JSON files, so it loads after the hooks.
 register('./json-import-hooks.ts', import.meta.url);
-const { startDevServer } = await import('@boat-logging/dev/server/dev-server.ts');
+const { startTemporaryServer } = await import('@boat-logging/dev/server/temporary-server.ts');
 
 const OUTSIDE_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1[:/])/;
 
@@ -59,24 +55,13 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   server: [
     async ({ tileSource }, use) => {
-      const database = await createTemporaryDatabase();
-      const storageDirectory = await mkdtemp(join(tmpdir(), 'boat-logging-files-'));
-      try {
-        const server = await startDevServer({
-          databaseUrl: database.url,
-          host: '127.0.0.1',
-          port: 0,
-          tileSource,
-          storageDirectory,
-          webDirectory: getWebDirectory(),
-          watchDirectory: getWatchDirectory(),
-        });
-        await use(server);
-        await server.close();
-      } finally {
-        await database.drop();
-        await rm(storageDirectory, { recursive: true });
-      }
+      const server = await startTemporaryServer({
+        tileSource,
+        webDirectory: getWebDirectory(),
+        watchDirectory: getWatchDirectory(),
+      });
+      await use(server);
+      await server.close();
     },
     { scope: 'worker' },
   ],
