@@ -106,5 +106,7 @@ test('closing the server ends an open state stream', async () => {
   await server.close();
   server = await startServer();
 
-  expect(await stream.text()).toBe('data: {"clockOffsetMs":0,"mailCount":0,"pushCount":0}\n\n');
+  expect(await stream.text()).toBe(
+    'data: {"clockOffsetMs":0,"mailCount":0,"pushCount":0,"isDemoReady":false}\n\n',
+  );
 });
