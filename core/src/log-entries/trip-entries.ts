@@ -1,3 +1,4 @@
+import { containsTime } from '../trips/ranges';
 import type { Trip } from '../trips/trip';
 import type { LogEntry } from './log-entry';
 
@@ -5,9 +6,7 @@ export function isEntryOfTrip(
   { ranges }: Pick<Trip, 'ranges'>,
   { recordingId, t }: Pick<LogEntry, 'recordingId' | 't'>,
 ): boolean {
-  return ranges.some(
-    (range) => range.recordingId === recordingId && range.from <= t && t <= range.to,
-  );
+  return ranges.some((range) => range.recordingId === recordingId && containsTime(range, t));
 }
 
 /**

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { publishGroupChange } from '../groups/group-changes';
 import { replaceOwner } from '../groups/memberships';
 import { publishEvent } from '../realtime/publish-event';
+import { publishInboxChange } from '../chat/publish-inbox-change';
 import type { DeletionContext } from './former-member';
 
 async function leaveGroups({ transaction, userId }: DeletionContext): Promise<void> {
@@ -50,13 +51,7 @@ async function eraseThreadMessages(context: DeletionContext, threadId: string, i
   for (const messageId of ids) {
     await publishEvent(transaction, { type: 'messageChanged', threadId, messageId });
   }
-  const entries = await transaction
-    .selectFrom('inboxEntries')
-    .select('userId')
-    .where('threadId', '=', threadId)
-    .execute();
-  const userIds = entries.map((entry) => entry.userId);
-  await publishEvent(transaction, { type: 'inboxChanged', userIds });
+  await publishInboxChange(transaction, threadId);
 }
 
 export async function leaveCommunity(context: DeletionContext): Promise<void> {

@@ -8,6 +8,7 @@ import { createForbiddenError, RequestError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
 import { cancelContentPushes } from '../push/cancel-pushes';
 import { publishEvent } from '../realtime/publish-event';
+import { publishInboxChange } from './publish-inbox-change';
 import { parseMessageBody } from './message-body';
 import { requireMessage } from './queries';
 import type { MessageRow } from './tables';
@@ -29,14 +30,8 @@ function updateMessage(
       .where('isDeleted', '=', false)
       .execute();
     if (fields.isDeleted) await cancelContentPushes(transaction, id);
-    const entries = await transaction
-      .selectFrom('inboxEntries')
-      .select('userId')
-      .where('threadId', '=', threadId)
-      .execute();
-    const userIds = entries.map((entry) => entry.userId);
     await publishEvent(transaction, { type: 'messageChanged', threadId, messageId: id });
-    await publishEvent(transaction, { type: 'inboxChanged', userIds });
+    await publishInboxChange(transaction, threadId);
     return requireMessage(transaction, id);
   });
 }
