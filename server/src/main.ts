@@ -6,6 +6,7 @@ import { SECOND_MS } from '@boat-logging/core/time/durations';
 import { buildServer } from './build-server';
 import { connectDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
+import { describeError } from './describe-error';
 import { getOperatorEmail, readEnvironment } from './environment';
 import { getFlags } from './features/flags/flag-variables';
 import { createExpoPushSender } from './features/push/expo-push-sender';
@@ -75,7 +76,6 @@ async function startServer(): Promise<void> {
 try {
   await startServer();
 } catch (error) {
-  console.error(`The server cannot start. ${String(error)}`);
-  if (error instanceof Error && error.cause) console.error(error.cause);
+  console.error(`The server cannot start. ${describeError(error)}`);
   process.exit(1);
 }
