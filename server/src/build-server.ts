@@ -22,6 +22,7 @@ import { registerPushRoutes } from './features/push/routes';
 import { registerRequestRates } from './features/rate-limits/request-rates';
 import { registerRealtimeRoutes } from './features/realtime/routes';
 import { registerUnsubscribeRoutes } from './features/reports/unsubscribe-routes';
+import { addRevocationExport } from './features/revocations/revoking-routes';
 import { getShareUrlError, registerSharingRoutes } from './features/sharing/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerTripRoutes } from './features/trips/routes';
@@ -64,8 +65,9 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   registerUnsubscribeRoutes(server, services);
   registerDeletionPageRoutes(server, services);
 
-  const registerRoute = createRouteRegistrar(server, (header) =>
-    authenticateUser(services, header),
+  const registerRoute = addRevocationExport(
+    createRouteRegistrar(server, (header) => authenticateUser(services, header)),
+    services,
   );
   registerAccountRoutes(registerRoute, services);
   registerAccountDeletionRoutes(registerRoute, services);

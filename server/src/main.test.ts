@@ -56,8 +56,8 @@ async function createEnvironment(onMail?) {
   };
 }
 
-function spawnServer(env) {
-  const child = spawn(process.execPath, ['dist/main.js'], { cwd: SERVER_DIRECTORY, env });
+function spawnProcess(args, env) {
+  const child = spawn(process.execPath, args, { cwd: SERVER_DIRECTORY, env });
   let output = '';
   child.stdout.on('data', (data) => (output += data));
   child.stderr.on('data', (data) => (output += data));
@@ -68,6 +68,9 @@ function spawnServer(env) {
   });
   return { child, exitCode, getOutput: () => output };
 }
+
+const spawnServer = (env) => spawnProcess(['dist/main.js'], env);
+const spawnOperator = (command, env) => spawnProcess(['dist/operator.js', command], env);
 
 async function startServer(env) {
   const server = spawnServer(env);
@@ -95,6 +98,17 @@ test('an invalid setting is named without its value', async () => {
   expect(await server.exitCode).toBe(1);
   expect(server.getOutput()).toContain('AUTH_SECRET');
   expect(server.getOutput()).not.toContain('too-short');
+});
+
+test.each([
+  ['reports', 0, 'No open reports'],
+  ['recover-from-backup', 1, 'STORAGE_DIR'],
+])("without STORAGE_DIR, the operator's %s exits with %i", async (command, exitCode, output) => {
+  const env = await createEnvironment();
+  await startServer(env);
+  const operator = spawnOperator(command, { ...env, STORAGE_DIR: undefined });
+  expect(await operator.exitCode).toBe(exitCode);
+  expect(operator.getOutput()).toContain(output);
 });
 
 test('processes that start together on an empty database serve the same data', async () => {

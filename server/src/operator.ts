@@ -1,15 +1,23 @@
 import { envSchema } from 'env-schema';
 import { Type, type Static } from 'typebox';
 import { connectDatabase } from './database/connect';
+import { describeError } from './describe-error';
 import { runOperatorCommand } from './features/moderation/operator-command';
 import { createLogger } from './logger';
+import { createDiskFileStorage } from './storage/disk-file-storage';
 
-const Environment = Type.Object({ DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://' }) });
+const Environment = Type.Object({
+  DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://' }),
+  STORAGE_DIR: Type.Optional(Type.String()),
+});
 
 async function runCommand(): Promise<void> {
-  const { DATABASE_URL } = envSchema<Static<typeof Environment>>({ schema: Environment });
+  const { DATABASE_URL, STORAGE_DIR } = envSchema<Static<typeof Environment>>({
+    schema: Environment,
+  });
   const database = connectDatabase(DATABASE_URL, createLogger('warn'));
-  const services = { database, clock: { now: Date.now } };
+  const fileStorage = STORAGE_DIR ? createDiskFileStorage(STORAGE_DIR) : null;
+  const services = { database, clock: { now: Date.now }, fileStorage };
   try {
     console.log(await runOperatorCommand(services, process.argv.slice(2)));
   } finally {
@@ -20,6 +28,6 @@ async function runCommand(): Promise<void> {
 try {
   await runCommand();
 } catch (error) {
-  console.error(String(error));
+  console.error(describeError(error));
   process.exitCode = 1;
 }

@@ -1,9 +1,14 @@
 import { sql } from 'kysely';
 import type { Database } from '../src/database/connect';
 import { recoverFromBackup } from '../src/features/backups/recover-from-backup';
+import { reapplyRevocations } from '../src/features/revocations/reapply-revocations';
+import type { FileStorage } from '../src/storage/file-storage';
 
-/** Copies every table. The result restores the copy and recovers from it, as an operator does. */
-export async function createBackup(database: Database) {
+/**
+ * Copies every table. The result restores the copy and recovers from it, as an operator does.
+ * Without `fileStorage`, the later revocations are lost with the database.
+ */
+export async function createBackup(database: Database, fileStorage?: FileStorage) {
   // Creation order satisfies the foreign keys.
   const { rows: tables } = await sql`
     select relname as name from pg_class
@@ -22,9 +27,14 @@ export async function createBackup(database: Database) {
       select * from json_populate_recordset(null::${sql.raw(name)}, ${sql.lit(dump)})
     `;
   });
+  // These statements fire the triggers, which pg_restore creates only after loading the data.
+  const triggerCleanup = sql`
+    delete from revocations where created_at_us >= extract(epoch from now()) * 1000000
+  `;
 
   return async function restoreBackup() {
-    await sql.join([...deletions, ...insertions], sql`;`).execute(database);
+    await sql.join([...deletions, ...insertions, triggerCleanup], sql`;`).execute(database);
+    if (fileStorage) await reapplyRevocations({ database, fileStorage, clock: { now: Date.now } });
     await recoverFromBackup(database, Date.now());
   };
 }

@@ -17,6 +17,7 @@ import { chatMigration } from './migrations/0014-chat';
 import { feedMigration } from './migrations/0015-feed';
 import { moderationMigration } from './migrations/0016-moderation';
 import { pushMigration } from './migrations/0017-push';
+import { revocationsMigration } from './migrations/0018-revocations';
 
 // Listed statically because the server is bundled. They run in the order of their names.
 const migrations: Record<string, Migration> = {
@@ -37,6 +38,7 @@ const migrations: Record<string, Migration> = {
   '0015-feed': feedMigration,
   '0016-moderation': moderationMigration,
   '0017-push': pushMigration,
+  '0018-revocations': revocationsMigration,
 };
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it migrates. */

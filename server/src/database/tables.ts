@@ -15,6 +15,7 @@ import type { FeedTables } from '../features/feed/tables';
 import type { GroupTables } from '../features/groups/tables';
 import type { ModerationTables } from '../features/moderation/tables';
 import type { PushTables } from '../features/push/tables';
+import type { RevocationTables } from '../features/revocations/revocation';
 import type { QueuedMail } from '../features/mail-queue/queued-mail';
 
 export interface UserRow extends Omit<UserSettings, 'nightlyEmail'> {
@@ -171,7 +172,8 @@ interface TrailPointRow extends PositionOrigin {
 }
 
 /** Names are snake case in PostgreSQL. Times are epoch milliseconds, taken from a `Clock`. */
-export interface Tables extends ChatTables, FeedTables, GroupTables, ModerationTables, PushTables {
+export interface Tables
+  extends ChatTables, FeedTables, GroupTables, ModerationTables, PushTables, RevocationTables {
   blocks: { blockerId: string; blockedId: string };
   users: UserRow;
   sessions: SessionRow;

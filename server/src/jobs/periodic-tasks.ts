@@ -5,6 +5,7 @@ import { purgePositions } from '../features/positions/trail';
 import { checkPushReceipts } from '../features/push/push-receipts';
 import { sendQueuedPushes } from '../features/push/send-queued-pushes';
 import { enqueueNightlyMails } from '../features/reports/nightly-schedule';
+import { exportRevocations, purgeRevocations } from '../features/revocations/revocation-files';
 import type { ServerServices } from '../services';
 import { purgeExpiredRows } from './purge-expired-rows';
 
@@ -21,6 +22,8 @@ const periodicTasks: Record<string, PeriodicTask> = {
   sendQueuedMails,
   sendQueuedPushes,
   checkPushReceipts,
+  exportRevocations,
+  purgeRevocations,
 };
 
 /** Runs every task once. A failure is logged and does not stop the remaining tasks. */

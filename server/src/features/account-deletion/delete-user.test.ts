@@ -1,6 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import { sql } from 'kysely';
+import { Value } from 'typebox/value';
 import { describe, expect, test, vi } from 'vitest';
+import { Uuid } from '@boat-logging/core/api/primitives';
 import { getBalances } from '@boat-logging/core/costs/balances';
 import {
   armFloatPlan,
@@ -23,6 +25,7 @@ import { useTestServer } from '../../../test/use-test-server';
 import { DAY_MS } from '@boat-logging/core/time/durations';
 import { sendQueuedMails } from '../mail-queue/send-queued-mails';
 import { purgePhotos } from '../photos/photo-files';
+import { purgeRevocations, readRevocations } from '../revocations/revocation-files';
 
 const server = await useTestServer();
 const { database } = server.services;
@@ -69,6 +72,12 @@ test('no table and no file keeps anything of a user who used every feature', asy
   await purgePhotos(server.services);
 
   expect((await searchTables(markers)).filter(({ matches }) => matches.length > 0)).toEqual([]);
+  // Only ids remain, for as long as a backup may be restored.
+  const revocations = await readRevocations(server.services.fileStorage);
+  const targetValues = revocations.flatMap(({ target }) => Object.values(target));
+  expect(targetValues.filter((value) => !Value.Check(Uuid, value))).toEqual([]);
+  const realClock = { now: () => Date.now() + 36 * DAY_MS };
+  await purgeRevocations({ ...server.services, realClock });
   expect(await listStoredFiles()).toEqual([]);
 });
 

@@ -2,11 +2,13 @@ import { once } from 'es-toolkit/function';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../database/connect';
 import type { UserRow } from '../../database/tables';
+import type { Mail } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
 import { revokeUserSessions } from '../accounts/sessions';
+import { deleteInvitationRow } from '../members/answer-invitation';
 import { lockMemberships } from '../members/member-locks';
 import { getMemberships } from '../members/queries';
-import { lockScope, recordDeletion } from '../sync/scopes';
+import { lockScope } from '../sync/scopes';
 import { composeFloatPlanNotices, sendFloatPlanNotice } from './float-plan-notices';
 import { insertFormerMember } from './former-member';
 import { leaveBoats } from './leave-boats';
@@ -69,28 +71,34 @@ async function deleteUserRows(transaction: DatabaseTransaction, user: VerifiedUs
   await transaction.deleteFrom('scopes').where('id', '=', user.id).execute();
 }
 
+/** Deletes all of the user's data, and returns the notices that their shore contacts are due. */
+export async function eraseUser(
+  transaction: DatabaseTransaction,
+  user: VerifiedUser,
+  now: number,
+): Promise<Mail[]> {
+  const userId = user.id;
+  await lockMemberships(transaction, userId);
+  const invitations = await getInvitations(transaction, user);
+  const memberships = await getMemberships(transaction, userId);
+  const boatIds = [...invitations, ...memberships].map(({ boatId }) => boatId).sort();
+  for (const scopeId of [...boatIds, userId]) await lockScope(transaction, scopeId);
+
+  const floatPlanNotices = await composeFloatPlanNotices(transaction, userId);
+  for (const invitation of invitations) await deleteInvitationRow(transaction, invitation);
+  const context = { transaction, userId, now, isNewScope: false };
+  const getFormerMemberId = once(() => insertFormerMember(context));
+  await leaveBoats({ ...context, getFormerMemberId });
+  await leaveCommunity({ ...context, getFormerMemberId });
+  await purgeQueues(transaction, user);
+  await deleteUserRows(transaction, user);
+  return floatPlanNotices;
+}
+
 /** Deletes all of the user's data or none of it. Does nothing if they are already deleted. */
 export function deleteUser(services: ServerServices, user: VerifiedUser): Promise<void> {
-  const userId = user.id;
   return services.database.transaction().execute(async (transaction) => {
-    await lockMemberships(transaction, userId);
-    const invitations = await getInvitations(transaction, user);
-    const memberships = await getMemberships(transaction, userId);
-    const boatIds = [...invitations, ...memberships].map(({ boatId }) => boatId).sort();
-    for (const scopeId of [...boatIds, userId]) await lockScope(transaction, scopeId);
-
-    const floatPlanNotices = await composeFloatPlanNotices(transaction, userId);
-    for (const { id, boatId } of invitations) {
-      await transaction.deleteFrom('invitations').where('id', '=', id).execute();
-      await recordDeletion(transaction, { scopeId: boatId, entity: 'invitation', entityId: id });
-    }
-    const context = { transaction, userId, now: services.clock.now(), isNewScope: false };
-    const getFormerMemberId = once(() => insertFormerMember(context));
-    await leaveBoats({ ...context, getFormerMemberId });
-    await leaveCommunity({ ...context, getFormerMemberId });
-    await purgeQueues(transaction, user);
-    await deleteUserRows(transaction, user);
-
+    const floatPlanNotices = await eraseUser(transaction, user, services.clock.now());
     // Last and before the commit, so that a plan ends if and only if its contact is told.
     for (const mail of floatPlanNotices) await sendFloatPlanNotice(services, mail);
   });

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { deleteBoat } from '../boats/mutations';
 import { setOwner } from '../members/member-rows';
 import { enqueueOwnershipNotice } from '../members/notices';
-import { getBoatMembers, getMemberships } from '../members/queries';
+import { findSuccessor, getMemberships } from '../members/queries';
 import { recordChange, recordChanges } from '../sync/scopes';
 import type { DeletionContext } from './former-member';
 
@@ -57,8 +57,7 @@ async function deleteOwnLog({ transaction, userId }: DeletionContext, boatId: st
 export async function leaveBoats(context: DeletionContext): Promise<void> {
   const { transaction, userId } = context;
   for (const { boatId, role } of await getMemberships(transaction, userId)) {
-    const members = await getBoatMembers(transaction, boatId);
-    const successor = members.find((member) => member.leftAt === null && member.userId !== userId);
+    const successor = await findSuccessor(transaction, boatId, userId);
     if (!successor) {
       await deleteBoat(context, boatId);
       continue;

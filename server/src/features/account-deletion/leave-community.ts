@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import { publishGroupChange } from '../groups/group-changes';
-import { replaceOwner } from '../groups/memberships';
+import { deleteGroupMember } from '../groups/memberships';
 import { publishEvent } from '../realtime/publish-event';
 import { publishInboxChange } from '../chat/publish-inbox-change';
 import type { DeletionContext } from './former-member';
@@ -9,16 +8,12 @@ async function leaveGroups({ transaction, userId }: DeletionContext): Promise<vo
   const groups = await transaction
     .selectFrom('groups')
     .innerJoin('groupMembers', 'groupMembers.groupId', 'groups.id')
-    .select(['id', 'ownerId'])
+    .select('id')
     .where('userId', '=', userId)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  await transaction.deleteFrom('groupMembers').where('userId', '=', userId).execute();
-  for (const { id, ownerId } of groups) {
-    if (ownerId === userId) await replaceOwner(transaction, id);
-    await publishGroupChange(transaction, id, userId);
-  }
+  for (const { id } of groups) await deleteGroupMember(transaction, id, userId);
 }
 
 async function deleteDirectThreads({ transaction, userId }: DeletionContext): Promise<void> {

@@ -6,6 +6,7 @@ import { getIpAddress } from '../../http/request-client';
 import { RequestError } from '../../http/request-error';
 import { compileJsonValidator } from '../../http/validation';
 import type { ServerServices } from '../../services';
+import { tryExportRevocations } from '../revocations/revoking-routes';
 import { deleteUser } from './delete-user';
 import { renderCodePage, renderDeletedPage, renderEmailPage } from './pages';
 import { issueDeletionCode, verifyCredentials } from './verify-credentials';
@@ -24,6 +25,7 @@ async function submitForm(services: ServerServices, form: DeletionCredentials, i
     return renderCodePage(form.email);
   }
   await deleteUser(services, await verifyCredentials(services, form, ipAddress));
+  await tryExportRevocations(services);
   return renderDeletedPage();
 }
 

@@ -3,7 +3,7 @@ import type { RegisterRoute } from '../../http/register-route';
 import { createForbiddenError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
 import { SIGN_INS_PER_MINUTE } from '../accounts/account-limits';
-import { loadUsers } from '../accounts/users';
+import { findUserRowById } from '../accounts/users';
 import { deleteUser } from './delete-user';
 import { issueDeletionCode, verifyCredentials } from './verify-credentials';
 
@@ -19,8 +19,7 @@ export function registerAccountDeletionRoutes(
     accountDeletionRoutes.deleteAccount,
     async ({ body, ipAddress }) => {
       // A retry after a lost reply succeeds, so that the phone goes on to erase its copy.
-      const [existingUser] = await loadUsers(services.database, [body.userId]);
-      if (!existingUser) return {};
+      if (!(await findUserRowById(services.database, body.userId))) return {};
       const user = await verifyCredentials(services, body, ipAddress);
       if (user.id !== body.userId) throw createForbiddenError();
       await deleteUser(services, user);

@@ -43,6 +43,10 @@ export function getUserRow(database: Database, id: string): Promise<UserRow> {
   return database.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
+export function findUserRowById(database: Database, id: string): Promise<UserRow | undefined> {
+  return database.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
 export function findUserRow(database: Database, email: string): Promise<UserRow | undefined> {
   return database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }

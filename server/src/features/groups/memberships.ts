@@ -54,13 +54,32 @@ export function updateMembership(
 }
 
 /** The member who joined first becomes the owner. A group without members is deleted. */
-export async function replaceOwner(transaction: DatabaseTransaction, groupId: string) {
+async function replaceOwner(transaction: DatabaseTransaction, groupId: string) {
   const [ownerId] = await getGroupMemberIds(transaction, groupId);
   if (ownerId) {
     await transaction.updateTable('groups').set({ ownerId }).where('id', '=', groupId).execute();
   } else {
     await transaction.deleteFrom('groups').where('id', '=', groupId).execute();
   }
+}
+
+/** Returns false if the user is not a member. The caller holds the group's lock. */
+export async function deleteGroupMember(
+  transaction: DatabaseTransaction,
+  groupId: string,
+  userId: string,
+): Promise<boolean> {
+  const group = await transaction
+    .deleteFrom('groupMembers')
+    .using('groups')
+    .whereRef('groups.id', '=', 'groupId')
+    .where((eb) => eb.and({ groupId, userId }))
+    .returning('ownerId')
+    .executeTakeFirst();
+  if (!group) return false;
+  if (group.ownerId === userId) await replaceOwner(transaction, groupId);
+  await publishGroupChange(transaction, groupId, userId);
+  return true;
 }
 
 export function removeGroupMember(
@@ -71,17 +90,8 @@ export function removeGroupMember(
   const isLeaving = memberId === request.userId;
   return changeGroup(database, request, async (transaction, group) => {
     if (!isLeaving) requireGroupOwner(group, request.userId);
-    const removedMember = await transaction
-      .deleteFrom('groupMembers')
-      .where('groupId', '=', group.id)
-      .where('userId', '=', memberId)
-      .returning('userId')
-      .executeTakeFirst();
-    if (!removedMember) return;
-
+    const wasMember = await deleteGroupMember(transaction, group.id, memberId);
     // Otherwise the removed member could join again with the code that they know.
-    if (!isLeaving) await replaceInviteCode(transaction, group.id);
-    if (memberId === group.ownerId) await replaceOwner(transaction, group.id);
-    await publishGroupChange(transaction, group.id, memberId);
+    if (wasMember && !isLeaving) await replaceInviteCode(transaction, group.id);
   });
 }

@@ -28,9 +28,9 @@ function findAcceptance(database: Database, userId: string, invitationId: string
     .executeTakeFirst();
 }
 
-async function deleteInvitationRow(
+export async function deleteInvitationRow(
   transaction: DatabaseTransaction,
-  { id, boatId }: Invitation,
+  { id, boatId }: Pick<Invitation, 'id' | 'boatId'>,
 ): Promise<void> {
   await transaction.deleteFrom('invitations').where('id', '=', id).execute();
   await recordDeletion(transaction, { scopeId: boatId, entity: 'invitation', entityId: id });

@@ -8,6 +8,7 @@ import { endLinks } from '../sharing/mutations';
 import { changeBoat } from './member-locks';
 import { endMembership, setOwner } from './member-rows';
 import { enqueueOwnershipNotice, enqueueRemovalNotice } from './notices';
+import { findMembership } from './queries';
 
 /** Does nothing if the member has already left. */
 export function removeMember(
@@ -19,11 +20,7 @@ export function removeMember(
   return changeBoat(services, { userId, boatId }, async (context) => {
     const { transaction, now } = context;
     if (!isLeaving) await requireBoatOwner(transaction, userId, boatId);
-    const member = await transaction
-      .selectFrom('boatMembers')
-      .selectAll()
-      .where((eb) => eb.and({ boatId, userId: removedUserId }))
-      .executeTakeFirst();
+    const member = await findMembership(transaction, boatId, removedUserId);
     if (!member) throw createNotFoundError('Member not found');
     if (member.leftAt !== null) return;
     if (member.role === 'owner') {

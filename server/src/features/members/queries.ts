@@ -18,6 +18,20 @@ export function getBoatMembers(database: Database, boatId: string): Promise<Memb
   return selectMembers(database).where('boatId', '=', boatId).orderBy('joinedAt').execute();
 }
 
+/** The present member, other than `userId`, who joined first. */
+export async function findSuccessor(database: Database, boatId: string, userId: string) {
+  const members = await getBoatMembers(database, boatId);
+  return members.find((member) => member.leftAt === null && member.userId !== userId);
+}
+
+export function findMembership(database: Database, boatId: string, userId: string) {
+  return database
+    .selectFrom('boatMembers')
+    .selectAll()
+    .where((eb) => eb.and({ boatId, userId }))
+    .executeTakeFirst();
+}
+
 /** The user's present and former memberships, in the lock order of their boats. */
 export function getMemberships(database: Database, userId: string) {
   return database

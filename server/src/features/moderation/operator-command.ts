@@ -1,7 +1,9 @@
 import { Value } from 'typebox/value';
 import { Uuid } from '@boat-logging/core/api/primitives';
 import { migrateDatabase } from '../../database/migrate';
+import type { FileStorage } from '../../storage/file-storage';
 import { recoverFromBackup } from '../backups/recover-from-backup';
+import { reapplyRevocations } from '../revocations/reapply-revocations';
 import { COMMAND_PREFIX, describeReport } from './describe-report';
 import {
   dismissReport,
@@ -12,6 +14,11 @@ import {
   type OperatorServices,
 } from './operator-actions';
 import { selectOpenReports } from './queries';
+
+interface CommandServices extends OperatorServices {
+  /** Null without STORAGE_DIR, which only recover-from-backup needs. */
+  fileStorage: FileStorage | null;
+}
 
 const USAGE = `Usage: ${COMMAND_PREFIX} COMMAND
 
@@ -40,16 +47,19 @@ async function listReports({ database }: OperatorServices): Promise<string> {
     .join('\n\n');
 }
 
-async function runRecovery({ database, clock }: OperatorServices): Promise<string> {
+async function runRecovery({ database, clock, fileStorage }: CommandServices): Promise<string> {
+  if (!fileStorage) throw new Error("recover-from-backup needs the server's STORAGE_DIR");
   // The backup can predate this release's schema.
   await migrateDatabase(database);
+  // First, because recoverFromBackup drops the notices that this queues a second time.
+  const revocationCount = await reapplyRevocations({ database, clock, fileStorage });
   const { linkCount, floatPlanCount } = await recoverFromBackup(database, clock.now());
-  return `Links ended: ${linkCount}, of which float plans: ${floatPlanCount}. Start the server now, so that it emails their skippers and contacts.`;
+  return `Revocations reapplied: ${revocationCount}. Links ended: ${linkCount}, of which float plans: ${floatPlanCount}. Start the server now, so that it emails their skippers and contacts.`;
 }
 
 /** Returns the text to print. Throws the usage text if `args` are not a command. */
 export async function runOperatorCommand(
-  services: OperatorServices,
+  services: CommandServices,
   args: string[],
 ): Promise<string> {
   const [name = '', id = ''] = args;
