@@ -21,6 +21,7 @@ import {
   pullRecords,
   sendInvitation,
 } from '../../../test/syndicate';
+import { lockTable } from '../../../test/table-lock';
 import { useTestServer } from '../../../test/use-test-server';
 import { DAY_MS } from '@boat-logging/core/time/durations';
 import { sendQueuedMails } from '../mail-queue/send-queued-mails';
@@ -58,6 +59,13 @@ async function searchTables(markers) {
 async function listStoredFiles() {
   const entries = await readdir(server.storageDirectory, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
+}
+
+async function countBlockedQueries() {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(database);
+  return rows.length;
 }
 
 test('no table and no file keeps anything of a user who used every feature', async () => {
@@ -156,6 +164,20 @@ describe('the community', () => {
     expect(await socket.waitForEvent(`thread:${threadId}`, 'messageChanged')).toMatchObject({
       message: { id: message.id, isDeleted: true, body: '', version: message.version + 1 },
     });
+  });
+
+  test("a deletion does not deadlock with another member's message", async () => {
+    const { ada, ben, threadId } = await setUpGroupChat(server);
+    await ada.sendMessage(threadId, 'Anchored in the bay');
+    const lock = await lockTable(server.services.settings.databaseUrl, 'messages');
+    const messageResponse = ben.sendMessage(threadId, 'On our way');
+    await lock.waitForWriter();
+    const deletionResponse = deleteAccount(server, ada);
+    await expect.poll(countBlockedQueries, { timeout: 15_000 }).toBe(2);
+    await lock.release();
+
+    const responses = await Promise.all([messageResponse, deletionResponse]);
+    expect(responses.map(({ status }) => status)).toEqual([200, 200]);
   });
 
   test("a direct chat leaves the other user's inbox", async () => {

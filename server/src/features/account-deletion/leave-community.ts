@@ -4,6 +4,21 @@ import { publishEvent } from '../realtime/publish-event';
 import { publishInboxChange } from '../chat/publish-inbox-change';
 import type { DeletionContext } from './former-member';
 
+/** A send locks its thread and then the group's members, so the reverse order would deadlock. */
+async function lockMessageThreads({ transaction, userId }: DeletionContext): Promise<void> {
+  const threadIds = transaction
+    .selectFrom('messages')
+    .select('threadId')
+    .where('senderId', '=', userId);
+  await transaction
+    .selectFrom('threads')
+    .select('id')
+    .where('id', 'in', threadIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
 async function leaveGroups({ transaction, userId }: DeletionContext): Promise<void> {
   const groups = await transaction
     .selectFrom('groups')
@@ -50,6 +65,7 @@ async function eraseThreadMessages(context: DeletionContext, threadId: string, i
 }
 
 export async function leaveCommunity(context: DeletionContext): Promise<void> {
+  await lockMessageThreads(context);
   await leaveGroups(context);
   await deleteDirectThreads(context);
   const groupThreads = await context.transaction
