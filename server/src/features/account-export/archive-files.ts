@@ -1,3 +1,4 @@
+import { makeZip } from 'client-zip';
 import { formatGpx } from '@boat-logging/core/gpx/format-gpx';
 import type { Database } from '../../database/connect';
 import type { ServerServices } from '../../services';
@@ -44,18 +45,19 @@ async function* generatePhotoFiles(
 }
 
 /** Lazy: a file is read only when the client has taken the previous one. */
-export async function* generateArchiveFiles(
+async function* generateArchiveFiles(
   services: ServerServices,
   userId: string,
+  accountJson: string,
 ): AsyncGenerator<ArchiveFile> {
+  yield { name: 'account.json', input: accountJson };
+
   const { database } = services;
   const rows = await selectTrips(database)
     .where('userId', '=', userId)
     .orderBy('startedAt')
     .execute();
   const trips = rows.map(toTrip);
-
-  yield { name: 'account.json', input: await formatAccountJson(database, userId) };
   yield* generateLogFiles(database, userId, trips);
   yield { name: 'costs.csv', input: await formatCostsCsv(database, userId) };
   yield { name: 'posts.csv', input: await formatPostsCsv(database, userId) };
@@ -67,4 +69,10 @@ export async function* generateArchiveFiles(
     };
   }
   yield* generatePhotoFiles(services, userId);
+}
+
+export async function createArchive(services: ServerServices, userId: string) {
+  // Read ahead, because a stream that fails before its first byte gets no valid error response.
+  const accountJson = await formatAccountJson(services.database, userId);
+  return makeZip(generateArchiveFiles(services, userId, accountJson));
 }

@@ -1,4 +1,3 @@
-import { makeZip } from 'client-zip';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -6,7 +5,8 @@ import { signUp } from '../../../test/api-client';
 import { createFullAccount, PRIVATE_TEXT } from '../../../test/full-account';
 import { downloadPhoto } from '../../../test/photo-client';
 import { useTestServer } from '../../../test/use-test-server';
-import { generateArchiveFiles } from './archive-files';
+import { INTERNAL_ERROR_BODY } from '../../http/request-error';
+import { createArchive } from './archive-files';
 
 const server = await useTestServer();
 const { user } = await createFullAccount(server);
@@ -21,6 +21,13 @@ function spyOnFileReads() {
   const spy = vi.spyOn(server.services.fileStorage, 'readFile');
   onTestFinished(() => spy.mockRestore());
   return spy;
+}
+
+/** Makes every query on `table` fail until the test ends. */
+async function renameTable(table) {
+  const { schema } = server.services.database;
+  await schema.alterTable(table).renameTo('renamed').execute();
+  onTestFinished(() => schema.alterTable('renamed').renameTo(table).execute());
 }
 
 const archive = await downloadArchive(user);
@@ -65,7 +72,7 @@ test('an unreadable photo is listed, and the other photos are exported', async (
 
 test('a client that stops at the first photo causes no read of the others', async () => {
   const readFile = spyOnFileReads();
-  const stream = makeZip(generateArchiveFiles(server.services, user.userId));
+  const stream = await createArchive(server.services, user.userId);
   for await (const chunk of stream.values({ preventCancel: true })) {
     if (Buffer.from(chunk).toString().startsWith('photos/')) break;
   }
@@ -75,4 +82,14 @@ test('a client that stops at the first photo causes no read of the others', asyn
 test("a new user's archive has no one else's tracks or photos", async () => {
   const paths = Object.keys(await downloadArchive(await signUp(server)));
   expect(paths.filter((path) => path.includes('/'))).toEqual([]);
+});
+
+test('a failure before the first file gives the usual error body', async () => {
+  await renameTable('boats');
+  expect((await user.request('/account/export')).body).toEqual(INTERNAL_ERROR_BODY);
+});
+
+test('a later failure aborts the download', async () => {
+  await renameTable('posts');
+  await expect(downloadArchive(user)).rejects.toThrow('terminated');
 });

@@ -1,10 +1,9 @@
-import { makeZip } from 'client-zip';
 import { accountExportRoutes, ARCHIVE_FILE } from '@boat-logging/core/account-export/routes';
 import { HOUR_MS } from '@boat-logging/core/time/durations';
 import type { RegisterRoute } from '../../http/register-route';
 import type { ServerServices } from '../../services';
 import { countAttempt } from '../rate-limits/rate-limits';
-import { generateArchiveFiles } from './archive-files';
+import { createArchive } from './archive-files';
 
 const EXPORTS_PER_HOUR = 10;
 
@@ -18,7 +17,7 @@ export function registerAccountExportRoutes(
       await countAttempt(services, [
         { key: ['accountExport', userId], maxAttempts: EXPORTS_PER_HOUR, windowMs: HOUR_MS },
       ]);
-      return makeZip(generateArchiveFiles(services, userId));
+      return createArchive(services, userId);
     },
     {
       successHeaders: {
