@@ -53,7 +53,7 @@ export function isCreation(entry: OutboxRow): boolean {
   return getOperation(entry) === 'create';
 }
 
-/** Whether `entry` recreates what a restored server lacks. Only those entries are prepended. */
+/** Whether `entry` recreates a record that the server had accepted. Only those are prepended. */
 export function isResent(entry: OutboxRow): boolean {
   return entry.sequence < 0;
 }
@@ -106,7 +106,7 @@ function getSyncState(entries: OutboxRow[]): SyncState {
   const statuses = new Set(entries.map((entry) => entry.status));
   if (statuses.has('rejected')) return 'rejected';
   if (statuses.has('failed')) return 'failed';
-  return statuses.has('queued') ? 'pending' : 'synced';
+  return statuses.has('queued') || statuses.has('forbidden') ? 'pending' : 'synced';
 }
 
 function getIndexedColumns(entity: EntityName, value: object) {

@@ -1,5 +1,6 @@
+import type { LogEntry } from '@boat-logging/core/log-entries/log-entry';
 import type { Mutation } from '@boat-logging/core/sync/mutations';
-import type { Chunk } from '@boat-logging/core/trips/trip';
+import type { Chunk, Trip } from '@boat-logging/core/trips/trip';
 import type { Services } from '../services/services';
 import { defineLocalValue } from './local-value';
 import { rebuildRecords } from './replica';
@@ -65,6 +66,20 @@ export async function requeueEntries(transaction: Transaction, status: OutboxRow
 
 export function createChunkMutation(userId: string, { recordingId, ...fields }: Chunk): Mutation {
   return { name: 'recording.appendChunk', scopeId: userId, entityId: recordingId, fields };
+}
+
+/** The creations of a trip and its `logEntries`, in the order that the server needs. */
+export function createTripMutations({ id, ...trip }: Trip, logEntries: LogEntry[]): Mutation[] {
+  const scopeId = trip.boatId;
+  return [
+    { name: 'trip.create', scopeId, entityId: id, fields: trip },
+    ...logEntries.map(({ id: entityId, ...fields }): Mutation => ({
+      name: 'logEntry.create',
+      scopeId,
+      entityId,
+      fields,
+    })),
+  ];
 }
 
 function createEntries(uuids: UuidSource, mutations: Mutation[], firstSequence: number) {

@@ -32,8 +32,11 @@ export interface OutboxRow {
   name: MutationName;
   /** JSON. */
   fields: string;
-  /** Only `queued` entries are pushed. An `applied` one remains until a pull returns its result. */
-  status: 'queued' | 'applied' | 'failed' | 'rejected';
+  /**
+   * Only `queued` entries are pushed. An `applied` one remains until a pull returns its result, and
+   * a `forbidden` addition to a trip until a pull shows what became of the trip.
+   */
+  status: 'queued' | 'applied' | 'forbidden' | 'failed' | 'rejected';
   failure_count: number;
   error: string | null;
 }

@@ -1,17 +1,19 @@
 import type { RouteResponse } from '@boat-logging/core/api/route';
 import type { EntityName } from '@boat-logging/core/sync/entities';
 import { syncRoutes } from '@boat-logging/core/sync/routes';
+import { difference } from 'es-toolkit/array';
 import { DOWNLOAD_TIMEOUT_MS } from '../api/send-request';
 import type { AccountContext } from '../runtime/account-context';
 import { ENTITY_NAMES } from '../store/entity-definitions';
 import { isDeletion, parseServerRecord, type ServerRecord } from '../store/entity-row';
 import { defineLocalValue } from '../store/local-value';
-import { deleteEntries, finalizeDeletions } from '../store/outbox';
+import { deleteEntries, finalizeDeletions, type UuidSource } from '../store/outbox';
 import { saveServerRecords } from '../store/replica';
 import { schema } from '../store/schema';
 import type { Transaction } from '../store/transaction';
 import { hasQueuedReplays, queueDeferredReplays, queueLostReplays } from './journal';
 import { deleteKeptRecords, requeueUnblockedLogEntries, resendMissingRecords } from './recovery';
+import { detachTripsWithAdditions, resolveForbiddenAdditions } from './unsent-additions';
 
 type Page = RouteResponse<typeof syncRoutes.pull>;
 
@@ -35,7 +37,7 @@ export const hasPulled = defineLocalValue('hasPulled', false);
 
 /** Downloads the next page, and saves it together with its cursors. */
 export async function pullPage(context: AccountContext) {
-  const { store, api } = context;
+  const { store, api, services } = context;
   const state = await pullState.getValue(store);
   // The scope ids are kept, because the server reports removals only among them.
   const cursors =
@@ -60,6 +62,7 @@ export async function pullPage(context: AccountContext) {
     if (page.scopes.some(({ changes }) => changes.length > 0)) {
       await queueDeferredReplays(transaction);
     }
+    await detachTripsWithAdditions(transaction, services, page.removedScopeIds);
     await savePage(transaction, page);
     pullState.setValue(transaction, nextState);
   });
@@ -71,7 +74,8 @@ export async function pullPage(context: AccountContext) {
       pullState.setValue(transaction, { ...nextState, isRecovering: false });
     }
     await requeueUnblockedLogEntries(transaction);
-    await deleteAppliedEntries(transaction);
+    await deleteAppliedEntries(transaction, services);
+    await resolveForbiddenAdditions(transaction, services);
     hasPulled.setValue(transaction, true);
   });
   return { hasMore: false };
@@ -110,8 +114,12 @@ function advanceCursors(cursors: PullState['cursors'], page: Page): PullState['c
 }
 
 /** Push and pull never overlap, so a completed pull includes the result of every applied entry. */
-async function deleteAppliedEntries(transaction: Transaction) {
+async function deleteAppliedEntries(transaction: Transaction, uuids: UuidSource) {
   const entries = await transaction.getRowsBy('outbox', 'status', ['applied']);
+  // After a lost response, a trip's outcome can arrive later than the removal of its boat.
+  const boatIds = entries.filter(({ name }) => name === 'trip.create').map((row) => row.scope_id);
+  const storedBoatIds = (await transaction.getRowsBy('boat', 'id', boatIds)).map(({ id }) => id);
+  await detachTripsWithAdditions(transaction, uuids, difference(boatIds, storedBoatIds));
   await deleteEntries(transaction, entries);
   await finalizeDeletions(transaction, entries.filter(isDeletion));
 }

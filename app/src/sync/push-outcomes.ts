@@ -6,6 +6,8 @@ import { rebuildRecords } from '../store/replica';
 import type { OutboxRow } from '../store/schema';
 import type { Transaction } from '../store/transaction';
 import { findBlockingEntry } from './dependencies';
+import { queueCopiedPhotoChecks } from './detached-trips';
+import { isAddition } from './unsent-additions';
 
 const MAX_FAILURE_COUNT = 5;
 
@@ -25,6 +27,7 @@ export async function saveOutcomes(
   transaction.deleteRows('outbox', entries);
   transaction.putRows('outbox', remainingEntries);
   await rebuildRecords(transaction, entries);
+  await queueCopiedPhotoChecks(transaction, remainingEntries);
   return remainingEntries;
 }
 
@@ -42,7 +45,9 @@ function applyOutcome(
       if (isKeptWhenRejected(entry)) return { ...entry, status: 'rejected', error };
       // A dependant of a kept record stays queued, and is suspended when the next batch is read.
       const keptEntries = earlierEntries.filter(({ status }) => status === 'rejected');
-      return findBlockingEntry(entry, keptEntries) ? entry : null;
+      if (findBlockingEntry(entry, keptEntries)) return entry;
+      const isForbiddenAddition = isAddition(entry) && outcome.error?.code === 'forbidden';
+      return isForbiddenAddition ? { ...entry, status: 'forbidden' } : null;
     }
     case 'failed': {
       const failureCount = entry.failure_count + 1;
@@ -57,6 +62,8 @@ function isKeptWhenRejected(entry: OutboxRow): boolean {
   if (hasPrecondition(entry)) return false;
   const { entity, operation } = mutations[entry.name];
   if (operation !== 'create') return false;
+  // A log entry is kept only with its trip. Alone, each pull would queue it again.
+  if (entity === 'logEntry') return false;
   // A resent record was accepted once, but the backup can lack its author's membership.
   return isResent(entry) || getEntityDefinition(entity).isKeptWhenRejected === true;
 }

@@ -93,11 +93,14 @@ function suspendTripCreations(transaction: Transaction, creations: OutboxRow[]) 
   );
 }
 
-/** Removes the records that were kept after a restore, and whose deletion has been replayed. */
+/** Removes the records that were kept after a restore or a removal, and have been deleted. */
 export async function deleteKeptRecords(transaction: Transaction, tombstones: ServerRecord[]) {
   const ids = tombstones.map(({ id }) => id);
   const entries = await transaction.getRowsBy('outbox', 'entity_id', ids);
-  await deleteEntries(transaction, entries.filter(isResent));
+  // A tombstone in another scope is that of a move.
+  const isDeleted = (entry: OutboxRow) =>
+    tombstones.some(({ id, scopeId }) => id === entry.entity_id && scopeId === entry.scope_id);
+  await deleteEntries(transaction, entries.filter(isResent).filter(isDeleted));
 }
 
 /** Queues again the log entries that were suspended with a trip that another phone has restored. */

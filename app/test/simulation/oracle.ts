@@ -34,6 +34,25 @@ function getRecordedPoints({ voyages }: World, recordingId: string) {
   return getExpectedPoints(fixes.slice(0, deliveredCount));
 }
 
+async function getServerPoints({ database }: World, recordingId: string) {
+  const chunks = await database
+    .selectFrom('chunks')
+    .select('data')
+    .where('recordingId', '=', recordingId)
+    .orderBy('index')
+    .execute();
+  return chunks.flatMap(({ data }) => decodeChunk(data.toString('base64')));
+}
+
+/** A recording that no voyage made is the copy of a detached trip, and must equal a voyage's. */
+async function getExpectedRecordingPoints(world: World, recordingId: string) {
+  if (world.voyages.has(recordingId)) return getRecordedPoints(world, recordingId);
+  const points = await getServerPoints(world, recordingId);
+  const recordings = [...world.voyages.keys()].map((id) => getRecordedPoints(world, id));
+  expect(recordings, `source of recording ${recordingId}`).toContainEqual(points);
+  return points;
+}
+
 /** Apart from what it shows as rejected, the phone has the server's records, and their points. */
 async function checkPhone(world: World, { phone, serverRecords }) {
   const entries = await phone.account.store.getRows('outbox');
@@ -44,9 +63,11 @@ async function checkPhone(world: World, { phone, serverRecords }) {
   expect(sortById(records), `records of ${phone.name}`).toEqual(sortById(serverRecords));
 
   for (const trip of getValues(records, 'trip')) {
-    const expectedPoints = trip.ranges.flatMap(({ recordingId, from, to }) =>
-      getRecordedPoints(world, recordingId).filter(({ t }) => from <= t && t <= to),
-    );
+    const expectedPoints = [];
+    for (const { recordingId, from, to } of trip.ranges) {
+      const recordingPoints = await getExpectedRecordingPoints(world, recordingId);
+      expectedPoints.push(...recordingPoints.filter(({ t }) => from <= t && t <= to));
+    }
     const points = await getTripPoints(phone.account, trip);
     expect(points, `points of trip ${trip.id} on ${phone.name}`).toEqual(expectedPoints);
   }
@@ -54,8 +75,7 @@ async function checkPhone(world: World, { phone, serverRecords }) {
 
 /** Unless a user deleted its trip, a recording is whole: on the server, or else on its phone. */
 async function checkRecordings(world: World, serverTrips, keptTrips) {
-  const { database, voyages, writeLog, discardedTripIds } = world;
-  const chunks = await database.selectFrom('chunks').selectAll().orderBy('index').execute();
+  const { voyages, writeLog, discardedTripIds } = world;
   for (const [recordingId, { phone, tripId }] of voyages) {
     const expectedPoints = getRecordedPoints(world, recordingId);
     const usesRecording = ({ ranges }) => ranges.some((range) => range.recordingId === recordingId);
@@ -64,9 +84,7 @@ async function checkRecordings(world: World, serverTrips, keptTrips) {
       .find(({ name, entityId }) => name === 'trip.create' && entityId === tripId);
 
     if (serverTrips.some(usesRecording)) {
-      const points = chunks
-        .filter((chunk) => chunk.recordingId === recordingId)
-        .flatMap(({ data }) => decodeChunk(data.toString('base64')));
+      const points = await getServerPoints(world, recordingId);
       expect(points, `recording ${recordingId} on the server`).toEqual(expectedPoints);
     }
     if (creation) {

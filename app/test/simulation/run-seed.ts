@@ -19,6 +19,7 @@ const STEP_WEIGHTS: Partial<Record<StepName, number>> = {
   updateTrip: 2,
   updateBoat: 2,
   splitTrip: 2,
+  moveRejectedTripToNewBoat: 2,
 };
 const WEIGHTED_STEP_NAMES = Object.keys(steps).flatMap((name) =>
   Array(STEP_WEIGHTS[name] ?? 1).fill(name),

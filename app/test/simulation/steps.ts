@@ -89,6 +89,12 @@ async function finishTrip(context: Context) {
   context.phone.now += HOUR_MS;
 }
 
+async function discardBoat(context: Context, id: string) {
+  const trips = await getRecords(context, 'trip', ({ boatId }) => boatId === id);
+  for (const trip of trips) context.discardedTripIds.add(trip.id);
+  await deleteBoat(context.account, id);
+}
+
 /** What a user or a phone can do. A `UserFacingError` ends a step without failing the seed. */
 export const steps = {
   syncPhone: ({ account }) => account.sync.requestSync(),
@@ -112,12 +118,7 @@ export const steps = {
     const edits = [{ name: generateText(context) }, { lengthM: 2 + context.random.getInteger(90) }];
     await updateBoat(context.account, await pickBoatId(context), context.random.pickItem(edits));
   },
-  async deleteBoat(context) {
-    const id = await pickOwnId(context, 'boat');
-    const trips = await getRecords(context, 'trip', ({ boatId }) => boatId === id);
-    for (const trip of trips) context.discardedTripIds.add(trip.id);
-    await deleteBoat(context.account, id);
-  },
+  deleteBoat: async (context) => discardBoat(context, await pickOwnId(context, 'boat')),
 
   recordFixes,
   finishTrip,
@@ -130,6 +131,22 @@ export const steps = {
   async updateTrip(context) {
     const fields = { [context.random.pickItem(['title', 'notes'])]: generateText(context) };
     await updateTrip(context.account, await pickOwnId(context, 'trip'), fields);
+  },
+  /** The boat's owner deletes it on another phone before the edit is sent. */
+  async updateTripOfDeletedBoat(context) {
+    const { id, boatId } = await pickOwnRecord(context, 'trip');
+    const { ownerId } = await pickRecord(context, 'boat', (boat) => boat.id === boatId);
+    const phone = context.phones.find(
+      (other) => other !== context.phone && other.userId === ownerId,
+    );
+    if (!phone) throw new UserFacingError('The owner has no other phone');
+    await updateTrip(context.account, id, { notes: generateText(context) });
+    await discardBoat({ ...context, phone, account: phone.account }, boatId);
+    await phone.account.sync.requestSync();
+  },
+  async moveRejectedTripToNewBoat(context) {
+    const { id } = await pickRecord(context, 'trip', ({ syncState }) => syncState === 'rejected');
+    await moveTrip(context.account, id, await steps.createBoat(context));
   },
   async deleteTrip(context) {
     const id = await pickOwnId(context, 'trip');

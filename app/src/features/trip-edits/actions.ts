@@ -68,9 +68,8 @@ export function moveTrip(account: Account, tripId: string, boatId: string): Prom
   return account.store.runTransaction(async (transaction) => {
     const { trip, isRejected } = await getOwnTrip(transaction, account.userId, tripId);
     const boat = await getBoat(transaction, boatId);
-    if (isRejected) {
-      await requeueRejectedTrip(transaction, account.services, trip, boat.id);
-    } else if (boat.id !== trip.boatId) {
+    if (isRejected) return requeueRejectedTrip(transaction, account.services, trip, boat.id);
+    if (boat.id !== trip.boatId) {
       const edit: TripEdit = { kind: 'move', before: [trip], after: [{ ...trip, boatId }] };
       await queueEdit(account, transaction, edit);
       await addEdit(transaction, edit);

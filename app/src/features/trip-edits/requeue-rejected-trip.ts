@@ -9,17 +9,21 @@ import { queueMutations, type UuidSource } from '../../store/outbox';
 import { queuePhotoChecks } from '../../store/photo-queues';
 import type { OutboxRow } from '../../store/schema';
 import type { Transaction } from '../../store/transaction';
+import { isDetachedTrip, moveDetachedTrip } from '../../sync/detached-trips';
 
-/** Queues a trip that the server rejected for `boatId`, with its edits and its log entries. */
+/** Queues a rejected trip for `boatId`, with its edits and its log entries. Returns its id there. */
 export async function requeueRejectedTrip(
   transaction: Transaction,
   uuids: UuidSource,
   trip: Trip,
   boatId: string,
-) {
-  if (!(await getTripChunks(transaction, trip))) {
-    throw new UserFacingError('Move it on the phone that recorded it');
+): Promise<string> {
+  const chunks = await getTripChunks(transaction, trip);
+  if (await isDetachedTrip(transaction, trip.id)) {
+    if (!chunks) throw new UserFacingError('This phone lacks its track');
+    return moveDetachedTrip(transaction, uuids, { trip, chunks }, boatId);
   }
+  if (!chunks) throw new UserFacingError('Move it on the phone that recorded it');
 
   const logRows = await transaction.getRowsBy('logEntry', 'recording_id', getRecordingIds(trip));
   const recordIds = [trip.id, ...logRows.map((row) => row.id)];
@@ -35,6 +39,7 @@ export async function requeueRejectedTrip(
   // The server purges an upload that no record refers to in time.
   const photoIds = logRows.flatMap((row) => getEntryPhotoIds(parseValue(row) as LogEntry));
   await queuePhotoChecks(transaction, photoIds);
+  return trip.id;
 }
 
 function createMovedMutation(entry: OutboxRow, boatId: string): Mutation {

@@ -1,4 +1,5 @@
 import type { Trip } from '@boat-logging/core/trips/trip';
+import { router } from 'expo-router';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useDisclosure } from '../../hooks/use-disclosure';
@@ -16,7 +17,8 @@ export function RejectedTripBanner({ trip }: { trip: Synced<Trip> }) {
   const boat = useQuery(observeBoat, trip.boatId);
   const sheet = useDisclosure();
   const [handleMove] = useAction(async (boatId: string) => {
-    await moveTrip(account, trip.id, boatId);
+    // A trip that had synced to its former boat moves under a new id.
+    router.setParams({ id: await moveTrip(account, trip.id, boatId) });
     account.services.showToast({ kind: 'success', message: 'Trip moved' });
   });
   if (boat === undefined) return null;
