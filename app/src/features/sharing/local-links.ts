@@ -3,8 +3,9 @@ import type { ShareLink } from '@boat-logging/core/sharing/share-link';
 import type { AccountContext } from '../../runtime/account-context';
 import type { Services } from '../../services/services';
 import { updateRecord } from '../../store/edit-record';
-import { parseServerRecord, parseValue } from '../../store/entity-row';
+import { parseFields, parseServerRecord, parseValue } from '../../store/entity-row';
 import { defineLocalValue } from '../../store/local-value';
+import { putEntries } from '../../store/outbox';
 import { getRecord } from '../../store/records';
 import type { RowReader, Transaction } from '../../store/transaction';
 import type { Audience } from '../positions/publisher-state';
@@ -38,12 +39,22 @@ export async function endLink(transaction: Transaction, services: Services, id: 
   if (link?.endedAt !== null) return;
   const fields = { endedAt: Math.floor(services.clock.now()) };
   await updateRecord(transaction, services, { name: 'shareLink.update', entityId: id, fields });
+  await addEndingToUnsentEntries(transaction, id, fields.endedAt);
   // Publishing must not resume if a restored server reports the link as active.
   const ids = await localLinkIds.getValue(transaction);
   localLinkIds.setValue(
     transaction,
     ids.filter((localId) => localId !== id),
   );
+}
+
+/** An earlier entry that reached the server without the ending would arm a closed float plan. */
+async function addEndingToUnsentEntries(transaction: Transaction, id: string, endedAt: number) {
+  const entries = await transaction.getRowsBy('outbox', 'entity_id', [id]);
+  const endingEntries = entries
+    .filter((entry) => entry.status !== 'applied')
+    .map((entry) => ({ ...entry, fields: JSON.stringify({ ...parseFields(entry), endedAt }) }));
+  await putEntries(transaction, endingEntries);
 }
 
 export async function endLinksOfTrip(transaction: Transaction, services: Services, tripId: string) {
