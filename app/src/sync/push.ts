@@ -5,6 +5,7 @@ import type { ApiClient } from '../api/api-client';
 import { hasStatusCode, type ApiError } from '../api/errors';
 import type { AccountContext } from '../runtime/account-context';
 import type { OutboxRow } from '../store/schema';
+import { deleteDuplicateImports } from './duplicate-imports';
 import { addJournalRows } from './journal';
 import { getBatchLength, getNextBatch, MAX_BATCH_LENGTH, toOutboxEntry } from './push-batch';
 import { saveOutcomes } from './push-outcomes';
@@ -40,6 +41,7 @@ export function createPusher(context: AccountContext) {
     );
     const remainingEntries = await store.runTransaction(async (transaction) => {
       await addJournalRows(store, transaction, batch, receipts);
+      await deleteDuplicateImports(transaction, services, outcomes);
       return saveOutcomes(transaction, outcomes);
     });
     const isQueued = (outcome: PushOutcome) =>

@@ -23,7 +23,7 @@ export function selectNewTrips(
 }
 
 /** Compares content, not ids, so it also holds for a file that another program has rewritten. */
-function isDuplicateTrip(trip: Trip, known: Trip): boolean {
+export function isDuplicateTrip(trip: Trip, known: Trip): boolean {
   if (trip.hasTimes === false || known.hasTimes === false) {
     return trip.hasTimes === known.hasTimes && trip.outline === known.outline;
   }

@@ -1,15 +1,15 @@
 import { getLocalDate } from '@boat-logging/core/time/time-zone';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createGpx, createSegment } from '../../../../core/test/gpx-files';
 import { setUpTestPhones, silenceWarnings } from '../../../test/test-phone';
 import { createFixes, recordTrip } from '../../../test/test-voyages';
-import { deleteTrip } from '../trips/actions';
+import { deleteTrip, updateTrip } from '../trips/actions';
 import { getTripPoints } from '../trips/queries';
 import { exportTripGpx } from './export-trip';
 import { readGpxFiles } from './read-files';
 import { saveImportedTrips } from './save-trips';
 
-const { signUpWithBoat, signInOnNewPhone } = await setUpTestPhones();
+const { server, signUpWithBoat, signInOnNewPhone } = await setUpTestPhones();
 const fixes = createFixes(Date.UTC(2024, 5, 1, 9));
 const TIMED = createGpx(createSegment(fixes));
 const UNTIMED = createGpx(createSegment(fixes, null));
@@ -55,6 +55,57 @@ test.each([
   await phone.runSync();
 
   expect(await importFiles(await signInOnNewPhone(email), boatId, [text], '2020-01-01')).toBe(0);
+});
+
+describe.each([
+  ['with', TIMED],
+  ['without', UNTIMED],
+])('a file %s times that two phones import before either syncs', (_name, text) => {
+  async function importOnTwoPhones() {
+    const { phone, email, boatId } = await signUpWithBoat();
+    const otherPhone = await signInOnNewPhone(email);
+    otherPhone.setOnline(false);
+    await importFiles(otherPhone, boatId, [text], '2020-01-01');
+    await importFiles(phone, boatId, [text]);
+    await phone.runSync();
+    const [duplicate] = await otherPhone.getTrips();
+    return { expectedTrips: await phone.getTrips(), otherPhone, duplicate };
+  }
+
+  test('gives one trip', async () => {
+    const { expectedTrips, otherPhone } = await importOnTwoPhones();
+
+    await otherPhone.runSync();
+
+    expect(await otherPhone.getTrips()).toEqual(expectedTrips);
+  });
+
+  test('leaves no second track on the server', async () => {
+    const { otherPhone, duplicate } = await importOnTwoPhones();
+
+    await otherPhone.runSync();
+
+    const chunks = await server.services.database
+      .selectFrom('chunks')
+      .select('index')
+      .where('recordingId', '=', duplicate.ranges[0].recordingId)
+      .execute();
+    expect(chunks).toEqual([]);
+  });
+
+  test('stays on the second phone if its user has added to it', async () => {
+    const { otherPhone, duplicate } = await importOnTwoPhones();
+    await updateTrip(otherPhone.account, duplicate.id, { notes: 'Dolphins' });
+
+    await otherPhone.runSync();
+
+    expect(await otherPhone.getTrips()).toContainEqual({
+      ...duplicate,
+      notes: 'Dolphins',
+      syncState: 'rejected',
+      syncError: 'Already in the logbook',
+    });
+  });
 });
 
 test('the same file chosen twice gives one trip', async () => {

@@ -15,6 +15,7 @@ import { endLinks, moveTripLinks } from '../sharing/mutations';
 import type { MutationHandlers } from '../sync/mutation-handlers';
 import { hasRecordedChange, recordChange, recordDeletion } from '../sync/scopes';
 import { deleteUnusedRecordings } from '../track/recordings';
+import { requireNewImport } from './duplicate-imports';
 import { loadTrips } from './queries';
 import { insertRanges, replaceRanges, requireExpectedTrips, validateTrack } from './trip-ranges';
 
@@ -51,6 +52,8 @@ export const tripMutationHandlers = {
     // A re-sent create: the trip exists, or has been deleted.
     if (await hasRecordedChange(transaction, { scopeId, entity: 'trip', entityId })) return;
     await requireExpectedTrips(context, scopeId, expectedTrips);
+    const trip = { ...columns, ranges, id: entityId };
+    if (trip.origin === 'imported' && !expectedTrips) await requireNewImport(transaction, trip);
     // First, because a user's scope is always locked before a recording.
     await endLinks(context, { userId, tripId: entityId }, ['untilTripEnd']);
     await validateTrack(transaction, userId, fields);
@@ -63,7 +66,6 @@ export const tripMutationHandlers = {
     await recordChange(transaction, { scopeId, entity: 'trip', entityId });
     await recordCoverageChanges(transaction, { boatId: scopeId, ranges: [] }, ranges);
 
-    const trip = { ...columns, ranges, id: entityId };
     const sourceTrip = expectedTrips?.[0];
     if (sourceTrip) {
       await copyTripMail(transaction, sourceTrip.id, entityId);
