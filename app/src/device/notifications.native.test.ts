@@ -115,15 +115,19 @@ describe('setScheduledNotifications', () => {
     expect([...triggersById.keys()]).toEqual(['second']);
   });
 
-  test('neither repeats nor cancels a notification whose time has passed', async () => {
-    triggersById.set('delayed', {});
+  test('does not repeat a notification that the system has shown', async () => {
+    await service.setScheduledNotifications([createReminder('shown', -1)]);
 
-    await service.setScheduledNotifications([
-      createReminder('delayed', -1),
-      createReminder('shown', -1),
-    ]);
+    expect(triggersById.size).toBe(0);
+  });
 
-    expect([...triggersById.keys()]).toEqual(['delayed']);
+  test('replaces a notification that the system has delayed with an immediate one', async () => {
+    triggersById.set('delayed', { type: 'date' });
+
+    await service.setScheduledNotifications([createReminder('delayed', -1)]);
+
+    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('delayed');
+    expect(triggersById.get('delayed')).toStrictEqual({ channelId: 'reminders' });
   });
 });
 

@@ -101,8 +101,16 @@ async function showNotification(notification: LocalNotification): Promise<void> 
 
 async function setScheduledNotifications(notifications: ScheduledNotification[]): Promise<void> {
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (notifications.some(({ id }) => id === identifier)) continue;
+    const notification = notifications.find(({ id }) => id === identifier);
+    if (notification && notification.showAt > Date.now()) continue;
     await Notifications.cancelScheduledNotificationAsync(identifier);
+    if (!notification) continue;
+    // Android 14 and later deny exact alarms by default, and the inexact one has not fired yet.
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: createContent(notification),
+      trigger: { channelId: REMINDER_CHANNEL_ID },
+    });
   }
   for (const notification of notifications.filter(({ showAt }) => showAt > Date.now())) {
     await createChannels();

@@ -5,6 +5,7 @@ import {
   distinctUntilChanged,
   filter,
   map,
+  Subject,
   timer,
   type BehaviorSubject,
   type Observable,
@@ -93,6 +94,7 @@ export function openAccount(options: AccountOptions): Account {
   const publisher = startCommunityPublisher(context, sync, realtime);
   const retryUnconfirmedLinks = createLinkRetry(context, sync);
   const photoDownloads = createPhotoDownloads(context);
+  const fixesReceived$ = new Subject<void>();
 
   function handleForeground() {
     void locationUpdates.resetUpdates();
@@ -112,7 +114,7 @@ export function openAccount(options: AccountOptions): Account {
   const subscriptions = [
     startPhotoUploads(context),
     startPhotoDeletions(context, photoDownloads),
-    startFloatPlanReminders(context),
+    startFloatPlanReminders(context, fixesReceived$),
     startLostPlanWarnings(context),
     startPushRegistration(context),
     startPromptedPulls(store, sync, realtime.observeChannel('user')),
@@ -134,6 +136,7 @@ export function openAccount(options: AccountOptions): Account {
     photoDownloads,
     isSessionExpired$,
     async handleFixes(fixes) {
+      fixesReceived$.next();
       await Promise.all([
         recorder.recordFixes(fixes),
         waitWithinTaskTimeout(publisher.updatePosition(fixes)),

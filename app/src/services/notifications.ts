@@ -20,7 +20,7 @@ export interface NotificationService {
   showNotification: (notification: LocalNotification) => Promise<void>;
   /**
    * Replaces the schedule, which the system keeps while the app is not running. A notification
-   * whose `showAt` has passed is neither added nor cancelled.
+   * whose `showAt` has passed is shown now if the system has delayed it, and is never repeated.
    */
   setScheduledNotifications: (notifications: ScheduledNotification[]) => Promise<void>;
   /** The `path` of each tapped notification, including the one that launched the app. */

@@ -94,6 +94,15 @@ describe("a float plan's reminder", () => {
     return { phone, id, dueAt, getTimes };
   }
 
+  test('is set again by the first fix after its time', async () => {
+    const { phone, dueAt, getTimes } = await startOfflinePlan();
+    phone.device.scheduledNotifications = [];
+
+    await phone.deliverFixes(createFixes(dueAt).slice(0, 1));
+
+    await expect.poll(getTimes).toEqual([dueAt]);
+  });
+
   test('moves with an extension', async () => {
     const { phone, id, dueAt, getTimes } = await startOfflinePlan();
 

@@ -1,18 +1,41 @@
 import type { ShareLink } from '@boat-logging/core/sharing/share-link';
-import { combineLatest, concatMap, type Subscription } from 'rxjs';
+import {
+  combineLatest,
+  concatMap,
+  distinctUntilChanged,
+  map,
+  startWith,
+  switchMap,
+  type Observable,
+  type Subscription,
+} from 'rxjs';
 import type { AccountContext } from '../../runtime/account-context';
 import { logFailure } from '../../runtime/log-failure';
 import type { ScheduledNotification } from '../../services/notifications';
 import { observeRecords, type Synced } from '../../store/records';
 
 /** Keeps a notification scheduled for the due time of each open float plan. */
-export function startFloatPlanReminders({ store, services }: AccountContext): Subscription {
+export function startFloatPlanReminders(
+  { store, services }: AccountContext,
+  fixesReceived$: Observable<void>,
+): Subscription {
+  /** Emits again once a reminder is due, because Android can delay its alarm by up to an hour. */
+  const repeatWhenDue = (reminders: ScheduledNotification[]) =>
+    fixesReceived$.pipe(
+      startWith(undefined),
+      map(() => reminders.filter(({ showAt }) => showAt <= services.clock.now()).length),
+      distinctUntilChanged(),
+      map(() => reminders),
+    );
+
   // The user may have allowed notifications while the app was in the background.
   return combineLatest([observeRecords(store, 'shareLink'), services.isForeground$])
     .pipe(
-      concatMap(([links]) =>
+      map(([links]) => links.flatMap((link) => createReminder(link) ?? [])),
+      switchMap(repeatWhenDue),
+      concatMap((reminders) =>
         services.notifications
-          .setScheduledNotifications(links.flatMap((link) => createReminder(link) ?? []))
+          .setScheduledNotifications(reminders)
           .catch(logFailure('setScheduledNotifications')),
       ),
     )
