@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { testOnAndroid } from '../../test/native/platform-test';
 import { pickDocuments } from './document-picker';
 
 jest.mock('expo-document-picker', () => ({
@@ -9,7 +10,15 @@ jest.mock('expo-document-picker', () => ({
 test('several files of any type can be selected', async () => {
   await pickDocuments();
 
-  expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', multiple: true });
+  expect(getDocumentAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ type: '*/*', multiple: true }),
+  );
+});
+
+testOnAndroid('a file is not copied before its size is known', async () => {
+  await pickDocuments();
+
+  expect(getDocumentAsync.mock.lastCall).toMatchObject([{ copyToCacheDirectory: false }]);
 });
 
 test('a cancelled pick has no documents', async () => {
