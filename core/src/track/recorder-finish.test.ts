@@ -141,7 +141,7 @@ describe('Auto-Stop', () => {
 
 describe('3 h without fixes', () => {
   const outboundEvents = createFixEvents(simulateFixes([createMovingLeg(10, 6)]));
-  const expectedFinish = { endReason: 'autostop', cause: 'noFixes', endedAt: getTimeAt(10) };
+  const expectedFinish = { endReason: null, cause: 'noFixes', endedAt: getTimeAt(10) };
   const createTick = (minutes) => ({ type: 'tick', now: getTimeAt(minutes) });
 
   test('new fixes end the trip at its last fix and are not stored', () => {

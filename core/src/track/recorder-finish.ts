@@ -6,6 +6,8 @@ import { foldSkippedFix, hasIntervalElapsed, MOVING_SAMPLE_INTERVAL_MS } from '.
 /** A trip without fixes for this long, as with a dead battery, ends at its last fix. */
 export const FIX_TIMEOUT_MS = 3 * HOUR_MS;
 
+const END_REASONS = { stop: 'manual', stillness: 'autostop', noFixes: null } as const;
+
 export function hasFixTimeoutElapsed(state: RecorderState, now: number): boolean {
   return now - getLastFixTime(state) >= FIX_TIMEOUT_MS;
 }
@@ -44,7 +46,7 @@ function finishTrip(
   endedAt: number,
 ): RecorderResult {
   const { state } = result;
-  const endReason = cause === 'stop' ? 'manual' : 'autostop';
+  const endReason = END_REASONS[cause];
   const effects = [...result.effects];
   if (state.skippedFix) effects.push({ type: 'keepPoint', point: state.skippedFix });
   effects.push({ type: 'finish', startedAt: state.startedAt, endedAt, endReason, cause });

@@ -44,7 +44,7 @@ export interface FinishEffect {
   type: 'finish';
   startedAt: number;
   endedAt: number;
-  endReason: 'manual' | 'autostop';
+  endReason: 'manual' | 'autostop' | null;
   cause: 'stop' | 'stillness' | 'noFixes';
 }
 

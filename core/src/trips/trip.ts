@@ -28,7 +28,8 @@ const Ranges = Type.Array(RecordingRange, { minItems: 1, maxItems: 500 });
 export const TripTrack = StrictObject({
   startedAt: Timestamp,
   endedAt: Timestamp,
-  endReason: StringEnum(['manual', 'autostop']),
+  /** Null if nothing stopped the trip: it had no fixes for 3 h, and ended at its last one. */
+  endReason: Nullable(StringEnum(['manual', 'autostop'])),
   startPlace: PlaceName,
   endPlace: PlaceName,
   distanceNm: Type.Number({ minimum: 0, maximum: 1_000_000 }),

@@ -92,8 +92,10 @@ describe('Auto-Stop', () => {
 
     expect(await phone.getActiveTrip()).toBeNull();
   });
+});
 
-  test('a trip with no fix for hours ends at its last fix', async () => {
+describe('a trip with no fix for hours', () => {
+  async function recordTimedOutTrip() {
     const { phone, recorder, startedAt } = await startTrip();
     const fixes = createFixes(startedAt);
     await phone.deliverFixes(fixes);
@@ -102,7 +104,27 @@ describe('Auto-Stop', () => {
     await recorder.recordTick();
     phone.device.now += 2 * MINUTE_MS;
     await recorder.recordTick();
+    return { phone, recorder, fixes };
+  }
+
+  test('ends at its last fix', async () => {
+    const { phone, fixes } = await recordTimedOutTrip();
 
     expect(await phone.getTrips()).toMatchObject([{ endedAt: fixes.at(-1).t }]);
+  });
+
+  test('syncs as ended by neither Stop nor Auto-Stop', async () => {
+    const { phone } = await recordTimedOutTrip();
+
+    await phone.runSync();
+
+    expect(await phone.getTrips()).toMatchObject([{ endReason: null, syncState: 'synced' }]);
+  });
+
+  test('is reported with its cause', async () => {
+    const { phone, recorder } = await recordTimedOutTrip();
+
+    expect(phone.device.notifications).toMatchObject([{ title: 'Trip ended without GPS' }]);
+    expect(await firstValueFrom(recorder.autoStopNotice$)).toMatchObject({ cause: 'noFixes' });
   });
 });

@@ -51,7 +51,7 @@ export async function finishRecording(
     } else {
       await queueTrip(context, transaction, trip);
       await scheduleObservations(context, transaction, recording);
-      if (trip.endReason === 'autostop') {
+      if (finish.cause !== 'stop') {
         autoStopNotice.setValue(transaction, { tripId, cause: finish.cause });
       }
     }

@@ -118,7 +118,7 @@ export function createRecorderLoop(
         progress = await startLegIfDeparted();
       }
       if (event?.type === 'stop') await deleteStandby(context);
-      if (finished?.finish.endReason === 'autostop') await notifyAutoStop(context, finished);
+      if (finished && finished.finish.cause !== 'stop') await notifyAutoStop(context, finished);
       return finished?.trip ?? null;
     },
   };

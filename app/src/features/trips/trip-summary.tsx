@@ -31,6 +31,9 @@ export function TripSummary({ trip }: { trip: Synced<Trip> }) {
           )}
           <SyncStateLabel syncState={trip.syncState} />
           {trip.endReason === 'autostop' && <IconLabel icon="anchor" text="Ended by Auto-Stop" />}
+          {trip.endReason === null && (
+            <IconLabel icon="crosshairs-off" text="Ended when GPS was lost" />
+          )}
           {trip.origin === 'imported' && (
             <IconLabel
               icon="file-import-outline"
