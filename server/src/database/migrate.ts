@@ -18,6 +18,8 @@ import { feedMigration } from './migrations/0015-feed';
 import { moderationMigration } from './migrations/0016-moderation';
 import { pushMigration } from './migrations/0017-push';
 import { revocationsMigration } from './migrations/0018-revocations';
+import { optionalEndReasonMigration } from './migrations/0019-optional-end-reason';
+import { receiptPurgeMigration } from './migrations/0020-receipt-purge';
 
 // Listed statically because the server is bundled. They run in the order of their names.
 const migrations: Record<string, Migration> = {
@@ -39,6 +41,8 @@ const migrations: Record<string, Migration> = {
   '0016-moderation': moderationMigration,
   '0017-push': pushMigration,
   '0018-revocations': revocationsMigration,
+  '0019-optional-end-reason': optionalEndReasonMigration,
+  '0020-receipt-purge': receiptPurgeMigration,
 };
 
 /** Safe to call from several processes at once: Kysely holds an advisory lock while it migrates. */

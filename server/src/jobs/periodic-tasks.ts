@@ -6,6 +6,7 @@ import { checkPushReceipts } from '../features/push/push-receipts';
 import { sendQueuedPushes } from '../features/push/send-queued-pushes';
 import { enqueueNightlyMails } from '../features/reports/nightly-schedule';
 import { exportRevocations, purgeRevocations } from '../features/revocations/revocation-files';
+import { purgeReceipts } from '../features/sync/receipts';
 import type { ServerServices } from '../services';
 import { purgeExpiredRows } from './purge-expired-rows';
 
@@ -24,6 +25,7 @@ const periodicTasks: Record<string, PeriodicTask> = {
   checkPushReceipts,
   exportRevocations,
   purgeRevocations,
+  purgeReceipts,
 };
 
 /** Runs every task once. A failure is logged and does not stop the remaining tasks. */

@@ -1,15 +1,20 @@
 import { intersection } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
+import { sql } from 'kysely';
+import { MAX_BACKUP_AGE_MS } from '@boat-logging/core/sync/backup-age';
 import { mutations, type Mutation } from '@boat-logging/core/sync/mutations';
 import type { Receipt } from '@boat-logging/core/sync/routes';
 import { TripDetails } from '@boat-logging/core/trips/trip';
 import type { Database } from '../../database/connect';
 import { matchAnyId } from '../../database/match-any-id';
 import { RequestError } from '../../http/request-error';
+import type { ServerServices } from '../../services';
 import type { MutationContext } from './mutation-handlers';
 
 /** About 200 KB of ids. A phone replays its older entries, and the server skips them. */
 const MAX_APPLIED_ENTRY_COUNT = 5000;
+/** Keeps the purge of a backlog under the statement timeout. */
+const PURGE_BATCH_SIZE = 20_000;
 
 /** The fields of `mutation` for which the last write wins. */
 function getEditedFieldNames({ name, fields }: Mutation): string[] {
@@ -91,12 +96,14 @@ export async function prepareReplay(
   mutation: Mutation,
   { acceptedAt, previousIds }: Receipt,
 ): Promise<Mutation> {
-  const previousReceipts = await database
-    .selectFrom('receipts')
+  // Outcomes, because the receipts of those entries may have been purged.
+  const previousOutcomes = await database
+    .selectFrom('pushOutcomes')
     .select('entryId')
     .where('entryId', '=', matchAnyId(previousIds))
+    .where('error', 'is', null)
     .execute();
-  if (previousReceipts.length < previousIds.length) {
+  if (previousOutcomes.length < previousIds.length) {
     const message = 'This change waits for an earlier one from another phone';
     throw new RequestError({ statusCode: 409, code: 'replay_out_of_order', message });
   }
@@ -115,4 +122,15 @@ export async function prepareReplay(
     ...mutation,
     fields: omit(fields, intersection(fieldNames, laterFieldNames)),
   } as Mutation;
+}
+
+/** Keeps the receipts of edits, which protect their fields from a replay however late it is. */
+export async function purgeReceipts({ database, clock }: ServerServices): Promise<void> {
+  await sql`
+    delete from receipts where (entry_id, user_id) in (
+      select entry_id, user_id from receipts
+      where field_names = '{}' and accepted_at < ${clock.now() - MAX_BACKUP_AGE_MS}
+      limit ${PURGE_BATCH_SIZE}
+    )
+  `.execute(database);
 }
