@@ -87,6 +87,7 @@ describe('decodeChunk', () => {
     ['a missing row', writeRawChunk({ rowCount: 2 }), /truncated/],
     ['trailing bytes', writeRawChunk({ deltas: [1, 0, 0, 0, 0, 0, 0] }), /continues after row 1/],
     ['an unterminated varint', Buffer.from([1, 1, 0x80]).toString('base64'), /varint/],
+    ['an overlong varint', Buffer.alloc(9, 0x80).toString('base64'), /exceeds 8 bytes/],
     ['a negative time', writeRawChunk({ deltas: [-1, 0, 0, 0, 0, 0] }), /t -1/],
     ['a latitude above 90', writeRawChunk({ deltas: [1, 91e6, 0, 0, 0, 0] }), /lat 91/],
     ['a longitude below -180', writeRawChunk({ deltas: [1, 0, -181e6, 0, 0, 0] }), /lon -181/],

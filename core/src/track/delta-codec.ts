@@ -1,5 +1,6 @@
-import { fromByteArray, toByteArray } from 'base64-js';
-import { PbfReader, PbfWriter } from 'pbf';
+import { fromByteArray } from 'base64-js';
+import { PbfWriter } from 'pbf';
+import { decodeVarints, MAX_VARINT_BYTES } from './varints';
 
 /** A numeric field, stored as the integer `round(value * scale)`. Both bounds are inclusive. */
 interface Column<Name extends string> {
@@ -21,9 +22,8 @@ export interface DeltaFormat<Name extends string> {
 
 export type Row<Name extends string> = Record<Name, number>;
 
-const BASE64_PATTERN = /^[A-Za-z0-9+/]+={0,2}$/;
-/** The length of the largest safe integer as a varint. */
-const MAX_VARINT_BYTES = 8;
+/** The version and the row count. */
+const HEADER_LENGTH = 2;
 
 /** Throws `RangeError` if the row count or a value is outside the format's bounds. */
 export function encodeRows<Name extends string>(
@@ -58,35 +58,36 @@ export function decodeRows<DecodedRow>(
 ): DecodedRow[] {
   const maxByteCount = (2 + format.maxRowCount * format.columns.length) * MAX_VARINT_BYTES;
   assertInRange('data length', data.length, 4, Math.ceil(maxByteCount / 3) * 4);
-  if (data.length % 4 !== 0 || !BASE64_PATTERN.test(data)) throw new Error('data is not base64');
 
-  const reader = new PbfReader(toByteArray(data));
-  const version = reader.readVarint();
+  const values = decodeVarints(data);
+  const [version, rowCount = 0] = values;
   if (version !== format.version) throw new Error(`format version ${version} is not supported`);
-  const rowCount = reader.readVarint();
   assertInRange('row count', rowCount, 1, format.maxRowCount);
+  const expectedLength = HEADER_LENGTH + rowCount * format.columns.length;
+  if (values.length < expectedLength) throw new Error('data is truncated');
+  if (values.length > expectedLength) throw new Error(`data continues after row ${rowCount}`);
+  accumulateDeltas(values, format);
 
-  const readValue = createValueReader(reader, format);
+  let index = HEADER_LENGTH;
+  const readValue = () => values[index++] ?? NaN;
   const rows: DecodedRow[] = [];
   while (rows.length < rowCount) rows.push(readRow(readValue));
-  if (reader.pos < reader.length) throw new Error(`data continues after row ${rowCount}`);
   return rows;
 }
 
-/** Each call of the result reads the next column, and the first again after the last. */
-function createValueReader(reader: PbfReader, format: DeltaFormat<string>): () => number {
-  const columnStates = format.columns.map((column) => ({ column, scaledValue: 0 }));
-  let valueCount = 0;
-  return () => {
-    const state = columnStates[valueCount++ % columnStates.length];
-    if (!state) throw new Error('format has no columns');
-    if (reader.pos >= reader.length) throw new Error('data is truncated');
-    state.scaledValue += reader.readSVarint();
-    const { name, scale, min, max } = state.column;
-    const value = state.scaledValue / scale;
-    assertInRange(name, value, min, max);
-    return value;
-  };
+/** Replaces each zigzag difference after the header with its column's value. */
+function accumulateDeltas(values: number[], { columns }: DeltaFormat<string>): void {
+  const columnCount = columns.length;
+  columns.forEach(({ name, scale, min, max }, columnIndex) => {
+    let scaledValue = 0;
+    for (let index = HEADER_LENGTH + columnIndex; index < values.length; index += columnCount) {
+      const zigzag = values[index] ?? NaN;
+      scaledValue += zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2;
+      const value = scaledValue / scale;
+      assertInRange(name, value, min, max);
+      values[index] = value;
+    }
+  });
 }
 
 function assertInRange(name: string, value: number, min: number, max: number): void {

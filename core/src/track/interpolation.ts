@@ -3,7 +3,7 @@ import type { Coordinates } from '../geo/coordinates';
 import { interpolatePosition } from './kinematics';
 import type { TrackPoint } from './types';
 
-const timeBisector = bisector((point: TrackPoint) => point.t);
+export const timeBisector = bisector((point: TrackPoint) => point.t);
 
 /** The position at `t`, clamped to the ends of the track. Null if there are no `points`. */
 export function getPositionAt(points: readonly TrackPoint[], t: number): Coordinates | null {

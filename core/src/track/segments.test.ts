@@ -6,7 +6,7 @@ import {
   repeatLegs,
   simulateFixes,
 } from '../../test/voyages';
-import { getDistanceM } from '../geo/coordinates';
+import { getDestination, getDistanceM } from '../geo/coordinates';
 import { getTrackSegments } from './segments';
 import { countCoordinates } from './simplify';
 
@@ -77,4 +77,15 @@ test('the longest gap stays dashed when there are too many to draw', () => {
   const gaps = getTrackSegments(points, 8).filter((segment) => segment.isGap);
   expect(gaps).toHaveLength(1);
   expect(getDistanceM(...gaps[0].coordinates)).toBeGreaterThan(11_000);
+});
+
+test.each([
+  [4, 2],
+  [6, 3],
+])('with minToleranceM 5, a bend of %i m leaves %i coordinates', (offsetM, expectedCount) => {
+  const points = simulateFixes([createMovingLeg(2, 6)]).map((point, index) => ({
+    ...point,
+    ...getDestination({ lat: index / 5000, lon: 0 }, 90, offsetM * (1 - Math.abs(index - 12) / 12)),
+  }));
+  expect(countCoordinates(getTrackSegments(points, 10, { minToleranceM: 5 }))).toBe(expectedCount);
 });

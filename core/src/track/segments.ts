@@ -2,18 +2,24 @@ import { isGapBetween } from './gaps';
 import { simplifySegments } from './simplify';
 import type { TrackPoint, TrackSegment } from './types';
 
+interface SegmentOptions {
+  /** A segment also ends wherever the band changes, even if those ends exceed `maxPointCount`. */
+  getSpeedBand?: (t: number) => number;
+  /** The positive tolerance of the first simplification pass. A larger one saves passes. */
+  minToleranceM?: number;
+}
+
 /**
  * The line to draw for points in time order, with at most `maxPointCount` coordinates in total.
  * Solid and gap segments alternate, and each starts at the last coordinate of the one before.
- * With `getSpeedBand`, a segment also ends wherever the band changes, and those ends are kept
- * even if they exceed `maxPointCount`.
  */
 export function getTrackSegments(
   points: readonly TrackPoint[],
   maxPointCount: number,
-  getSpeedBand?: (t: number) => number,
+  { getSpeedBand, minToleranceM }: SegmentOptions = {},
 ): TrackSegment[] {
-  return simplifySegments(splitTrack(points, getSpeedBand), maxPointCount).map((segment) => ({
+  const segments = splitTrack(points, getSpeedBand);
+  return simplifySegments(segments, maxPointCount, minToleranceM).map((segment) => ({
     ...segment,
     coordinates: segment.coordinates.map(({ lat, lon }) => ({ lat, lon })),
   }));

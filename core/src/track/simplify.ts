@@ -3,7 +3,7 @@ import { METRES_PER_NM, toRadians, wrapLongitude, type Coordinates } from '../ge
 import type { TrackSegment } from './types';
 
 const METRES_PER_DEGREE = 60 * METRES_PER_NM;
-const INITIAL_TOLERANCE_M = 1;
+const DEFAULT_MIN_TOLERANCE_M = 1;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 /** Douglas-Peucker is quadratic on a zigzag, so its input is capped at this multiple of its output. */
 const MAX_INPUT_FACTOR = 8;
@@ -20,7 +20,11 @@ export function countCoordinates(segments: readonly TrackSegment[]): number {
 }
 
 /** Reduces a track to at most `maxPointCount` coordinates (2 or more), keeping its two ends. */
-export function simplifySegments(segments: TrackSegment[], maxPointCount: number): TrackSegment[] {
+export function simplifySegments(
+  segments: TrackSegment[],
+  maxPointCount: number,
+  minToleranceM = DEFAULT_MIN_TOLERANCE_M,
+): TrackSegment[] {
   if (maxPointCount < 2) throw new RangeError(`maxPointCount ${maxPointCount} is less than 2`);
   const pointCount = countCoordinates(segments);
   if (pointCount <= maxPointCount) return segments;
@@ -34,7 +38,7 @@ export function simplifySegments(segments: TrackSegment[], maxPointCount: number
 
   // Speed bands can add more segment ends than `maxPointCount`, and the loop must still terminate.
   const targetCount = Math.max(maxPointCount, 2 * lines.length);
-  let toleranceM = INITIAL_TOLERANCE_M;
+  let toleranceM = minToleranceM;
   while (lines.reduce((count, line) => count + line.vertices.length, 0) > targetCount) {
     // The library returns a subset of the objects that it is given, but is not typed generically.
     for (const line of lines) line.vertices = simplify(line.vertices, toleranceM) as Vertex[];

@@ -10,7 +10,7 @@ function createBandedTrack(legs, maxPointCount = 400) {
   const points = simulateFixes(legs);
   const trip = { startedAt: points[0].t, endedAt: points.at(-1).t, maxSogKn: 30 };
   const profile = createSpeedProfile(points, trip);
-  const segments = getTrackSegments(points, maxPointCount, profile.getSpeedBand);
+  const segments = getTrackSegments(points, maxPointCount, { getSpeedBand: profile.getSpeedBand });
   return { trip, profile, segments, bands: segments.map((segment) => segment.speedBand) };
 }
 

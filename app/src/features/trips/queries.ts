@@ -1,10 +1,8 @@
-import { decodeChunk } from '@boat-logging/core/track/chunk-codec';
 import type { TrackPoint } from '@boat-logging/core/track/types';
-import { containsTime } from '@boat-logging/core/trips/ranges';
+import { decodeRanges } from '@boat-logging/core/trips/decode-ranges';
 import { tripRoutes } from '@boat-logging/core/trips/routes';
 import type { Chunk, Trip } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
-import { flatMap } from 'es-toolkit/array';
 import { map, type Observable } from 'rxjs';
 import { DOWNLOAD_TIMEOUT_MS } from '../../api/send-request';
 import type { Account } from '../../runtime/account';
@@ -35,12 +33,7 @@ export async function getTripPoints(account: Account, trip: Trip): Promise<Track
   const getStoredChunks = trip.userId === account.userId ? getTripChunks : getClippedChunks;
   const chunks =
     (await getStoredChunks(account.store, trip)) ?? (await downloadChunks(account, trip));
-  // The built-in flatMap takes longer to join a long trip's points than decoding them does.
-  return flatMap(trip.ranges, (range) => {
-    const rangeChunks = chunks.filter((chunk) => chunk.recordingId === range.recordingId);
-    const points = flatMap(rangeChunks, (chunk) => decodeChunk(chunk.data));
-    return points.filter(({ t }) => containsTime(range, t));
-  });
+  return decodeRanges(trip.ranges, chunks);
 }
 
 async function downloadChunks({ api, store, userId }: Account, { id }: Trip): Promise<Chunk[]> {

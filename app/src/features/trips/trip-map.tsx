@@ -11,6 +11,8 @@ import { createPhotoMarker } from '../photos/photo-marker';
 import { SpeedChart } from './speed-chart';
 
 const MAX_DRAWN_POINT_COUNT = 2000;
+/** Smaller deviations are receiver error, so a track that must be simplified loses them first. */
+const MIN_TOLERANCE_M = 5;
 
 interface TripMapProps {
   /** Its outline is drawn until `points` are available. */
@@ -33,7 +35,10 @@ export function TripMap({ trip, points, photos, onOpenPhoto }: TripMapProps) {
   const segments = useMemo(
     () =>
       points?.length
-        ? getTrackSegments(points, MAX_DRAWN_POINT_COUNT, profile?.getSpeedBand)
+        ? getTrackSegments(points, MAX_DRAWN_POINT_COUNT, {
+            getSpeedBand: profile?.getSpeedBand,
+            minToleranceM: MIN_TOLERANCE_M,
+          })
         : decodeOutline(outline),
     [points, profile, outline],
   );
