@@ -53,7 +53,7 @@ function arrangeRows(places: SourcePlace[]): { rows: SourcePlace[]; bands: Latit
         north: Math.max(...latitudes),
         detailLevel,
       });
-      // Neighbours in longitude share name pages, and compress better.
+      // The spatial index is a binary search over this order.
       rows.push(...sortBy(bandRows, ['lon']));
     }
   });

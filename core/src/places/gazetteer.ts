@@ -1,17 +1,11 @@
-import { minBy } from 'es-toolkit/array';
-import { getDistanceNm, type Coordinates } from '../geo/coordinates';
+import type { Coordinates } from '../geo/coordinates';
 import { createNameIndex } from './name-index';
 import type { GeoBounds, Place } from './place';
+import { createPlaceLookup } from './place-lookup';
 import { createPlaceSearch, type SearchOptions } from './place-search';
 import { createPlaceTable } from './place-table';
 import type { PlacesFile } from './places-file';
 import { createSpatialIndex } from './spatial-index';
-
-const DEFAULT_MAX_DISTANCE_NM = 5;
-/** A town's position is its centre, not its waterfront, so smaller distances are not significant. */
-const POSITION_TOLERANCE_NM = 0.25;
-/** A place with 16 times the population (12 more prominence) names water twice as far away. */
-const PROMINENCE_PER_DOUBLED_DISTANCE = 12;
 
 export interface Gazetteer {
   /** The nearest place within `maxDistanceNm`, with distances weighted in favour of larger places. */
@@ -28,24 +22,12 @@ export function createGazetteer(file: PlacesFile): Gazetteer {
   const table = createPlaceTable(file);
   const spatialIndex = createSpatialIndex(table, file.bands);
   const nameIndexes = file.nameIndexes.map((records) => createNameIndex(table, records));
-  const searchRows = createPlaceSearch(table, nameIndexes);
-
-  function getWeightedDistance(row: number, coordinates: Coordinates): number {
-    const distanceNm = getDistanceNm(coordinates, table.getCoordinates(row));
-    const weight = 2 ** (table.getProminence(row) / PROMINENCE_PER_DOUBLED_DISTANCE);
-    return (distanceNm + POSITION_TOLERANCE_NM) / weight;
-  }
-
-  function findNearestPlace(coordinates: Coordinates, maxDistanceNm = DEFAULT_MAX_DISTANCE_NM) {
-    const rows = spatialIndex.findRowsWithin(coordinates, maxDistanceNm);
-    const nearestRow = minBy(rows, (row) => getWeightedDistance(row, coordinates));
-    return nearestRow === undefined ? null : table.getPlace(nearestRow);
-  }
+  const findNearestPlace = createPlaceLookup(table, spatialIndex.findRowsWithin);
 
   return {
     findNearestPlace,
     getPlaceName: (coordinates) => findNearestPlace(coordinates)?.name ?? null,
-    searchPlaces: (query, options) => searchRows(query, options).map(table.getPlace),
+    searchPlaces: createPlaceSearch(table, nameIndexes),
     findPlacesInBounds: (bounds, limit) =>
       spatialIndex
         .findRowsInBounds(bounds)
@@ -56,11 +38,15 @@ export function createGazetteer(file: PlacesFile): Gazetteer {
   };
 }
 
+export async function loadPlacesFile(): Promise<PlacesFile> {
+  return (await import('./places.json')).default;
+}
+
 let gazetteer: Gazetteer | undefined;
 
 /** Reads places.json on first use. A failed read is not cached. */
 export async function loadGazetteer(): Promise<Gazetteer> {
-  const { default: file } = await import('./places.json');
+  const file = await loadPlacesFile();
   gazetteer ??= createGazetteer(file);
   return gazetteer;
 }

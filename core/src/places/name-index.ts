@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit/function';
+import { findFirstIndex, findNearbyIndex } from './binary-search';
 import type { PlaceTable } from './place-table';
 import { NAME_INDEX_RECORD } from './places-file';
 import { getSearchKey, splitWords } from './search-words';
@@ -17,20 +18,6 @@ export interface NameIndex {
   findMatches: (key: string, maxPartialCount: number) => NameMatch[];
 }
 
-/** The first index in [start, end) where the monotonic `predicate` is true, or `end`. */
-function findFirstIndex(start: number, end: number, predicate: (index: number) => boolean): number {
-  // Most ranges of matches are empty, and then one comparison is enough.
-  if (start === end || predicate(start)) return start;
-  let low = start + 1;
-  let high = end;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (predicate(middle)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
-
 /** Binary search over `records`. Only the names that it visits are normalised. */
 export function createNameIndex(table: PlaceTable, records: string): NameIndex {
   const recordCount = NAME_INDEX_RECORD.countRecords(records);
@@ -42,10 +29,9 @@ export function createNameIndex(table: PlaceTable, records: string): NameIndex {
 
   function findMatches(key: string, maxPartialCount: number): NameMatch[] {
     const start = findFirstIndex(0, recordCount, (index) => getKey(index) >= key);
-    let partialStart = start;
-    while (partialStart < recordCount && getKey(partialStart) === key) partialStart++;
+    const partialStart = findNearbyIndex(start, recordCount, (index) => getKey(index) !== key);
     const maxEnd = Math.min(recordCount, partialStart + maxPartialCount);
-    const end = findFirstIndex(partialStart, maxEnd, (index) => !getKey(index).startsWith(key));
+    const end = findNearbyIndex(partialStart, maxEnd, (index) => !getKey(index).startsWith(key));
 
     const matches: NameMatch[] = [];
     for (let index = start; index < end; index++) {

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 import { getDistanceNm, type Coordinates } from '../geo/coordinates';
 import type { NameIndex, NameMatch } from './name-index';
+import type { Place } from './place';
 import type { PlaceTable } from './place-table';
 import { getCanonicalWord, getSearchKey, splitWords } from './search-words';
 
@@ -36,7 +37,7 @@ function getMatchScore({ isAtStart, isAtEnd }: NameMatch): number {
   return isAtEnd ? NAME_END_SCORE : 0;
 }
 
-/** Returns a function from a query to the matching rows, best first. */
+/** Returns a function from a query to the matching places, best first. */
 export function createPlaceSearch(table: PlaceTable, nameIndexes: NameIndex[]) {
   // Each keystroke of a qualifier filters the same candidates again.
   const getQualifierText = memoize((text: string) => {
@@ -54,21 +55,30 @@ export function createPlaceSearch(table: PlaceTable, nameIndexes: NameIndex[]) {
     );
   }
 
+  /** With a `maxPartialCount` of 0, only whole names match. */
+  function findNameMatches(nameWords: string[], maxPartialCount: number): NameMatch[] {
+    let matches: NameMatch[] = [];
+    for (const key of getQueryKeys(nameWords)) {
+      for (const index of nameIndexes) {
+        matches = matches.concat(index.findMatches(key, maxPartialCount));
+      }
+    }
+    return maxPartialCount > 0 ? matches : matches.filter(isWholeName);
+  }
+
   /** Tries each division of `query` into a name, which ends by the first comma, and qualifiers. */
   function findMatches(query: string): NameMatch[] {
     const words = splitWords(query);
     const maxNameWordCount = splitWords(query.split(',')[0] ?? '').length;
-    const matches: NameMatch[] = [];
+    let matches: NameMatch[] = [];
     let unqualifiedMatches: NameMatch[] = [];
 
     for (let nameWordCount = maxNameWordCount; nameWordCount > 0; nameWordCount--) {
       const qualifiers = words.slice(nameWordCount);
       // Once a longer name has matched, a shorter one competes only if it is complete ("Newport RI").
       const maxPartialCount = matches.length > 0 ? 0 : MAX_PARTIAL_MATCH_COUNT;
-      const nameMatches = getQueryKeys(words.slice(0, nameWordCount))
-        .flatMap((key) => nameIndexes.flatMap((index) => index.findMatches(key, maxPartialCount)))
-        .filter((match) => maxPartialCount > 0 || isWholeName(match));
-      matches.push(...nameMatches.filter(({ row }) => matchesQualifiers(row, qualifiers)));
+      const nameMatches = findNameMatches(words.slice(0, nameWordCount), maxPartialCount);
+      matches = matches.concat(nameMatches.filter(({ row }) => matchesQualifiers(row, qualifiers)));
       if (unqualifiedMatches.length === 0) unqualifiedMatches = nameMatches.filter(isWholeName);
     }
     // Qualifiers that match nothing are ignored: "Sóller, Mallorca", "Cowes marina".
@@ -81,12 +91,12 @@ export function createPlaceSearch(table: PlaceTable, nameIndexes: NameIndex[]) {
     return getMatchScore(match) + table.getProminence(match.row) - penalty;
   }
 
-  return function searchRows(query: string, { limit, near }: SearchOptions): number[] {
+  return function searchPlaces(query: string, { limit, near }: SearchOptions): Place[] {
     if (query.length > QUERY_MAX_LENGTH) return [];
     const rows = findMatches(query)
       .map((match) => ({ row: match.row, score: getScore(match, near) }))
       .sort((first, second) => second.score - first.score)
       .map(({ row }) => row);
-    return [...new Set(rows)].slice(0, limit);
+    return [...new Set(rows)].slice(0, limit).map(table.getPlace);
   };
 }

@@ -16,7 +16,7 @@ export interface PlacesFile {
   nameIndexes: string[];
 }
 
-/** Consecutive rows that share one spatial index. */
+/** Consecutive rows, in order of longitude. */
 export interface LatitudeBand {
   firstRow: number;
   rowCount: number;

@@ -1,13 +1,16 @@
-import { memoize } from 'es-toolkit/function';
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
-import { METRES_PER_NM, wrapLongitude, type Coordinates } from '../geo/coordinates';
+import {
+  EARTH_RADIUS_M,
+  getDistanceNm,
+  METRES_PER_NM,
+  toDegrees,
+  toRadians,
+  wrapLongitude,
+  type Coordinates,
+} from '../geo/coordinates';
+import { findFirstIndex } from './binary-search';
 import type { GeoBounds } from './place';
 import type { PlaceTable } from './place-table';
 import { DETAIL_LEVELS, type LatitudeBand } from './places-file';
-
-/** geokdbush measures every point of a visited leaf, so leaves are smaller than the default 64. */
-const LEAF_SIZE = 16;
 
 export interface SpatialIndex {
   findRowsWithin: (centre: Coordinates, radiusNm: number) => number[];
@@ -15,44 +18,72 @@ export interface SpatialIndex {
   findRowsInBounds: (bounds: GeoBounds) => number[];
 }
 
-/** One k-d tree per latitude band, built on first use: a boat only ever needs a few of them. */
+function getCircleBounds({ lat, lon }: Coordinates, radiusNm: number): GeoBounds {
+  const radiusRad = (radiusNm * METRES_PER_NM) / EARTH_RADIUS_M;
+  const radiusDeg = toDegrees(radiusRad);
+  const containsPole = Math.abs(lat) + radiusDeg >= 90;
+  const halfWidthDeg = containsPole
+    ? 180
+    : toDegrees(Math.asin(Math.sin(radiusRad) / Math.cos(toRadians(lat))));
+  return {
+    south: lat - radiusDeg,
+    north: lat + radiusDeg,
+    west: lon - halfWidthDeg,
+    east: lon + halfWidthDeg,
+  };
+}
+
+const getWidthDeg = ({ west, east }: GeoBounds) => Math.min(east - west, 360);
+
+/** Divides `bounds` at the antimeridian, into parts with longitudes in [-180, 180]. */
+function splitBounds(bounds: GeoBounds): GeoBounds[] {
+  const widthDeg = getWidthDeg(bounds);
+  const west = widthDeg === 360 ? -180 : wrapLongitude(bounds.west);
+  const east = west + widthDeg;
+  if (east <= 180) return [{ ...bounds, west, east }];
+  return [
+    { ...bounds, west, east: 180 },
+    { ...bounds, west: -180, east: east - 360 },
+  ];
+}
+
+/** The file has each band's rows in order of longitude, so nothing is built at run time. */
 export function createSpatialIndex(table: PlaceTable, bands: LatitudeBand[]): SpatialIndex {
-  const getTree = memoize(({ firstRow, rowCount }: LatitudeBand) => {
-    const tree = new KDBush(rowCount, LEAF_SIZE);
-    for (let row = firstRow; row < firstRow + rowCount; row++) {
+  function findBandRows(band: LatitudeBand, { south, north, west, east }: GeoBounds): number[] {
+    const endRow = band.firstRow + band.rowCount;
+    const startRow = findFirstIndex(
+      band.firstRow,
+      endRow,
+      (row) => table.getCoordinates(row).lon >= west,
+    );
+    const rows: number[] = [];
+    for (let row = startRow; row < endRow; row++) {
       const { lat, lon } = table.getCoordinates(row);
-      tree.add(lon, lat);
+      if (lon > east) break;
+      if (lat >= south && lat <= north) rows.push(row);
     }
-    return tree.finish();
-  });
+    return rows;
+  }
 
-  const findBands = (south: number, north: number) =>
-    bands.filter((band) => band.south <= north && band.north >= south);
+  function findRows(bounds: GeoBounds, levelCount: number): number[] {
+    const parts = splitBounds(bounds);
+    return bands
+      .filter(
+        (band) =>
+          band.south <= bounds.north && band.north >= bounds.south && band.detailLevel < levelCount,
+      )
+      .flatMap((band) => parts.flatMap((part) => findBandRows(band, part)));
+  }
 
-  const queryBands = (selectedBands: LatitudeBand[], queryTree: (tree: KDBush) => number[]) =>
-    selectedBands.flatMap((band) => queryTree(getTree(band)).map((id) => band.firstRow + id));
-
-  function findRowsWithin({ lat, lon }: Coordinates, radiusNm: number): number[] {
-    // A nautical mile is one minute of latitude.
-    const radiusDeg = radiusNm / 60;
-    const radiusKm = (radiusNm * METRES_PER_NM) / 1000;
-    return queryBands(findBands(lat - radiusDeg, lat + radiusDeg), (tree) =>
-      around(tree, wrapLongitude(lon), lat, Infinity, radiusKm),
+  function findRowsWithin(centre: Coordinates, radiusNm: number): number[] {
+    return findRows(getCircleBounds(centre, radiusNm), DETAIL_LEVELS.length).filter(
+      (row) => getDistanceNm(centre, table.getCoordinates(row)) <= radiusNm,
     );
   }
 
-  function findRowsInBounds({ south, north, ...bounds }: GeoBounds): number[] {
-    const widthDeg = Math.min(bounds.east - bounds.west, 360);
-    const spanDeg = Math.sqrt(widthDeg * (north - south));
-    const levelCount = DETAIL_LEVELS.filter((level) => spanDeg <= level.maxSpanDeg).length;
-    const west = wrapLongitude(bounds.west);
-    const east = west + widthDeg;
-    return queryBands(
-      findBands(south, north).filter((band) => band.detailLevel < levelCount),
-      // The second range is the part beyond the antimeridian, and is usually empty.
-      (tree) =>
-        tree.range(west, south, east, north).concat(tree.range(-180, south, east - 360, north)),
-    );
+  function findRowsInBounds(bounds: GeoBounds): number[] {
+    const spanDeg = Math.sqrt(getWidthDeg(bounds) * (bounds.north - bounds.south));
+    return findRows(bounds, DETAIL_LEVELS.filter((level) => spanDeg <= level.maxSpanDeg).length);
   }
 
   return { findRowsWithin, findRowsInBounds };
