@@ -106,6 +106,11 @@ test.each([
     createGpx(createSegment(fixes, () => '01/02/2026 09:00')),
     'time "01/02/2026 09:00"',
   ],
+  [
+    'a date that does not exist',
+    CLEAN.replace(/<time>.*?T/g, '<time>2026-02-30T'),
+    'time "2026-02-30T',
+  ],
   ['degrees and minutes', CLEAN.replace(/lat=".*?"/g, 'lat="50 46.2N"'), 'latitude "50 46.2N"'],
   ['latitudes past the pole', CLEAN.replaceAll('lat="', 'lat="1'), 'impossible position'],
 ])('a file with %s is refused with the reason', async (_name, text, expectedMessage) => {

@@ -142,5 +142,18 @@ function parseDecimal(text: string): number {
 function parseTime(text: string): number {
   // Luxon would complete a lone date with midnight, and a lone time with today.
   if (!DATE_TIME_PREFIX.test(text)) return NaN;
-  return DateTime.fromISO(text.replace(' ', 'T'), { zone: 'utc' }).toMillis();
+  return (
+    parseCanonicalTime(text) ?? DateTime.fromISO(text.replace(' ', 'T'), { zone: 'utc' }).toMillis()
+  );
+}
+
+/**
+ * Parses the usual form, "2026-06-01T09:30:00Z" with or without milliseconds, many times faster than
+ * Luxon. Null for any other text. The round trip rejects what `Date` would guess at, such as 30 February.
+ */
+function parseCanonicalTime(text: string): number | null {
+  const t = Date.parse(text);
+  if (Number.isNaN(t)) return null;
+  const canonicalText = new Date(t).toISOString();
+  return text === canonicalText || text === canonicalText.replace('.000', '') ? t : null;
 }
