@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import { expect, test } from 'vitest';
 import { batchQueries } from './batch-queries';
 
@@ -7,6 +8,18 @@ test('concurrent calls share one batch', async () => {
   const getBatchSize = batchQueries(async (_database, inputs) => inputs.map(() => inputs.length));
   const sizes = await Promise.all(['a', 'b'].map((input) => getBatchSize(database, input)));
   expect(sizes).toEqual([2, 2]);
+});
+
+test('a full batch starts without waiting for the event loop', async () => {
+  const batchSizes = [];
+  const echoInput = batchQueries(async (_database, inputs) => {
+    batchSizes.push(inputs.length);
+    return inputs;
+  });
+  const results = Promise.all(range(130).map((input) => echoInput(database, input)));
+  expect(batchSizes).toEqual([128]);
+  expect(await results).toEqual(range(130));
+  expect(batchSizes).toEqual([128, 2]);
 });
 
 test.each([

@@ -1,9 +1,10 @@
 import { setTimeout } from 'node:timers/promises';
 import DataLoader from 'dataloader';
-import { memoize } from 'es-toolkit/function';
+import { memoize, noop, once } from 'es-toolkit/function';
 import type { Database } from './connect';
 
-const MAX_BATCH_SIZE = 500;
+/** A full batch starts at once, so PostgreSQL works while this process reads more requests. */
+const MAX_BATCH_SIZE = 128;
 /** Bounds the wait for the previous batch, which may be waiting for a lock. */
 const MAX_BATCH_DELAY_MS = 20;
 
@@ -17,6 +18,7 @@ export function batchQueries<Input, Result>(
 ): (database: Database, input: Input) => Promise<Result> {
   const getLoader = memoize((database: Database) => {
     let previousBatch: Promise<Result[]> | undefined;
+    let dispatchOpenBatch = noop;
 
     async function scheduleBatch(dispatch: () => void) {
       await Promise.race([Promise.allSettled([previousBatch]), setTimeout(MAX_BATCH_DELAY_MS)]);
@@ -32,7 +34,12 @@ export function batchQueries<Input, Result>(
       {
         cache: false,
         maxBatchSize: MAX_BATCH_SIZE,
-        batchScheduleFn: (dispatch) => void scheduleBatch(dispatch),
+        batchScheduleFn: (dispatch) => {
+          // DataLoader opens a batch when the previous one is full or has started.
+          dispatchOpenBatch();
+          dispatchOpenBatch = once(dispatch);
+          void scheduleBatch(dispatchOpenBatch);
+        },
       },
     );
   });

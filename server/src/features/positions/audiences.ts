@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connect';
 import { selectLiveLinks } from '../sharing/queries';
 
+// `offset 0` makes each predicate an index lookup per row, where the planner would hash a table.
+
 /** An SQL predicate that holds if a live link shows the position in the row `rowName`. */
 export function matchLinkAudience(database: Database, rowName: string, now: number) {
   const row = sql.id(rowName);
@@ -9,6 +11,7 @@ export function matchLinkAudience(database: Database, rowName: string, now: numb
     select from ${selectLiveLinks(database, now)} as link
     where link.user_id = ${row}.user_id and link.boat_id = ${row}.boat_id
       and link.created_at <= ${row}.reported_at
+    offset 0
   )`;
 }
 
@@ -24,5 +27,6 @@ export function matchCommunityAudience(rowName: string) {
         where group_members.user_id = users.id and group_members.boat_id = boat_members.boat_id
           and group_members.is_position_shared
       ))
+    offset 0
   )`;
 }
