@@ -26,7 +26,7 @@ export async function canCreateLink(
   if (linkAuthorId) return linkAuthorId === userId;
   if (!(await isBoatMember(transaction, userId, fields.boatId))) return false;
   if (!('tripId' in fields.options)) return true;
-  // The trip may still be in the phone's backlog. `findActiveLink` checks its author again.
+  // The trip may still be in the phone's backlog. `matchOwnTrip` checks its author again.
   const tripAuthorId = await findAuthorId(context, 'trips', fields.options.tripId);
   return tripAuthorId === undefined || tripAuthorId === userId;
 }

@@ -150,6 +150,13 @@ test('deleting the boat does not disarm the plan', async () => {
   expect(getSubjects()).toEqual([DEPARTURE, OVERDUE]);
 });
 
+test("the watcher still sees a plan's boat after it is deleted", async () => {
+  const plan = await armPlan();
+  await skipper.applyEntries(buildEntry('boat.delete', skipper.boat));
+  const { body } = await getShare(server, plan);
+  expect(body.boat).toEqual({ name: 'Curlew', type: 'sail', lengthM: 9.75 });
+});
+
 test('the end of a trip is not a check-in', async () => {
   await armPlan();
   await skipper.createTrip(skipper.boat);

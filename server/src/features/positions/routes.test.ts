@@ -5,7 +5,7 @@ import { runConcurrently } from '../../../test/api-client';
 import { signUpRealtimeUser } from '../../../test/realtime-user';
 import { getShare, signUpSharer } from '../../../test/sharing-client';
 import { useTestServer } from '../../../test/use-test-server';
-import { getTrailPoints, purgePositions } from './trail';
+import { purgePositions } from './trail';
 
 const server = await useTestServer();
 const { clock, database } = server.services;
@@ -20,8 +20,13 @@ const getStoredPositions = () =>
   database.selectFrom('positions').selectAll().where('userId', '=', skipper.userId).execute();
 
 async function getStoredLatitudes() {
-  const link = { userId: skipper.userId, boatId: skipper.boat.entityId, createdAt: 0 };
-  return (await getTrailPoints(database, link, clock.now())).map(({ lat }) => lat);
+  const points = await database
+    .selectFrom('trailPoints')
+    .select('lat')
+    .where('userId', '=', skipper.userId)
+    .orderBy('timeBucket')
+    .execute();
+  return points.map(({ lat }) => lat);
 }
 
 async function publishEachMinute(...latitudes) {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { PUBLISH_INTERVAL_MS } from '@boat-logging/core/positions/position';
-import { SHARE_HOURS, type ShareLink } from '@boat-logging/core/sharing/share-link';
+import { SHARE_HOURS } from '@boat-logging/core/sharing/share-link';
 import { HOUR_MS } from '@boat-logging/core/time/durations';
 import type { Database } from '../../database/connect';
 import type { ServerServices } from '../../services';
@@ -12,17 +12,14 @@ export const TRAIL_BUCKET_MS = PUBLISH_INTERVAL_MS / 2;
 const TRAIL_DURATION_MS = SHARE_HOURS.max * HOUR_MS;
 
 /** The points from the start of the link until just before `to`, oldest first. */
-export function getTrailPoints(
-  database: Database,
-  { userId, boatId, createdAt }: Pick<ShareLink, 'userId' | 'boatId' | 'createdAt'>,
-  to: number,
-) {
+export function getTrailPoints(database: Database, token: string, to: number) {
   return database
-    .selectFrom('trailPoints')
+    .selectFrom(['shareLinks as link', 'trailPoints as point'])
     .select(['t', 'lat', 'lon'])
-    .where('userId', '=', userId)
-    .where('boatId', '=', boatId)
-    .where('reportedAt', '>=', createdAt)
+    .where('token', '=', token)
+    .whereRef('point.userId', '=', 'link.userId')
+    .whereRef('point.boatId', '=', 'link.boatId')
+    .whereRef('reportedAt', '>=', 'link.createdAt')
     .where('t', '<', to)
     .orderBy('timeBucket')
     .execute();

@@ -19,7 +19,7 @@ const getWeatherCache = memoize(
       ttlResolution: 0,
       perf: clock,
       ignoreFetchAbort: true,
-      async fetchMethod(_linkId, staleValue, { context: { lat, lon } }) {
+      async fetchMethod(_token, staleValue, { context: { lat, lon } }) {
         try {
           return { weather: await weather.getWeather(lat, lon, clock.now()) };
         } catch (err) {
@@ -33,13 +33,13 @@ const getWeatherCache = memoize(
 /** Never waits for the network. A request that is still running serves the watcher's next poll. */
 export async function getLinkWeather(
   services: ServerServices,
-  linkId: string,
+  token: string,
   position: Coordinates,
 ): Promise<Weather | undefined> {
   const cache = getWeatherCache(services);
-  if (!cache.has(linkId)) {
-    await Promise.race([cache.fetch(linkId, { context: position }), setImmediate()]);
+  if (!cache.has(token)) {
+    await Promise.race([cache.fetch(token, { context: position }), setImmediate()]);
   }
-  const weather = cache.peek(linkId, { allowStale: true })?.weather;
+  const weather = cache.peek(token, { allowStale: true })?.weather;
   return weather && services.clock.now() - weather.t <= MAX_WEATHER_AGE_MS ? weather : undefined;
 }

@@ -1,7 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { getDistanceM } from '@boat-logging/core/geo/coordinates';
 import type { Position } from '@boat-logging/core/positions/position';
-import type { ShareLink } from '@boat-logging/core/sharing/share-link';
 import type { ShareView } from '@boat-logging/core/sharing/share-view';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { STILL_SPEED_KN } from '@boat-logging/core/track/kinematics';
@@ -14,27 +13,22 @@ import { findNearestPlace } from './nearest-place';
 const MIN_MOVING_DISTANCE_M = 50;
 
 interface PositionSummary extends Pick<ShareView, 'trail' | 'nearestPlace'> {
+  updatedAt: number;
   isMoving: boolean;
 }
 
-interface SummaryInput {
-  database: Database;
-  link: ShareLink;
-  position: Position;
-}
-
-async function summarizePosition({
-  database,
-  link,
-  position,
-}: SummaryInput): Promise<PositionSummary> {
-  const { updatedAt, ...fix } = position;
-  const earlierPoints = await getTrailPoints(database, link, updatedAt);
+async function summarizePosition(
+  database: Database,
+  token: string,
+  { updatedAt, lat, lon, sogKn }: Position,
+): Promise<PositionSummary> {
+  const fix = { lat, lon, t: updatedAt };
+  const earlierPoints = await getTrailPoints(database, token, updatedAt);
   const displacementM = getDistanceM(earlierPoints.at(-1) ?? fix, fix);
-  const points = [...earlierPoints, { ...fix, t: updatedAt }];
+  const points = [...earlierPoints, fix];
   return {
-    isMoving:
-      fix.sogKn === null ? displacementM >= MIN_MOVING_DISTANCE_M : fix.sogKn >= STILL_SPEED_KN,
+    updatedAt,
+    isMoving: sogKn === null ? displacementM >= MIN_MOVING_DISTANCE_M : sogKn >= STILL_SPEED_KN,
     trail: encodeOutline(
       points.map((point) => ({ ...point, sogKn: null, cogDeg: null, accuracyM: null })),
     ),
@@ -42,15 +36,21 @@ async function summarizePosition({
   };
 }
 
-const summaries = new LRUCache<string, PositionSummary, SummaryInput>({
+const latestSummaries = new LRUCache<string, PositionSummary>({
   max: 10_000,
   ttl: 5 * MINUTE_MS,
   ttlAutopurge: true,
-  ignoreFetchAbort: true,
-  fetchMethod: (_key, _staleValue, { context }) => summarizePosition(context),
 });
 
 /** Computed once per link and position. The caller checks that the link is active. */
-export function getPositionSummary(input: SummaryInput): Promise<PositionSummary> {
-  return summaries.forceFetch(`${input.link.id}:${input.position.updatedAt}`, { context: input });
+export async function getPositionSummary(
+  database: Database,
+  token: string,
+  position: Position,
+): Promise<PositionSummary> {
+  const latestSummary = latestSummaries.get(token);
+  if (latestSummary?.updatedAt === position.updatedAt) return latestSummary;
+  const summary = await summarizePosition(database, token, position);
+  latestSummaries.set(token, summary);
+  return summary;
 }

@@ -3,15 +3,29 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { BoatDetails } from '@boat-logging/core/boats/boat';
 import { isLinkActive } from '@boat-logging/core/sharing/link-status';
 import { ShareToken, type ShareLink } from '@boat-logging/core/sharing/share-link';
-import { batchQueries } from '../../database/batch-queries';
 import type { Database } from '../../database/connect';
-import { matchAnyId } from '../../database/match-any-id';
 import { compileJsonValidator } from '../../http/validation';
 import type { ServerServices } from '../../services';
 
 export type LinkDetails = Awaited<ReturnType<typeof getLinkDetails>>;
 
 const validateToken = compileJsonValidator(ShareToken);
+
+export function isShareToken(token: string): boolean {
+  return validateToken(token) === null;
+}
+
+/** An SQL predicate that holds for the row of `positions` that `link` may show. */
+export const matchLinkPosition = sql<boolean>`
+  positions.user_id = link.user_id and positions.boat_id = link.boat_id
+  and positions.reported_at >= link.created_at
+`;
+
+/** An SQL predicate on `link`, which can arrive before its trip's author can be checked. */
+export const matchOwnTrip = sql<boolean>`(
+  link.trip_id is null
+  or (select user_id = link.user_id from trips where trips.id = link.trip_id) is not false
+)`;
 
 /** Selects the columns of a `ShareLink`. */
 function selectLinks(database: Database) {
@@ -33,9 +47,7 @@ function selectLinkDetails(database: Database) {
         eb
           .selectFrom('positions')
           .select(['lat', 'lon', 'sogKn', 'cogDeg', 'updatedAt'])
-          .whereRef('positions.userId', '=', 'link.userId')
-          .whereRef('positions.boatId', '=', 'link.boatId')
-          .whereRef('reportedAt', '>=', 'link.createdAt'),
+          .where(matchLinkPosition),
       ).as('position'),
     ]);
 }
@@ -49,24 +61,16 @@ export function getLinkDetails(database: Database, id: string) {
   return selectLinkDetails(database).where('link.id', '=', id).executeTakeFirstOrThrow();
 }
 
-const findLinkByToken = batchQueries(async (database, tokens: readonly string[]) => {
-  const links = await selectLinkDetails(database)
-    .leftJoin('trips', 'trips.id', 'link.tripId')
-    .where('token', '=', matchAnyId(tokens))
-    // A link can arrive before its trip, when the author cannot be checked yet.
-    .where((eb) => eb('trips.id', 'is', null).or('trips.userId', '=', eb.ref('link.userId')))
-    .execute();
-  const linksByToken = new Map(links.map((link) => [link.token, link]));
-  return tokens.map((token) => linksByToken.get(token));
-});
-
 /** Null if `token` is malformed or unknown, or if its link has ended. */
 export async function findActiveLink(
   { database, clock }: ServerServices,
   token: string,
-): Promise<LinkDetails | null> {
-  if (validateToken(token) !== null) return null;
-  const link = await findLinkByToken(database, token);
+): Promise<ShareLink | null> {
+  if (!isShareToken(token)) return null;
+  const link = await selectLinks(database)
+    .where('token', '=', token)
+    .where(matchOwnTrip)
+    .executeTakeFirst();
   return link && isLinkActive(link, clock.now()) ? link : null;
 }
 

@@ -4,8 +4,8 @@ import type { ShareView } from '@boat-logging/core/sharing/share-view';
 import type { ServerServices } from '../../services';
 import { getFloatPlan } from '../float-plans/float-plan';
 import { getLinkWeather } from './link-weather';
+import { findLiveLink } from './live-link';
 import { getPositionSummary } from './position-summary';
-import { findActiveLink } from './queries';
 
 /** Tolerates one lost upload and a slow one. */
 const NO_SIGNAL_AGE_MS = 3 * PUBLISH_INTERVAL_MS;
@@ -15,43 +15,32 @@ export async function getShareView(
   services: ServerServices,
   token: string,
 ): Promise<ShareView | null> {
-  const link = await findActiveLink(services, token);
+  const link = await findLiveLink(services, token);
   if (!link || link.options.kind === 'trip') return null;
 
-  const { position, options } = link;
+  const { options, expiresAt, skipperName, units, timezone, name, type, lengthM } = link;
   const now = services.clock.now();
-  const view: ShareView = {
-    expiresAt: link.expiresAt,
-    skipperName: link.skipperName,
-    units: link.units,
-    timezone: link.timezone,
-    status: 'waiting',
-    now,
-    boat: pick(link.boat, ['name', 'type', 'lengthM']),
-    ...(options.kind === 'floatPlan' && {
-      floatPlan: pick(getFloatPlan(link), ['dueAt', 'alertAt', 'peopleAboard', 'plan']),
-    }),
-  };
-  if (!position) return view;
+  const boat = { name, type, lengthM };
+  const view: ShareView = { status: 'waiting', now, expiresAt, boat, skipperName, units, timezone };
+  if (options.kind === 'floatPlan') {
+    view.floatPlan = pick(getFloatPlan(link), ['dueAt', 'alertAt', 'peopleAboard', 'plan']);
+  }
+  if (link.updatedAt === null) return view;
 
-  const { isMoving, trail, nearestPlace } = await getPositionSummary({
-    database: services.database,
-    link,
-    position,
-  });
-  const hasSignal = now - position.updatedAt <= NO_SIGNAL_AGE_MS;
-  const motion = isMoving ? 'moving' : 'stopped';
-  const positionFields: Partial<ShareView> = {
-    lat: position.lat,
-    lon: position.lon,
-    updatedAt: position.updatedAt,
-    status: hasSignal ? motion : 'noSignal',
-    nearestPlace,
-    ...(hasSignal && { cogDeg: position.cogDeg }),
-    ...(hasSignal && options.showSpeed && { sogKn: position.sogKn }),
-    // The trail has no times, but its points are a minute apart, so their spacing is the speed.
-    ...(options.showSpeed && { trail }),
-    ...(options.showWeather && { weather: await getLinkWeather(services, link.id, position) }),
-  };
-  return Object.assign(view, positionFields);
+  const summary = await getPositionSummary(services.database, token, link);
+  view.lat = link.lat;
+  view.lon = link.lon;
+  view.updatedAt = link.updatedAt;
+  view.nearestPlace = summary.nearestPlace;
+  if (now - link.updatedAt <= NO_SIGNAL_AGE_MS) {
+    view.status = summary.isMoving ? 'moving' : 'stopped';
+    view.cogDeg = link.cogDeg;
+    if (options.showSpeed) view.sogKn = link.sogKn;
+  } else {
+    view.status = 'noSignal';
+  }
+  // The trail has no times, but its points are a minute apart, so their spacing is the speed.
+  if (options.showSpeed) view.trail = summary.trail;
+  if (options.showWeather) view.weather = await getLinkWeather(services, token, link);
+  return view;
 }
