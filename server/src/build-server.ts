@@ -31,6 +31,7 @@ import { registerWeatherRoutes } from './features/weather/routes';
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { createRouteRegistrar } from './http/register-route';
+import { createProxyCheck } from './http/request-client';
 import { createNotFoundError } from './http/request-error';
 import { registerStatusRoutes } from './http/status-routes';
 import { RequestLogController } from './logger';
@@ -47,7 +48,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
     logController: new RequestLogController(),
     bodyLimit: PUSH_MAX_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: services.settings.trustedProxies,
+    trustProxy: createProxyCheck(services.settings.trustedProxies),
     // The serializer validates only to choose a union's member, and does not know our formats.
     serializerOpts: { ajv: { validateFormats: false } },
     frameworkErrors: (error, request, reply) =>

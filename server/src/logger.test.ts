@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { levels } from 'pino';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '@boat-logging/core/time/durations';
 import {
@@ -44,6 +45,20 @@ test('the log holds route patterns instead of URLs', async () => {
   await sendRequest(server, '/unknown/secret-value');
   expect(getLogText()).toContain('/trips/:id/track');
   expect(getLogText()).not.toContain('secret-value');
+});
+
+test('a poll is logged at debug level unless it is refused', async () => {
+  const skipper = await signUpSharer(server);
+  await getShare(server, await skipper.createLink());
+  await sendRequest(server, '/share/unknown');
+
+  const polls = server.logLines
+    .map((line) => JSON.parse(line))
+    .filter(({ req, res }) => req?.route === '/share/:token' && res);
+  expect(polls.slice(-2)).toMatchObject([
+    { res: { statusCode: 200 }, level: levels.values.debug },
+    { res: { statusCode: 410 }, level: levels.values.info },
+  ]);
 });
 
 test('a watched float plan whose mail fails logs no link token or position', async () => {

@@ -13,7 +13,10 @@ function serializeError(error: unknown) {
   return { type: error.name, code, message: error.message, stack: error.stack };
 }
 
-/** Logs one line per request at `info`. Fastify's default logs two. */
+/** Phones and watchers call these on a timer, so their successes would fill the log. */
+const POLLED_ROUTES = new Set(['/positions', '/share/:token', '/w/:token/panel']);
+
+/** Logs one line per request. Fastify's default logs two. */
 export class RequestLogController extends LogController {
   override incomingRequest(request: FastifyRequest): void {
     request.log.debug({ req: request }, 'incoming request');
@@ -25,8 +28,10 @@ export class RequestLogController extends LogController {
     reply: FastifyReply,
   ): void {
     const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    const isSuccessfulPoll =
+      reply.statusCode === 200 && POLLED_ROUTES.has(request.routeOptions.url ?? '');
     if (err) request.log.error({ ...fields, err }, 'request errored');
-    else request.log.info(fields, 'request completed');
+    else request.log[isSuccessfulPoll ? 'debug' : 'info'](fields, 'request completed');
   }
 }
 

@@ -21,6 +21,7 @@ export async function registerRequestRates(server: FastifyInstance): Promise<voi
     keyGenerator: (request) => getIdentity(request)?.userId ?? getIpAddress(request),
     max: (request) =>
       getIdentity(request) ? USER_REQUESTS_PER_MINUTE : ADDRESS_REQUESTS_PER_MINUTE,
+    addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-reset': false },
     errorResponseBuilder: (_request, { ttl }) => createRateLimitError(ttl),
   });
 }
