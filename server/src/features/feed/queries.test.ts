@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { POST_PAGE_SIZE } from '@boat-logging/core/feed/routes';
+import { runConcurrently } from '../../../test/api-client';
 import { createGroupOf, signUpAuthor, signUpFollowPair } from '../../../test/feed-client';
 import { downloadPhoto } from '../../../test/photo-client';
 import { useTestServer } from '../../../test/use-test-server';
@@ -104,4 +105,18 @@ test('pages list every post once, newest first, while new posts arrive', async (
 
   expect([...firstPage.posts, ...lastPage.posts].map((post) => post.id)).toEqual(expectedIds);
   expect(lastPage.nextCursor).toBeNull();
+});
+
+test('pages reach every author when more are followed than a page holds', async () => {
+  const reader = await signUpAuthor(server);
+  const authors = await runConcurrently(POST_PAGE_SIZE + 3, () => signUpAuthor(server));
+  const expectedIds = [];
+  for (const author of authors) {
+    await reader.followUser(author);
+    expectedIds.unshift(await author.createPost());
+  }
+
+  const { body: firstPage } = await reader.request('/feed');
+  const { body: secondPage } = await reader.request(`/feed?cursor=${firstPage.nextCursor}`);
+  expect([...firstPage.posts, ...secondPage.posts].map(({ id }) => id)).toEqual(expectedIds);
 });

@@ -23,26 +23,33 @@ async function loadPage(database: Database, rows: PostRow[]): Promise<PostPage> 
   };
 }
 
-/** Reads at most one page per followed user and per group, however many posts each has. */
+/** Reads one post per followed user, and a page each from the groups and the latest authors. */
 export async function getFeedPage(
   database: Database,
   viewerId: string,
   cursor = FIRST_CURSOR,
 ): Promise<PostPage> {
-  const selectNewestPosts = (condition: RawBuilder<unknown>) => sql`(
+  const selectNewestPosts = (condition: RawBuilder<unknown>, limit = ROW_LIMIT) => sql`(
     select * from posts
     where ${condition} and sequence <= ${cursor} and not is_deleted
+    order by sequence desc limit ${limit}
+  )`;
+  const isByFollowedUser = sql`author_id = followed.id and group_id is null`;
+  const latestAuthorIds = sql`(
+    select followed.id
+    from ${selectFollowedIds(database, viewerId)} followed,
+      lateral ${selectNewestPosts(isByFollowedUser, 1)} post
     order by sequence desc limit ${ROW_LIMIT}
   )`;
   const ownPosts = selectNewestPosts(sql`author_id = ${viewerId}`);
-  const followedPosts = selectNewestPosts(sql`author_id = followed.id and group_id is null`);
+  const followedPosts = selectNewestPosts(isByFollowedUser);
   const groupPosts = selectNewestPosts(
     sql`group_id = membership.group_id and ${matchVisibleGroupPosts(viewerId)}`,
   );
   const { rows } = await sql<PostRow>`
     ${ownPosts}
     union
-    select post.* from ${selectFollowedIds(database, viewerId)} followed, lateral ${followedPosts} post
+    select post.* from ${latestAuthorIds} followed, lateral ${followedPosts} post
     union
     select post.* from group_members membership, lateral ${groupPosts} post
     where membership.user_id = ${viewerId}
