@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 async function signOut(phone) {
   await phone.openTab('Settings');
@@ -24,7 +24,7 @@ test('sign-up names each invalid field and keeps what was typed', async ({ phone
   await expect(phone.getText('Email must look like name@example.com')).toBeVisible();
   await expect(phone.getText('Password must have at least 8 characters')).toBeVisible();
   await expect(phone.getField('Email')).toHaveValue('ada@example');
-  await captureScreen(phone, 'sign-up-errors');
+  await checkScreen(phone, 'sign-up-errors');
 });
 
 test('an address in other case and with outer spaces is the same account', async ({
@@ -50,7 +50,7 @@ test('a new sign-in without a connection says that sign-in cannot be reached', a
 
   await expect(phone.getText("Can't reach sign-in, try again")).toBeVisible();
   await expect(phone.getField('Password')).toHaveValue('correct-horse-42');
-  await captureScreen(phone, 'sign-in-offline');
+  await checkScreen(phone, 'sign-in-offline');
 });
 
 test('a session opens after a relaunch without a connection', async ({ phone }) => {
@@ -88,14 +88,14 @@ test('a phone whose session a password reset ended signs in with the new passwor
   await secondPhone.getButton('Forgot password').click();
   await enterMailedCode(simulator, secondPhone, email);
   await secondPhone.getField('New password').fill('a-new-password');
-  await captureScreen(secondPhone, 'forgot-password');
+  await checkScreen(secondPhone, 'forgot-password');
   await secondPhone.getButton('Set password and sign in').click();
   await expect(secondPhone.getHeading('Boats')).toBeVisible();
   await phone.controls.sendAppToBackground();
   await phone.controls.openApp();
   await phone.openTab('Logbook');
   await expect(phone.getText('Sign in again to sync')).toBeVisible();
-  await captureScreen(phone, 'session-expired');
+  await checkScreen(phone, 'session-expired');
 
   await phone.getButton('Sign in').click();
   await phone.signIn({ email, password: 'a-new-password' });
@@ -134,7 +134,7 @@ test('a mistyped address is corrected and confirmed with its code', async ({
   await expect(phone.getHeading('Settings')).toBeVisible();
   await expect(phone.getText(correctedEmail)).toBeVisible();
   await expect(phone.getButton(/^Confirm your email/)).toBeHidden();
-  await captureScreen(phone, 'settings');
+  await checkScreen(phone, 'settings');
 });
 
 test("another account on the same phone sees none of the first one's boats", async ({ phone }) => {
@@ -145,5 +145,5 @@ test("another account on the same phone sees none of the first one's boats", asy
   await phone.getButton('Back').click();
 
   await expect(phone.getHeading('Add your first boat')).toBeVisible();
-  await captureScreen(phone, 'boats-empty');
+  await checkScreen(phone, 'boats-empty');
 });

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 test('a boat is saved with its type, a decimal-comma length and a home port', async ({ phone }) => {
   await phone.signUp();
@@ -7,14 +7,14 @@ test('a boat is saved with its type, a decimal-comma length and a home port', as
   await phone.getField(/^Length/).fill('9,5');
   await phone.getButton(/^Home port/).click();
   await phone.getField('Town or harbour').fill('MARSTR');
-  await captureScreen(phone, 'home-port-search');
+  await checkScreen(phone, 'home-port-search');
   await phone.getButton(/^Marstrand/).click();
-  await captureScreen(phone, 'add-boat');
+  await checkScreen(phone, 'add-boat');
 
   await phone.saveBoat('  Måsen ');
 
   await expect(phone.getButton('Måsen, Power · 9.5 m · Marstrand')).toBeVisible();
-  await captureScreen(phone, 'boats');
+  await checkScreen(phone, 'boats');
 });
 
 test('a name and a length past their limits are named, and kept', async ({ phone }) => {
@@ -63,7 +63,7 @@ test('a trip is logged to the boat chosen in the picker', async ({ phone }) => {
   await phone.getField('Name').fill('The Unsinkable Molly Brown of Lymington');
   await phone.getButton('Save boat').click();
   await phone.getButton(/Change boat$/).click();
-  await captureScreen(phone, 'boat-picker');
+  await checkScreen(phone, 'boat-picker');
   await phone.getButton(/^Petrel/).click();
 
   await phone.recordTrip({ distanceNm: 0.5, speedKn: 6 });
@@ -77,11 +77,11 @@ test('deleting a boat deletes its trips, after confirmation', async ({ phone }) 
   await phone.getButton('Back').click();
   await phone.openTab('Boats');
   await phone.getButton(/^Petrel/).click();
-  await captureScreen(phone, 'boat-detail');
+  await checkScreen(phone, 'boat-detail');
 
   await phone.getButton('Delete boat').click();
   await expect(phone.app.getByRole('dialog')).toContainText('1 trip');
-  await captureScreen(phone, 'delete-boat');
+  await checkScreen(phone, 'delete-boat');
   await phone.getButton('Delete').click();
 
   await expect(phone.getHeading('Add your first boat')).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { createCredentials } from './support/phone';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 import { setUpSyndicate } from './support/syndicate';
 
 test('a newcomer who was invited offline joins by code, reads a trip and leaves', async ({
@@ -13,11 +13,11 @@ test('a newcomer who was invited offline joins by code, reads a trip and leaves'
   await owner.controls.setAirplaneMode(true);
   await owner.getField(/^Co-owner's email/).fill(credentials.email);
   await owner.getButton('Save boat').scrollIntoViewIfNeeded();
-  await captureScreen(owner, 'add-boat-invitees');
+  await checkScreen(owner, 'add-boat-invitees');
   await owner.saveBoat('Petrel');
   await expect(owner.getText(credentials.email)).toBeVisible();
   await expect(owner.getText(/^Not invited yet/)).toBeVisible();
-  await captureScreen(owner, 'unsent-invitation');
+  await checkScreen(owner, 'unsent-invitation');
 
   await owner.controls.setAirplaneMode(false);
   await owner.getButton('Send invitation').click();
@@ -28,22 +28,22 @@ test('a newcomer who was invited offline joins by code, reads a trip and leaves'
   const newcomer = await simulator.addPhone();
   await newcomer.signUp(credentials);
   await expect(newcomer.getHeading('Join Petrel?')).toBeVisible();
-  await captureScreen(newcomer, 'received-invitation');
+  await checkScreen(newcomer, 'received-invitation');
   await newcomer.getButton('Accept').click();
   await newcomer.getField('Code').fill(await simulator.getLatestCode(credentials.email));
-  await captureScreen(newcomer, 'invitation-code');
+  await checkScreen(newcomer, 'invitation-code');
   await newcomer.getButton('Join boat').click();
 
   await newcomer.getButton(/^Petrel/).click();
   await newcomer.getButton(/Skipper: Member 1/).click();
   await expect(newcomer.getText('Skipper: Member 1')).toBeVisible();
   await expect(newcomer.getButton(/^(Edit|Share|Delete) trip$/)).toHaveCount(0);
-  await captureScreen(newcomer, 'co-owner-trip');
+  await checkScreen(newcomer, 'co-owner-trip');
 
   await newcomer.getButton('Back').click();
-  await captureScreen(newcomer, 'shared-boat');
+  await checkScreen(newcomer, 'shared-boat');
   await newcomer.getButton('Leave boat').click();
-  await captureScreen(newcomer, 'leave-boat');
+  await checkScreen(newcomer, 'leave-boat');
   await newcomer.getButton('Leave').click();
   await expect(newcomer.getHeading('Add your first boat')).toBeVisible();
 });
@@ -60,26 +60,26 @@ test('a co-owner who is removed while offline moves their trip to another boat',
   await ada.getButton(/^Petrel/).click();
   await ada.getButton(/^Invite a co-owner/).click();
   await ada.getField('Email').fill(createCredentials().email);
-  await captureScreen(ada, 'invite');
+  await checkScreen(ada, 'invite');
   await ada.getButton('Send invitation').click();
   await expect(ada.getButton(/Invited, waiting for an answer$/)).toBeVisible();
   await ada.getButton('Ben, Co-owner').click();
   await ada.getButton('Delete boat').scrollIntoViewIfNeeded();
-  await captureScreen(ada, 'co-owners');
+  await checkScreen(ada, 'co-owners');
   await ada.getButton('Remove from boat').click();
-  await captureScreen(ada, 'remove-co-owner');
+  await checkScreen(ada, 'remove-co-owner');
   await ada.getButton('Remove').click();
   await expect(ada.getText('Ben')).toBeHidden();
 
   await ben.controls.setAirplaneMode(false);
   await expect(ben.getText(/^You are no longer a co-owner/)).toBeVisible();
-  await captureScreen(ben, 'rejected-trip');
+  await checkScreen(ben, 'rejected-trip');
   await ben.getButton('Move to another boat').click();
   await ben.getButton('Add a boat').click();
   await ben.getField('Name').fill('Tern');
   await ben.getButton('Save boat').click();
   await ben.getButton('Move to another boat').click();
-  await captureScreen(ben, 'move-trip');
+  await checkScreen(ben, 'move-trip');
   await ben.getButton(/^Tern/).click();
 
   await expect(ben.getText(/ · Tern$/)).toBeVisible();
@@ -140,7 +140,7 @@ test('the new owner of a handed-over boat deletes it for every co-owner', async 
   await ben.getButton(/^Petrel/).click();
   await ben.getButton('Delete boat').click();
   await expect(ben.app.getByRole('dialog')).toContainText('co-owners');
-  await captureScreen(ben, 'delete-shared-boat');
+  await checkScreen(ben, 'delete-shared-boat');
   await ben.getButton('Delete').click();
 
   await expect(cy.getHeading('Add your first boat')).toBeVisible();

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { getPartRow, openCosts, waitUntilSynced } from './support/costs';
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 import { setUpSyndicate } from './support/syndicate';
 
 test('co-owners who keep costs offline end with the same ledger', async ({ simulator, page }) => {
@@ -20,7 +20,7 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
     await expect(ada.getText('You typed €, but the currency is GBP')).toBeVisible();
     await ada.getButton('Currency: GBP').click();
     await ada.getField('Search all currencies').fill('eu');
-    await captureScreen(ada, 'currency-sheet');
+    await checkScreen(ada, 'currency-sheet');
     await ada.getRadio('EUR, Euro').click();
     await expect(ada.getText(/^You typed/)).toBeHidden();
     await ada.getButton('Save cost').click();
@@ -31,7 +31,7 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
     await ben.getField('Amount').fill('9');
     await ben.getRadio('By hours').click();
     await expect(ben.getText('These hours may be incomplete')).toBeVisible();
-    await captureScreen(ben, 'cost-hours-offline');
+    await checkScreen(ben, 'cost-hours-offline');
     await ben.getRadio('Equally').click();
     await ben.getButton('Paid by: Ben').click();
     await ben.getRadio('Cy').click();
@@ -40,7 +40,7 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
     await ben.getButton('Edit').click();
     await ben.getField('Amount').fill('90');
     await expect(getPartRow(ben, 'Ada')).toContainText('30.00 GBP');
-    await captureScreen(ben, 'cost-edit');
+    await checkScreen(ben, 'cost-edit');
     await ben.getButton('Save cost').click();
     await expect(ben.getReadout('Paid by Cy')).toContainText('90.00');
     await ben.getButton('Back').click();
@@ -50,10 +50,10 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
     await ada.getButton('Settle up: Ben owes Ada 411.50 EUR').click();
     await expect(ada.getField('Amount')).toHaveValue('411.50');
     await ada.getField('Amount').fill('400');
-    await captureScreen(ada, 'settle-up');
+    await checkScreen(ada, 'settle-up');
     await ada.getButton('Save repayment').click();
     await expect(ada.getText('Ben owes Ada 11.50 EUR')).toBeVisible();
-    await captureScreen(ada, 'costs-offline');
+    await checkScreen(ada, 'costs-offline');
   });
 
   await test.step('both phones sync', async () => {
@@ -67,7 +67,7 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
       await expect(phone.getText('Ben owes Ada 11.50 EUR')).toBeVisible();
       await expect(phone.getText('Ada owes Cy 30.00 GBP')).toBeVisible();
     }
-    await captureScreen(ada, 'costs-currencies');
+    await checkScreen(ada, 'costs-currencies');
   });
 
   await test.step('Ben records a repayment that the app did not suggest', async () => {
@@ -77,7 +77,7 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
     await ben.getRadio('Ada').click();
     await ben.getButton('Save repayment').click();
     await expect(ben.getText('Choose someone other than the payer')).toBeVisible();
-    await captureScreen(ben, 'record-repayment');
+    await checkScreen(ben, 'record-repayment');
     await ben.getButton('Paid to: Ada').click();
     await ben.getRadio('Ben').click();
     await ben.getButton('Save repayment').click();
@@ -98,6 +98,6 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
     await ada.openTab('Logbook');
     await ada.getRadio('Month').click();
     await expect(ada.getButton('Petrel, No time under way, Spent 1,234.50 EUR')).toBeVisible();
-    await captureScreen(ada, 'month-spending');
+    await checkScreen(ada, 'month-spending');
   });
 });

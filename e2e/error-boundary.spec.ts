@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 test('the recorder keeps running while a screen has crashed', async ({ phone }) => {
   await phone.setUpAccount();
@@ -14,7 +14,7 @@ test('the recorder keeps running while a screen has crashed', async ({ phone }) 
     return () => (Number.prototype.toFixed = toFixed);
   });
   await expect(phone.getHeading('This screen could not open')).toBeVisible();
-  await captureScreen(phone, 'error-screen');
+  await checkScreen(phone, 'error-screen');
 
   await phone.controls.sailLeg({ distanceNm: 1, speedKn: 6 });
   await restoreFormatting.evaluate((restore) => void restore());

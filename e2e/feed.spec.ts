@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 const POST_TEXT = 'Dolphins off the Needles, then a flat calm night in Newtown Creek.';
 
@@ -28,7 +28,7 @@ test('a post written offline reaches a follower, who shares and reports it, then
   await author.controls.setAirplaneMode(true);
   await author.getButton('Post').click();
   await expect(author.getText(/^Not posted yet/)).toBeVisible();
-  await captureScreen(author, 'post-offline');
+  await checkScreen(author, 'post-offline');
   await author.getButton('Back').click();
 
   await author.controls.setAirplaneMode(false);
@@ -39,43 +39,43 @@ test('a post written offline reaches a follower, who shares and reports it, then
   await author.getField('Your post').fill(POST_TEXT);
   await author.getButton('Save post').click();
   await expect(author.getText(/Edited$/)).toBeVisible();
-  await captureScreen(author, 'feed-own');
+  await checkScreen(author, 'feed-own');
 
   const reader = await simulator.addPhone();
   await reader.setUpAccount('Curlew');
   await openFeed(reader);
   const suggestion = reader.app.getByRole('listitem', { name: 'Skipper of Shearwater' });
   await expect(suggestion).toBeVisible();
-  await captureScreen(reader, 'feed-empty');
+  await checkScreen(reader, 'feed-empty');
   await suggestion.getByRole('button', { name: 'Follow' }).click();
   await expect(reader.getText(POST_TEXT)).toBeVisible();
   await expect(reader.getButton('Photo 2 of 2').locator('img')).toBeAttached();
-  await captureScreen(reader, 'feed');
+  await checkScreen(reader, 'feed');
 
   await reader.getButton('Share post').click();
-  await captureScreen(reader, 'post-share');
+  await checkScreen(reader, 'post-share');
   await reader.getButton('The text').click();
   await expect(page.getByText(POST_TEXT)).toBeVisible();
 
   await reader.getButton('More actions').click();
   await reader.getButton('Report').click();
   await reader.getRadio(/^Spam/).click();
-  await captureScreen(reader, 'post-report');
+  await checkScreen(reader, 'post-report');
   await reader.getButton('Send report').click();
   await expect(reader.getHeading('Report post')).toBeHidden();
 
   await reader.getButton('People').click();
   await expect(reader.getButton('Unfollow')).toBeVisible();
-  await captureScreen(reader, 'people');
+  await checkScreen(reader, 'people');
   await reader.getButton('Skipper of Shearwater').click();
   await expect(reader.getReadout('Followers')).toHaveAccessibleName('Followers: 1');
-  await captureScreen(reader, 'profile');
+  await checkScreen(reader, 'profile');
   await reader.getButton('Report or block').click();
   await reader.getButton('Block').click();
   await reader.getButton('Block Skipper of Shearwater').click();
   await expect(reader.getButton('Unblock')).toBeVisible();
   await expect(reader.getText(POST_TEXT)).toBeHidden();
-  await captureScreen(reader, 'profile-blocked');
+  await checkScreen(reader, 'profile-blocked');
 
   await author.getButton('Delete').click();
   await author.getButton('Delete post').click();

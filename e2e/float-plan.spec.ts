@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 const CONTACT_EMAIL = 'ashore@example.com';
 
@@ -8,7 +8,7 @@ test('arming, extending and checking in each show as not done until the server c
 }) => {
   async function expectConfirmationOnReconnect(pendingTitle, confirmedTitle) {
     await expect(phone.getText(pendingTitle)).toBeVisible();
-    await captureScreen(phone, pendingTitle.toLowerCase().replaceAll(' ', '-'));
+    await checkScreen(phone, pendingTitle.toLowerCase().replaceAll(' ', '-'));
     await phone.controls.setAirplaneMode(false);
     await expect(phone.getText(confirmedTitle)).toBeVisible();
     await phone.controls.setAirplaneMode(true);
@@ -32,7 +32,7 @@ test('arming, extending and checking in each show as not done until the server c
   await phone.getButton('Back').click();
   await phone.getButton('Back').click();
   await phone.stopTrip();
-  await captureScreen(phone, 'check-in-offer');
+  await checkScreen(phone, 'check-in-offer');
   await phone.getButton('Check in').click();
   await expectConfirmationOnReconnect('Not checked in yet', 'Checked in');
 
@@ -49,7 +49,7 @@ test('a plan warns that notifications are off, and outlives the last boat', asyn
   await phone.getField("Contact's email").fill(CONTACT_EMAIL);
   await phone.getButton('Arm float plan').click();
   await expect(phone.getText("You won't be reminded")).toBeVisible();
-  await captureScreen(phone, 'float-plan-no-reminder');
+  await checkScreen(phone, 'float-plan-no-reminder');
 
   await phone.getButton('Back').click();
   await phone.getButton('Back').click();
@@ -58,7 +58,7 @@ test('a plan warns that notifications are off, and outlives the last boat', asyn
   await phone.getButton('Delete boat').click();
   await phone.getButton('Delete').click();
   await phone.openTab('Track');
-  await captureScreen(phone, 'float-plan-no-boat');
+  await checkScreen(phone, 'float-plan-no-boat');
 
   await phone.getButton(/^Float plan armed/).click();
   await phone.getButton('Check in').click();

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createGpx, createSegment } from '../core/test/gpx-files';
 import { createMovingLeg, createSilentLeg, simulateFixes } from '../core/test/voyages';
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 const TRIANGLE = [90, 210, 330].map((courseDeg) => createMovingLeg(10, 6, courseDeg));
 const twoOutings = simulateFixes([
@@ -15,7 +15,7 @@ const dogleg = simulateFixes([createMovingLeg(5, 6, 0), createMovingLeg(5, 6, 70
 async function chooseFiles(phone, page, textsByName) {
   await phone.getButton('Import GPX').click();
   await expect(phone.getHeading('Bring in your old trips')).toBeVisible();
-  await captureScreen(phone, 'gpx-start');
+  await checkScreen(phone, 'gpx-start');
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     phone.getButton('Choose files').click(),
@@ -44,11 +44,11 @@ test('GPX files are imported, and an export of one adds nothing', async ({
   });
   await expect(phone.getText(/a planned route, not a recorded track/)).toBeVisible();
   await expect(phone.getButton(/^When was this trip/)).toBeVisible();
-  await captureScreen(phone, 'gpx-preview');
+  await checkScreen(phone, 'gpx-preview');
   await phone.getButton('Import 3 trips').click();
 
   await expect(phone.getButton(/^First sail, .*No times, 1\.0 nm/)).toBeVisible();
-  await captureScreen(phone, 'gpx-logbook');
+  await checkScreen(phone, 'gpx-logbook');
   await phone.getButton(/3\.0 nm/).click();
   await phone.getButton('Trip actions').click();
   await phone.getButton('Export GPX').click();
@@ -62,5 +62,5 @@ test('GPX files are imported, and an export of one adds nothing', async ({
   await chooseFiles(phone, page, { 'export.gpx': await readFile(await download.path(), 'utf8') });
   await expect(phone.getText('You already have this trip')).toBeVisible();
   await expect(phone.getButton(/^Import \d/)).toBeHidden();
-  await captureScreen(phone, 'gpx-duplicate');
+  await checkScreen(phone, 'gpx-duplicate');
 });

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 const ACCESS_PROBLEMS = [
   { title: 'Location is not allowed', permissions: { location: 'Never' } },
@@ -16,7 +16,7 @@ for (const { title, permissions } of ACCESS_PROBLEMS) {
 
     await expect(phone.getText(title)).toBeVisible();
     await expect(phone.getButton('Start')).toBeEnabled();
-    await captureScreen(phone, 'location-problem');
+    await checkScreen(phone, 'location-problem');
     await phone.getButton('Open settings').click();
     await expect(phone.device.getByRole('dialog', { name: 'Phone settings' })).toBeVisible();
   });
@@ -28,7 +28,7 @@ test('"while using" records, with the warning that logging stops when the app cl
   await phone.signUp();
   await phone.saveBoat('Petrel');
   await phone.openTab('Track');
-  await captureScreen(phone, 'track-first-use');
+  await checkScreen(phone, 'track-first-use');
 
   await phone.getButton('Start').click();
   await phone.answerPrompt('While using');
@@ -36,7 +36,7 @@ test('"while using" records, with the warning that logging stops when the app cl
 
   await expect(phone.getButton('Stop')).toBeVisible();
   await expect(phone.getText('Logging stops when the app closes')).toBeVisible();
-  await captureScreen(phone, 'track-while-using');
+  await checkScreen(phone, 'track-while-using');
 });
 
 test('background access is requested after a disclosure, and ends the warning', async ({

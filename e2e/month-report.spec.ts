@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { formatMonth } from '@boat-logging/core/format/time';
 import { addMonths, getLocalMonth } from '@boat-logging/core/time/calendar';
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 const TWO_MILES = { distanceNm: 2, speedKn: 6 };
 
@@ -26,7 +26,7 @@ test('a trip recorded offline is in the month report', async ({ phone }) => {
     phone.getButton(/^Petrel, 1 trip · 0\.[34] h · 2\.0 nm, Engine about 0\.3 h/),
   ).toBeVisible();
   await expect(phone.app.getByRole('img', { name: /hours per day\. .*: \d+ min/ })).toBeVisible();
-  await captureScreen(phone, 'month-report');
+  await checkScreen(phone, 'month-report');
 });
 
 test('an earlier month without trips says so', async ({ phone, simulator }) => {
@@ -37,7 +37,7 @@ test('an earlier month without trips says so', async ({ phone, simulator }) => {
   await phone.getButton('Previous month').click();
 
   await expect(phone.getHeading(`No trips in ${formatMonth(previousMonth)}`)).toBeVisible();
-  await captureScreen(phone, 'month-empty');
+  await checkScreen(phone, 'month-empty');
 });
 
 test('Export CSV shares a UTF-8 file with the trip', async ({ phone, simulator, page }) => {

@@ -1,11 +1,11 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 async function chooseSamplePhoto(phone) {
   await phone.getButton('Choose from library').click();
   const sample = phone.device.getByRole('button', { name: 'Sample photo 1' });
   await expect(sample).toBeVisible();
-  await captureScreen(phone, 'photo-library');
+  await checkScreen(phone, 'photo-library');
   await sample.click();
 }
 
@@ -26,7 +26,7 @@ test('with the camera denied, the library is offered', async ({ phone }) => {
   await phone.answerPrompt("Don't allow");
 
   await expect(phone.getText(/^Choose from your library instead/)).toBeVisible();
-  await captureScreen(phone, 'camera-denied');
+  await checkScreen(phone, 'camera-denied');
   await chooseSamplePhoto(phone);
   await expect(phone.getTimelineRows('Photo')).toHaveCount(1);
 });

@@ -16,7 +16,7 @@ export default defineConfig({
   outputDir: process.env.E2E_OUTPUT_DIR,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  reporter: 'list',
+  reporter: [['list'], ['./support/screen-coverage-reporter.ts']],
   // Sized for two busy cores. A passing test never waits for a timeout.
   timeout: 240_000,
   expect: { timeout: 30_000 },

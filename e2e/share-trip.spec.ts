@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 test('a trip is shared as an image, then as a link that works until it is revoked', async ({
   phone,
@@ -9,7 +9,7 @@ test('a trip is shared as an image, then as a link that works until it is revoke
   await phone.setUpAccount();
   await phone.recordTrip({ distanceNm: 1.5, speedKn: 15 });
   await phone.getButton('Share trip').click();
-  await captureScreen(phone, 'share-trip');
+  await checkScreen(phone, 'share-trip');
 
   await phone.getButton('Share image').click();
   await expect(simulator.panel.getByRole('link', { name: /\.png/ })).toBeVisible();
@@ -21,7 +21,7 @@ test('a trip is shared as an image, then as a link that works until it is revoke
   const url = await phone.controls.getLatestSharedUrl();
   const getStatus = async () => (await request.get(url)).status();
   await expect.poll(getStatus).toBe(200);
-  await captureScreen(phone, 'share-trip-link');
+  await checkScreen(phone, 'share-trip-link');
 
   await phone.getButton('Revoke').click();
   await expect.poll(getStatus).toBe(410);

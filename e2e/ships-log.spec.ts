@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 test("a trip and its month print offline as a ship's log", async ({ phone, simulator, page }) => {
   const printJobs = simulator.panel.getByRole('link', { name: /Ship's log: / });
@@ -16,7 +16,7 @@ test("a trip and its month print offline as a ship's log", async ({ phone, simul
   await phone.getRadio('Month').click();
   await phone.getButton("Print ship's log").click();
   await expect(printJobs).toHaveCount(2);
-  await captureScreen(phone, 'print-month');
+  await checkScreen(phone, 'print-month');
 
   const [logPage] = await Promise.all([
     page.context().waitForEvent('page'),

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 const UPLOAD_URL_PATTERN = /\/(sync\/push|positions|weather)\b/;
 
@@ -10,7 +10,7 @@ test('a leg after lunch stays on the phone until one tap adds it', async ({ page
   await phone.controls.sailLeg({ minutes: 60, speedKn: 0 });
   await expect(phone.getText('Auto-Stop finished your trip')).toBeVisible();
   await expect(phone.getText(/^On standby until/)).toBeVisible();
-  await captureScreen(phone, 'standby');
+  await checkScreen(phone, 'standby');
 
   const uploadUrls: string[] = [];
   page.on('request', (request) => {
@@ -18,11 +18,11 @@ test('a leg after lunch stays on the phone until one tap adds it', async ({ page
   });
   await phone.controls.sailLeg({ distanceNm: 1, speedKn: 6 });
   await expect(phone.getText('Your boat moved on')).toBeVisible();
-  await captureScreen(phone, 'standby-running-leg');
+  await checkScreen(phone, 'standby-running-leg');
   await phone.getButton('Stop').click();
   await phone.getButton('Finish leg').click();
   await expect(phone.getText(/^1\.0 nm at/)).toBeVisible();
-  await captureScreen(phone, 'standby-finished-leg');
+  await checkScreen(phone, 'standby-finished-leg');
   expect(uploadUrls).toEqual([]);
 
   await phone.getButton('Add to trip').click();
@@ -30,5 +30,5 @@ test('a leg after lunch stays on the phone until one tap adds it', async ({ page
   await expect(phone.getReadout('Distance')).toHaveAccessibleName('Distance: 2.0 nm');
   await expect(phone.getReadout('Average speed')).toHaveAccessibleName('Average speed: 6.0 kn');
   await expect.poll(() => uploadUrls).not.toEqual([]);
-  await captureScreen(phone, 'standby-added');
+  await checkScreen(phone, 'standby-added');
 });

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 test('a link revoked offline shows as not revoked until the phone reconnects', async ({
   phone,
@@ -7,18 +7,18 @@ test('a link revoked offline shows as not revoked until the phone reconnects', a
 }) => {
   await phone.setUpAccount();
   await phone.getButton('Track Me').click();
-  await captureScreen(phone, 'track-me');
+  await checkScreen(phone, 'track-me');
   await phone.getButton('Share link').click();
   await expect(phone.getText('Sharing your position, last sent just now')).toBeVisible();
-  await captureScreen(phone, 'track-me-active');
+  await checkScreen(phone, 'track-me-active');
 
   await phone.controls.setAirplaneMode(true);
   await simulator.skipTime('5 min');
   await expect(phone.getText('Offline, last sent 5 min ago')).toBeVisible();
-  await captureScreen(phone, 'track-me-offline');
+  await checkScreen(phone, 'track-me-offline');
   await phone.getButton('Revoke').click();
   await expect(phone.getText(/^Not revoked yet/)).toBeVisible();
-  await captureScreen(phone, 'track-me-revoking');
+  await checkScreen(phone, 'track-me-revoking');
 
   await phone.controls.setAirplaneMode(false);
   await expect(phone.getHeading('Active links')).toBeHidden();

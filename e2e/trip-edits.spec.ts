@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 async function recordMileWithPhoto(phone, headingDeg) {
   await phone.startTrip();
@@ -35,12 +35,12 @@ test('two trips merge with their photos and split back, on a second phone too', 
 
   await chooseTripAction(phone, /^Merge/);
   await expect(phone.getRadio(/1\.0 nm/)).toBeChecked();
-  await captureScreen(phone, 'merge');
+  await checkScreen(phone, 'merge');
   await phone.getButton('Merge trips').click();
 
   await expectTrip(phone, { distance: '2.0 nm', photoCount: 2 });
   await expect(phone.getText('Synced')).toBeVisible();
-  await captureScreen(phone, 'merged');
+  await checkScreen(phone, 'merged');
   const secondPhone = await simulator.addPhone();
   await secondPhone.signIn(credentials);
   await secondPhone.openTab('Logbook');
@@ -51,7 +51,7 @@ test('two trips merge with their photos and split back, on a second phone too', 
 
   await chooseTripAction(phone, /^Split/);
   await expect(phone.getReadout('First trip')).toHaveAccessibleName('First trip: 1.0 nm');
-  await captureScreen(phone, 'split');
+  await checkScreen(phone, 'split');
   await phone.getButton('Split trip').click();
 
   await expectTrip(phone, { distance: '1.0 nm', photoCount: 1 });
@@ -74,13 +74,13 @@ test('the drive home is trimmed offline, and the trim is undone', async ({ phone
   await phone.controls.sailLeg({ distanceNm: 4, speedKn: 40, headingDeg: 20 });
   await phone.stopTrip();
   await expect(phone.getText('Trim the drive home?')).toBeVisible();
-  await captureScreen(phone, 'tail-offer');
+  await checkScreen(phone, 'tail-offer');
 
   await phone.getButton('Review trim').click();
   await expectDistance(phone, '2.0 nm');
   await phone.getButton('Start later').click();
   await expectDistance(phone, '1.9 nm');
-  await captureScreen(phone, 'trim');
+  await checkScreen(phone, 'trim');
   await phone.getButton('Trim trip').click();
 
   await expect(phone.getText('Trip trimmed')).toBeVisible();

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 const ONE_MILE = { distanceNm: 1, speedKn: 6 };
 
@@ -8,10 +8,10 @@ test.beforeEach(({ phone }) => phone.setUpAccount());
 test('a note made under way is in the timeline', async ({ phone }) => {
   await phone.startTrip();
   await phone.controls.sailLeg(ONE_MILE);
-  await captureScreen(phone, 'track-weather');
+  await checkScreen(phone, 'track-weather');
   await phone.getButton('Note').click();
   await phone.getButton('Dolphins').click();
-  await captureScreen(phone, 'note');
+  await checkScreen(phone, 'note');
 
   await phone.getButton('Log note').click();
 
@@ -56,5 +56,5 @@ test('a name set in Settings is shown there', async ({ phone }) => {
   await phone.getButton('Save name').click();
 
   await expect(phone.getButton('Name, Ada')).toBeVisible();
-  await captureScreen(phone, 'settings');
+  await checkScreen(phone, 'settings');
 });

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { captureScreen } from './support/screenshots';
+import { checkScreen } from './support/check-screen';
 
 const ONE_MILE = { distanceNm: 1, speedKn: 6 };
 
@@ -7,7 +7,7 @@ test.beforeEach(({ phone }) => phone.setUpAccount());
 
 test('Stop does nothing unless it is confirmed', async ({ phone }) => {
   await expect(phone.getText(/^Near /)).toBeVisible();
-  await captureScreen(phone, 'track-idle');
+  await checkScreen(phone, 'track-idle');
   await phone.startTrip();
 
   await phone.getButton('Stop').click();
@@ -19,7 +19,7 @@ test('Stop does nothing unless it is confirmed', async ({ phone }) => {
 test('the same trip goes on after the app is killed under way', async ({ phone }) => {
   await phone.startTrip();
   await phone.controls.sailLeg(ONE_MILE);
-  await captureScreen(phone, 'track-recording');
+  await checkScreen(phone, 'track-recording');
   await phone.controls.killApp();
   await phone.controls.sailLeg({ minutes: 20, speedKn: 6, headingDeg: 200 });
 
@@ -29,7 +29,7 @@ test('the same trip goes on after the app is killed under way', async ({ phone }
   await phone.stopTrip();
 
   await expect(phone.getReadout('Distance')).toHaveAccessibleName('Distance: 4.0 nm');
-  await captureScreen(phone, 'trip-with-gap');
+  await checkScreen(phone, 'trip-with-gap');
 });
 
 test('losing GPS for more than 2 min pauses the trip', async ({ phone }) => {
@@ -44,7 +44,7 @@ test('losing GPS for more than 2 min pauses the trip', async ({ phone }) => {
 
 test('a tiny trip can be discarded', async ({ phone }) => {
   await phone.recordTrip({ distanceNm: 0.05, speedKn: 3 });
-  await captureScreen(phone, 'trip-tiny');
+  await checkScreen(phone, 'trip-tiny');
 
   await phone.getButton('Discard').click();
 
@@ -66,7 +66,7 @@ test('an edited title and notes show on the trip and in the logbook', async ({ p
   await phone.getButton('Edit trip').click();
   await phone.getField('Title').fill('Shakedown');
   await phone.getField('Notes').fill('New jib sets well.');
-  await captureScreen(phone, 'edit-trip');
+  await checkScreen(phone, 'edit-trip');
 
   await phone.getButton('Save trip').click();
 
@@ -75,7 +75,7 @@ test('an edited title and notes show on the trip and in the logbook', async ({ p
   await phone.getButton('Back').click();
   await phone.openTab('Logbook');
   await expect(phone.getButton(/^Shakedown/)).toBeVisible();
-  await captureScreen(phone, 'logbook');
+  await checkScreen(phone, 'logbook');
 });
 
 test('a deleted trip leaves the logbook', async ({ phone }) => {

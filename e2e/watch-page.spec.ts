@@ -46,7 +46,7 @@ test('a watcher on a poor connection follows a boat until the share ends', async
     await expect(watcher.getHeading('This page is offline')).toBeVisible();
     await expect(watcher.getValue('Position')).toBeVisible();
     await expect(watcher.getValue('Speed')).toBeHidden();
-    await watcher.captureScreen('watch-offline');
+    await watcher.checkScreen('watch-offline');
 
     await page.context().setOffline(false);
     await expect(watcher.getValue('Speed')).toBeVisible();
@@ -59,6 +59,6 @@ test('a watcher on a poor connection follows a boat until the share ends', async
     await expect(watcher.getHeading('This share has ended')).toBeVisible();
     await expect(watcher.map).toBeHidden();
     await expect(watcher.getValue('Position')).toBeHidden();
-    await watcher.captureScreen('watch-ended');
+    await watcher.checkScreen('watch-ended');
   });
 });

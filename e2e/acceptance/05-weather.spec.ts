@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { checkScreen } from '../support/check-screen';
 
 test('a 65 min trip has weather at the start, 30 min, 60 min and the end', async ({ phone }) => {
   await phone.setUpAccount();
@@ -9,5 +9,5 @@ test('a 65 min trip has weather at the start, 30 min, 60 min and the end', async
   const rows = phone.getTimelineRows('Weather');
   await expect(rows).toHaveText(Array(4).fill(/[NESW]+ \d+ kn/));
   await rows.last().scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'timeline-weather');
+  await checkScreen(phone, 'timeline-weather');
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { checkScreen } from '../support/check-screen';
 
 const PIN_NAME = /^Photo at \d\d:\d\d$/;
 
@@ -37,9 +37,9 @@ test('a photo taken under way is pinned where it was taken', async ({ phone }) =
   await recordTripWithPhoto(phone);
 
   await expect.poll(() => getPinFractions(phone)).toEqual(TURN_FRACTIONS);
-  await captureScreen(phone, 'photo-pin');
+  await checkScreen(phone, 'photo-pin');
   await phone.getTimelineRows('Photo').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'timeline-photo');
+  await checkScreen(phone, 'timeline-photo');
 });
 
 test('the pin opens the photo in the viewer', async ({ phone }) => {
@@ -49,7 +49,7 @@ test('the pin opens the photo in the viewer', async ({ phone }) => {
   await phone.getButton(PIN_NAME).click();
 
   await expect(getViewerImage(phone)).toHaveJSProperty('naturalWidth', 2048);
-  await captureScreen(phone, 'photo-viewer');
+  await checkScreen(phone, 'photo-viewer');
 });
 
 test('a second phone shows the same pin and photo', async ({ phone, simulator }) => {

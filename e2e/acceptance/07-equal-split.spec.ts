@@ -1,6 +1,6 @@
 import { getPartRow, openCosts, waitUntilSynced } from '../support/costs';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { checkScreen } from '../support/check-screen';
 import { setUpSyndicate } from '../support/syndicate';
 
 test('of 100.00 that Ada paid for three, Ben and Cy owe 33.33 and Ada carries 33.34', async ({
@@ -8,12 +8,12 @@ test('of 100.00 that Ada paid for three, Ben and Cy owe 33.33 and Ada carries 33
 }) => {
   const { ada, ben, cy } = await setUpSyndicate(simulator);
   await openCosts(ada);
-  await captureScreen(ada, 'costs-empty');
+  await checkScreen(ada, 'costs-empty');
 
   await ada.getButton('Add cost').click();
   await ada.getField('Amount').fill('100.00');
   await expect(getPartRow(ada, 'Ada')).toContainText('33.34 GBP');
-  await captureScreen(ada, 'cost-form');
+  await checkScreen(ada, 'cost-form');
   await ada.getButton('Save cost').click();
   await waitUntilSynced(ada, 'Fuel');
 
@@ -25,6 +25,6 @@ test('of 100.00 that Ada paid for three, Ben and Cy owe 33.33 and Ada carries 33
   await ben.getButton(/^Fuel, Ada paid, 100\.00 GBP/).click();
   await expect(getPartRow(ben, 'Ada')).toContainText('33.34 GBP');
   await expect(ben.getButton(/^(Edit|Delete cost)$/)).toHaveCount(0);
-  await captureScreen(ben, 'cost-read-only');
-  await captureScreen(ada, 'costs-balances');
+  await checkScreen(ben, 'cost-read-only');
+  await checkScreen(ada, 'costs-balances');
 });

@@ -1,6 +1,6 @@
 import { fillShares, getPartRow, openCosts, waitUntilSynced } from '../support/costs';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { checkScreen } from '../support/check-screen';
 import { setUpSyndicate } from '../support/syndicate';
 
 test('shares of 50/30/10 are blocked until they total 100%', async ({ simulator }) => {
@@ -11,7 +11,7 @@ test('shares of 50/30/10 are blocked until they total 100%', async ({ simulator 
   await fillShares(ada, { Ada: '50', Ben: '30', Cy: '10' });
   await ada.getButton('Save shares').click();
   await expect(ada.getText('Shares must total 100%')).toBeVisible();
-  await captureScreen(ada, 'shares-blocked');
+  await checkScreen(ada, 'shares-blocked');
   await ada.getButton('Make equal').click();
   await expect(ada.getField("Cy's share")).toHaveValue('');
   await ada.getButton('Save shares').click();
@@ -28,7 +28,7 @@ test('shares of 50/30/10 are blocked until they total 100%', async ({ simulator 
 
   await fillShares(ben, { Cy: '20' });
   await expect(getPartRow(ben, 'Cy')).toContainText('40.00 GBP');
-  await captureScreen(ben, 'cost-form-shares');
+  await checkScreen(ben, 'cost-form-shares');
   await ben.getButton('Save cost').click();
   await waitUntilSynced(ben, 'Fuel');
 

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { captureScreen } from '../support/screenshots';
+import { checkScreen } from '../support/check-screen';
 
 async function setPublicVisibility(phone: Phone, boatName: string, lon: number) {
   await phone.setUpAccount(boatName);
@@ -24,7 +24,7 @@ test('a message to a public boat nearby is pushed, and appears live in the open 
   await setPublicVisibility(recipient, 'Gannet', -1.36);
   await recipient.getButton(/^Fulmar/).click();
   await expect(recipient.getHeading('Say hello')).toBeVisible();
-  await captureScreen(recipient, 'chat-empty');
+  await checkScreen(recipient, 'chat-empty');
 
   await sender.getButton(/^Gannet/).click();
   await sendText(sender, 'Is there room to anchor in Newtown Creek?');
@@ -36,18 +36,18 @@ test('a message to a public boat nearby is pushed, and appears live in the open 
   await sender.getRadio('Inbox').click();
   await sendText(recipient, 'Plenty, in 3 m');
   await recipient.getButton(/^You: Plenty/).click();
-  await captureScreen(recipient, 'chat-actions');
+  await checkScreen(recipient, 'chat-actions');
   await recipient.getButton('Edit').click();
   await recipient.getField('Your message').fill('Plenty, in 4 m');
   await recipient.getButton('Save message').click();
   await recipient.getButton('Invite aboard').click();
   await recipient.getButton('Send invitation').click();
   await expect(sender.getButton(/Gannet, 2 unread/)).toBeVisible();
-  await captureScreen(sender, 'inbox');
+  await checkScreen(sender, 'inbox');
 
   await (await sender.controls.getNotifications()).first().click();
   await expect(sender.getText('Plenty, in 4 m')).toBeVisible();
-  await captureScreen(sender, 'chat');
+  await checkScreen(sender, 'chat');
   await sender.getButton('Back').click();
   await expect(sender.getButton(/Gannet, Invitation aboard/)).toBeVisible();
 
@@ -58,7 +58,7 @@ test('a message to a public boat nearby is pushed, and appears live in the open 
     await recipient.getButton(/^Block ./).click();
     await expect(sender.getHeading("This chat isn't available")).toBeVisible();
     await expect(sender.getButton('Block')).toBeVisible();
-    await captureScreen(sender, 'chat-unavailable');
+    await checkScreen(sender, 'chat-unavailable');
     await sender.getButton('Report').click();
     await sender.getRadio(/Threats/).click();
     await sender.getButton('Send report').click();
@@ -83,11 +83,11 @@ test('a request for assistance made offline goes out only when it is sent again'
   await sender.getButton('Request assistance').click();
   await expect(sender.getText('This is not an emergency service')).toBeVisible();
   await expect(sender.getButton('Send with my position')).toBeVisible();
-  await captureScreen(sender, 'assist-sheet');
+  await checkScreen(sender, 'assist-sheet');
   await sender.getButton('Send with my position').click();
   await expect(sender.getText('Not sent')).toBeVisible();
   await expect(sender.getText(/VHF channel 16/)).toBeInViewport();
-  await captureScreen(sender, 'assist-not-sent');
+  await checkScreen(sender, 'assist-not-sent');
 
   await sendText(recipient, 'Check the strainer');
   await sender.controls.setAirplaneMode(false);
@@ -97,8 +97,8 @@ test('a request for assistance made offline goes out only when it is sent again'
   await sender.getButton('Send again').click();
   await sender.getButton('Send with my position').click();
   await expect(recipient.getText(/^50°46\.\d+'N 001°1[78]\.\d+'W$/)).toBeVisible();
-  await captureScreen(recipient, 'assist-received');
+  await checkScreen(recipient, 'assist-received');
   await recipient.getButton('Show on chart').click();
   await expect(recipient.getReadout('From you')).toContainText('2.3 nm');
-  await captureScreen(recipient, 'assist-chart');
+  await checkScreen(recipient, 'assist-chart');
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { checkScreen } from '../support/check-screen';
 
 test('a second user joins with the invite code, and both vessels are on the group map', async ({
   simulator,
@@ -10,16 +10,16 @@ test('a second user joins with the invite code, and both vessels are on the grou
   await owner.openTab('Community');
   await owner.getRadio('Groups').click();
   await expect(owner.getHeading('Sail in company')).toBeVisible();
-  await captureScreen(owner, 'groups-empty');
+  await checkScreen(owner, 'groups-empty');
   await owner.getButton('New group').click();
   await owner.getField('Name').fill('Solent Rally');
   await owner.getField('Description').fill('Cowes to Yarmouth on Saturday. Listen on channel 72.');
   await expect(owner.getText(/sees where Petrel is, even if you are hidden/)).toBeVisible();
-  await captureScreen(owner, 'group-new');
+  await checkScreen(owner, 'group-new');
   await owner.getButton('Create group').click();
   const code = await owner.getText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/).innerText();
   await expect(owner.app.getByLabel('Position of Petrel')).toBeVisible();
-  await captureScreen(owner, 'group-created');
+  await checkScreen(owner, 'group-created');
 
   const guest = await simulator.addPhone();
   await guest.setUpAccount('Curlew');
@@ -28,27 +28,27 @@ test('a second user joins with the invite code, and both vessels are on the grou
   await guest.getRadio('Groups').click();
   await guest.getButton('Join with code').click();
   await guest.getField('Invite code').fill(code.toLowerCase());
-  await captureScreen(guest, 'group-join');
+  await checkScreen(guest, 'group-join');
   await guest.getButton('Join group').click();
 
   for (const phone of [owner, guest]) {
     await expect(phone.app.getByLabel('Position of Petrel')).toBeVisible();
     await expect(phone.app.getByLabel('Position of Curlew')).toBeVisible();
   }
-  await captureScreen(owner, 'group-map');
+  await checkScreen(owner, 'group-map');
 
   await guest.app.getByRole('switch', { name: 'Show my position' }).click();
   await expect(owner.app.getByLabel('Position of Curlew')).toBeHidden();
-  await captureScreen(guest, 'group-position-off');
+  await checkScreen(guest, 'group-position-off');
 
   await owner.getButton(/^Curlew.*No position$/).click();
   await owner.getButton('Remove from group').click();
-  await captureScreen(owner, 'group-remove');
+  await checkScreen(owner, 'group-remove');
   await owner.getButton('Remove').click();
   await expect(guest.getText('You are not in this group')).toBeVisible();
   await owner.getButton('Back').click();
   await expect(owner.getButton(/^Solent Rally, 1 member/)).toBeVisible();
-  await captureScreen(owner, 'groups-list');
+  await checkScreen(owner, 'groups-list');
 
   await owner.getButton(/^Solent Rally/).click();
   await owner.getButton('Group chat').click();

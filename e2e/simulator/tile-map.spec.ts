@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, test as base } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { captureScreen } from '../support/screenshots';
+import { checkScreen } from '../support/check-screen';
 
 const TILE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256">
   <rect width="256" height="256" fill="#aad3df" stroke="#fff"/>
@@ -44,7 +44,7 @@ test('a trip across the antimeridian is a short line from west to east', async (
   await phone.setUpAccount();
   await phone.startTrip();
   await phone.controls.sailLeg({ distanceNm: 1.15, speedKn: 6, headingDeg: 90 });
-  await captureScreen(phone, 'track-tiles');
+  await checkScreen(phone, 'track-tiles');
   await phone.stopTrip();
 
   const departure = getMap(phone).getByRole('img', { name: 'Departure' });
@@ -52,7 +52,7 @@ test('a trip across the antimeridian is a short line from west to east', async (
   await expect(departure).toBeInViewport();
   await expect(arrival).toBeInViewport();
   expect((await arrival.boundingBox()).x - (await departure.boundingBox()).x).toBeGreaterThan(100);
-  await captureScreen(phone, 'trip-tiles');
+  await checkScreen(phone, 'trip-tiles');
 });
 
 test('dragging on the speed chart moves a marker along the coloured track', async ({
@@ -83,11 +83,11 @@ test('dragging on the speed chart moves a marker along the coloured track', asyn
   await page.mouse.up();
   await expect(phone.getText(/^\d\d:\d\d · 1[12]\.\d kn$/)).toBeVisible();
   expect((await marker.boundingBox()).x).toBeGreaterThan(initialX + 80);
-  await captureScreen(phone, 'trip-speed-tiles');
+  await checkScreen(phone, 'trip-speed-tiles');
 
   await phone.getButton('Show grid chart').click();
   await expect(marker).toBeInViewport();
-  await captureScreen(phone, 'trip-speed-grid');
+  await checkScreen(phone, 'trip-speed-grid');
 });
 
 test('the grid chart replaces a map whose tiles fail', async ({ page, phone }) => {

@@ -1,5 +1,6 @@
-import { join } from 'node:path';
 import type { Locator, Page } from '@playwright/test';
+import { expectAccessible } from './accessibility';
+import { saveContactSheet } from './contact-sheet';
 
 /** The page behind a share link. */
 export class WatcherPage {
@@ -22,13 +23,9 @@ export class WatcherPage {
     return this.map.getByRole('img', { name });
   }
 
-  /** Saves the page in both colour schemes if E2E_SCREENSHOT_DIR is set. */
-  async captureScreen(name: string) {
-    const outputDirectory = process.env.E2E_SCREENSHOT_DIR;
-    if (!outputDirectory) return;
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await this.page.emulateMedia({ colorScheme });
-      await this.page.screenshot({ path: join(outputDirectory, `${name}-${colorScheme}.png`) });
-    }
+  /** Runs axe on the page, and saves its contact sheet if E2E_SCREENSHOT_DIR is set. */
+  async checkScreen(name: string) {
+    await expectAccessible(this.page.mainFrame(), name);
+    await saveContactSheet(this.page.mainFrame(), name);
   }
 }
