@@ -1,8 +1,8 @@
 import { getTripEntries } from '@boat-logging/core/log-entries/trip-entries';
 import type { Database } from '../database/connect';
-import type { PhotoRow } from '../database/tables';
 import { selectMemberBoatIds } from '../features/boats/queries';
 import { selectLogEntries } from '../features/log-entries/queries';
+import type { PhotoRow } from '../features/photos/tables';
 import { selectRecordingTrips } from '../features/trips/queries';
 import type { ServerServices } from '../services';
 import { isOnVisiblePost } from './feed-access';

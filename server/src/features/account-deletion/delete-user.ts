@@ -1,10 +1,10 @@
 import { once } from 'es-toolkit/function';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../database/connect';
-import type { UserRow } from '../../database/tables';
 import type { Mail } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
 import { revokeUserSessions } from '../accounts/sessions';
+import type { UserRow } from '../accounts/tables';
 import { deleteInvitationRow } from '../members/answer-invitation';
 import { lockMemberships } from '../members/member-locks';
 import { getMemberships } from '../members/queries';

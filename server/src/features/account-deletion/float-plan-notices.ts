@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connect';
-import type { ShareLinkRow } from '../../database/tables';
 import { RequestError } from '../../http/request-error';
 import { createParagraph } from '../../mail/mail-blocks';
 import { renderMail } from '../../mail/mail-layout';
 import { RecipientRefusedError, type Mail } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
 import { getFloatPlan } from '../float-plans/float-plan';
+import type { ShareLinkRow } from '../sharing/tables';
 
 function getWording({ endedAt, boatSnapshot: { name } }: ShareLinkRow) {
   if (endedAt !== null) {

@@ -8,10 +8,10 @@ import { getParts } from '@boat-logging/core/costs/parts';
 import { formatCsv, type CsvColumn } from '@boat-logging/core/csv/csv';
 import { assignMemberNames } from '@boat-logging/core/members/member-names';
 import type { Database } from '../../database/connect';
-import type { MemberRow } from '../../database/tables';
 import { getBoatName } from '../boats/queries';
 import { getBoatCosts } from '../costs/queries';
 import { getBoatMembers, getMemberships } from '../members/queries';
+import type { MemberRow } from '../members/tables';
 
 /** A former member has no access to the ledger, and gets only the costs that they entered. */
 async function getCostRows(database: Database, { boatId, userId, leftAt }: MemberRow) {

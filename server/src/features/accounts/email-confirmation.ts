@@ -2,13 +2,13 @@ import { DatabaseError } from 'pg';
 import { normalizeEmail } from '@boat-logging/core/accounts/credentials';
 import type { accountRoutes } from '@boat-logging/core/accounts/routes';
 import type { User } from '@boat-logging/core/accounts/user';
-import type { UserRow } from '../../database/tables';
 import type { RouteRequest } from '../../http/register-route';
 import { createFieldError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
 import { countAttempt } from '../rate-limits/rate-limits';
 import { getConfirmationLimits } from './account-limits';
 import { createInvalidCodeError, issueCode, redeemCode } from './one-time-codes';
+import type { UserRow } from './tables';
 import { createEmailTakenError, getUserRow, lockUser, toUser, updateUser } from './users';
 
 async function correctEmail(

@@ -2,13 +2,13 @@ import { createHmac, randomInt } from 'node:crypto';
 import { normalizeCode } from '@boat-logging/core/accounts/credentials';
 import { ONE_TIME_CODE_LENGTH } from '@boat-logging/core/accounts/user';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
-import type { OneTimeCodeRow } from '../../database/tables';
 import { createFieldError, RequestError } from '../../http/request-error';
 import { RecipientRefusedError, type Mail } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
 import { countAttempt, limitFailures } from '../rate-limits/rate-limits';
 import { getCodeGuessLimits, getCodeMailLimits } from './account-limits';
 import { buildCodeMail } from './code-mail';
+import type { OneTimeCodeRow } from './tables';
 
 /** A code proves control of the address it was mailed to, so it is keyed by address, not user. */
 export type CodeTarget = Pick<OneTimeCodeRow, 'email' | 'purpose'>;

@@ -4,11 +4,11 @@ import { DAY_MS } from '@boat-logging/core/time/durations';
 import { batchQueries } from '../../database/batch-queries';
 import type { Database, DatabaseTransaction } from '../../database/connect';
 import { matchAnyId } from '../../database/match-any-id';
-import type { UserRow } from '../../database/tables';
 import type { Identity } from '../../http/request-client';
 import { RequestError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
 import { publishEvent } from '../realtime/publish-event';
+import type { UserRow } from './tables';
 import {
   createRefreshToken,
   deriveNextRefreshToken,

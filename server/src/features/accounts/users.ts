@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { AUTO_STOP_MINUTES, type User } from '@boat-logging/core/accounts/user';
 import type { Database, DatabaseTransaction } from '../../database/connect';
-import type { UserRow } from '../../database/tables';
 import { createFieldError, type RequestError } from '../../http/request-error';
 import { rescheduleMonthlyMails } from '../reports/monthly-schedule';
 import { rescheduleNightlyMails, scheduleEarlierTrips } from '../reports/nightly-schedule';
 import { lockScope, recordChange } from '../sync/scopes';
+import type { UserRow } from './tables';
 
 type NewUser = Pick<UserRow, 'email' | 'passwordHash' | 'createdAt'> &
   Partial<Pick<UserRow, 'displayName' | 'timezone'>>;

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { DAY_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import type { Database } from '../../database/connect';
-import type { ShareLinkRow } from '../../database/tables';
 import { RequestError } from '../../http/request-error';
 import { enqueueMail } from '../mail-queue/enqueue-mail';
 import type { FloatPlanMailKind } from '../mail-queue/queued-mail';
+import type { ShareLinkRow } from '../sharing/tables';
 import type { MutationContext } from '../sync/mutation-handlers';
 import { getFloatPlan } from './float-plan';
 

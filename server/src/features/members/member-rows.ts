@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { DatabaseTransaction } from '../../database/connect';
-import type { MemberRow } from '../../database/tables';
 import { recordChange, recordScopeRemoval } from '../sync/scopes';
 import { getMemberships } from './queries';
+import type { MemberRow } from './tables';
 
 /** A returning member keeps their record and their first joining time. */
 export async function addMember(

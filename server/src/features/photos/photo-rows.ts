@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connect';
-import type { PhotoRow } from '../../database/tables';
 import { createForbiddenError } from '../../http/request-error';
+import type { PhotoRow } from './tables';
 
 /** The first user to upload or refer to an id owns it for good. Throws a 403 for any other. */
 export async function claimPhoto(

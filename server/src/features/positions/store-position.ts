@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { Position } from '@boat-logging/core/positions/position';
 import { batchQueries } from '../../database/batch-queries';
-import type { PositionOrigin } from '../../database/tables';
 import { publishEvent } from '../realtime/publish-event';
 import { matchCommunityAudience, matchLinkAudience } from './audiences';
+import type { PositionOrigin } from './tables';
 import { TRAIL_BUCKET_MS } from './trail';
 
 interface Upload extends Position, PositionOrigin {

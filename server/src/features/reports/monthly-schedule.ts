@@ -2,7 +2,7 @@ import { DAY_MS } from '@boat-logging/core/time/durations';
 import { getLocalMonth } from '@boat-logging/core/time/calendar';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import type { DatabaseTransaction } from '../../database/connect';
-import type { UserRow } from '../../database/tables';
+import type { UserRow } from '../accounts/tables';
 import { enqueueMail } from '../mail-queue/enqueue-mail';
 import type { QueuedMail } from '../mail-queue/queued-mail';
 import { getMonthlyDueAt, SYNC_DELAY_MS } from './due-times';

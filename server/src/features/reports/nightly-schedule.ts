@@ -2,10 +2,11 @@ import { getLocalDate } from '@boat-logging/core/time/time-zone';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import type { DatabaseTransaction } from '../../database/connect';
 import { matchAnyId } from '../../database/match-any-id';
-import type { TripMailRow, UserRow } from '../../database/tables';
 import type { ServerServices } from '../../services';
+import type { UserRow } from '../accounts/tables';
 import { enqueueMail } from '../mail-queue/enqueue-mail';
 import { getLocalDayStart, getNightlyDueAt, SYNC_DELAY_MS } from './due-times';
+import type { TripMailRow } from './tables';
 
 /** False while the email is off, and for a trip from before the day that it was turned on. */
 export function shouldMailTrip(

@@ -44,11 +44,6 @@ export interface Revocation<Kind extends RevocationKind = RevocationKind> {
 
 export const MICROSECONDS_PER_MS = 1000;
 
-export interface RevocationTables {
-  /** `target` is null once the revocation is in the file storage. */
-  revocations: Omit<Revocation, 'target'> & { target: Revocation['target'] | null };
-}
-
 /**
  * A handler is idempotent, and does nothing if the backup lacks its target. It needs no locks,
  * because no server process runs during a restore.

@@ -2,11 +2,11 @@ import { getExpiryTime } from '@boat-logging/core/sharing/link-status';
 import { MAX_DUE_DAYS, type ShareLink } from '@boat-logging/core/sharing/share-link';
 import { DAY_MS } from '@boat-logging/core/time/durations';
 import type { DatabaseTransaction } from '../../database/connect';
-import type { ShareLinkRow } from '../../database/tables';
 import { createFieldError, createNotFoundError } from '../../http/request-error';
 import { armFloatPlan, closeFloatPlan, extendFloatPlan } from '../float-plans/schedule';
 import type { MutationContext, MutationHandlers } from '../sync/mutation-handlers';
 import { hasRecordedChange, lockScope, recordChange } from '../sync/scopes';
+import type { ShareLinkRow } from './tables';
 
 function findLinkRow(transaction: DatabaseTransaction, id: string) {
   // The lock orders this change against an overdue alert that is being composed.

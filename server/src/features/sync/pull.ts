@@ -4,11 +4,11 @@ import type { Change, syncRoutes } from '@boat-logging/core/sync/routes';
 import { getReadableScopes, getRemovedScopeIds } from '../../access/scope-access';
 import type { Database } from '../../database/connect';
 import { matchAnyId } from '../../database/match-any-id';
-import type { ChangeRow } from '../../database/tables';
 import type { RouteRequest } from '../../http/register-route';
 import { selectMemberBoatIds } from '../boats/queries';
 import { entityLoaders } from './entity-loaders';
 import { getEpoch } from './epoch';
+import type { ChangeRow } from './tables';
 
 type PullRequest = RouteRequest<typeof syncRoutes.pull>;
 type PullResponse = RouteResponse<typeof syncRoutes.pull>;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../database/connect';
-import type { ChangeRow } from '../../database/tables';
 import { publishEvent } from '../realtime/publish-event';
+import type { ChangeRow } from './tables';
 
 type ChangeKey = Pick<ChangeRow, 'scopeId' | 'entity' | 'entityId'>;
 

@@ -3,8 +3,8 @@ import { containsTime } from '@boat-logging/core/trips/ranges';
 import type { Chunk, RecordingRange } from '@boat-logging/core/trips/trip';
 import { getTrackAccess } from '../../access/track-access';
 import type { Database } from '../../database/connect';
-import type { ChunkRow } from '../../database/tables';
 import { createNotFoundError } from '../../http/request-error';
+import type { ChunkRow } from '../track/tables';
 import { loadTrips } from './queries';
 
 type ChunkSpan = Pick<ChunkRow, 'recordingId' | 'firstPointAt' | 'lastPointAt'>;

@@ -1,0 +1,5 @@
+import type { QueuedMail } from './queued-mail';
+
+export interface MailQueueTables {
+  queuedMails: QueuedMail;
+}

@@ -1,0 +1,9 @@
+interface RateLimitCounterRow {
+  keyHash: Buffer;
+  attemptCount: number;
+  expiresAt: number;
+}
+
+export interface RateLimitTables {
+  rateLimitCounters: RateLimitCounterRow;
+}
