@@ -13,7 +13,7 @@ test('a boat is saved with its type, a decimal-comma length and a home port', as
 
   await phone.saveBoat('  Måsen ');
 
-  await expect(phone.getButton('Måsen, Power · 9.5 m · Marstrand')).toBeVisible();
+  await expect(phone.getButton(/^Måsen.*Power · 9\.5 m · Marstrand$/)).toBeVisible();
   await checkScreen(phone, 'boats');
 });
 

@@ -35,7 +35,7 @@ test('a newcomer who was invited offline joins by code, reads a trip and leaves'
   await newcomer.getButton('Join boat').click();
 
   await newcomer.getButton(/^Petrel/).click();
-  await newcomer.getButton(/Skipper: Member 1/).click();
+  await newcomer.getButton(/Member 1.*\d nm/).click();
   await expect(newcomer.getText('Skipper: Member 1')).toBeVisible();
   await expect(newcomer.getButton(/^(Edit|Share|Delete) trip$/)).toHaveCount(0);
   await checkScreen(newcomer, 'co-owner-trip');
@@ -63,7 +63,7 @@ test('a co-owner who is removed while offline moves their trip to another boat',
   await checkScreen(ada, 'invite');
   await ada.getButton('Send invitation').click();
   await expect(ada.getButton(/Invited, waiting for an answer$/)).toBeVisible();
-  await ada.getButton('Ben, Co-owner').click();
+  await ada.getButton(/^Ben.*Co-owner$/).click();
   await ada.getButton('Delete boat').scrollIntoViewIfNeeded();
   await checkScreen(ada, 'co-owners');
   await ada.getButton('Remove from boat').click();
@@ -132,7 +132,7 @@ test('an invitation is resent, withdrawn, declined and accepted in one tap', asy
 test('the new owner of a handed-over boat deletes it for every co-owner', async ({ simulator }) => {
   const { ada, ben, cy } = await setUpSyndicate(simulator);
   await ada.getButton(/^Petrel/).click();
-  await ada.getButton('Ben, Co-owner').click();
+  await ada.getButton(/^Ben.*Co-owner$/).click();
   await ada.getButton('Hand over ownership').click();
   await ada.getButton('Hand over').click();
   await expect(ada.getButton('Leave boat')).toBeVisible();

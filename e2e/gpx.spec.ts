@@ -47,8 +47,12 @@ test('GPX files are imported, and an export of one adds nothing', async ({
   await checkScreen(phone, 'gpx-preview');
   await phone.getButton('Import 3 trips').click();
 
-  await expect(phone.getButton(/^First sail, .*No times, 1\.0 nm/)).toBeVisible();
+  await expect(phone.getButton(/^First sail.*No times.* 1\.0 nm/)).toBeVisible();
   await checkScreen(phone, 'gpx-logbook');
+  await phone.getButton(/^First sail/).click();
+  await expect(phone.getText('Imported without times')).toBeVisible();
+  await checkScreen(phone, 'trip-without-times');
+  await phone.getButton('Back').click();
   await phone.getButton(/3\.0 nm/).click();
   await phone.getButton('Trip actions').click();
   await phone.getButton('Export GPX').click();

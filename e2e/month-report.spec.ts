@@ -23,7 +23,7 @@ test('a trip recorded offline is in the month report', async ({ phone }) => {
   await expect(phone.getReadout('Trips')).toHaveAccessibleName('Trips: 1');
   await expect(phone.getReadout('Distance')).toHaveAccessibleName('Distance: 2.0 nm');
   await expect(
-    phone.getButton(/^Petrel, 1 trip · 0\.[34] h · 2\.0 nm, Engine about 0\.3 h/),
+    phone.getButton(/^Petrel.* 1 trip · 0\.[34] h · 2\.0 nm.*Engine about 0\.3 h/),
   ).toBeVisible();
   await expect(phone.app.getByRole('img', { name: /hours per day\. .*: \d+ min/ })).toBeVisible();
   await checkScreen(phone, 'month-report');

@@ -22,7 +22,7 @@ test('a boat across the antimeridian is seen from going public until its hiding 
   await skipper.openTab('Community');
   await skipper.getButton('Go public').click();
   await expect(skipper.getText(/^Sharing your position, last sent/)).toBeVisible();
-  const row = viewer.getButton(/^Étoile du Sud, Sail, 1\.[12] nm, bearing 090°/);
+  const row = viewer.getButton(/^Étoile du Sud.*Sail.* 1\.[12] nm.* 090°/);
   await expect(row).toBeVisible();
   await checkScreen(viewer, 'nearby');
   await checkScreen(skipper, 'nearby-public');

@@ -16,7 +16,7 @@ test('a note made under way is in the timeline', async ({ phone }) => {
   await phone.getButton('Log note').click();
 
   await phone.stopTrip();
-  await expect(phone.app.getByRole('listitem', { name: /^Note at/ })).toContainText('Dolphins');
+  await expect(phone.getTimelineRows('Note')).toContainText('Dolphins');
 });
 
 test('the weather missed while offline is one line with the barometer', async ({ phone }) => {
@@ -24,7 +24,7 @@ test('the weather missed while offline is one line with the barometer', async ({
 
   await phone.recordTrip({ minutes: 65, speedKn: 5 });
 
-  const rows = phone.app.getByRole('listitem', { name: /weather at/i });
+  const rows = phone.app.getByRole('group', { name: /weather at/i });
   await expect(rows).toHaveText([/No weather, \d\d:\d\d to \d\d:\d\d.*Barometer\s\d+\.\d/]);
 });
 
@@ -50,11 +50,11 @@ test('the first trip of an unconfirmed account offers the nightly email', async 
 
 test('a name set in Settings is shown there', async ({ phone }) => {
   await phone.openTab('Settings');
-  await phone.getButton('Name, Not set').click();
+  await phone.getButton(/^Name.*Not set$/).click();
   await phone.getField('Name').fill(' Ada ');
 
   await phone.getButton('Save name').click();
 
-  await expect(phone.getButton('Name, Ada')).toBeVisible();
+  await expect(phone.getButton(/^Name.*Ada$/)).toBeVisible();
   await checkScreen(phone, 'settings');
 });

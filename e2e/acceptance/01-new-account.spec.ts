@@ -8,5 +8,5 @@ test('signing up shows Add Boat, and Boats then lists the saved boat', async ({ 
 
   await expect(phone.app.getByRole('button')).toHaveCount(2);
   await expect(phone.getButton('Add boat')).toBeVisible();
-  await expect(phone.getButton(/^Petrel, /)).toBeVisible();
+  await expect(phone.getButton(/^Petrel/)).toBeVisible();
 });

@@ -22,7 +22,7 @@ test('of 100.00 that Ada paid for three, Ben and Cy owe 33.33 and Ada carries 33
     await expect(phone.getText('Ben owes Ada 33.33 GBP')).toBeVisible();
     await expect(phone.getText('Cy owes Ada 33.33 GBP')).toBeVisible();
   }
-  await ben.getButton(/^Fuel, Ada paid, 100\.00 GBP/).click();
+  await ben.getButton(/^Fuel.*Ada paid.* 100\.00 GBP/).click();
   await expect(getPartRow(ben, 'Ada')).toContainText('33.34 GBP');
   await expect(ben.getButton(/^(Edit|Delete cost)$/)).toHaveCount(0);
   await checkScreen(ben, 'cost-read-only');

@@ -42,17 +42,17 @@ test('a message to a public boat nearby is pushed, and appears live in the open 
   await recipient.getButton('Save message').click();
   await recipient.getButton('Invite aboard').click();
   await recipient.getButton('Send invitation').click();
-  await expect(sender.getButton(/Gannet, 2 unread/)).toBeVisible();
+  await expect(sender.getButton(/Gannet.* 2 unread/)).toBeVisible();
   await checkScreen(sender, 'inbox');
 
   await (await sender.controls.getNotifications()).first().click();
   await expect(sender.getText('Plenty, in 4 m')).toBeVisible();
   await checkScreen(sender, 'chat');
   await sender.getButton('Back').click();
-  await expect(sender.getButton(/Gannet, Invitation aboard/)).toBeVisible();
+  await expect(sender.getButton(/Gannet.*Invitation aboard/)).toBeVisible();
 
   await test.step('a user who is blocked can still report the blocker', async () => {
-    await sender.getButton(/Gannet, Invitation aboard/).click();
+    await sender.getButton(/Gannet.*Invitation aboard/).click();
     await recipient.getButton('More').click();
     await recipient.getButton('Block').click();
     await recipient.getButton(/^Block ./).click();

@@ -47,7 +47,7 @@ test('a second user joins with the invite code, and both vessels are on the grou
   await owner.getButton('Remove').click();
   await expect(guest.getText('You are not in this group')).toBeVisible();
   await owner.getButton('Back').click();
-  await expect(owner.getButton(/^Solent Rally, 1 member/)).toBeVisible();
+  await expect(owner.getButton(/^Solent Rally.* 1 member/)).toBeVisible();
   await checkScreen(owner, 'groups-list');
 
   await owner.getButton(/^Solent Rally/).click();

@@ -10,7 +10,7 @@ test('a reload keeps what a phone has not synced', async ({ page, phone }) => {
   await page.reload();
 
   await phone.openTab('Boats');
-  await expect(phone.getButton(/^Petrel, /)).toBeVisible();
+  await expect(phone.getButton(/^Petrel/)).toBeVisible();
 });
 
 test('going back on one phone leaves another where it is', async ({ simulator, phone }) => {

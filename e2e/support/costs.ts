@@ -8,7 +8,7 @@ export async function openCosts(phone: Phone) {
 }
 
 export async function waitUntilSynced(phone: Phone, costTitle: string) {
-  const row = phone.getButton(new RegExp(`^${costTitle},`));
+  const row = phone.getButton(new RegExp(`^${costTitle}`));
   await expect(row).toBeVisible();
   await expect(row).not.toContainText('sync');
 }

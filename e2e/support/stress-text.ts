@@ -21,7 +21,7 @@ export function stressText({ fontScale, longNames }: TextStress) {
     return fontScale;
   }
 
-  const elements = document.querySelectorAll<HTMLElement>('html, [dir="auto"], [dir="auto"] > *');
+  const elements = document.querySelectorAll<HTMLElement>('html, [dir="auto"], [dir="auto"] *');
   const sizes = [...elements].map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };

@@ -27,6 +27,8 @@ export function TabLayout() {
         tabBarActiveTintColor: colors.onPanel,
         tabBarInactiveTintColor: colors.onPanelMuted,
         tabBarActiveBackgroundColor: colors.panelBorder,
+        // Five labels fill the width. iOS shows a larger one on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
           fontFamily: fonts.bold,
           fontWeight: 'normal',

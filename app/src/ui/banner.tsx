@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { Column, Row } from './layout';
+import { Row, RowContent } from './layout';
 import { Text } from './text';
 import { space, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -26,11 +26,11 @@ export function Banner({ icon, title, message, isAlert, actions, trailing }: Ban
       style={[styles.banner, { backgroundColor, borderColor: colors.border }]}
     >
       <Icon name={icon} color={color} size={22} />
-      <Column isFlexible>
+      <RowContent trailing={trailing}>
         <Text variant="strong">{title}</Text>
         {message !== undefined && <Text variant="caption">{message}</Text>}
         {actions && (
-          <Row style={styles.actions}>
+          <Row isWrapping style={styles.actions}>
             {actions.map(({ label, onPress }) => (
               <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
                 <Text variant="strong" color={color}>
@@ -40,8 +40,7 @@ export function Banner({ icon, title, message, isAlert, actions, trailing }: Ban
             ))}
           </Row>
         )}
-      </Column>
-      {trailing}
+      </RowContent>
     </Row>
   );
 }
@@ -53,6 +52,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderBottomWidth: 1,
   },
-  actions: { flexWrap: 'wrap', columnGap: space.xl, marginBottom: -space.md },
+  actions: { columnGap: space.xl, marginBottom: -space.md },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
-import { Column } from './layout';
 import { Text } from './text';
 import { space, useColors } from './theme';
 
@@ -14,7 +13,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
   return (
-    <Column gap="md" padding="xl" style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       {illustration}
       <Text role="heading" variant="heading" isCentered>
         {title}
@@ -23,29 +26,31 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
-    </Column>
+    </ScrollView>
   );
 }
 
 export function LoadingState({ message }: { message?: string }) {
   const colors = useColors();
   return (
-    <Column
-      gap="md"
-      padding="xl"
-      style={[styles.container, { backgroundColor: colors.background }]}
-    >
+    <View style={[styles.container, { backgroundColor: colors.background }]}>
       <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
       {message !== undefined && (
         <Text color="textMuted" isCentered>
           {message}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  container: {
+    flexGrow: 1,
+    gap: space.md,
+    padding: space.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   action: { marginTop: space.sm, minWidth: 200 },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { space, TOUCH_TARGET } from './theme';
+import { MAX_CHROME_FONT_SCALE, space, TOUCH_TARGET } from './theme';
 import { Touchable } from './touchable';
 
 interface HeaderButtonProps {
@@ -14,7 +14,7 @@ export function HeaderButton({ label, icon, onPress }: HeaderButtonProps) {
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} color="onPanelAccent" size={22} />
-      <Text variant="strong" color="onPanelAccent" maxFontSizeMultiplier={1.3}>
+      <Text variant="strong" color="onPanelAccent" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

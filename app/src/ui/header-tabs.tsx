@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Row } from './layout';
 import { Text } from './text';
-import { space, TOUCH_TARGET, useColors } from './theme';
+import { MAX_CHROME_FONT_SCALE, space, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface HeaderTabsProps<Option extends string> {
@@ -40,7 +40,7 @@ export function HeaderTabs<Option extends string>({
             <Text
               variant="strong"
               color={isSelected ? 'onPanel' : 'onPanelMuted'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             >
               {option}
             </Text>

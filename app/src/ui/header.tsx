@@ -5,7 +5,7 @@ import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
-import { space, useColors } from './theme';
+import { MAX_CHROME_FONT_SCALE, space, useColors } from './theme';
 
 export function HeaderBar({ children }: { children: ReactNode }) {
   const colors = useColors();
@@ -35,6 +35,7 @@ export function Header({ title, parentPath, actions }: HeaderProps) {
         variant={parentPath ? 'heading' : 'title'}
         color="onPanel"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         style={[styles.title, !parentPath && { marginLeft: space.md }]}
       >
         {title}

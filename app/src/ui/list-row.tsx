@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { Icon } from './icon';
-import { Column } from './layout';
+import { RowContent } from './layout';
 import { Text } from './text';
 import { space, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -14,8 +14,6 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** Rendered below the subtitle. */
   children?: ReactNode;
-  /** What `trailing` and `children` say, for the accessible name of a row that can be pressed. */
-  accessibilityDetail?: string;
   /** Makes the row a radio button. */
   isChecked?: boolean;
   isExpanded?: boolean;
@@ -28,7 +26,6 @@ export function ListRow({
   leading,
   trailing,
   children,
-  accessibilityDetail,
   isChecked,
   isExpanded,
   onPress,
@@ -38,7 +35,9 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Column isFlexible>
+      <RowContent
+        trailing={trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
+      >
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
@@ -48,19 +47,16 @@ export function ListRow({
           </Text>
         )}
         {children}
-      </Column>
-      {trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
+      </RowContent>
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;
 
-  const label = [title, subtitle, accessibilityDetail].filter(Boolean).join(', ');
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-checked={isChecked}
       aria-expanded={isExpanded}
-      label={label}
       onPress={onPress}
       style={style}
     >

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { radius, TOUCH_TARGET, useColors } from './theme';
+import { radius, space, TOUCH_TARGET, useColors } from './theme';
 
 /** Finer than a thumb can aim. The library allocates an array of its steps on every render. */
 const MAX_STEP_COUNT = 500;
@@ -42,7 +42,7 @@ export function NudgeSlider({
   const buttonStyle = [styles.button, { borderColor: colors.controlBorder }];
   return (
     <Column gap="xs">
-      <Row gap="md" style={styles.heading}>
+      <Row isWrapping style={styles.heading}>
         <Text variant="label" color="textMuted">
           {label}
         </Text>
@@ -90,7 +90,7 @@ export function NudgeSlider({
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  heading: { justifyContent: 'space-between', columnGap: space.md },
   button: { borderWidth: 1, borderRadius: radius.control },
   slider: { flex: 1, height: TOUCH_TARGET },
 });

@@ -13,14 +13,14 @@ export function SectionHeader({ title, detail }: SectionHeaderProps) {
   const colors = useColors();
   return (
     <Row
-      gap="md"
+      isWrapping
       style={[styles.header, { backgroundColor: colors.background, borderColor: colors.border }]}
     >
-      <Text role="heading" variant="label" color="textMuted" style={styles.title}>
+      <Text role="heading" variant="label" color="textMuted" style={styles.text}>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.text}>
           {detail}
         </Text>
       )}
@@ -49,11 +49,13 @@ export function SectionBody({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   header: {
+    justifyContent: 'space-between',
+    columnGap: space.md,
     paddingHorizontal: space.lg,
     paddingTop: space.xl,
     paddingBottom: space.sm,
     borderBottomWidth: 1,
   },
-  title: { flex: 1 },
+  text: { flexShrink: 1 },
   body: { padding: space.lg, gap: space.md, borderBottomWidth: 1 },
 });

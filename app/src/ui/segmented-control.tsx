@@ -21,7 +21,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, { borderColor: colors.controlBorder }]}
+      style={[styles.group, { backgroundColor: colors.border, borderColor: colors.controlBorder }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -48,6 +48,21 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.control, overflow: 'hidden' },
-  option: { flex: 1, minHeight: TOUCH_TARGET, padding: space.xs, justifyContent: 'center' },
+  // The gaps between the options show the group's background as dividers.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 1,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+  option: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    padding: space.sm,
+    justifyContent: 'center',
+  },
 });

@@ -5,7 +5,7 @@ import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Overlay } from './overlay';
 import { Text } from './text';
-import { radius, space, useColors } from './theme';
+import { MAX_CHROME_FONT_SCALE, radius, space, useColors } from './theme';
 
 interface SheetProps {
   title: string;
@@ -28,7 +28,13 @@ export function Sheet({ title, isFullHeight, onClose, children }: SheetProps) {
         ]}
       >
         <Row style={[styles.header, { borderColor: colors.border }]}>
-          <Text role="heading" variant="heading" style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton label="Close" icon="close" color="textMuted" onPress={onClose} />

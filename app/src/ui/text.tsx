@@ -11,7 +11,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         typography[variant],
         { color: colors[color] },

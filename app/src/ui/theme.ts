@@ -3,6 +3,8 @@ import { useColorScheme, type TextStyle } from 'react-native';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 6, sheet: 14 } as const;
 export const TOUCH_TARGET = 48;
+/** The limit of the system's text size in bars that do not scroll. */
+export const MAX_CHROME_FONT_SCALE = 1.3;
 
 export const fonts = {
   regular: 'Barlow_400Regular',
@@ -30,6 +32,19 @@ export const typography = {
     textTransform: 'uppercase',
   },
 } satisfies Record<string, TextStyle>;
+
+/** As in the system's own type scale, the larger a style is, the less it grows. */
+export const maxFontScales: Record<keyof typeof typography, number> = {
+  figureLarge: 1.2,
+  figure: 1.2,
+  figureSmall: 1.5,
+  title: 1.4,
+  heading: 1.7,
+  strong: 2,
+  body: 2,
+  caption: 2,
+  label: 2,
+};
 
 const light = {
   background: '#EEF3F7',

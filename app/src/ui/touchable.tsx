@@ -1,8 +1,8 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** The accessible name. */
-  label: string;
+  /** The accessible name. Without it, a screen reader reads the text inside. */
+  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,11 +1,6 @@
-import {
-  formatMessagePreview,
-  formatNameAndBoat,
-  formatUnreadCount,
-} from '@boat-logging/core/chat/message-labels';
+import { formatMessagePreview, formatUnreadCount } from '@boat-logging/core/chat/message-labels';
 import type { InboxEntry } from '@boat-logging/core/chat/routes';
 import { getProfileName } from '@boat-logging/core/profiles/profile';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { Column } from '../../ui/layout';
@@ -14,7 +9,8 @@ import { Text } from '../../ui/text';
 import { radius, space, useColors } from '../../ui/theme';
 import { MemberBadge } from '../members/member-badge';
 import { ProfileBadge } from '../profiles/profile-badge';
-import { formatInboxTime } from './chat-labels';
+import { formatInboxTime, getThreadTitle } from './chat-labels';
+import { openThread } from './open-chat';
 
 function formatPreview({ peer, lastMessage }: InboxEntry, userId: string): string {
   const preview = formatMessagePreview(lastMessage);
@@ -25,26 +21,29 @@ function formatPreview({ peer, lastMessage }: InboxEntry, userId: string): strin
 export function InboxRow({ entry, now }: { entry: InboxEntry; now: number }) {
   const colors = useColors();
   const { userId, services } = useAccount();
-  const { id, title, peer, lastMessage, unreadCount } = entry;
+  const { id, peer, lastMessage, unreadCount } = entry;
+  const title = getThreadTitle(entry);
   const preview = formatPreview(entry, userId);
   const time = formatInboxTime(lastMessage.sentAt, now, services.clock.getTimeZone());
   const isUnread = unreadCount > 0;
   const unreadColor = lastMessage.kind === 'assist' ? 'alert' : 'text';
-  const unreadLabel = isUnread ? `${formatUnreadCount(unreadCount)} unread, ` : '';
 
   return (
     <ListRow
-      title={peer ? formatNameAndBoat(peer) : title}
+      title={title}
       leading={peer ? <ProfileBadge profile={peer} /> : <MemberBadge name={title} />}
-      accessibilityDetail={`${unreadLabel}${preview}, ${time}`}
-      onPress={() => router.push(`/chat/${id}`)}
+      onPress={() => openThread(id, title)}
       trailing={
         <Column gap="xs" style={styles.trailing}>
           <Text variant="caption" color="textMuted">
             {time}
           </Text>
           {isUnread && (
-            <View style={[styles.count, { backgroundColor: colors.signal }]}>
+            <View
+              role="img"
+              aria-label={`${formatUnreadCount(unreadCount)} unread`}
+              style={[styles.count, { backgroundColor: colors.signal }]}
+            >
               <Text variant="label" color="onSignal" isCentered>
                 {formatUnreadCount(unreadCount)}
               </Text>

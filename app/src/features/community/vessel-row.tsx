@@ -1,6 +1,6 @@
 import { BOAT_TYPE_LABELS } from '@boat-logging/core/boats/boat-labels';
 import { formatBearing } from '@boat-logging/core/format/coordinates';
-import { formatDistance, joinMeasurement } from '@boat-logging/core/format/units';
+import { formatDistance } from '@boat-logging/core/format/units';
 import { getBearingDeg, getDistanceNm, type Coordinates } from '@boat-logging/core/geo/coordinates';
 import type { Vessel } from '@boat-logging/core/positions/vessel';
 import type { Profile } from '@boat-logging/core/profiles/profile';
@@ -62,11 +62,6 @@ export function VesselRow({ vessel, origin, now, ...row }: VesselRowProps) {
     <BoaterRow
       {...row}
       profile={vessel}
-      accessibilityDetail={
-        range
-          ? `${joinMeasurement(range.distance)}, bearing ${range.bearing}, ${lastSeen}`
-          : lastSeen
-      }
       trailing={
         range && (
           <Column style={styles.range}>

@@ -1,6 +1,5 @@
 import type { Cost } from '@boat-logging/core/costs/cost';
 import { describeEffect, getCostTitle, getMemberName } from '@boat-logging/core/costs/cost-labels';
-import { formatMoney } from '@boat-logging/core/costs/money';
 import { router } from 'expo-router';
 import { useAccount } from '../../hooks/use-account';
 import type { Synced } from '../../store/records';
@@ -8,7 +7,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import type { BoatMember } from '../members/queries';
-import { SYNC_STATE_LABELS, SyncStateLabel } from '../sync-status/sync-state-label';
+import { SyncStateLabel } from '../sync-status/sync-state-label';
 import { CategoryIcon } from './category-icon';
 import { MoneyText } from './money-text';
 
@@ -17,12 +16,10 @@ export function LedgerRow({ cost, members }: { cost: Synced<Cost>; members: Boat
   const effect = describeEffect(cost, userId);
   const payerName = cost.payerId === userId ? 'You' : getMemberName(members, cost.payerId);
   const isSynced = cost.syncState === 'synced';
-  const syncText = isSynced ? null : SYNC_STATE_LABELS[cost.syncState].text;
   return (
     <ListRow
       title={getCostTitle(cost, members)}
       subtitle={cost.category === 'repayment' ? 'Repayment' : `${payerName} paid`}
-      accessibilityDetail={[formatMoney(cost), effect, syncText].filter(Boolean).join(', ')}
       leading={<CategoryIcon category={cost.category} />}
       trailing={
         <Column style={{ alignItems: 'flex-end' }}>

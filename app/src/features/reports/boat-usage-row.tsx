@@ -25,7 +25,6 @@ export function BoatUsageRow({ usage }: { usage: MonthReport['boats'][number] })
     <ListRow
       title={boat.name}
       subtitle={figures.join(' · ')}
-      accessibilityDetail={hasEngineTime ? engineText : undefined}
       leading={<BoatProfile type={boat.type} width={64} />}
       onPress={() => router.push(`/boats/${boat.id}`)}
     >

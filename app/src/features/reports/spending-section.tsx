@@ -30,7 +30,6 @@ function BoatSpending({
             ? 'No time under way'
             : `${formatMoney({ amount: costPerHour, currency })} per hour under way`
         }
-        accessibilityDetail={`Spent ${formatMoney(totalMoney)}`}
         trailing={<MoneyText money={totalMoney} />}
         onPress={() => router.push(`/boats/${boat.id}/costs`)}
       />

@@ -30,8 +30,8 @@ export function DateTimeField({
   const time = formatTime(value, timeZone);
   return (
     <Column gap="xs">
-      <Row gap="sm" style={styles.row}>
-        <Column style={styles.date}>
+      <Row gap="sm" isWrapping>
+        <Column style={styles.part}>
           <DateField
             label={`${label} date`}
             value={date}
@@ -40,7 +40,7 @@ export function DateTimeField({
             onChange={(newDate) => onChange(parseLocalTime(newDate, time, timeZone))}
           />
         </Column>
-        <Column style={styles.time}>
+        <Column style={styles.part}>
           <TimeField
             label={`${label} time`}
             value={time}
@@ -53,8 +53,4 @@ export function DateTimeField({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  date: { flex: 5 },
-  time: { flex: 3 },
-});
+const styles = StyleSheet.create({ part: { flexGrow: 1, flexShrink: 1 } });

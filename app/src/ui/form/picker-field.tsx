@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../icon';
 import { IconButton } from '../icon-button';
-import { Row } from '../layout';
 import { Text } from '../text';
 import { radius, space, TOUCH_TARGET, useColors } from '../theme';
 import { Touchable } from '../touchable';
@@ -26,37 +25,50 @@ export function PickerField({
 }: PickerFieldProps) {
   const colors = useColors();
   const text = value ?? placeholder;
+  const isClearable = value !== undefined && onClear !== undefined;
+  const borderColor = field.error === undefined ? colors.controlBorder : colors.alert;
   return (
     <Field {...field}>
-      <Row
-        style={[
-          styles.frame,
-          { backgroundColor: colors.surface, borderColor: colors.controlBorder },
-        ]}
-      >
-        <Touchable label={`${field.label}: ${text}`} onPress={onPress} style={styles.value}>
+      <View style={styles.frame}>
+        <Touchable
+          label={`${field.label}: ${text}`}
+          onPress={onPress}
+          style={[
+            styles.value,
+            isClearable && { paddingRight: TOUCH_TARGET },
+            { backgroundColor: colors.surface, borderColor },
+          ]}
+        >
           <Icon name={icon} size={20} />
-          <Text color={value === undefined ? 'textMuted' : 'text'} style={styles.text}>
+          <Text
+            color={value === undefined ? 'textMuted' : 'text'}
+            numberOfLines={2}
+            style={styles.text}
+          >
             {text}
           </Text>
         </Touchable>
-        {value !== undefined && onClear && (
-          <IconButton label={`Clear ${value}`} icon="close" color="textMuted" onPress={onClear} />
+        {isClearable && (
+          <View style={styles.clear}>
+            <IconButton label={`Clear ${value}`} icon="close" color="textMuted" onPress={onClear} />
+          </View>
         )}
-      </Row>
+      </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderWidth: 1, borderRadius: radius.control },
+  frame: { justifyContent: 'center' },
   value: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET + space.xs,
     padding: space.md,
+    borderWidth: 1,
+    borderRadius: radius.control,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
+  clear: { position: 'absolute', right: 0 },
 });
