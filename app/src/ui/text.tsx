@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useColors, type ColorName } from './theme';
+import { maxFontScales, typography, useColors, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
