@@ -1,3 +1,4 @@
+import { formatUnreadCount } from '@boat-logging/core/chat/message-labels';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +7,6 @@ import type { IconName } from '../ui/icon';
 import { fonts, useColors } from '../ui/theme';
 
 const TAB_BAR_HEIGHT = 58;
-const MAX_BADGE_COUNT = 99;
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Track', icon: 'compass-outline' },
@@ -60,7 +60,7 @@ export function TabLayout() {
             ),
             ...(name === 'community' &&
               unreadCount > 0 && {
-                tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+                tabBarBadge: formatUnreadCount(unreadCount),
                 tabBarAccessibilityLabel: `${title}, ${unreadCount} unread`,
               }),
           }}

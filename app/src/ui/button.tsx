@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme';
+import { MAX_FIGURE_SCALE, radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
 type Variant = 'primary' | 'secondary' | 'plain' | 'signal' | 'destructive' | 'panel';
@@ -54,7 +54,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!isBusy && icon && <Icon name={icon} color={content} size={isLarge ? 32 : 22} />}
-      <Text variant={isLarge ? 'title' : 'strong'} color={content} isCentered style={styles.label}>
+      <Text
+        variant={isLarge ? 'title' : 'strong'}
+        color={content}
+        isCentered
+        maxFontSizeMultiplier={variant === 'panel' ? MAX_FIGURE_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

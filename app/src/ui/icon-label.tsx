@@ -7,13 +7,14 @@ export interface IconLabelProps {
   icon: IconName;
   text: string;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 }
 
-export function IconLabel({ icon, text, color = 'textMuted' }: IconLabelProps) {
+export function IconLabel({ icon, text, color = 'textMuted', ...textProps }: IconLabelProps) {
   return (
     <Row gap="xs" style={{ flexShrink: 1 }}>
       <Icon name={icon} color={color} size={16} />
-      <Text variant="caption" color={color} style={{ flexShrink: 1 }}>
+      <Text variant="caption" color={color} style={{ flexShrink: 1 }} {...textProps}>
         {text}
       </Text>
     </Row>

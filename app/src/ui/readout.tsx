@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
-import { space, useColors } from './theme';
-
-/** Figures are already several times the body size; scaling them further would clip digits. */
-const MAX_FIGURE_SCALE = 1.2;
+import { fonts, MAX_FIGURE_SCALE, space, useColors } from './theme';
 
 export const NO_VALUE = '–';
 
@@ -27,23 +24,28 @@ export function Readout({ label, value, unit = '', size = 'figure' }: ReadoutPro
       <Text variant="label" color="onPanelMuted" maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
         {label}
       </Text>
-      <Text
-        variant={size}
-        color="onPanel"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-      >
-        {value}
+      <View style={styles.figure}>
+        <Text
+          variant={size}
+          color="onPanel"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+          style={styles.value}
+        >
+          {value}
+        </Text>
         {unit !== '' && (
           <Text
-            variant={size}
+            variant="caption"
             color="onPanelMuted"
             maxFontSizeMultiplier={MAX_FIGURE_SCALE}
             style={styles.unit}
-          >{` ${unit}`}</Text>
+          >
+            {unit}
+          </Text>
         )}
-      </Text>
+      </View>
     </View>
   );
 }
@@ -63,5 +65,7 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.sm,
   },
-  unit: { fontSize: 16 },
+  figure: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  value: { flexShrink: 1 },
+  unit: { fontFamily: fonts.display, fontSize: 16 },
 });

@@ -7,11 +7,18 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  maxFontSizeMultiplier = maxFontScales[variant],
+  style,
+  ...props
+}: TextProps) {
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -31,14 +31,14 @@ test.each(cases)(
 
 describe.each(Object.keys(palettes))('speed bands in the %s scheme', (scheme) => {
   const colors = palettes[scheme];
-  const getWaterContrast = (band) =>
-    getContrastRatio(getSpeedBandColor(colors, band), colors.water);
+  const getPanelContrast = (band) =>
+    getContrastRatio(getSpeedBandColor(colors, band), colors.panel);
 
   test('the slowest band meets WCAG AA for graphics', () => {
-    expect(getWaterContrast(0)).toBeGreaterThanOrEqual(3);
+    expect(getPanelContrast(0)).toBeGreaterThanOrEqual(3);
   });
 
   test.each([1, 2, 3])('band %i differs from the previous one in luminance', (band) => {
-    expect(getWaterContrast(band) / getWaterContrast(band - 1)).toBeGreaterThanOrEqual(1.5);
+    expect(getPanelContrast(band) / getPanelContrast(band - 1)).toBeGreaterThanOrEqual(1.5);
   });
 });

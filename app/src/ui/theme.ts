@@ -5,6 +5,8 @@ export const radius = { control: 6, sheet: 14 } as const;
 export const TOUCH_TARGET = 48;
 /** The limit of the system's text size in bars that do not scroll. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
+/** The same on the instrument panel, whose figures are several times the body size already. */
+export const MAX_FIGURE_SCALE = 1.2;
 
 export const fonts = {
   regular: 'Barlow_400Regular',
@@ -35,10 +37,10 @@ export const typography = {
 
 /** As in the system's own type scale, the larger a style is, the less it grows. */
 export const maxFontScales: Record<keyof typeof typography, number> = {
-  figureLarge: 1.2,
-  figure: 1.2,
+  figureLarge: MAX_FIGURE_SCALE,
+  figure: MAX_FIGURE_SCALE,
   figureSmall: 1.5,
-  title: 1.4,
+  title: 1.3,
   heading: 1.7,
   strong: 2,
   body: 2,
@@ -67,10 +69,10 @@ const light = {
   onPanelAccent: '#7CC7FA',
   water: '#DAEAF5',
   graticule: '#B4CFE2',
-  speedSlowest: '#3B9140',
-  speedSlow: '#146A8C',
-  speedFast: '#4A2C9E',
-  speedFastest: '#33042E',
+  speedSlowest: '#8460E8',
+  speedSlow: '#2FAAE8',
+  speedFast: '#52E08C',
+  speedFastest: '#FFFA70',
   backdrop: '#030A12A6',
 };
 
@@ -93,15 +95,11 @@ const dark: Colors = {
   panel: '#10283F',
   water: '#081A2C',
   graticule: '#1A3854',
-  speedSlowest: '#7A5CD6',
-  speedSlow: '#35A3D6',
-  speedFast: '#5FD68A',
-  speedFastest: '#FFF06B',
 };
 
 export const palettes = { light, dark };
 
-/** Contrast with the water rises with speed, so the order does not depend on seeing hue. */
+/** Brightness rises with speed, so the order does not depend on seeing hue. */
 const SPEED_BAND_COLORS: ColorName[] = ['speedSlowest', 'speedSlow', 'speedFast', 'speedFastest'];
 
 export function getSpeedBandColor(colors: Colors, speedBand: number): string {
