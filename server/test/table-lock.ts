@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { Client } from 'pg';
 import { onTestFinished, vi } from 'vitest';
 
@@ -17,4 +18,11 @@ export async function lockTable(databaseUrl, table) {
   }
 
   return { release, waitForWriter: () => vi.waitUntil(hasBlockedWriter, { timeout: 15_000 }) };
+}
+
+export async function countBlockedQueries(database) {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(database);
+  return rows.length;
 }

@@ -1,10 +1,18 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorBody } from '@boat-logging/core/api/route';
+import { isConcurrentDeletion } from '../database/concurrent-deletion';
 import { isDatabaseOutage } from '../database/outage';
 import { DATABASE_UNAVAILABLE_BODY, INTERNAL_ERROR_BODY, RequestError } from './request-error';
 
 const BYTES_PER_KB = 1024;
 const BYTES_PER_MB = 1024 * BYTES_PER_KB;
+
+/** A repeat of the request sees the deletion, and gets the route's own refusal. */
+const CONCURRENT_DELETION_BODY: ErrorBody = {
+  statusCode: 409,
+  code: 'concurrent_deletion',
+  message: 'This is no longer available',
+};
 
 function sendErrorBody(reply: FastifyReply, body: ErrorBody): void {
   reply.status(body.statusCode).send(body);
@@ -32,6 +40,12 @@ export function handleError(
     sendErrorBody(reply, { statusCode, code: 'invalid_request', message });
     return;
   }
+  if (isConcurrentDeletion(error)) {
+    request.log.warn({ err: error }, 'Request referred to a missing row');
+    sendErrorBody(reply, CONCURRENT_DELETION_BODY);
+    return;
+  }
+
   request.log.error({ err: error }, 'Request failed');
   sendErrorBody(reply, isDatabaseOutage(error) ? DATABASE_UNAVAILABLE_BODY : INTERNAL_ERROR_BODY);
 }

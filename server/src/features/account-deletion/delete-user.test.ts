@@ -21,7 +21,7 @@ import {
   pullRecords,
   sendInvitation,
 } from '../../../test/syndicate';
-import { lockTable } from '../../../test/table-lock';
+import { countBlockedQueries, lockTable } from '../../../test/table-lock';
 import { useTestServer } from '../../../test/use-test-server';
 import { DAY_MS } from '@boat-logging/core/time/durations';
 import { sendQueuedMails } from '../mail-queue/send-queued-mails';
@@ -59,13 +59,6 @@ async function searchTables(markers) {
 async function listStoredFiles() {
   const entries = await readdir(server.storageDirectory, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
-}
-
-async function countBlockedQueries() {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(database);
-  return rows.length;
 }
 
 test('no table and no file keeps anything of a user who used every feature', async () => {
@@ -173,7 +166,7 @@ describe('the community', () => {
     const messageResponse = ben.sendMessage(threadId, 'On our way');
     await lock.waitForWriter();
     const deletionResponse = deleteAccount(server, ada);
-    await expect.poll(countBlockedQueries, { timeout: 15_000 }).toBe(2);
+    await expect.poll(() => countBlockedQueries(database), { timeout: 15_000 }).toBe(2);
     await lock.release();
 
     const responses = await Promise.all([messageResponse, deletionResponse]);

@@ -2,6 +2,7 @@ import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { signUp } from '../../../test/api-client';
+import { buildEntry } from '../../../test/entries';
 import { createFullAccount, PRIVATE_TEXT } from '../../../test/full-account';
 import { downloadPhoto } from '../../../test/photo-client';
 import { useTestServer } from '../../../test/use-test-server';
@@ -82,6 +83,22 @@ test('a client that stops at the first photo causes no read of the others', asyn
 test("a new user's archive has no one else's tracks or photos", async () => {
   const paths = Object.keys(await downloadArchive(await signUp(server)));
   expect(paths.filter((path) => path.includes('/'))).toEqual([]);
+});
+
+test('a trip that is deleted during the download does not abort it', async () => {
+  const client = await signUp(server);
+  const trip = await client.createTrip(await client.createBoat());
+  const stream = await createArchive(server.services, client.userId);
+  const chunks = [];
+  for await (const chunk of stream.values({ preventCancel: true })) {
+    chunks.push(chunk);
+    if (Buffer.from(chunk).toString() === 'trips.csv') break;
+  }
+
+  await client.applyEntries(buildEntry('trip.delete', trip));
+
+  for await (const chunk of stream) chunks.push(chunk);
+  expect(Object.keys(unzipSync(Buffer.concat(chunks)))).toContain('messages.csv');
 });
 
 test('a failure before the first file gives the usual error body', async () => {

@@ -80,7 +80,7 @@ export async function findThreadSenderId(
 
 /**
  * Locks the thread until commit, so that versions become visible in ascending order. An unknown
- * `id` is that of a group whose thread does not exist yet.
+ * `id` is that of a group whose thread does not exist yet, or else violates a foreign key.
  */
 export function incrementThreadVersion(
   transaction: DatabaseTransaction,

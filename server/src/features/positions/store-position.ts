@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import type { Position } from '@boat-logging/core/positions/position';
 import { batchQueries } from '../../database/batch-queries';
+import { isConcurrentDeletion } from '../../database/concurrent-deletion';
+import type { Database } from '../../database/connect';
 import { publishEvent } from '../realtime/publish-event';
 import { matchCommunityAudience, matchLinkAudience } from './audiences';
 import type { PositionOrigin } from './tables';
@@ -10,11 +12,8 @@ interface Upload extends Position, PositionOrigin {
   receivedAt: number;
 }
 
-/**
- * Resolves after the commit. Ignores a position that nobody may see, or that is not the user's
- * latest for its boat. Rows are written in key order to prevent deadlocks between batches.
- */
-export const storePosition = batchQueries(async (database, uploads: readonly Upload[]) => {
+/** Rows are written in key order to prevent deadlocks between batches. */
+async function storeUploads(database: Database, uploads: readonly Upload[]): Promise<void> {
   const now = Math.max(...uploads.map(({ receivedAt }) => receivedAt));
   const { rows } = await sql<{ userId: string }>`
     with upload (user_id, boat_id, lat, lon, sog_kn, cog_deg, updated_at, reported_at) as (
@@ -44,5 +43,19 @@ export const storePosition = batchQueries(async (database, uploads: readonly Upl
   `.execute(database);
   const userIds = rows.map(({ userId }) => userId);
   await publishEvent(database, { type: 'positionsChanged', userIds });
+}
+
+/**
+ * Resolves after the commit. Ignores a position that nobody may see, or that is not the user's
+ * latest for its boat.
+ */
+export const storePosition = batchQueries(async (database, uploads: readonly Upload[]) => {
+  try {
+    await storeUploads(database, uploads);
+  } catch (error) {
+    if (!isConcurrentDeletion(error)) throw error;
+    // One deleted account must not fail the batch. Its position now has no audience.
+    await storeUploads(database, uploads);
+  }
   return uploads.map(() => undefined);
 });

@@ -1,6 +1,6 @@
 import { decodeChunk, encodeChunk } from '@boat-logging/core/track/chunk-codec';
 import { containsTime } from '@boat-logging/core/trips/ranges';
-import type { Chunk, RecordingRange } from '@boat-logging/core/trips/trip';
+import type { Chunk, RecordingRange, Trip } from '@boat-logging/core/trips/trip';
 import { getTrackAccess } from '../../access/track-access';
 import type { Database } from '../../database/connect';
 import { createNotFoundError } from '../../http/request-error';
@@ -34,6 +34,18 @@ function clipChunk(row: ChunkRow, tripRanges: RecordingRange[]): Chunk | null {
   return points.length === 0 ? null : { ...chunk, data: encodeChunk(points) };
 }
 
+/** Every chunk of the trip's recordings. It checks no access. */
+export function loadChunkRows(database: Database, { ranges }: Trip): Promise<ChunkRow[]> {
+  const recordingIds = ranges.map((range) => range.recordingId);
+  return database
+    .selectFrom('chunks')
+    .selectAll()
+    .where('recordingId', 'in', recordingIds)
+    .orderBy('recordingId')
+    .orderBy('index')
+    .execute();
+}
+
 export async function getTripTrack(
   database: Database,
   userId: string,
@@ -43,14 +55,7 @@ export async function getTripTrack(
   const access = trip ? await getTrackAccess(database, userId, trip) : 'none';
   if (!trip || access === 'none') throw createNotFoundError('Trip not found');
 
-  const recordingIds = trip.ranges.map((range) => range.recordingId);
-  const rows = await database
-    .selectFrom('chunks')
-    .selectAll()
-    .where('recordingId', 'in', recordingIds)
-    .orderBy('recordingId')
-    .orderBy('index')
-    .execute();
+  const rows = await loadChunkRows(database, trip);
   const { ranges } = trip;
   if (access === 'wholeRecordings') return { chunks: rows.map(toChunk), ranges };
   return { chunks: rows.flatMap((row) => clipChunk(row, ranges) ?? []), ranges };
