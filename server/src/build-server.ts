@@ -19,6 +19,7 @@ import { registerPhotoRoutes } from './features/photos/routes';
 import { registerPositionRoutes } from './features/positions/routes';
 import { registerProfileRoutes } from './features/profiles/routes';
 import { registerPushRoutes } from './features/push/routes';
+import { stopPushSends } from './features/push/send-loop';
 import { registerRequestRates } from './features/rate-limits/request-rates';
 import { registerRealtimeRoutes } from './features/realtime/routes';
 import { registerUnsubscribeRoutes } from './features/reports/unsubscribe-routes';
@@ -58,6 +59,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   server.setNotFoundHandler(() => {
     throw createNotFoundError('Not found');
   });
+  server.addHook('onClose', () => stopPushSends(services));
 
   await registerRequestRates(server);
   await registerOpenApi(server);

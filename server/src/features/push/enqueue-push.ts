@@ -1,9 +1,7 @@
-import { memoize } from 'es-toolkit/function';
 import { DAY_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import { matchAnyId } from '../../database/match-any-id';
-import { createCoalescingLoop } from '../../jobs/coalescing-loop';
 import type { ServerServices } from '../../services';
-import { sendQueuedPushes } from './send-queued-pushes';
+import { requestPushSend } from './send-loop';
 
 const TTL_MS = DAY_MS;
 /** A late alert would present an old request for assistance as current. */
@@ -72,22 +70,13 @@ async function insertPushes(
   return numInsertedOrUpdatedRows !== 0n;
 }
 
-/** Runs one send loop at a time, so the pushes queued during a request share the next one. */
-const getSendLoop = memoize((services: ServerServices) =>
-  createCoalescingLoop(() =>
-    sendQueuedPushes(services).catch((err: unknown) =>
-      services.logger.error({ err }, 'sendQueuedPushes failed'),
-    ),
-  ),
-);
-
 /**
  * Queues a notification and starts sending it, without waiting for the push service. Call it after
  * the commit of what it announces. Never rejects: a failure is logged.
  */
 export async function enqueuePush(services: ServerServices, push: Push): Promise<void> {
   try {
-    if (await insertPushes(services, push)) getSendLoop(services).requestRun();
+    if (await insertPushes(services, push)) requestPushSend(services);
   } catch (err) {
     services.logger.error({ err }, 'enqueuePush failed');
   }
