@@ -53,6 +53,8 @@ export const syncRoutes = {
       /** If it differs from the server's epoch, nothing is applied: 409 `epoch_changed`. */
       epoch: Type.Optional(Nullable(Uuid)),
       entries: Type.Array(OutboxEntry, { maxItems: PUSH_MAX_ENTRIES }),
+      /** The phone's time at the request. It lets the server correct a slow clock. */
+      sentAt: Type.Optional(Timestamp),
     }),
     response: StrictObject({ outcomes: Type.Array(PushOutcome), receipts: Type.Array(Receipt) }),
   },

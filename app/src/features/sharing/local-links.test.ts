@@ -21,7 +21,8 @@ async function pushFirstEntry(phone) {
   phone.interceptRequests('/sync/push', failRequest);
   await phone.runSync();
   const { entries } = JSON.parse(phone.getRequests('/sync/push').at(-1).body);
-  const outcomes = await pushEntries(server.services, phone.account.userId, entries.slice(0, 1));
+  const sender = { userId: phone.account.userId, clockLagMs: 0 };
+  const outcomes = await pushEntries(server.services, sender, entries.slice(0, 1));
   expect(outcomes).toMatchObject([{ status: 'applied' }]);
 }
 

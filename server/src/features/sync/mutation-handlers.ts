@@ -16,6 +16,10 @@ export interface MutationContext {
   now: number;
   /** True if nothing was ever written to the mutation's scope. */
   isNewScope: boolean;
+  /** True if the server accepted the mutation before a restore. */
+  isReplay?: boolean;
+  /** How far the clock of the phone that pushed the mutation is behind `now`. */
+  clockLagMs?: number;
 }
 
 /** A handler runs after validation and the access check. It rejects by throwing a RequestError. */

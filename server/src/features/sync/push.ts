@@ -17,6 +17,11 @@ import { applyMutation } from './mutation-handlers';
 import { prepareReplay, saveReceipt } from './receipts';
 import { lockScope } from './scopes';
 
+interface Sender {
+  userId: string;
+  clockLagMs: number;
+}
+
 const fieldValidators = new Map(
   Object.entries(mutations).map(([name, { fields }]) => [name, compileJsonValidator(fields)]),
 );
@@ -78,7 +83,7 @@ async function lockEntryScopes(
 /** The outcome and the change commit together, which makes a push exactly-once. */
 function applyEntry(
   { database, clock }: ServerServices,
-  userId: string,
+  { userId, clockLagMs }: Sender,
   entry: OutboxEntry,
 ): Promise<PushOutcome> {
   return database.transaction().execute(async (transaction) => {
@@ -87,9 +92,10 @@ function applyEntry(
     if (!isNewEntry) return getStoredOutcome(transaction, userId, entry.id);
 
     const mutation = parseMutation(entry);
-    const context = { transaction, userId, now: clock.now(), isNewScope };
-    if (!(await canMutate(context, mutation))) throw createForbiddenError();
     const { receipt } = entry;
+    const isReplay = receipt !== undefined;
+    const context = { transaction, userId, now: clock.now(), isNewScope, isReplay, clockLagMs };
+    if (!(await canMutate(context, mutation))) throw createForbiddenError();
     const change = receipt ? await prepareReplay(transaction, mutation, receipt) : mutation;
     if (!isEmptyUpdate(change)) await applyMutation(context, change);
     await saveReceipt(context, entry.id, mutation, receipt);
@@ -99,11 +105,12 @@ function applyEntry(
 
 async function applyOrRejectEntry(
   services: ServerServices,
-  userId: string,
+  sender: Sender,
   entry: OutboxEntry,
 ): Promise<PushOutcome> {
+  const { userId } = sender;
   try {
-    return await applyEntry(services, userId, entry);
+    return await applyEntry(services, sender, entry);
   } catch (error) {
     if (!(error instanceof RequestError)) throw error;
     // A replay can succeed later, once another phone has replayed what it depends on.
@@ -116,13 +123,13 @@ async function applyOrRejectEntry(
 
 export async function pushEntries(
   services: ServerServices,
-  userId: string,
+  sender: Sender,
   entries: OutboxEntry[],
 ): Promise<PushOutcome[]> {
   const outcomes: PushOutcome[] = [];
   for (const entry of entries) {
     try {
-      outcomes.push(await applyOrRejectEntry(services, userId, entry));
+      outcomes.push(await applyOrRejectEntry(services, sender, entry));
     } catch (err) {
       // A phone counts 'failed' outcomes against the entry, but retries a 503 without limit.
       if (isDatabaseOutage(err)) throw err;

@@ -1,4 +1,5 @@
 import { syncRoutes } from '@boat-logging/core/sync/routes';
+import { getClockLagMs } from '../../http/clock-lag';
 import type { RegisterRoute } from '../../http/register-route';
 import type { ServerServices } from '../../services';
 import { validateEpoch } from './epoch';
@@ -9,7 +10,8 @@ import { getAppliedEntryIds, getReceipts } from './receipts';
 export function registerSyncRoutes(registerRoute: RegisterRoute, services: ServerServices): void {
   registerRoute(syncRoutes.push, async ({ userId, body }) => {
     if (body.epoch) await validateEpoch(services.database, body.epoch);
-    const outcomes = await pushEntries(services, userId, body.entries);
+    const clockLagMs = getClockLagMs(body.sentAt, services.clock.now());
+    const outcomes = await pushEntries(services, { userId, clockLagMs }, body.entries);
     const entryIds = outcomes.map(({ id }) => id);
     return { outcomes, receipts: await getReceipts(services.database, userId, entryIds) };
   });

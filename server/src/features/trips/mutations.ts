@@ -53,7 +53,9 @@ export const tripMutationHandlers = {
     if (await hasRecordedChange(transaction, { scopeId, entity: 'trip', entityId })) return;
     await requireExpectedTrips(context, scopeId, expectedTrips);
     const trip = { ...columns, ranges, id: entityId };
-    if (trip.origin === 'imported' && !expectedTrips) await requireNewImport(transaction, trip);
+    // A replayed import is in the logbook already, whichever trips other phones replayed first.
+    const isNewImport = trip.origin === 'imported' && !expectedTrips && !context.isReplay;
+    if (isNewImport) await requireNewImport(transaction, trip);
     // First, because a user's scope is always locked before a recording.
     await endLinks(context, { userId, tripId: entityId }, ['untilTripEnd']);
     await validateTrack(transaction, userId, fields);
