@@ -46,6 +46,11 @@ export function getContentRegion(
   };
 }
 
+/** Android reports `longitudeDelta` as east minus west, which is negative across the antimeridian. */
+export function getPointsPerDegree({ longitudeDelta }: Region, { width }: Size): number {
+  return width / (longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360);
+}
+
 /** Splits a segment wherever it crosses ±180°, so that no map draws the crossing around the globe. */
 export function splitAtAntimeridian(segment: TrackSegment): TrackSegment[] {
   const parts: TrackSegment[] = [];

@@ -22,8 +22,8 @@ const MOVED_MARKER = { ...BOAT_MARKER, position: { lat: 0, lon: 2 } };
 const DEFAULT_PROPS = {
   segments: [],
   markers: [BOAT_MARKER],
-  insets: { top: 100, bottom: 300 },
-  getSegmentColor: () => '#08609F',
+  createLines: (segments) => segments.map((segment) => ({ ...segment, color: 'blue', width: 3 })),
+  onScaleChange: jest.fn(),
   onTileError: jest.fn(),
 };
 
@@ -64,13 +64,19 @@ describe('overlays', () => {
     ]);
   });
 
-  test('each segment has the colour of its speed band', () => {
+  test('lines have their own stroke, and are stacked in order', () => {
     renderReadyMap({
-      segments: [0, 1].map((speedBand) => ({ ...createSegment([1, 2]), speedBand })),
-      getSegmentColor: ({ speedBand }) => ['green', 'blue'][speedBand],
+      segments: [createSegment([1, 2])],
+      createLines: ([segment]) => [
+        { ...segment, color: 'navy', width: 6 },
+        { ...segment, color: 'green', width: 3 },
+      ],
     });
 
-    expect(getPolylineProps()).toMatchObject([{ strokeColor: 'green' }, { strokeColor: 'blue' }]);
+    expect(getPolylineProps()).toMatchObject([
+      { strokeColor: 'navy', strokeWidth: 6, zIndex: 0 },
+      { strokeColor: 'green', strokeWidth: 3, zIndex: 1 },
+    ]);
   });
 
   test('pressing a marker calls its handler', () => {
@@ -111,24 +117,25 @@ describe('overlays', () => {
 });
 
 describe('camera', () => {
-  test('is not moved or padded before the map is ready', () => {
+  test('is not moved before the map is ready', () => {
     renderMap();
 
     expect(setRegion).not.toHaveBeenCalled();
-    expect(screen.root.props.mapPadding).toBeUndefined();
   });
 
-  test('is padded by the insets', () => {
-    renderReadyMap();
-
-    expect(screen.root).toHaveProp('mapPadding', { top: 100, bottom: 300, left: 0, right: 0 });
-  });
-
-  test('fits a region shaped like the area between the insets', () => {
+  test('fits a region shaped like the view', () => {
     renderReadyMap();
 
     const [region] = setRegion.mock.lastCall;
-    expect(region.latitudeDelta / region.longitudeDelta).toBeCloseTo(1);
+    expect(region.latitudeDelta / region.longitudeDelta).toBeCloseTo(2);
+  });
+
+  test.each([2, -358])('reports its scale for a longitudeDelta of %i', (longitudeDelta) => {
+    renderReadyMap();
+
+    fireEvent(screen.UNSAFE_getByType(MapView), 'regionChangeComplete', { longitudeDelta });
+
+    expect(DEFAULT_PROPS.onScaleChange).toHaveBeenLastCalledWith(200);
   });
 
   test('is not refitted when the cursor is shown', () => {

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
 import MapView from 'react-native-maps';
 import type { TileMapProps } from '../services/tile-map';
-import { getContentRegion, type Size } from './tile-map-geometry';
+import { getContentRegion, getPointsPerDegree, type Size } from './tile-map-geometry';
 import { TileMapOverlays } from './tile-map-overlays';
 
 const TILE_TIMEOUT_MS = 20 * SECOND_MS;
@@ -17,8 +17,8 @@ function NativeMap({
   segments,
   markers,
   cursor,
-  insets,
-  getSegmentColor,
+  createLines,
+  onScaleChange,
   onTileError,
 }: TileMapProps) {
   const mapRef = useRef<MapView>(null);
@@ -30,10 +30,9 @@ function NativeMap({
   useEffect(() => {
     if (!isReady || hasUserMovedRef.current) return;
     const positions = markers.map((marker) => marker.position);
-    const visibleSize = { width: size.width, height: size.height - insets.top - insets.bottom };
-    const region = getContentRegion(segments, positions, visibleSize);
+    const region = getContentRegion(segments, positions, size);
     if (region) mapRef.current?.setRegion(region);
-  }, [isReady, segments, markers, size, insets.top, insets.bottom]);
+  }, [isReady, segments, markers, size]);
 
   function stopFittingCamera() {
     hasUserMovedRef.current = true;
@@ -43,8 +42,6 @@ function NativeMap({
     <MapView
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      // Android dereferences a null map if the padding changes between layout and `onMapReady`.
-      mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -55,6 +52,7 @@ function NativeMap({
       onRegionChangeStart={(_region, { isGesture }) => {
         if (isGesture) stopFittingCamera();
       }}
+      onRegionChangeComplete={(region) => onScaleChange(getPointsPerDegree(region, size))}
       // Apple Maps never sets `isGesture`.
       onPanDrag={stopFittingCamera}
       onDoublePress={stopFittingCamera}
@@ -63,7 +61,7 @@ function NativeMap({
         segments={segments}
         markers={markers}
         cursor={cursor}
-        getSegmentColor={getSegmentColor}
+        createLines={createLines}
       />
     </MapView>
   );

@@ -9,6 +9,8 @@ export interface MapMarker {
   /** Rendered centred on `position`, in a square of `size` points. */
   icon: ReactElement;
   size: number;
+  /** Shown beside the icon where there is room. Earlier markers take precedence. */
+  name?: string;
   onPress?: () => void;
 }
 
@@ -17,12 +19,18 @@ export interface MapProps {
   markers: MapMarker[];
   /** Drawn over `markers`. It is not fitted, so moving it leaves the camera and labels alone. */
   cursor?: MapMarker;
-  /** Edges covered by other views, in points. Content and attribution stay inside them. */
-  insets: { top: number; bottom: number };
+}
+
+export interface MapLine extends TrackSegment {
+  color: string;
+  width: number;
 }
 
 export interface TileMapProps extends MapProps {
-  getSegmentColor: (segment: TrackSegment) => string;
+  /** Returns the lines that draw `segments`, lowest first. */
+  createLines: (segments: TrackSegment[]) => MapLine[];
+  /** Called with the points per degree of longitude once the camera has moved. */
+  onScaleChange: (pointsPerDegree: number) => void;
   /** Called when tiles cannot be loaded, so that the caller can draw the grid chart instead. */
   onTileError: () => void;
 }

@@ -17,9 +17,9 @@ export interface Annotations {
 }
 
 interface AnnotationOptions {
-  canvas: Rectangle;
   viewport: Rectangle;
   marks: Rectangle[];
+  obstacles: Rectangle[];
   polylines: Point[][];
   /** The places that name these positions take precedence over all other labels. */
   namedPositions: Coordinates[];
@@ -29,16 +29,16 @@ interface AnnotationOptions {
 
 const getName = (place: Place) => place.name;
 
-export function layoutUnlabelledGrid(projection: Projection, canvas: Rectangle): Annotations {
-  const { path } = layoutGraticule(projection, { canvas, viewport: canvas, obstacles: [] });
+export function layoutUnlabelledGrid(projection: Projection, viewport: Rectangle): Annotations {
+  const { path } = layoutGraticule(projection, viewport, []);
   return { graticule: { path, labels: [] }, scaleBar: null, places: [] };
 }
 
 /** Lays out text in order of precedence, each group avoiding the earlier ones. */
 export function layoutAnnotations(projection: Projection, options: AnnotationOptions): Annotations {
-  const { canvas, viewport, marks, polylines, namedPositions, units, gazetteer } = options;
+  const { viewport, marks, polylines, namedPositions, units, gazetteer } = options;
   const scaleBar = layoutScaleBar(projection, viewport, units);
-  const obstacles = [scaleBar.bounds];
+  const obstacles = [...options.obstacles, scaleBar.bounds];
   const layoutPlaces = (places: Place[], maxLabelCount?: number) =>
     layoutPlaceLabels(projection, uniqBy(places, getName), {
       viewport,
@@ -54,11 +54,7 @@ export function layoutAnnotations(projection: Projection, options: AnnotationOpt
   const primaryLabels = layoutPlaces(namingPlaces);
   obstacles.push(...primaryLabels.flatMap(getPlaceObstacles));
 
-  const graticule = layoutGraticule(projection, {
-    canvas,
-    viewport,
-    obstacles: [...marks, ...obstacles],
-  });
+  const graticule = layoutGraticule(projection, viewport, [...marks, ...obstacles]);
   obstacles.push(...graticule.labels.map((label) => label.bounds));
 
   const nearbyPlaces = gazetteer

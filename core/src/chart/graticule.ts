@@ -17,14 +17,6 @@ export interface Graticule {
   labels: ChartLabel[];
 }
 
-interface GraticuleOptions {
-  /** Lines span the canvas. */
-  canvas: Rectangle;
-  /** Labels follow the top and left edges of the viewport. */
-  viewport: Rectangle;
-  obstacles: Rectangle[];
-}
-
 function getPrecision(intervalMinutes: number): AnglePrecision {
   if (intervalMinutes >= 60) return 'degrees';
   return intervalMinutes >= 1 ? 0 : 1;
@@ -42,20 +34,22 @@ function getTicks(fromDeg: number, toDeg: number, minIntervalMinutes: number) {
   }));
 }
 
+/** Labels follow the top and left edges of `viewport`. */
 export function layoutGraticule(
   { centre, project, getBounds, getNmPerPoint }: Projection,
-  { canvas, viewport, obstacles }: GraticuleOptions,
+  viewport: Rectangle,
+  obstacles: Rectangle[],
 ): Graticule {
-  const { south, north, west, east } = getBounds(canvas);
+  const { south, north, west, east } = getBounds(viewport);
   // A thumbnail is smaller than the usual spacing and would otherwise have no lines.
-  const spacing = Math.min(MIN_LINE_SPACING, Math.max(canvas.right, canvas.bottom) / 3);
+  const spacing = Math.min(MIN_LINE_SPACING, Math.max(viewport.right, viewport.bottom) / 3);
 
   // A nautical mile is one minute of latitude anywhere, and one minute of longitude at the equator.
   const meridians = getTicks(west, east, spacing * getNmPerPoint(0)).map((tick) => {
     const { x } = project({ lat: centre.lat, lon: tick.angleDeg });
     const position = { x: x + LABEL_MARGIN, y: viewport.top + LABEL_CENTRE_OFFSET };
     return {
-      line: [canvas.top, canvas.bottom].map((y) => ({ x, y })),
+      line: [viewport.top, viewport.bottom].map((y) => ({ x, y })),
       label: createLabel(formatLongitude(tick.angleDeg, tick.precision), position, 'start'),
     };
   });
@@ -63,7 +57,7 @@ export function layoutGraticule(
     const { y } = project({ lat: tick.angleDeg, lon: centre.lon });
     const position = { x: viewport.left + LABEL_MARGIN, y: y - LABEL_CENTRE_OFFSET };
     return {
-      line: [canvas.left, canvas.right].map((x) => ({ x, y })),
+      line: [viewport.left, viewport.right].map((x) => ({ x, y })),
       label: createLabel(formatLatitude(tick.angleDeg, tick.precision), position, 'start'),
     };
   });

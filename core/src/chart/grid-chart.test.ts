@@ -2,7 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { getDestination } from '../geo/coordinates';
 import { loadGazetteer } from '../places/gazetteer';
 import { containsRectangle, createSquare, intersectsPolyline, isOverlapping } from './geometry';
-import { CHART_MARK_RADIUS, layoutGridChart } from './grid-chart';
+import { layoutGridChart } from './grid-chart';
+import { CHART_MARK_RADIUS } from './name-tags';
 
 const gazetteer = await loadGazetteer();
 
@@ -44,8 +45,8 @@ const TRACKS = {
   'more than a circumnavigation': createSegment([-50, 0], [-55, 120], [-55, -120], [-50, 40]),
 };
 const VIEWS = {
-  'a phone screen': { width: 390, height: 800, insets: { top: 100, bottom: 280 } },
-  'an email image': { width: 560, height: 200, insets: { top: 0, bottom: 0 } },
+  'a phone screen': { width: 390, height: 420 },
+  'an email image': { width: 560, height: 200 },
 };
 const CASES = Object.keys(TRACKS).flatMap((track) =>
   Object.keys(VIEWS).map((view) => [track, view]),
@@ -53,11 +54,11 @@ const CASES = Object.keys(TRACKS).flatMap((track) =>
 
 describe.each(CASES)('%s on %s', (trackName, viewName) => {
   const segment = TRACKS[trackName];
-  const { width, height, insets } = VIEWS[viewName];
-  const viewport = { left: 0, top: insets.top, right: width, bottom: height - insets.bottom };
-  const chart = layoutChart({ segments: [segment], width, height, insets });
+  const { width, height } = VIEWS[viewName];
+  const viewport = { left: 0, top: 0, right: width, bottom: height };
+  const chart = layoutChart({ segments: [segment], width, height });
 
-  test('marks and text stay inside the insets', () => {
+  test('marks and text stay inside the chart', () => {
     const rectangles = [...getMarkBounds(chart), ...getTextBounds(chart)];
     expect(rectangles.filter((rectangle) => !containsRectangle(viewport, rectangle))).toEqual([]);
   });
@@ -142,9 +143,19 @@ test('the scale bar names its latitude where the scale varies across the chart',
   expect(scaleBar.label.text).toBe('100 nm at 75°N');
 });
 
-test('without a track, the position is centred between the insets', () => {
-  const chart = layoutChart({ positions: [COWES], insets: { top: 100, bottom: 200 } });
-  expect(chart.project(COWES)).toEqual({ x: expect.closeTo(195), y: expect.closeTo(250) });
+test('without a track, the position is centred', () => {
+  const chart = layoutChart({ positions: [COWES] });
+  expect(chart.project(COWES)).toEqual({ x: expect.closeTo(195), y: expect.closeTo(300) });
+});
+
+test("place names keep clear of boats' names", () => {
+  const positions = [0, 90, 180, 270].map((bearingDeg) => getDestination(COWES, bearingDeg, 600));
+  const chart = layoutChart({ positions, names: positions.map(() => 'Kittiwake') });
+  const coveringTags = chart.nameTags.filter(
+    (tag) => tag && getTextBounds(chart).some((bounds) => isOverlapping(bounds, tag.bounds)),
+  );
+  expect(chart.nameTags[0]).not.toBeNull();
+  expect(coveringTags).toEqual([]);
 });
 
 test('without a track, neighbouring places are labelled', () => {

@@ -10,6 +10,7 @@ import {
   type Point,
   type Rectangle,
 } from './geometry';
+import { CHART_MARK_RADIUS, layoutNameTags, type NameTag } from './name-tags';
 import type { ChartGazetteer } from './place-selection';
 import {
   fitProjection,
@@ -19,15 +20,13 @@ import {
   type Projection,
 } from './projection';
 
-/** Labels stay clear of marks up to this radius at the track's ends and at `positions`. */
-export const CHART_MARK_RADIUS = 10;
 /** A viewport with a shorter side is a thumbnail, which has no text. */
 const MIN_LABELLED_SIZE = 140;
 const PADDING_FRACTION = 0.16;
 /** Keeps the marks above the scale bar. */
 const MIN_LABELLED_PADDING = 42;
-const MIN_TRACK_SPAN_NM = 0.3;
-/** Without a track, the chart is wide enough to include neighbouring places. */
+const MIN_SPAN_NM = 0.3;
+/** Around a single position, the chart is wide enough to include neighbouring places. */
 const MIN_POSITION_SPAN_NM = 4;
 const WORLD_CORNERS = [
   { lat: -60, lon: -120 },
@@ -38,10 +37,10 @@ export interface GridChartOptions {
   segments: TrackSegment[];
   /** Further coordinates to fit, such as the boat's position. */
   positions?: Coordinates[];
+  /** The name to show beside each of `positions`. */
+  names?: (string | undefined)[];
   width: number;
   height: number;
-  /** Edges covered by other views. Only graticule lines extend into them. */
-  insets?: { top?: number; right?: number; bottom?: number; left?: number };
   units: UnitSystem;
   gazetteer?: ChartGazetteer | null;
 }
@@ -55,6 +54,8 @@ export interface GridChart extends Annotations {
   gapPath: string;
   start: Point | null;
   end: Point | null;
+  /** One for each of `positions`. */
+  nameTags: (NameTag | null)[];
   project: (coordinates: Coordinates) => Point;
 }
 
@@ -65,17 +66,15 @@ function fitContent(track: Coordinates[], positions: Coordinates[], frame: Recta
   return fitProjection(
     track.concat(positions.map((position) => unwrapCoordinates(position, (west + east) / 2))),
     frame,
-    hasTrack ? MIN_TRACK_SPAN_NM : MIN_POSITION_SPAN_NM,
+    hasTrack || positions.length > 1 ? MIN_SPAN_NM : MIN_POSITION_SPAN_NM,
   );
 }
 
 /** Lays out a track on a blank Mercator grid. The caller draws the result. */
 export function layoutGridChart(options: GridChartOptions): GridChart {
-  const { positions = [], width, height, units, gazetteer } = options;
-  const { top = 0, right = 0, bottom = 0, left = 0 } = options.insets ?? {};
-  const canvas = { left: 0, top: 0, right: width, bottom: height };
-  const viewport = { left, top, right: width - right, bottom: height - bottom };
-  const shorterSide = Math.min(viewport.right - left, viewport.bottom - top);
+  const { positions = [], names = [], width, height, units, gazetteer } = options;
+  const viewport = { left: 0, top: 0, right: width, bottom: height };
+  const shorterSide = Math.min(width, height);
 
   const segments = unwrapSegments(options.segments);
   const track = segments.flatMap((segment) => segment.coordinates);
@@ -88,17 +87,18 @@ export function layoutGridChart(options: GridChartOptions): GridChart {
   const polylines = segments.map((segment) => segment.coordinates.map(projection.project));
   const trackEnds = [...track.slice(0, 1), ...track.slice(-1)];
   const endPoints = trackEnds.map(projection.project);
-  const marks = [...endPoints, ...positions.map(project)].map((point) =>
-    createSquare(point, CHART_MARK_RADIUS),
-  );
+  const points = positions.map(project);
+  const marks = [...endPoints, ...points].map((point) => createSquare(point, CHART_MARK_RADIUS));
+  const nameTags = layoutNameTags(points, names);
+  const obstacles = nameTags.flatMap((tag) => tag?.bounds ?? []);
 
-  const content = { canvas, viewport, marks, polylines, units, gazetteer };
+  const content = { viewport, marks, obstacles, polylines, units, gazetteer };
   const annotations = hasText
     ? layoutAnnotations(projection, {
         ...content,
         namedPositions: [...trackEnds, ...positions.slice(0, 1)],
       })
-    : layoutUnlabelledGrid(projection, canvas);
+    : layoutUnlabelledGrid(projection, viewport);
 
   const speedBands = uniq(segments.flatMap((segment) => segment.speedBand ?? []));
   const createSolidPath = (speedBand?: number) =>
@@ -118,6 +118,7 @@ export function layoutGridChart(options: GridChartOptions): GridChart {
     gapPath: createPathData(polylines.filter((_, index) => segments[index]?.isGap)),
     start: endPoints[0] ?? null,
     end: endPoints[1] ?? null,
+    nameTags,
     project,
   };
 }

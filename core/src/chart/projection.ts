@@ -71,7 +71,16 @@ export function fitProjection(
     getScale(frame.right - frame.left, east - west),
     getScale(frame.bottom - frame.top, toMercatorY(north) - toMercatorY(south)),
   );
+  return createProjection(centre, pointsPerDegree, origin);
+}
 
+/** Projects `centre` to `origin`, with `pointsPerDegree` of longitude. */
+export function createProjection(
+  centre: Coordinates,
+  pointsPerDegree: number,
+  origin: Point = { x: 0, y: 0 },
+): Projection {
+  const centreMercatorY = toMercatorY(centre.lat);
   const getLongitude = (x: number) => centre.lon + (x - origin.x) / pointsPerDegree;
   const getLatitude = (y: number) => toLatitude(centreMercatorY - (y - origin.y) / pointsPerDegree);
 

@@ -1,3 +1,5 @@
+import { at } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import simplify from 'simplify-js';
 import { METRES_PER_NM, toRadians, wrapLongitude, type Coordinates } from '../geo/coordinates';
 import type { TrackSegment } from './types';
@@ -80,7 +82,8 @@ function getExtentM(line: readonly Coordinates[]): number {
 }
 
 function decimateCoordinates(line: readonly Coordinates[], stride: number): Coordinates[] {
-  return line.filter((_, index) => index % stride === 0 || index === line.length - 1);
+  const lastIndex = line.length - 1;
+  return at(line, [...range(0, lastIndex, stride), lastIndex]);
 }
 
 /** Sums local offsets, so scale holds at every latitude and the antimeridian is no discontinuity. */

@@ -4,19 +4,28 @@ import { getTrackSegments } from './segments';
 import { countCoordinates } from './simplify';
 import { createSpeedProfile } from './speed-profile';
 
-const ACCELERATING_LEGS = [2, 4, 7, 12].map((speedKn) => createMovingLeg(20, speedKn));
+const ACCELERATING_LEGS = [2, 5, 8, 12].map((speedKn) => createMovingLeg(20, speedKn));
 
 function createBandedTrack(legs, maxPointCount = 400) {
   const points = simulateFixes(legs);
   const trip = { startedAt: points[0].t, endedAt: points.at(-1).t, maxSogKn: 30 };
   const profile = createSpeedProfile(points, trip);
-  const segments = getTrackSegments(points, maxPointCount, { getSpeedBand: profile.getSpeedBand });
+  const segments = getTrackSegments(points, maxPointCount, { bandRuns: profile.bandRuns });
   return { trip, profile, segments, bands: segments.map((segment) => segment.speedBand) };
 }
 
-test('the bands are quarters of the highest sustained speed', () => {
-  const { profile } = createBandedTrack(ACCELERATING_LEGS);
-  expect(profile.bandMinimumsKn).toEqual([0, 3, 6, 9].map((speedKn) => expect.closeTo(speedKn, 1)));
+test('a sail between 4.5 and 7 kn shows every band', () => {
+  const legs = [4.5, 5.4, 6.1, 7].map((speedKn) => createMovingLeg(20, speedKn));
+  expect(createBandedTrack(legs).bands).toEqual([0, 1, 2, 3]);
+});
+
+test('a long stop at anchor does not widen the bands', () => {
+  const legs = [0, 0, 4.5, 5.4, 6.1, 7].map((speedKn) => createMovingLeg(20, speedKn));
+  expect(createBandedTrack(legs).bands).toEqual([0, 1, 2, 3]);
+});
+
+test('a boat that never moves is in the slowest band', () => {
+  expect(createBandedTrack([createMovingLeg(60, 0)]).bands).toEqual([0]);
 });
 
 test('the speed is defined at both ends of the trip', () => {

@@ -1,12 +1,10 @@
-import type { MapMarker } from '@boat-logging/app/src/services/tile-map';
+import type { MapMarker, TileMapProps } from '@boat-logging/app/src/services/tile-map';
 import type { Coordinates } from '@boat-logging/core/geo/coordinates';
-import type { TrackSegment } from '@boat-logging/core/track/types';
 import * as Leaflet from 'leaflet';
 import { useEffect, useMemo, useState } from 'react';
 import { createPortal } from 'react-dom';
 import type { TileSource } from '../../server/dev-api';
 
-const TRACK_WIDTH = 3;
 const GAP_DASH_PATTERN = '4 8';
 
 interface LayerProps {
@@ -46,23 +44,20 @@ export function TileLayer({ map, tileSource, onTileError }: TileLayerProps) {
   return null;
 }
 
-interface TrackLayerProps extends LayerProps {
-  segments: TrackSegment[];
-  getSegmentColor: (segment: TrackSegment) => string;
-}
+type TrackLayerProps = LayerProps & Pick<TileMapProps, 'segments' | 'createLines'>;
 
-export function TrackLayer({ map, segments, getSegmentColor }: TrackLayerProps) {
+export function TrackLayer({ map, segments, createLines }: TrackLayerProps) {
   const layer = useMemo(() => {
-    const polylines = segments.map((segment) =>
-      Leaflet.polyline(segment.coordinates.map(convertToLatLng), {
-        color: getSegmentColor(segment),
-        weight: TRACK_WIDTH,
-        dashArray: segment.isGap ? GAP_DASH_PATTERN : undefined,
+    const polylines = createLines(segments).map(({ coordinates, color, width, isGap }) =>
+      Leaflet.polyline(coordinates.map(convertToLatLng), {
+        color,
+        weight: width,
+        dashArray: isGap ? GAP_DASH_PATTERN : undefined,
         interactive: false,
       }),
     );
     return Leaflet.layerGroup(polylines);
-  }, [segments, getSegmentColor]);
+  }, [segments, createLines]);
   useLayer(map, layer);
   return null;
 }

@@ -3,7 +3,15 @@ import type { MapMarker, TileMap, TileMapProps } from '@boat-logging/app/src/ser
 import { unwrapCoordinates, unwrapSegments } from '@boat-logging/core/chart/projection';
 import type { Coordinates } from '@boat-logging/core/geo/coordinates';
 import * as Leaflet from 'leaflet';
-import { useCallback, useEffect, useMemo, useRef, useState, type CSSProperties } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type CSSProperties,
+} from 'react';
 import type { TileSource } from '../../server/dev-api';
 import { convertToLatLng, MarkerLayer, TileLayer, TrackLayer } from './leaflet-layers';
 
@@ -57,9 +65,9 @@ interface MapContentProps extends TileMapProps {
 function MapContent({
   map,
   tileSource,
-  insets,
   cursor,
-  getSegmentColor,
+  createLines,
+  onScaleChange,
   onTileError,
   ...content
 }: MapContentProps) {
@@ -78,15 +86,13 @@ function MapContent({
     [segments, markers],
   );
 
-  useFittedCamera(map, fittedPositions, insets);
-  useEffect(() => {
-    map.attributionControl.getContainer()?.style.setProperty('margin-bottom', `${insets.bottom}px`);
-  }, [map, insets.bottom]);
+  useFittedCamera(map, fittedPositions);
+  useScaleListener(map, onScaleChange);
 
   return (
     <>
       <TileLayer map={map} tileSource={tileSource} onTileError={onTileError} />
-      <TrackLayer map={map} segments={segments} getSegmentColor={getSegmentColor} />
+      <TrackLayer map={map} segments={segments} createLines={createLines} />
       {markers.map((marker) => (
         <MarkerLayer key={marker.id} map={map} {...marker} />
       ))}
@@ -101,12 +107,21 @@ function MapContent({
   );
 }
 
+function useScaleListener(map: Leaflet.Map, onScaleChange: TileMapProps['onScaleChange']): void {
+  const reportScale = useEffectEvent(() =>
+    onScaleChange(Leaflet.CRS.EPSG3857.scale(map.getZoom()) / 360),
+  );
+  useEffect(() => {
+    const handleZoomEnd = () => reportScale();
+    map.whenReady(handleZoomEnd).on('zoomend', handleZoomEnd);
+    return () => {
+      map.off('zoomend', handleZoomEnd);
+    };
+  }, [map]);
+}
+
 /** Keeps `positions` in view until the user pans or zooms. */
-function useFittedCamera(
-  map: Leaflet.Map,
-  positions: Coordinates[],
-  insets: TileMapProps['insets'],
-): void {
+function useFittedCamera(map: Leaflet.Map, positions: Coordinates[]): void {
   const hasUserMovedRef = useRef(false);
 
   useEffect(() => {
@@ -120,8 +135,7 @@ function useFittedCamera(
         map.fitWorld({ animate: false });
       } else {
         map.fitBounds(Leaflet.latLngBounds(positions.map(convertToLatLng)), {
-          paddingTopLeft: [CAMERA_PADDING, CAMERA_PADDING + insets.top],
-          paddingBottomRight: [CAMERA_PADDING, CAMERA_PADDING + insets.bottom],
+          padding: [CAMERA_PADDING, CAMERA_PADDING],
           maxZoom: MAX_FITTED_ZOOM,
           animate: false,
         });
@@ -143,5 +157,5 @@ function useFittedCamera(
     return () => {
       map.off(handlers);
     };
-  }, [map, positions, insets.top, insets.bottom]);
+  }, [map, positions]);
 }

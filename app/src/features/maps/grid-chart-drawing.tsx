@@ -1,43 +1,31 @@
 import type { GridChart } from '@boat-logging/core/chart/grid-chart';
-import { CHART_FONT_SIZE, type ChartLabel } from '@boat-logging/core/chart/label';
 import { memo } from 'react';
-import Svg, { Circle, G, Path, Text } from 'react-native-svg';
-import { fonts, getSpeedBandColor, useColors } from '../../ui/theme';
-
-function Label({ label, color }: { label: ChartLabel; color: string }) {
-  return (
-    <Text
-      transform={`translate(${label.x} ${label.y})`}
-      textAnchor={label.anchor}
-      fill={color}
-      fontFamily={fonts.medium}
-      fontSize={CHART_FONT_SIZE}
-    >
-      {label.text}
-    </Text>
-  );
-}
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { getSpeedBandColor, useColors } from '../../ui/theme';
+import { ChartText } from './chart-text';
+import { LINE_WIDTHS } from './track-lines';
 
 interface GridChartDrawingProps {
   chart: GridChart;
   width: number;
   height: number;
-  trackWidth: number;
+  trackWidth?: number;
 }
 
 export const GridChartDrawing = memo(function GridChartDrawing({
   chart,
   width,
   height,
-  trackWidth,
+  trackWidth = LINE_WIDTHS.plain,
 }: GridChartDrawingProps) {
   const colors = useColors();
-  const { graticule, places, scaleBar } = chart;
+  const { graticule, places, scaleBar, speedBandPaths } = chart;
+  const casingPath = speedBandPaths.map(({ path }) => path).join('');
   return (
     <Svg aria-hidden width={width} height={height} fill="none">
       <Path d={graticule.path} stroke={colors.graticule} />
       {graticule.labels.map((label, index) => (
-        <Label key={index} label={label} color={colors.textMuted} />
+        <ChartText key={index} label={label} color={colors.textMuted} />
       ))}
       <G
         stroke={colors.accent}
@@ -46,21 +34,27 @@ export const GridChartDrawing = memo(function GridChartDrawing({
         strokeLinejoin="round"
       >
         <Path d={chart.trackPath} />
-        {chart.speedBandPaths.map(({ speedBand, path }) => (
-          <Path key={speedBand} d={path} stroke={getSpeedBandColor(colors, speedBand)} />
-        ))}
         <Path d={chart.gapPath} strokeDasharray={[trackWidth, trackWidth * 2.5]} />
+        <Path d={casingPath} stroke={colors.panel} strokeWidth={LINE_WIDTHS.casing} />
+        {speedBandPaths.map(({ speedBand, path }) => (
+          <Path
+            key={speedBand}
+            d={path}
+            stroke={getSpeedBandColor(colors, speedBand)}
+            strokeWidth={LINE_WIDTHS.speedBand}
+          />
+        ))}
       </G>
       {places.map(({ dot, label }, index) => (
         <G key={index}>
           {dot && <Circle cx={dot.x} cy={dot.y} r={2.5} fill={colors.textMuted} />}
-          <Label label={label} color={colors.text} />
+          <ChartText label={label} color={colors.text} />
         </G>
       ))}
       {scaleBar && (
         <G>
           <Path d={scaleBar.path} stroke={colors.text} strokeWidth={1.5} />
-          <Label label={scaleBar.label} color={colors.text} />
+          <ChartText label={scaleBar.label} color={colors.text} />
         </G>
       )}
     </Svg>

@@ -7,6 +7,7 @@ import type { MapMarker, MapProps } from '../../services/tile-map';
 import { Touchable } from '../../ui/touchable';
 import { useGazetteer } from '../places/use-gazetteer';
 import { GridChartDrawing } from './grid-chart-drawing';
+import { addNameTags } from './name-tags';
 
 function ChartMarker({ marker, point }: { marker: MapMarker; point: Point }) {
   const { accessibilityLabel, icon, size, onPress } = marker;
@@ -30,7 +31,6 @@ function SizedChart({
   segments,
   markers,
   cursor,
-  insets,
   width,
   height,
 }: MapProps & { width: number; height: number }) {
@@ -38,13 +38,14 @@ function SizedChart({
   const gazetteer = useGazetteer();
   const chart = useMemo(() => {
     const positions = markers.map((marker) => marker.position);
-    return layoutGridChart({ segments, positions, width, height, insets, units, gazetteer });
-  }, [segments, markers, width, height, insets, units, gazetteer]);
+    const names = markers.map((marker) => marker.name);
+    return layoutGridChart({ segments, positions, names, width, height, units, gazetteer });
+  }, [segments, markers, width, height, units, gazetteer]);
 
   return (
     <>
-      <GridChartDrawing chart={chart} width={width} height={height} trackWidth={3} />
-      {markers.map((marker) => (
+      <GridChartDrawing chart={chart} width={width} height={height} />
+      {addNameTags(markers, chart.nameTags).map((marker) => (
         <ChartMarker key={marker.id} marker={marker} point={chart.project(marker.position)} />
       ))}
       {cursor && <ChartMarker marker={cursor} point={chart.project(cursor.position)} />}

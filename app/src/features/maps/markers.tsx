@@ -6,7 +6,7 @@ import { Icon } from '../../ui/icon';
 import { useColors, type ColorName } from '../../ui/theme';
 
 const ENDPOINT_SIZE = 18;
-const BOAT_SIZE = 44;
+export const BOAT_SIZE = 44;
 /** One element for every position, since Android redraws a marker whose icon changes. */
 const CURSOR_ICON = <CursorIcon />;
 
@@ -64,6 +64,13 @@ export function createEndpointMarkers(
   if (!position) return [];
   const icon = <EndpointIcon isStart={isStart} />;
   return [{ id: endpoint, accessibilityLabel: endpoint, position, icon, size: ENDPOINT_SIZE }];
+}
+
+export function createTripEndMarkers(segments: TrackSegment[]): MapMarker[] {
+  return [
+    ...createEndpointMarkers(segments, 'Departure'),
+    ...createEndpointMarkers(segments, 'Arrival'),
+  ];
 }
 
 export function createBoatMarker(position: Coordinates, cogDeg: number | null): MapMarker {

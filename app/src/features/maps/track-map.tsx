@@ -1,16 +1,19 @@
 import type { TrackSegment } from '@boat-logging/core/track/types';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useObservable } from '../../hooks/use-observable';
 import { useServices } from '../../hooks/use-runtime';
 import type { MapProps } from '../../services/tile-map';
 import { IconButton } from '../../ui/icon-button';
-import { getSpeedBandColor, radius, space, useColors } from '../../ui/theme';
+import { radius, space, useColors } from '../../ui/theme';
 import { GridChartMap } from './grid-chart-map';
+import { addNameTagsAtScale } from './name-tags';
+import { createTrackLines } from './track-lines';
 
-const NO_INSETS = { top: 0, bottom: 0 };
+/** New name tags refit the camera, which reports its scale again. Rounding ends that cycle. */
+const roundScale = (pointsPerDegree: number) => Number(pointsPerDegree.toPrecision(2));
 
-interface TrackMapProps extends Omit<MapProps, 'insets'> {
+interface TrackMapProps extends MapProps {
   style: StyleProp<ViewStyle>;
 }
 
@@ -31,10 +34,14 @@ export function TrackMap({ style, ...content }: TrackMapProps) {
     return () => subscription.unsubscribe();
   }, [network]);
 
-  const getSegmentColor = useCallback(
-    ({ isGap, speedBand }: TrackSegment) =>
-      isGap || speedBand === undefined ? colors.accent : getSpeedBandColor(colors, speedBand),
+  const createLines = useCallback(
+    (segments: TrackSegment[]) => createTrackLines(segments, colors),
     [colors],
+  );
+  const [tileScale, setTileScale] = useState(0);
+  const tileMarkers = useMemo(
+    () => addNameTagsAtScale(content.markers, tileScale),
+    [content.markers, tileScale],
   );
 
   const canShowTiles = TileMap !== null && isOnline;
@@ -45,12 +52,13 @@ export function TrackMap({ style, ...content }: TrackMapProps) {
         <TileMap
           key={cameraResetCount}
           {...content}
-          insets={NO_INSETS}
-          getSegmentColor={getSegmentColor}
+          markers={tileMarkers}
+          createLines={createLines}
+          onScaleChange={(pointsPerDegree) => setTileScale(roundScale(pointsPerDegree))}
           onTileError={() => setMode('tileError')}
         />
       ) : (
-        <GridChartMap {...content} insets={NO_INSETS} />
+        <GridChartMap {...content} />
       )}
       {canShowTiles && (
         <View style={[styles.toggle, { backgroundColor: colors.panel }]}>

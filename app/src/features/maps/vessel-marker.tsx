@@ -1,66 +1,43 @@
 import type { Position } from '@boat-logging/core/positions/position';
-import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
 import type { MapMarker } from '../../services/tile-map';
-import { Text } from '../../ui/text';
-import { fonts, radius, space, useColors, type ColorName } from '../../ui/theme';
-import { BoatIcon } from './markers';
+import { useColors } from '../../ui/theme';
+import { BOAT_SIZE, BoatIcon } from './markers';
 
-const MARKER_SIZE = 76;
-const ICON_COLORS = {
-  own: 'signal',
-  live: 'accent',
-  stale: 'controlBorder',
-} satisfies Record<string, ColorName>;
-
-interface VesselIconProps {
-  name: string;
-  position: Position;
-  kind: keyof typeof ICON_COLORS;
-}
-
-function VesselIcon({ name, position, kind }: VesselIconProps) {
+/** Smaller than the user's own `BoatIcon`, so that a fleet stays apart and the user stands out. */
+function VesselIcon({ cogDeg, isStale }: { cogDeg: number | null; isStale: boolean }) {
   const colors = useColors();
-  // The user's own name goes above, so that it stays readable beside a boat rafted alongside.
-  const placement = kind === 'own' ? { top: space.xs } : { bottom: space.xs };
+  const fill = isStale ? colors.controlBorder : colors.accent;
+  const paint = { fill, stroke: colors.surface, strokeWidth: 1.5 };
   return (
-    <View style={styles.marker}>
-      <BoatIcon cogDeg={kind === 'stale' ? null : position.cogDeg} color={ICON_COLORS[kind]} />
-      <View style={[styles.label, placement, { backgroundColor: colors.text }]}>
-        <Text color="surface" numberOfLines={1} allowFontScaling={false} style={styles.name}>
-          {name}
-        </Text>
-      </View>
-    </View>
+    <Svg width={BOAT_SIZE} height={BOAT_SIZE} viewBox="-22 -22 44 44">
+      {cogDeg === null || isStale ? (
+        <Circle r={7} {...paint} />
+      ) : (
+        <Path
+          d="M0-11L7.5 9L0 5L-7.5 9Z"
+          strokeLinejoin="round"
+          transform={`rotate(${cogDeg})`}
+          {...paint}
+        />
+      )}
+    </Svg>
   );
 }
 
-export function createVesselMarker({
-  id,
-  onPress,
-  ...vessel
-}: VesselIconProps & Pick<MapMarker, 'id' | 'onPress'>): MapMarker {
-  return {
-    id,
-    onPress,
-    position: vessel.position,
-    accessibilityLabel: `Position of ${vessel.name}`,
-    icon: <VesselIcon {...vessel} />,
-    size: MARKER_SIZE,
-  };
+interface VesselMarkerOptions extends Pick<MapMarker, 'id' | 'onPress'> {
+  name: string;
+  position: Position;
+  kind: 'own' | 'live' | 'stale';
 }
 
-const styles = StyleSheet.create({
-  marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  label: {
-    position: 'absolute',
-    maxWidth: MARKER_SIZE,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.control,
-  },
-  name: { fontFamily: fonts.display, fontSize: 13, lineHeight: 19 },
-});
+export function createVesselMarker({ kind, ...marker }: VesselMarkerOptions): MapMarker {
+  const { cogDeg } = marker.position;
+  const icon =
+    kind === 'own' ? (
+      <BoatIcon cogDeg={cogDeg} color="signal" />
+    ) : (
+      <VesselIcon cogDeg={cogDeg} isStale={kind === 'stale'} />
+    );
+  return { ...marker, accessibilityLabel: `Position of ${marker.name}`, icon, size: BOAT_SIZE };
+}
