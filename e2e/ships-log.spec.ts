@@ -8,6 +8,7 @@ test("a trip and its month print offline as a ship's log", async ({ phone, simul
   await phone.recordTrip({ distanceNm: 7, speedKn: 6 });
 
   await phone.getButton('Trip actions').click();
+  await checkScreen(phone, 'trip-actions');
   await phone.getButton("Print ship's log").click();
   await expect(printJobs).toHaveCount(1);
   await phone.getButton('Close').click();

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/check-screen';
+import { chooseTripAction } from './support/trip-actions';
 
 async function recordMileWithPhoto(phone, headingDeg) {
   await phone.startTrip();
@@ -7,11 +8,6 @@ async function recordMileWithPhoto(phone, headingDeg) {
   await phone.takePhoto();
   await phone.controls.sailLeg({ distanceNm: 0.5, speedKn: 6, headingDeg });
   await phone.stopTrip();
-}
-
-async function chooseTripAction(phone, name) {
-  await phone.getButton('Trip actions').click();
-  await phone.app.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 async function expectDistance(phone, distance) {
@@ -96,4 +92,30 @@ test('the drive home is trimmed offline, and the trim is undone', async ({ phone
   await phone.getButton('Trim trip').click();
 
   await expect(phone.getText('Trip trimmed')).toBeVisible();
+});
+
+test('a trip moves to a boat that is added on the way', async ({ phone }) => {
+  await phone.setUpAccount();
+  await phone.recordTrip({ distanceNm: 1, speedKn: 6 });
+  await chooseTripAction(phone, /^Move/);
+  await phone.getButton('Add a boat').click();
+  await phone.getField('Name').fill('Curlew');
+  await phone.getButton('Save boat').click();
+  await phone.getRadio(/^Curlew/).click();
+  await checkScreen(phone, 'move');
+
+  await phone.getButton('Move trip').click();
+
+  await expect(phone.getText('Trip moved')).toBeVisible();
+  await expect(phone.getText(/ · Curlew$/)).toBeVisible();
+});
+
+test('an only trip has nothing to merge with', async ({ phone }) => {
+  await phone.setUpAccount();
+  await phone.recordTrip({ distanceNm: 1, speedKn: 6 });
+
+  await chooseTripAction(phone, /^Merge/);
+
+  await expect(phone.getHeading('No trip to merge with')).toBeVisible();
+  await checkScreen(phone, 'merge-empty');
 });

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/check-screen';
+import { chooseTripAction } from './support/trip-actions';
 
 const ONE_MILE = { distanceNm: 1, speedKn: 6 };
 
@@ -81,11 +82,23 @@ test('an edited title and notes show on the trip and in the logbook', async ({ p
 test('a deleted trip leaves the logbook', async ({ phone }) => {
   await phone.recordTrip(ONE_MILE);
 
-  await phone.getButton('Delete trip').click();
+  await chooseTripAction(phone, 'Delete trip');
+  await checkScreen(phone, 'delete-trip');
   await phone.getButton('Delete').click();
 
   await phone.openTab('Logbook');
   await expect(phone.getHeading('No trips yet')).toBeVisible();
+  await checkScreen(phone, 'logbook-empty');
+});
+
+test('the empty logbook says that a first trip is under way', async ({ phone }) => {
+  await phone.controls.setAirplaneMode(true);
+  await phone.startTrip();
+
+  await phone.openTab('Logbook');
+
+  await expect(phone.getHeading('Your first trip is under way')).toBeVisible();
+  await checkScreen(phone, 'logbook-offline');
 });
 
 test('metric units show kilometres', async ({ phone }) => {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { Locator } from '@playwright/test';
 import { expect, test as base } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { checkScreen } from '../support/check-screen';
@@ -7,6 +8,8 @@ import { checkScreen } from '../support/check-screen';
 const TILE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256">
   <rect width="256" height="256" fill="#aad3df" stroke="#fff"/>
 </svg>`;
+/** Slowest first. */
+const SPEED_BAND_COLORS = ['#8460E8', '#2FAAE8', '#52E08C', '#FFFA70'];
 
 const test = base.extend({
   tileSource: [
@@ -55,21 +58,45 @@ test('a trip across the antimeridian is a short line from west to east', async (
   await checkScreen(phone, 'trip-tiles');
 });
 
-test('dragging on the speed chart moves a marker along the coloured track', async ({
-  page,
-  phone,
-}) => {
+async function recordAcceleratingTrip(phone: Phone) {
   await phone.setUpAccount();
   await phone.startTrip();
   for (const [speedKn, headingDeg] of [
     [2, 90],
-    [4, 150],
-    [7, 40],
+    [5.5, 150],
+    [8.5, 40],
     [12, 130],
   ]) {
     await phone.controls.sailLeg({ minutes: 6, speedKn, headingDeg });
   }
   await phone.stopTrip();
+}
+
+/** The track runs east as it speeds up, so each band's longest line is east of the last one's. */
+async function expectSpeedBandsFromWestToEast(map: Locator) {
+  const getColorsFromWest = () =>
+    map.locator('path').evaluateAll((paths: SVGPathElement[], colors) => {
+      const lines = paths
+        .map((path) => ({ color: path.getAttribute('stroke'), box: path.getBoundingClientRect() }))
+        .sort((first, second) => second.box.width - first.box.width);
+      return colors
+        .flatMap((color) => lines.find((line) => line.color === color) ?? [])
+        .sort((first, second) => first.box.x - second.box.x)
+        .map(({ color }) => color);
+    }, SPEED_BAND_COLORS);
+  await expect.poll(getColorsFromWest).toEqual(SPEED_BAND_COLORS);
+}
+
+test('the track is coloured by speed on the map and on the grid chart', async ({ phone }) => {
+  await recordAcceleratingTrip(phone);
+
+  await expectSpeedBandsFromWestToEast(getMap(phone));
+  await phone.getButton('Show grid chart').click();
+  await expectSpeedBandsFromWestToEast(phone.app.getByRole('group', { name: 'Grid chart' }));
+});
+
+test('touching and dragging on the speed chart moves the marker', async ({ page, phone }) => {
+  await recordAcceleratingTrip(phone);
   const chart = phone.app.getByRole('img', { name: /^Speed from/ });
   const marker = phone.app.getByRole('img', { name: 'Selected position' });
 

@@ -35,6 +35,11 @@ export function formatTime(t: number, timeZone: string): string {
   return getZonedDateTime(t, timeZone).toFormat(TIME_FORMAT);
 }
 
+/** "Sun 25 Oct, 14:05". */
+export function formatDayAndTime(t: number, timeZone: string): string {
+  return getZonedDateTime(t, timeZone).toFormat(`ccc d LLL, ${TIME_FORMAT}`);
+}
+
 /** "14:05 BST". */
 export function formatZonedTime(t: number, timeZone: string): string {
   return `${formatTime(t, timeZone)} ${getTimeZoneLabel(getZonedDateTime(t, timeZone))}`;

@@ -82,7 +82,7 @@ function renderFigures(trip: Trip, units: UnitSystem): SafeHtml[] {
     distance,
     renderFigure('Duration', formatDuration(trip.endedAt - trip.startedAt)),
     renderFigure('Average speed', joinMeasurement(formatSpeed(trip.avgSogKn, units))),
-    renderFigure('Maximum speed', joinMeasurement(formatSpeed(trip.maxSogKn, units))),
+    renderFigure('Top speed', joinMeasurement(formatSpeed(trip.maxSogKn, units))),
   ];
 }
 

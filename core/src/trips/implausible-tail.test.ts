@@ -21,6 +21,10 @@ test('a drive that starts slowly is cut at the stop before it', () => {
   expect(findTrimMinute('kayak', [40, 3], [10, 0], [3, 10], [10, 35])).toBe(49);
 });
 
+test('a drive home is found behind hours in the garage', () => {
+  expect(findTrimMinute('kayak', [120, 3], [10, 35], [180, 0])).toBe(120);
+});
+
 test('35 kn is plausible for a speedboat', () => {
   expect(findTrimMinute('speedboat', [40, 3], [10, 35])).toBeNull();
 });

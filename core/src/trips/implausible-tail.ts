@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { BoatType } from '../boats/boat';
 import { MINUTE_MS } from '../time/durations';
 import { getImpliedSpeedKn, STILL_SPEED_KN } from '../track/kinematics';
@@ -16,6 +17,8 @@ const SPEED_LIMITS_KN: Record<BoatType, number> = {
 const MIN_FAST_INTERVAL_COUNT = 3;
 /** Movement at a plausible speed for longer than this is boating, not slow traffic. */
 const MAX_SLOW_MS = 10 * MINUTE_MS;
+/** One hour under way. */
+const RECENT_POINT_COUNT = 720;
 
 /** Consecutive intervals of a minute or more. */
 function getIntervals(points: readonly TrackPoint[]) {
@@ -33,11 +36,23 @@ function getIntervals(points: readonly TrackPoint[]) {
   return intervals;
 }
 
+/** Rules a tail out from the last points alone, so that a long trip is rarely read in full. */
+function endsWithBoating(points: readonly TrackPoint[], speedLimitKn: number): boolean {
+  const movingIntervals = getIntervals(points.slice(-RECENT_POINT_COUNT)).filter(
+    ({ speedKn }) => speedKn >= STILL_SPEED_KN,
+  );
+  return (
+    movingIntervals.every(({ speedKn }) => speedKn <= speedLimitKn) &&
+    sumBy(movingIntervals, ({ durationMs }) => durationMs) > MAX_SLOW_MS
+  );
+}
+
 /** The time to trim at if the track ends too fast for `boatType`, as on the drive home. */
 export function findImplausibleTail(
   points: readonly TrackPoint[],
   boatType: BoatType,
 ): number | null {
+  if (endsWithBoating(points, SPEED_LIMITS_KN[boatType])) return null;
   const intervals = getIntervals(points);
   let tailStart = Infinity;
   let fastCount = 0;

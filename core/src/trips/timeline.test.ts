@@ -2,7 +2,16 @@ import { expect, test } from 'vitest';
 import { HOUR_MS } from '../time/durations';
 import { buildTimeline } from './timeline';
 
-const trip = { startedAt: 0, endedAt: 5 * HOUR_MS, timezone: 'UTC' };
+const trip = {
+  startedAt: 0,
+  endedAt: 5 * HOUR_MS,
+  timezone: 'UTC',
+  distanceNm: 30,
+  movingMs: 5 * HOUR_MS,
+  activity: '',
+};
+/** Local midnight is 4 h after the departure. */
+const overnightTrip = { ...trip, timezone: 'America/Halifax' };
 const observed = { kind: 'weather', weather: { summary: 'Clear' }, barometerHpa: null };
 const missing = { kind: 'weather', weather: null, barometerHpa: 1012 };
 const note = { kind: 'note', text: 'Reefed' };
@@ -28,12 +37,33 @@ test('an observation with weather separates two runs', () => {
   expect(getTypes(items).slice(1, -1)).toEqual(['missingWeather', 'entry', 'missingWeather']);
 });
 
-test('a trip over local midnight names the new day', () => {
-  const items = buildTimeline({ ...trip, timezone: 'America/Halifax' }, []);
-
-  expect(items).toMatchObject([
+test("a trip over local midnight starts each day with the day's run", () => {
+  expect(buildTimeline(overnightTrip, [])).toMatchObject([
+    { type: 'day', date: '1969-12-31', distanceNm: 24 },
     { type: 'departure' },
-    { type: 'newDay', date: '1970-01-01' },
+    { type: 'day', date: '1970-01-01', distanceNm: 6 },
     { type: 'arrival' },
   ]);
+});
+
+test('a run of missing observations ends at midnight', () => {
+  const items = buildTimeline(overnightTrip, createHourlyEntries(...Array(6).fill(missing)));
+
+  expect(items.filter(({ type }) => type === 'missingWeather')).toMatchObject([
+    { t: 0, endsAt: 3 * HOUR_MS },
+    { t: 4 * HOUR_MS, endsAt: 5 * HOUR_MS },
+  ]);
+});
+
+test('a day at sea is listed even without entries', () => {
+  const items = buildTimeline({ ...trip, endedAt: 50 * HOUR_MS }, []);
+
+  expect(getTypes(items)).toEqual(['day', 'departure', 'day', 'day', 'arrival']);
+});
+
+test('a note made after the arrival and after midnight is listed', () => {
+  const entries = [{ id: 'late', t: 4 * HOUR_MS, content: note }];
+  const items = buildTimeline({ ...overnightTrip, endedAt: 3.9 * HOUR_MS }, entries);
+
+  expect(getTypes(items)).toEqual(['day', 'departure', 'arrival', 'day', 'entry']);
 });

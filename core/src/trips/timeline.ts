@@ -1,6 +1,7 @@
 import type { LogEntry } from '../log-entries/log-entry';
-import { getLocalDate } from '../time/time-zone';
+import { decodeActivity, getProgressAt } from '../track/activity';
 import type { Trip } from './trip';
+import { getTripDays } from './trip-days';
 
 interface MissingWeatherRun {
   type: 'missingWeather';
@@ -10,54 +11,58 @@ interface MissingWeatherRun {
 
 export type TimelineItem = { key: string; t: number } & (
   | { type: 'departure' | 'arrival' }
-  | { type: 'newDay'; date: string }
+  | { type: 'day'; date: string; distanceNm: number }
   | { type: 'entry'; entry: LogEntry }
   | MissingWeatherRun
 );
 
 /** Only an observation that has weather ends a run: a note or a photo does not. */
-function collapseMissingWeather(entries: readonly LogEntry[]): TimelineItem[] {
-  const items: TimelineItem[] = [];
+function collapseMissingWeather(items: TimelineItem[]): TimelineItem[] {
+  const collapsed: TimelineItem[] = [];
   let run: (TimelineItem & MissingWeatherRun) | null = null;
-  for (const entry of entries) {
-    const { id: key, t, content } = entry;
-    if (content.kind !== 'weather' || content.weather) {
-      items.push({ type: 'entry', key, t, entry });
-      if (content.kind === 'weather') run = null;
+  for (const item of items) {
+    const { key, t } = item;
+    const content = item.type === 'entry' ? item.entry.content : null;
+    if (content?.kind !== 'weather' || content.weather) {
+      collapsed.push(item);
+      if (content?.kind === 'weather') run = null;
       continue;
     }
     if (!run) {
       run = { type: 'missingWeather', key, t, endsAt: t, barometerReadingsHpa: [] };
-      items.push(run);
+      collapsed.push(run);
     }
     run.endsAt = t;
     if (content.barometerHpa !== null) run.barometerReadingsHpa.push(content.barometerHpa);
   }
-  return items;
+  return collapsed;
 }
 
-function insertDayBreaks(items: TimelineItem[], timeZone: string): TimelineItem[] {
-  let previousDate: string | undefined;
-  return items.flatMap((item): TimelineItem[] => {
-    const date = getLocalDate(item.t, timeZone);
-    const isNewDay = previousDate !== undefined && date !== previousDate;
-    previousDate = date;
-    return isNewDay ? [{ type: 'newDay', key: date, t: item.t, date }, item] : [item];
-  });
-}
-
-/** `entries` must be in time order. Those made while waiting for Auto-Stop follow the arrival. */
-export function buildTimeline(
-  trip: Pick<Trip, 'startedAt' | 'endedAt' | 'timezone'>,
-  entries: readonly LogEntry[],
-): TimelineItem[] {
+/**
+ * `entries` must be in time order. Those made while waiting for Auto-Stop follow the arrival. In a
+ * trip of several days, each day with a distance or an entry starts with a `day` item.
+ */
+export function buildTimeline(trip: Trip, entries: readonly LogEntry[]): TimelineItem[] {
   const items: TimelineItem[] = [
     { type: 'departure', key: 'departure', t: trip.startedAt },
-    ...collapseMissingWeather(entries),
+    ...entries.map((entry): TimelineItem => ({ type: 'entry', key: entry.id, t: entry.t, entry })),
     { type: 'arrival', key: 'arrival', t: trip.endedAt },
   ];
-  return insertDayBreaks(
-    items.sort((first, second) => first.t - second.t),
-    trip.timezone,
-  );
+  items.sort((first, second) => first.t - second.t);
+
+  const days = getTripDays({
+    startedAt: items[0]?.t ?? trip.startedAt,
+    endedAt: items.at(-1)?.t ?? trip.endedAt,
+    timezone: trip.timezone,
+  });
+  if (days.length === 1 || trip.hasTimes === false) return collapseMissingWeather(items);
+
+  const activity = decodeActivity(trip);
+  const getDistanceNm = (t: number) => getProgressAt(activity, t).distanceNm;
+  return days.flatMap(({ date, from, to }): TimelineItem[] => {
+    const dayItems = collapseMissingWeather(items.filter(({ t }) => from <= t && t < to));
+    const distanceNm = getDistanceNm(to) - getDistanceNm(from);
+    if (dayItems.length === 0 && distanceNm === 0) return [];
+    return [{ type: 'day', key: date, t: from, date, distanceNm }, ...dayItems];
+  });
 }

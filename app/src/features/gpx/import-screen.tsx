@@ -8,7 +8,7 @@ import { Button } from '../../ui/button';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { PickerField } from '../../ui/form/picker-field';
 import { Icon } from '../../ui/icon';
-import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen';
+import { Screen, ScreenFooter } from '../../ui/screen';
 import { SectionBody } from '../../ui/section';
 import { BoatSheet } from '../boats/boat-sheet';
 import { NoBoatsState } from '../boats/no-boats-state';
@@ -37,33 +37,19 @@ function BoatField({ boat, onChange }: { boat: Boat; onChange: (boatId: string) 
 function ImportSteps({ defaultBoat }: { defaultBoat: Boat }) {
   const [boatId, setBoatId] = useState(defaultBoat.id);
   const boat = useQuery(observeBoat, boatId) ?? defaultBoat;
-  const {
-    progress,
-    preview,
-    datesByTripId,
-    isChoosing,
-    isSaving,
-    chooseFiles,
-    saveTrips,
-    setDate,
-  } = useGpxImport(boat.id);
+  const gpxImport = useGpxImport(boat.id);
+  const { progress, preview } = gpxImport;
+  const chooseAction = { isBusy: gpxImport.isChoosing, onPress: gpxImport.chooseFiles };
 
   if (progress) return <ImportProgressView {...progress} />;
   if (!preview) {
     return (
-      <ScreenScrollView>
-        <EmptyState
-          illustration={<Icon name="map-marker-path" size={72} color="accent" />}
-          title="Bring in your old trips"
-          message={`Choose GPX files from another app or a chartplotter, each under ${GPX_SIZE_LIMIT_MB} MB. You see their trips before anything is added.`}
-          action={{
-            label: 'Choose files',
-            icon: 'folder-open-outline',
-            isBusy: isChoosing,
-            onPress: chooseFiles,
-          }}
-        />
-      </ScreenScrollView>
+      <EmptyState
+        illustration={<Icon name="map-marker-path" size={72} color="accent" />}
+        title="Bring in your old trips"
+        message={`Choose GPX files from another app or a chartplotter, each under ${GPX_SIZE_LIMIT_MB} MB. You see their trips before anything is added.`}
+        action={{ label: 'Choose files', icon: 'folder-open-outline', ...chooseAction }}
+      />
     );
   }
 
@@ -74,22 +60,21 @@ function ImportSteps({ defaultBoat }: { defaultBoat: Boat }) {
       <PreviewList
         {...preview}
         header={hasNewTrips ? <BoatField boat={boat} onChange={setBoatId} /> : null}
-        datesByTripId={datesByTripId}
-        onDateChange={setDate}
+        datesByTripId={gpxImport.datesByTripId}
+        onDateChange={gpxImport.setDate}
       />
       <ScreenFooter>
         {hasNewTrips && (
           <Button
             label={`Import ${formatCount(newTrips.length, 'trip')}`}
-            isBusy={isSaving}
-            onPress={() => saveTrips(newTrips)}
+            isBusy={gpxImport.isSaving}
+            onPress={() => gpxImport.saveTrips(newTrips)}
           />
         )}
         <Button
           label="Choose other files"
           variant={hasNewTrips ? 'plain' : 'primary'}
-          isBusy={isChoosing}
-          onPress={chooseFiles}
+          {...chooseAction}
         />
       </ScreenFooter>
     </>

@@ -50,7 +50,7 @@ export function NoteScreen() {
         placeholder="What happened?"
         onSubmitEditing={form.submitForm}
       />
-      <Row gap="sm" style={{ flexWrap: 'wrap' }}>
+      <Row gap="sm" isWrapping>
         {SUGGESTIONS.map((text) => (
           <Button
             key={text}

@@ -3,27 +3,30 @@ import { useMemo } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useQuery } from '../../hooks/use-observable';
 import { Icon } from '../../ui/icon';
-import { observePhotoUri } from './queries';
+import { observeLargestUri, observeThumbnailUri } from './queries';
 
 interface PhotoImageProps {
   photoId: string;
-  /** A thumbnail is cropped to fill its frame. A full photo is fitted inside it. */
   size: PhotoSize;
+  /** Fills the frame instead of fitting inside it. The default for a thumbnail. */
+  isCropped?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function PhotoImage({ photoId, size, style }: PhotoImageProps) {
-  const uri = useQuery(
-    observePhotoUri,
-    useMemo(() => ({ photoId, size }), [photoId, size]),
-  );
+export function PhotoImage({
+  photoId,
+  size,
+  isCropped = size === 'thumbnail',
+  style,
+}: PhotoImageProps) {
+  const uri = useQuery(size === 'full' ? observeLargestUri : observeThumbnailUri, photoId);
   return (
     <View style={[styles.frame, style]}>
       {uri ? (
         <Image
           aria-label="Photo"
           source={{ uri }}
-          resizeMode={size === 'full' ? 'contain' : 'cover'}
+          resizeMode={isCropped ? 'cover' : 'contain'}
           style={StyleSheet.absoluteFill}
         />
       ) : (

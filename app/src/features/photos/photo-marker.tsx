@@ -1,7 +1,10 @@
 import { StyleSheet } from 'react-native';
 import type { MapMarker } from '../../services/tile-map';
-import { radius, TOUCH_TARGET, useColors } from '../../ui/theme';
+import { TOUCH_TARGET, useColors } from '../../ui/theme';
 import { PhotoImage } from './photo-image';
+
+/** Small enough to leave the track and the place names beside it visible. */
+const PIN_SIZE = 28;
 
 function PhotoPin({ photoId }: { photoId: string }) {
   const colors = useColors();
@@ -19,5 +22,11 @@ export function createPhotoMarker(marker: Omit<MapMarker, 'icon' | 'size'>): Map
 }
 
 const styles = StyleSheet.create({
-  pin: { width: 38, height: 38, margin: 5, borderWidth: 2, borderRadius: radius.control },
+  pin: {
+    width: PIN_SIZE,
+    height: PIN_SIZE,
+    margin: (TOUCH_TARGET - PIN_SIZE) / 2,
+    borderWidth: 2,
+    borderRadius: PIN_SIZE / 2,
+  },
 });

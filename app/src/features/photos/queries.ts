@@ -1,8 +1,10 @@
 import { Q } from '@nozbe/watermelondb';
 import {
   catchError,
+  combineLatest,
   defer,
   distinctUntilChanged,
+  map,
   retry,
   startWith,
   throwError,
@@ -20,6 +22,21 @@ export function observePhotoUri(
   return defer(() => photoDownloads.getPhotoUri(key)).pipe(
     catchError((error: unknown) => throwError(() => error).pipe(startWith(null))),
     retry({ delay: (_error, failureCount) => observeRetryTime(services, failureCount) }),
+    distinctUntilChanged(),
+  );
+}
+
+export function observeThumbnailUri(account: Account, photoId: string): Observable<string | null> {
+  return observePhotoUri(account, { photoId, size: 'thumbnail' });
+}
+
+/** Emits the thumbnail until the full photo is available. */
+export function observeLargestUri(account: Account, photoId: string): Observable<string | null> {
+  return combineLatest([
+    observePhotoUri(account, { photoId, size: 'full' }).pipe(startWith(null)),
+    observeThumbnailUri(account, photoId).pipe(startWith(null)),
+  ]).pipe(
+    map(([fullUri, thumbnailUri]) => fullUri ?? thumbnailUri),
     distinctUntilChanged(),
   );
 }

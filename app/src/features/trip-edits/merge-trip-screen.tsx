@@ -3,18 +3,14 @@ import type { Trip } from '@boat-logging/core/trips/trip';
 import { formatTripDate } from '@boat-logging/core/trips/trip-labels';
 import { useState } from 'react';
 import { useQuery } from '../../hooks/use-observable';
-import { Button } from '../../ui/button';
-import { EmptyState, LoadingState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
-import { navigateBack } from '../../ui/navigate-back';
-import { Screen, ScreenFooter } from '../../ui/screen';
+import { LoadingState } from '../../ui/empty-state';
+import { RadioIcon } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { createEndpointMarkers } from '../maps/markers';
-import { OwnTripLoader } from '../trips/trip-loader';
-import { TripRow } from '../trips/trip-row';
+import { createTripEndMarkers } from '../maps/markers';
+import { TripSummaryRow } from '../trips/trip-summary-row';
 import { mergeTrips } from './actions';
 import { EditorLayout } from './editor-layout';
+import { EditorScreen, NoEditState } from './editor-screen';
 import { observeMergeCandidates } from './queries';
 import { useTripEdit } from './use-trip-edit';
 
@@ -27,11 +23,11 @@ function MergeEditor({ trip }: { trip: Trip }) {
   const selected = candidates.find(({ id }) => id === selectedId) ?? candidates[0];
   if (!selected) {
     return (
-      <EmptyState
-        illustration={<Icon name="call-merge" size={56} />}
+      <NoEditState
+        tripId={trip.id}
+        icon="call-merge"
         title="No trip to merge with"
         message="A trip joins your previous or next trip on the same boat. If the other leg is on another boat, move it first."
-        action={{ label: 'Go back', onPress: () => navigateBack(`/trips/${trip.id}`) }}
       />
     );
   }
@@ -39,52 +35,33 @@ function MergeEditor({ trip }: { trip: Trip }) {
   const [first, second] = selected.startedAt < trip.startedAt ? [selected, trip] : [trip, selected];
   const segments = [...decodeOutline(first.outline), ...decodeOutline(second.outline)];
   return (
-    <>
-      <EditorLayout
-        segments={segments}
-        markers={[
-          ...createEndpointMarkers(segments, 'Departure'),
-          ...createEndpointMarkers(segments, 'Arrival'),
-        ]}
-      >
-        {candidates.map((candidate) => (
-          <Section
-            key={candidate.id}
-            title={candidate.startedAt < trip.startedAt ? 'Previous trip' : 'Next trip'}
-            detail={formatTripDate(candidate)}
-          >
-            <TripRow
-              trip={candidate}
-              selection={{
-                isChecked: candidate === selected,
-                onPress: () => setSelectedId(candidate.id),
-              }}
-            />
-          </Section>
-        ))}
-      </EditorLayout>
-      <ScreenFooter>
-        <Text variant="caption" color="textMuted" isCentered>
-          Photos, notes and weather from both are kept.
-        </Text>
-        <Button
-          label="Merge trips"
-          isBusy={isSaving}
-          onPress={() => saveMerge(first.id, second.id)}
-        />
-      </ScreenFooter>
-    </>
+    <EditorLayout
+      map={{ segments, markers: createTripEndMarkers(segments) }}
+      hint="Photos, notes and weather from both are kept."
+      action={{
+        label: 'Merge trips',
+        isBusy: isSaving,
+        onPress: () => saveMerge(first.id, second.id),
+      }}
+    >
+      {candidates.map((candidate) => (
+        <Section
+          key={candidate.id}
+          title={candidate.startedAt < trip.startedAt ? 'Previous trip' : 'Next trip'}
+          detail={formatTripDate(candidate)}
+        >
+          <TripSummaryRow
+            trip={candidate}
+            leading={<RadioIcon isChecked={candidate === selected} />}
+            isChecked={candidate === selected}
+            onPress={() => setSelectedId(candidate.id)}
+          />
+        </Section>
+      ))}
+    </EditorLayout>
   );
 }
 
 export function MergeTripScreen() {
-  return (
-    <OwnTripLoader
-      render={(trip) => (
-        <Screen title="Merge Trips" parentPath={`/trips/${trip.id}`}>
-          <MergeEditor trip={trip} />
-        </Screen>
-      )}
-    />
-  );
+  return <EditorScreen title="Merge Trips" render={(trip) => <MergeEditor trip={trip} />} />;
 }

@@ -1,7 +1,5 @@
-import { formatDate, formatTime } from '@boat-logging/core/format/time';
 import { formatDistance, joinMeasurement } from '@boat-logging/core/format/units';
-import type { Trip } from '@boat-logging/core/trips/trip';
-import { getLocalDate } from '@boat-logging/core/time/time-zone';
+import { formatTripTime } from '@boat-logging/core/trips/trip-labels';
 import { useUser } from '../../hooks/use-account';
 import { NudgeSlider, type NudgeSliderProps } from '../../ui/nudge-slider';
 import type { TrackEditorProps } from './track-editor-screen';
@@ -16,19 +14,13 @@ interface PointSliderProps
   index: number;
 }
 
-function formatPointTime(t: number, { startedAt, endedAt, timezone }: Trip): string {
-  const time = formatTime(t, timezone);
-  const isSingleDay = getLocalDate(startedAt, timezone) === getLocalDate(endedAt, timezone);
-  return isSingleDay ? time : `${formatDate(getLocalDate(t, timezone))}, ${time}`;
-}
-
 /** Chooses a point of the track, named by its time, or by distance run in a trip without times. */
 export function PointSlider({ trip, track, index, ...slider }: PointSliderProps) {
   const { units } = useUser();
   const valueText =
     trip.hasTimes === false
       ? joinMeasurement(formatDistance(track.measurePart(0, index).distanceNm, units))
-      : formatPointTime(track.getPoint(index).t, trip);
+      : formatTripTime(track.getPoint(index).t, trip);
   const getNudgedIndex = (direction: -1 | 1) =>
     trip.hasTimes === false
       ? index + direction * Math.ceil(track.lastIndex / UNTIMED_NUDGE_COUNT)

@@ -5,6 +5,8 @@ import { Icon } from '../../ui/icon';
 import { useColors } from '../../ui/theme';
 
 const SIZE = 30;
+/** One element for every position, since Android redraws a marker whose icon changes. */
+const ICON = <SplitIcon />;
 
 function SplitIcon() {
   const colors = useColors();
@@ -20,7 +22,7 @@ export function createSplitMarker(position: Coordinates): MapMarker {
     id: 'split',
     accessibilityLabel: 'Split point',
     position,
-    icon: <SplitIcon />,
+    icon: ICON,
     size: SIZE,
   };
 }

@@ -1,11 +1,8 @@
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { useMemo, type ComponentType } from 'react';
-import { EmptyState, LoadingState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
-import { navigateBack } from '../../ui/navigate-back';
-import { Screen } from '../../ui/screen';
-import { OwnTripLoader } from '../trips/trip-loader';
+import { LoadingState } from '../../ui/empty-state';
 import { useTripPoints } from '../trips/use-trip-points';
+import { EditorScreen, NoEditState } from './editor-screen';
 import { createTrackPreview, type TrackPreview } from './track-preview';
 
 /** A cut needs a point between the departure and the arrival. */
@@ -28,11 +25,11 @@ function TrackLoader({ trip, Editor }: { trip: Trip; Editor: TrackEditor }) {
   }
   if (points.length < MIN_POINT_COUNT) {
     return (
-      <EmptyState
-        illustration={<Icon name="content-cut" size={56} />}
+      <NoEditState
+        tripId={trip.id}
+        icon="content-cut"
         title="This track is too short to cut"
         message="You can merge it with another trip, or delete it."
-        action={{ label: 'Go back', onPress: () => navigateBack(`/trips/${trip.id}`) }}
       />
     );
   }
@@ -43,12 +40,6 @@ function TrackLoader({ trip, Editor }: { trip: Trip; Editor: TrackEditor }) {
 /** The screen around Trim and Split, which renders `Editor` once the track is available. */
 export function TrackEditorScreen({ title, Editor }: { title: string; Editor: TrackEditor }) {
   return (
-    <OwnTripLoader
-      render={(trip) => (
-        <Screen title={title} parentPath={`/trips/${trip.id}`}>
-          <TrackLoader trip={trip} Editor={Editor} />
-        </Screen>
-      )}
-    />
+    <EditorScreen title={title} render={(trip) => <TrackLoader trip={trip} Editor={Editor} />} />
   );
 }

@@ -1,14 +1,11 @@
-import { formatDuration } from '@boat-logging/core/format/time';
+import { formatElapsed } from '@boat-logging/core/format/time';
 import { formatDistance, formatSpeed } from '@boat-logging/core/format/units';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useUser } from '../../hooks/use-account';
-import { Button } from '../../ui/button';
 import { Readout, ReadoutRow } from '../../ui/readout';
-import { ScreenFooter } from '../../ui/screen';
 import { SectionBody } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { createEndpointMarkers } from '../maps/markers';
+import { createTripEndMarkers } from '../maps/markers';
 import { trimTrip } from './actions';
 import { EditorLayout } from './editor-layout';
 import { PointSlider } from './point-slider';
@@ -28,62 +25,53 @@ function TrimEditor({ trip, track }: TrackEditorProps) {
   const to = endIndex === track.lastIndex ? trip.endedAt : track.getPoint(endIndex).t;
   const { distanceNm, maxSogKn } = track.measurePart(startIndex, endIndex);
   const keptSegment = { isGap: false, coordinates: track.getLine(startIndex, endIndex) };
+  const segments = [
+    { isGap: true, coordinates: track.getLine(0, startIndex) },
+    keptSegment,
+    { isGap: true, coordinates: track.getLine(endIndex, track.lastIndex) },
+  ];
 
   return (
-    <>
-      <EditorLayout
-        segments={[
-          { isGap: true, coordinates: track.getLine(0, startIndex) },
-          keptSegment,
-          { isGap: true, coordinates: track.getLine(endIndex, track.lastIndex) },
-        ]}
-        markers={[
-          ...createEndpointMarkers([keptSegment], 'Departure'),
-          ...createEndpointMarkers([keptSegment], 'Arrival'),
-        ]}
-      >
-        <ReadoutRow>
-          <Readout label="Distance" size="figureSmall" {...formatDistance(distanceNm, units)} />
-          {trip.hasTimes !== false && (
-            <>
-              <Readout label="Duration" size="figureSmall" value={formatDuration(to - from)} />
-              <Readout label="Top speed" size="figureSmall" {...formatSpeed(maxSogKn, units)} />
-            </>
-          )}
-        </ReadoutRow>
-        <SectionBody>
-          <PointSlider
-            label="Start"
-            highlightedSide="upper"
-            trip={trip}
-            track={track}
-            index={startIndex}
-            limits={{ lower: 0, upper: endIndex - 1 }}
-            onChange={setStartIndex}
-          />
-          <PointSlider
-            label="End"
-            highlightedSide="lower"
-            trip={trip}
-            track={track}
-            index={endIndex}
-            limits={{ lower: startIndex + 1, upper: track.lastIndex }}
-            onChange={setEndIndex}
-          />
-        </SectionBody>
-      </EditorLayout>
-      <ScreenFooter>
-        <Text variant="caption" color="textMuted" isCentered>
-          The solid line is kept. You can undo this later.
-        </Text>
-        <Button
-          label="Trim trip"
-          isDisabled={startIndex === 0 && endIndex === track.lastIndex}
-          isBusy={isSaving}
-          onPress={() => saveTrim(trip.id, { from, to })}
+    <EditorLayout
+      map={{ segments, markers: createTripEndMarkers([keptSegment]) }}
+      hint="The solid line is kept. You can undo this later."
+      action={{
+        label: 'Trim trip',
+        isDisabled: startIndex === 0 && endIndex === track.lastIndex,
+        isBusy: isSaving,
+        onPress: () => saveTrim(trip.id, { from, to }),
+      }}
+    >
+      <ReadoutRow>
+        <Readout label="Distance" size="figureSmall" {...formatDistance(distanceNm, units)} />
+        {trip.hasTimes !== false && (
+          <>
+            <Readout label="Duration" size="figureSmall" value={formatElapsed(to - from)} />
+            <Readout label="Top speed" size="figureSmall" {...formatSpeed(maxSogKn, units)} />
+          </>
+        )}
+      </ReadoutRow>
+      <SectionBody>
+        <PointSlider
+          label="Start"
+          highlightedSide="upper"
+          trip={trip}
+          track={track}
+          index={startIndex}
+          limits={{ lower: 0, upper: endIndex - 1 }}
+          onChange={setStartIndex}
         />
-      </ScreenFooter>
-    </>
+        <PointSlider
+          label="End"
+          highlightedSide="lower"
+          trip={trip}
+          track={track}
+          index={endIndex}
+          limits={{ lower: startIndex + 1, upper: track.lastIndex }}
+          onChange={setEndIndex}
+        />
+      </SectionBody>
+    </EditorLayout>
   );
 }
 

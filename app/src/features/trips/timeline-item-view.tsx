@@ -1,14 +1,21 @@
 import { formatDate, formatTime, formatTimeRange } from '@boat-logging/core/format/time';
+import { formatDistance, joinMeasurement } from '@boat-logging/core/format/units';
 import type { LogEntry } from '@boat-logging/core/log-entries/log-entry';
 import type { TimelineItem } from '@boat-logging/core/trips/timeline';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { getTripEndpoints } from '@boat-logging/core/trips/trip-labels';
+import { useUser } from '../../hooks/use-account';
 import { SectionHeader } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { DeleteEntryButton } from '../log-entries/delete-entry-button';
 import { PhotoPreview } from '../photos/photo-preview';
 import { WeatherText } from '../weather/weather-text';
 import { TimelineRow } from './timeline-row';
+
+function DayHeader({ date, distanceNm }: { date: string; distanceNm: number }) {
+  const distance = joinMeasurement(formatDistance(distanceNm, useUser().units));
+  return <SectionHeader title={formatDate(date)} detail={`Day's run ${distance}`} />;
+}
 
 interface EntryRowProps {
   entry: LogEntry;
@@ -56,7 +63,12 @@ export function TimelineItemView({ item, trip, onOpenPhoto }: TimelineItemViewPr
   switch (item.type) {
     case 'departure':
       return (
-        <TimelineRow kind="Departure" time={getEndpointTimes().from} icon="sail-boat" isEndpoint>
+        <TimelineRow
+          kind="Departure"
+          time={getEndpointTimes().from}
+          icon="navigation-variant"
+          isEndpoint
+        >
           <Text variant="strong">{`Departed ${getTripEndpoints(trip).start}`}</Text>
         </TimelineRow>
       );
@@ -66,8 +78,8 @@ export function TimelineItemView({ item, trip, onOpenPhoto }: TimelineItemViewPr
           <Text variant="strong">{`Arrived ${getTripEndpoints(trip).end}`}</Text>
         </TimelineRow>
       );
-    case 'newDay':
-      return hasTimes && <SectionHeader title={formatDate(item.date)} />;
+    case 'day':
+      return <DayHeader date={item.date} distanceNm={item.distanceNm} />;
     case 'missingWeather': {
       const endTime = formatTime(item.endsAt, trip.timezone);
       const missingText =

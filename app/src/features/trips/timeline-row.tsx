@@ -29,7 +29,7 @@ export function TimelineRow({
   const colors = useColors();
   return (
     <View
-      role="listitem"
+      role="group"
       aria-label={time === null ? kind : `${kind} at ${time}`}
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
@@ -59,7 +59,7 @@ export function TimelineRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingLeft: space.lg },
-  time: { width: 48, paddingTop: 14, fontVariant: ['tabular-nums'] },
+  time: { width: 52, paddingTop: 14, fontVariant: ['tabular-nums'] },
   axis: { alignItems: 'center', paddingTop: space.sm },
   line: { position: 'absolute', top: 0, bottom: 0, width: 2 },
   node: {

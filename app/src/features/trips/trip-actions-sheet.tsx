@@ -1,15 +1,21 @@
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { getTripTitle } from '@boat-logging/core/trips/trip-labels';
 import { router } from 'expo-router';
+import { ActivityIndicator } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
+import { useAction } from '../../hooks/use-action';
+import { useDisclosure } from '../../hooks/use-disclosure';
 import type { Synced } from '../../store/records';
-import { Icon } from '../../ui/icon';
-import { Column } from '../../ui/layout';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { Icon, type IconName } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { ExportGpxButton } from '../gpx/export-gpx-button';
-import { PrintLogButton } from '../ships-log/print-log-button';
+import { useColors, type ColorName } from '../../ui/theme';
+import { exportTripGpx } from '../gpx/export-trip';
+import { PrintErrorBanner } from '../ships-log/print-log-button';
+import { usePrintLog } from '../ships-log/use-print-log';
 import { useUndo } from '../trip-edits/use-undo';
+import { useDeleteTrip } from './use-delete-trip';
 
 const EDITS = [
   {
@@ -28,6 +34,27 @@ const EDITS = [
   { route: 'move', icon: 'swap-horizontal', title: 'Move', subtitle: 'Log it to another boat' },
 ] as const;
 
+interface ActionRowProps {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  iconColor?: ColorName;
+  isBusy?: boolean;
+  onPress: () => void;
+}
+
+function ActionRow({ icon, iconColor = 'accent', isBusy, onPress, ...texts }: ActionRowProps) {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...texts}
+      leading={<Icon name={icon} color={iconColor} />}
+      trailing={isBusy ? <ActivityIndicator aria-label="Working" color={colors.accent} /> : null}
+      onPress={isBusy ? undefined : onPress}
+    />
+  );
+}
+
 interface TripActionsSheetProps {
   trip: Synced<Trip>;
   onClose: () => void;
@@ -37,26 +64,67 @@ function EditRows({ trip, onClose }: TripActionsSheetProps) {
   const undo = useUndo(trip.id);
   return (
     <>
-      {EDITS.map(({ route, icon, ...texts }) => (
-        <ListRow
+      {undo && (
+        <ActionRow
+          title={undo.label}
+          icon="undo"
+          onPress={() => {
+            onClose();
+            undo.onPress();
+          }}
+        />
+      )}
+      {EDITS.map(({ route, ...row }) => (
+        <ActionRow
           key={route}
-          {...texts}
-          leading={<Icon name={icon} color="accent" />}
+          {...row}
           onPress={() => {
             onClose();
             router.push(`/trips/${trip.id}/${route}`);
           }}
         />
       ))}
-      {undo && (
-        <ListRow
-          title={undo.label}
-          leading={<Icon name="undo" color="accent" />}
-          trailing={null}
-          onPress={() => {
-            onClose();
-            undo.onPress();
-          }}
+    </>
+  );
+}
+
+function ExportRows({ trip }: { trip: Trip }) {
+  const account = useAccount();
+  const [exportGpx, isExporting] = useAction(() => exportTripGpx(account, trip));
+  const { label, errorMessage, isPrinting, printLog } = usePrintLog(getTripTitle(trip), [trip]);
+  return (
+    <>
+      <ActionRow
+        title="Export GPX"
+        icon="export-variant"
+        isBusy={isExporting}
+        onPress={exportGpx}
+      />
+      <PrintErrorBanner message={errorMessage} />
+      <ActionRow title={label} icon="printer-outline" isBusy={isPrinting} onPress={printLog} />
+    </>
+  );
+}
+
+function DeleteRow({ tripId }: { tripId: string }) {
+  const dialog = useDisclosure();
+  const handleDelete = useDeleteTrip(tripId);
+  return (
+    <>
+      <ActionRow
+        title="Delete trip"
+        icon="trash-can-outline"
+        iconColor="alert"
+        onPress={dialog.open}
+      />
+      {dialog.isOpen && (
+        <ConfirmDialog
+          isDestructive
+          title="Delete this trip?"
+          message="This deletes the trip, its track and its photos from every phone. It cannot be undone."
+          confirmLabel="Delete"
+          onConfirm={handleDelete}
+          onClose={dialog.close}
         />
       )}
     </>
@@ -68,10 +136,8 @@ export function TripActionsSheet({ trip, onClose }: TripActionsSheetProps) {
   return (
     <Sheet title="Trip actions" onClose={onClose}>
       {isAuthor && trip.syncState !== 'rejected' && <EditRows trip={trip} onClose={onClose} />}
-      <Column gap="md" padding="lg">
-        <ExportGpxButton trip={trip} />
-        <PrintLogButton title={getTripTitle(trip)} trips={[trip]} />
-      </Column>
+      <ExportRows trip={trip} />
+      {isAuthor && <DeleteRow tripId={trip.id} />}
     </Sheet>
   );
 }

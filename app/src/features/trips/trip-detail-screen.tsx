@@ -1,7 +1,7 @@
-import { formatTime } from '@boat-logging/core/format/time';
 import type { LogEntry } from '@boat-logging/core/log-entries/log-entry';
 import { buildTimeline } from '@boat-logging/core/trips/timeline';
 import type { Trip } from '@boat-logging/core/trips/trip';
+import { formatTripTime } from '@boat-logging/core/trips/trip-labels';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
@@ -12,24 +12,27 @@ import { useQuery } from '../../hooks/use-observable';
 import type { Synced } from '../../store/records';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { SectionHeader } from '../../ui/section';
+import { SectionBody, SectionHeader } from '../../ui/section';
+import { Text } from '../../ui/text';
 import { observeTripEntries } from '../log-entries/queries';
+import { AddPhotoButton } from '../photos/add-photo-button';
 import { PhotoViewer } from '../photos/photo-viewer';
-import { AuthorActions, AuthorOffer } from './author-actions';
 import { RejectedTripBanner } from './rejected-trip-banner';
 import { TimelineItemView } from './timeline-item-view';
 import { TripActionsSheet } from './trip-actions-sheet';
+import { DetailedFigures, MainFigures } from './trip-figures';
 import { TripLoader } from './trip-loader';
 import { TripMap } from './trip-map';
+import { EmailOffer, TripOffer } from './trip-offers';
 import { TripSummary } from './trip-summary';
 import { useTripPoints } from './use-trip-points';
 
 /** A photo's position comes from its time, so a trip without times has no pins. */
 const NO_PHOTOS: never[] = [];
 
-function getPhotos(entries: LogEntry[], { hasTimes, timezone }: Trip) {
+function getPhotos(entries: LogEntry[], trip: Trip) {
   const formatCaption = (t: number) =>
-    hasTimes === false ? 'Photo' : `Photo at ${formatTime(t, timezone)}`;
+    trip.hasTimes === false ? 'Photo' : `Photo at ${formatTripTime(t, trip)}`;
   return entries.flatMap(({ t, content }) =>
     content.kind === 'photo' ? { id: content.photo.id, t, caption: formatCaption(t) } : [],
   );
@@ -71,18 +74,33 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
         ListHeaderComponent={
           <>
             {isRejected && <RejectedTripBanner trip={trip} />}
-            {isAuthor && <AuthorOffer trip={trip} points={points} />}
+            {isAuthor && <TripOffer trip={trip} points={points} />}
+            <TripSummary trip={trip} />
             <TripMap
               trip={trip}
               points={points}
               photos={trip.hasTimes === false ? NO_PHOTOS : photos}
               onOpenPhoto={setOpenPhotoId}
-            />
-            <TripSummary trip={trip} />
-            <SectionHeader title="Log" />
+            >
+              <MainFigures trip={trip} />
+            </TripMap>
+            <DetailedFigures trip={trip} />
+            {trip.notes !== '' && (
+              <SectionBody>
+                <Text selectable>{trip.notes}</Text>
+              </SectionBody>
+            )}
+            {isAuthor && (
+              <>
+                <EmailOffer trip={trip} />
+                <SectionBody>
+                  <AddPhotoButton tripId={trip.id} label="Add photos" variant="secondary" />
+                </SectionBody>
+              </>
+            )}
+            {timeline[0]?.type !== 'day' && <SectionHeader title="Log" />}
           </>
         }
-        ListFooterComponent={isAuthor ? <AuthorActions trip={trip} /> : null}
       />
       {actionsSheet.isOpen && <TripActionsSheet trip={trip} onClose={actionsSheet.close} />}
       {openPhotoId !== null && (

@@ -1,40 +1,45 @@
-import type { BoatType } from '@boat-logging/core/boats/boat';
 import { formatDuration } from '@boat-logging/core/format/time';
 import { formatDistance, formatSpeed } from '@boat-logging/core/format/units';
 import { getEngineTime } from '@boat-logging/core/reports/engine-time';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { useUser } from '../../hooks/use-account';
+import { useQuery } from '../../hooks/use-observable';
 import { Readout, ReadoutRow } from '../../ui/readout';
+import { observeBoat } from '../boats/queries';
 
-export function TripFigures({ trip, boatType }: { trip: Trip; boatType: BoatType }) {
+export function MainFigures({ trip }: { trip: Trip }) {
   const { units } = useUser();
+  return (
+    <ReadoutRow>
+      <Readout label="Distance" {...formatDistance(trip.distanceNm, units)} />
+      {trip.hasTimes !== false && (
+        <Readout label="Duration" value={formatDuration(trip.endedAt - trip.startedAt)} />
+      )}
+    </ReadoutRow>
+  );
+}
+
+export function DetailedFigures({ trip }: { trip: Trip }) {
+  const { units } = useUser();
+  const boatType = useQuery(observeBoat, trip.boatId)?.type ?? 'other';
   const { engineMs, isEstimate } = getEngineTime(trip, boatType);
-  const distanceReadout = <Readout label="Distance" {...formatDistance(trip.distanceNm, units)} />;
-  if (trip.hasTimes === false) {
-    return (
-      <ReadoutRow>
-        {distanceReadout}
-        {!isEstimate && <Readout label="Engine" value={formatDuration(engineMs)} />}
-      </ReadoutRow>
-    );
-  }
+  const engineReadout = (
+    <Readout
+      label={isEstimate ? 'Engine, estimated' : 'Engine'}
+      size="figureSmall"
+      value={formatDuration(engineMs)}
+    />
+  );
+  if (trip.hasTimes === false) return !isEstimate && <ReadoutRow>{engineReadout}</ReadoutRow>;
   return (
     <>
       <ReadoutRow>
-        {distanceReadout}
-        <Readout label="Duration" value={formatDuration(trip.endedAt - trip.startedAt)} />
-      </ReadoutRow>
-      <ReadoutRow>
-        <Readout label="Average speed" {...formatSpeed(trip.avgSogKn, units)} />
-        <Readout label="Top speed" {...formatSpeed(trip.maxSogKn, units)} />
+        <Readout label="Average speed" size="figureSmall" {...formatSpeed(trip.avgSogKn, units)} />
+        <Readout label="Top speed" size="figureSmall" {...formatSpeed(trip.maxSogKn, units)} />
       </ReadoutRow>
       <ReadoutRow>
         <Readout label="Under way" size="figureSmall" value={formatDuration(trip.movingMs)} />
-        <Readout
-          label={isEstimate ? 'Engine, estimated' : 'Engine'}
-          size="figureSmall"
-          value={formatDuration(engineMs)}
-        />
+        {engineReadout}
       </ReadoutRow>
     </>
   );

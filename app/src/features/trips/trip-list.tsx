@@ -1,7 +1,8 @@
 import { formatDate } from '@boat-logging/core/format/time';
 import { router } from 'expo-router';
 import { SectionList } from 'react-native';
-import { useQuery } from '../../hooks/use-observable';
+import { useAccount } from '../../hooks/use-account';
+import { useObservable, useQuery } from '../../hooks/use-observable';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { SectionHeader } from '../../ui/section';
@@ -11,12 +12,21 @@ import { usePullToSync } from '../sync-status/use-pull-to-sync';
 import { TripRow } from './trip-row';
 import { useLogbook } from './use-logbook';
 
+const NO_TRIPS_TEXTS = {
+  title: 'No trips yet',
+  message: 'Tap Start as you cast off, and your first trip will be logged here.',
+};
+const FIRST_TRIP_TEXTS = {
+  title: 'Your first trip is under way',
+  message: 'It is being saved as you go, and appears here when it ends.',
+};
+
 function NoTripsState() {
+  const activeTrip = useObservable(useAccount().recorder.activeTrip$);
   return (
     <EmptyState
       illustration={<Icon name="book-open-variant-outline" size={72} color="accent" />}
-      title="No trips yet"
-      message="Tap Start as you cast off, and your first trip will be logged here."
+      {...(activeTrip ? FIRST_TRIP_TEXTS : NO_TRIPS_TEXTS)}
       action={{ label: 'Go to Track', onPress: () => router.navigate('/') }}
     />
   );

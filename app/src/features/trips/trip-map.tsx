@@ -4,8 +4,8 @@ import { getTrackSegments } from '@boat-logging/core/track/segments';
 import { createSpeedProfile } from '@boat-logging/core/track/speed-profile';
 import type { TrackPoint } from '@boat-logging/core/track/types';
 import type { Trip } from '@boat-logging/core/trips/trip';
-import { useMemo, useState } from 'react';
-import { createCursorMarker, createEndpointMarkers } from '../maps/markers';
+import { useMemo, useState, type ReactNode } from 'react';
+import { createCursorMarker, createTripEndMarkers } from '../maps/markers';
 import { TrackMap } from '../maps/track-map';
 import { createPhotoMarker } from '../photos/photo-marker';
 import { SpeedChart } from './speed-chart';
@@ -20,10 +20,12 @@ interface TripMapProps {
   points: TrackPoint[] | undefined;
   photos: { id: string; t: number; caption: string }[];
   onOpenPhoto: (photoId: string) => void;
+  /** Shown between the map and the chart. */
+  children: ReactNode;
 }
 
 /** The map and its speed chart. The cursor's state is here so that a drag renders only these two. */
-export function TripMap({ trip, points, photos, onOpenPhoto }: TripMapProps) {
+export function TripMap({ trip, points, photos, onOpenPhoto, children }: TripMapProps) {
   const [cursorTime, setCursorTime] = useState<number | null>(null);
   const { outline, startedAt, endedAt, maxSogKn } = trip;
   const hasSpeeds = trip.hasTimes !== false && maxSogKn > 0;
@@ -36,7 +38,7 @@ export function TripMap({ trip, points, photos, onOpenPhoto }: TripMapProps) {
     () =>
       points?.length
         ? getTrackSegments(points, MAX_DRAWN_POINT_COUNT, {
-            getSpeedBand: profile?.getSpeedBand,
+            bandRuns: profile?.bandRuns,
             minToleranceM: MIN_TOLERANCE_M,
           })
         : decodeOutline(outline),
@@ -44,8 +46,7 @@ export function TripMap({ trip, points, photos, onOpenPhoto }: TripMapProps) {
   );
   const markers = useMemo(
     () => [
-      ...createEndpointMarkers(segments, 'Departure'),
-      ...createEndpointMarkers(segments, 'Arrival'),
+      ...createTripEndMarkers(segments),
       ...photos.flatMap(({ id, t, caption }) => {
         const position = getPositionAt(points ?? [], t);
         const onPress = () => onOpenPhoto(id);
@@ -66,6 +67,7 @@ export function TripMap({ trip, points, photos, onOpenPhoto }: TripMapProps) {
         cursor={cursorPosition ? createCursorMarker(cursorPosition) : undefined}
         style={{ aspectRatio: 4 / 3 }}
       />
+      {children}
       {profile && (
         <SpeedChart
           trip={trip}
