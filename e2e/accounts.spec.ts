@@ -13,6 +13,21 @@ async function enterMailedCode(simulator, phone, email) {
   await phone.getField('Code').fill(await simulator.getLatestCode(email));
 }
 
+test('a password is shown on request', async ({ phone }) => {
+  await expect(phone.getField('Password')).toHaveJSProperty('type', 'password');
+  await checkScreen(phone, 'sign-in');
+
+  await phone.getButton('Show password').click();
+
+  await expect(phone.getField('Password')).toHaveJSProperty('type', 'text');
+});
+
+test('the return key moves from Email to Password', async ({ phone }) => {
+  await phone.getField('Email').press('Enter');
+
+  await expect(phone.getField('Password')).toBeFocused();
+});
+
 test('sign-up names each invalid field and keeps what was typed', async ({ phone }) => {
   await phone.getButton('Create an account').click();
   await phone.getField('Name (optional)').fill('Ada');
@@ -71,6 +86,8 @@ test('a mailed code signs in, and leads to Add Boat when there is no boat', asyn
   const secondPhone = await simulator.addPhone();
   await secondPhone.getField('Email').fill(email);
   await secondPhone.getButton('Email me a code').click();
+  await expect(secondPhone.getButton('Send code')).toBeVisible();
+  await checkScreen(secondPhone, 'sign-in-code');
 
   await enterMailedCode(simulator, secondPhone, email);
   await secondPhone.getButton('Sign in').click();
@@ -108,6 +125,8 @@ test('a password set in Settings signs in', async ({ simulator, phone }) => {
   const { email } = await phone.setUpAccount();
   await phone.openTab('Settings');
   await phone.getButton('Set a new password').click();
+  await expect(phone.getButton('Send code')).toBeVisible();
+  await checkScreen(phone, 'new-password');
   await enterMailedCode(simulator, phone, email);
   await phone.getField('New password').fill('a-new-password');
   await phone.getButton('Set password').click();
@@ -127,6 +146,7 @@ test('a mistyped address is corrected and confirmed with its code', async ({
   await phone.openTab('Settings');
   await phone.getButton(/^Confirm your email/).click();
   await phone.getField('Email').fill(correctedEmail);
+  await checkScreen(phone, 'confirm-email');
 
   await enterMailedCode(simulator, phone, correctedEmail);
   await phone.getButton('Confirm').click();
@@ -134,7 +154,7 @@ test('a mistyped address is corrected and confirmed with its code', async ({
   await expect(phone.getHeading('Settings')).toBeVisible();
   await expect(phone.getText(correctedEmail)).toBeVisible();
   await expect(phone.getButton(/^Confirm your email/)).toBeHidden();
-  await checkScreen(phone, 'settings');
+  await checkScreen(phone, 'settings-confirmed');
 });
 
 test("another account on the same phone sees none of the first one's boats", async ({ phone }) => {

@@ -18,8 +18,10 @@ export async function expectAccessible(frame: Frame, name: string) {
   if (!(await frame.evaluate(() => 'axe' in window))) await frame.evaluate(axe.source);
   for (const colorScheme of ['dark', 'light'] as const) {
     await frame.page().emulateMedia({ colorScheme });
-    await frame.page().evaluate(() => new Promise(requestAnimationFrame));
-    const violations = await frame.evaluate(findSeriousViolations);
+    await frame.evaluate(() => new Promise(requestAnimationFrame));
+    let violations = await frame.evaluate(findSeriousViolations);
+    // A toast may start to fade, or a list to render, while axe runs. A real finding is repeatable.
+    if (violations.length > 0) violations = await frame.evaluate(findSeriousViolations);
     expect.soft(violations, `axe findings on ${name} in ${colorScheme}`).toEqual([]);
   }
 }

@@ -7,11 +7,18 @@ import { navigateBack } from './navigate-back';
 import { Text } from './text';
 import { MAX_CHROME_FONT_SCALE, space, useColors } from './theme';
 
-export function HeaderBar({ children }: { children: ReactNode }) {
+/** The status bar's text is light on every screen, so it needs the panel behind it. */
+export function StatusBarBackground() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  return <View style={{ height: insets.top, backgroundColor: colors.panel }} />;
+}
+
+export function HeaderBar({ children }: { children: ReactNode }) {
+  const colors = useColors();
   return (
-    <View style={{ backgroundColor: colors.panel, paddingTop: insets.top }}>
+    <View style={{ backgroundColor: colors.panel }}>
+      <StatusBarBackground />
       <Row style={styles.bar}>{children}</Row>
     </View>
   );

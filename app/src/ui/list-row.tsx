@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { RowContent } from './layout';
 import { Text } from './text';
 import { space, useColors } from './theme';
@@ -9,6 +9,8 @@ import { Touchable } from './touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Shorthand for a `leading` icon in the accent colour. */
+  icon?: IconName;
   leading?: ReactNode;
   /** Defaults to a chevron when the row can be pressed. */
   trailing?: ReactNode;
@@ -23,7 +25,8 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
-  leading,
+  icon,
+  leading = icon && <Icon name={icon} color="accent" />,
   trailing,
   children,
   isChecked,
@@ -79,7 +82,7 @@ export function RadioRow(row: RadioRowProps) {
   return <ListRow {...row} leading={<RadioIcon isChecked={row.isChecked} />} trailing={null} />;
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

@@ -45,13 +45,17 @@ export function DeleteAccountScreen() {
             <Text color="textMuted">{text}</Text>
           </ListRow>
         ))}
-        <ListRow title="Export my data first" onPress={() => router.push('/export')} />
+        <ListRow
+          icon="download"
+          title="Export my data first"
+          onPress={() => router.push('/export')}
+        />
       </Section>
       <Column gap="md" padding="lg">
         <DeletionForm key={proofKind} proofKind={proofKind} />
         <Button
           label={proofKind === 'code' ? 'Send a new code' : 'Email me a code instead'}
-          variant="secondary"
+          variant="plain"
           isBusy={isRequestingCode}
           onPress={requestCode}
         />

@@ -37,7 +37,12 @@ export function DeletionForm({ proofKind }: { proofKind: ProofKind }) {
           {...CODE_INPUT_PROPS}
         />
       ) : (
-        <FormTextField control={form.control} name="password" {...CURRENT_PASSWORD_INPUT_PROPS} />
+        <FormTextField
+          control={form.control}
+          name="password"
+          hint="To check that it's you"
+          {...CURRENT_PASSWORD_INPUT_PROPS}
+        />
       )}
       <FormError form={form} />
       <ConfirmButton

@@ -20,9 +20,21 @@ export function ExportScreen() {
     <ScrollScreen title="Export my data" parentPath="/settings">
       <SyncBanner />
       <Section title="One ZIP file with">
-        <ListRow title="Tracks" subtitle="A GPX file for each of your trips" />
-        <ListRow title="Spreadsheets" subtitle="Trips, notes, weather, costs, posts and messages" />
-        <ListRow title="Photos" subtitle="From your trips and posts" />
+        <ListRow
+          icon="map-marker-path"
+          title="Tracks"
+          subtitle="A GPX file for each of your trips"
+        />
+        <ListRow
+          icon="table"
+          title="Spreadsheets"
+          subtitle="Trips, notes, weather, costs, posts and messages"
+        />
+        <ListRow
+          icon="image-multiple-outline"
+          title="Photos"
+          subtitle="From your trips and posts"
+        />
       </Section>
       <Column gap="lg" padding="lg">
         <Text color="textMuted">

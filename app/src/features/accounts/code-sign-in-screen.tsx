@@ -15,7 +15,11 @@ export function CodeSignInScreen() {
       parentPath="/sign-in"
     >
       <OneTimeCodeFlow
-        introduction="We'll email you a one-time code. If you're new here, it creates your account."
+        introduction={
+          setsPassword
+            ? "We'll email you a one-time code, with which you can choose a new password."
+            : "We'll email you a one-time code. If you're new here, it creates your account."
+        }
         email={email}
         setsPassword={setsPassword}
         submitLabel={setsPassword ? 'Set password and sign in' : 'Sign in'}

@@ -20,6 +20,7 @@ export const NEW_PASSWORD_INPUT_PROPS = {
   secureTextEntry: true,
   autoComplete: 'new-password',
   autoCapitalize: 'none',
+  autoCorrect: false,
 } as const;
 
 export const DISPLAY_NAME_INPUT_PROPS = {
@@ -33,4 +34,5 @@ export const CURRENT_PASSWORD_INPUT_PROPS = {
   secureTextEntry: true,
   autoComplete: 'current-password',
   autoCapitalize: 'none',
+  autoCorrect: false,
 } as const;

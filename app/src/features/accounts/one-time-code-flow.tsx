@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/use-action';
 import { useServices } from '../../hooks/use-runtime';
 import { Button } from '../../ui/button';
+import { Field } from '../../ui/form/field';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { FormTextField } from '../../ui/form/text-field';
 import { useSubmitForm } from '../../ui/form/use-submit-form';
@@ -37,13 +38,18 @@ function EmailStep({
   return (
     <Column gap="xl" padding="lg">
       <Text>{introduction}</Text>
-      <FormTextField
-        control={form.control}
-        name="email"
-        readOnly={!isEmailEditable}
-        onSubmitEditing={form.submitForm}
-        {...EMAIL_INPUT_PROPS}
-      />
+      {isEmailEditable ? (
+        <FormTextField
+          control={form.control}
+          name="email"
+          onSubmitEditing={form.submitForm}
+          {...EMAIL_INPUT_PROPS}
+        />
+      ) : (
+        <Field label="Email">
+          <Text variant="strong">{email}</Text>
+        </Field>
+      )}
       <SubmitButton label="Send code" form={form} />
     </Column>
   );
@@ -81,6 +87,7 @@ function CodeStep(props: OneTimeCodeFlowProps & { onEditEmail: () => void }) {
           control={form.control}
           name="newPassword"
           label="New password"
+          onSubmitEditing={form.submitForm}
           {...NEW_PASSWORD_INPUT_PROPS}
         />
       )}

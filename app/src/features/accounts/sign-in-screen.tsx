@@ -5,6 +5,7 @@ import { Button } from '../../ui/button';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { FormTextField } from '../../ui/form/text-field';
 import { useSubmitForm } from '../../ui/form/use-submit-form';
+import { StatusBarBackground } from '../../ui/header';
 import { Column, Row } from '../../ui/layout';
 import { ScreenFrame, ScreenScrollView } from '../../ui/screen';
 import { signInSchema } from './form-schemas';
@@ -24,10 +25,16 @@ export function SignInScreen() {
 
   return (
     <ScreenFrame>
+      <StatusBarBackground />
       <ScreenScrollView>
         <SignInHeader />
         <Column gap="lg" padding="lg">
-          <FormTextField control={form.control} name="email" {...EMAIL_INPUT_PROPS} />
+          <FormTextField
+            control={form.control}
+            name="email"
+            {...EMAIL_INPUT_PROPS}
+            {...form.getNextFieldProps('password')}
+          />
           <FormTextField
             control={form.control}
             name="password"
@@ -36,7 +43,7 @@ export function SignInScreen() {
           />
           <Column>
             <SubmitButton label="Sign in" form={form} />
-            <Row style={{ flexWrap: 'wrap', justifyContent: 'space-around' }}>
+            <Row isWrapping style={{ justifyContent: 'space-around' }}>
               <Button
                 label="Email me a code"
                 variant="plain"

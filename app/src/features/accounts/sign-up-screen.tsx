@@ -3,6 +3,7 @@ import { useRuntime } from '../../hooks/use-runtime';
 import { FormScreen } from '../../ui/form/form-screen';
 import { FormTextField } from '../../ui/form/text-field';
 import { useSubmitForm } from '../../ui/form/use-submit-form';
+import { Text } from '../../ui/text';
 import { signUpSchema } from './form-schemas';
 import {
   DISPLAY_NAME_INPUT_PROPS,
@@ -22,13 +23,20 @@ export function SignUpScreen() {
 
   return (
     <FormScreen title="Create an account" parentPath="/sign-in" form={form} submitLabel="Sign up">
+      <Text>An account backs up your logbook, and lets you share a boat and its costs.</Text>
       <FormTextField
         control={form.control}
         name="displayName"
         label="Name (optional)"
         {...DISPLAY_NAME_INPUT_PROPS}
+        {...form.getNextFieldProps('email')}
       />
-      <FormTextField control={form.control} name="email" {...EMAIL_INPUT_PROPS} />
+      <FormTextField
+        control={form.control}
+        name="email"
+        {...EMAIL_INPUT_PROPS}
+        {...form.getNextFieldProps('password')}
+      />
       <FormTextField
         control={form.control}
         name="password"

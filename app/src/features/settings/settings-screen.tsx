@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useAccount, useUser } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-observable';
+import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow, SwitchRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/screen';
@@ -39,6 +40,7 @@ export function SettingsScreen() {
       <SyncBanner />
       <Section title="Logging">
         <SwitchRow
+          icon="anchor"
           title="Auto-Stop"
           subtitle="Ends the trip once the boat lies still"
           value={user.autoStop}
@@ -46,6 +48,7 @@ export function SettingsScreen() {
         />
         {user.autoStop && (
           <ListRow
+            icon="timer-outline"
             title="Wait for"
             trailing={
               <Stepper
@@ -61,10 +64,18 @@ export function SettingsScreen() {
           />
         )}
         <SwitchRow
+          icon="radar"
           title="Standby"
           subtitle={`When a trip ends by itself, watches for ${STANDBY_HOURS} h in case the boat moves on`}
           value={user.standby}
           onChange={(standby) => saveSettings({ standby })}
+        />
+        <SwitchRow
+          icon="weather-night"
+          title="Nightly email"
+          subtitle="The day's log at 21:00 local time, and a report on the 1st"
+          value={user.nightlyEmail}
+          onChange={(nightlyEmail) => saveSettings({ nightlyEmail })}
         />
       </Section>
       <Section title="Units">
@@ -77,46 +88,49 @@ export function SettingsScreen() {
           />
         </SectionBody>
       </Section>
-      <Section title="Email">
-        <SwitchRow
-          title="Nightly email"
-          subtitle="The day's log at 21:00, and a report on the 1st"
-          value={user.nightlyEmail}
-          onChange={(nightlyEmail) => saveSettings({ nightlyEmail })}
-        />
-        <ListRow
-          title="Time zone"
-          subtitle={`${user.timezone.replaceAll('_', ' ')}, from your phone`}
-        />
-      </Section>
       <Section title="Profile">
         <ListRow
+          icon="account-outline"
           title="Name"
           subtitle={user.displayName || 'Not set'}
           onPress={() => router.push('/display-name')}
         />
         <SwitchRow
+          icon="eye-outline"
           title="Public profile"
           subtitle={visibilityStatus && VISIBILITY_SUBTITLES[visibilityStatus]}
           value={user.visibility === 'public'}
           onChange={(isPublic) => saveSettings({ visibility: isPublic ? 'public' : 'hidden' })}
         />
-        <ListRow title="Blocked boaters" onPress={() => router.push('/blocked')} />
+        <ListRow icon="cancel" title="Blocked boaters" onPress={() => router.push('/blocked')} />
       </Section>
       <Section title="Account">
         {user.isEmailConfirmed ? (
-          <ListRow title="Email" subtitle={user.email} />
+          <ListRow icon="email-outline" title="Email" subtitle={user.email} />
         ) : (
           <ListRow
+            leading={<Icon name="email-alert-outline" color="alert" />}
             title="Confirm your email"
             subtitle={user.email}
             onPress={() => router.push('/confirm-email')}
           />
         )}
-        <ListRow title="Set a new password" onPress={() => router.push('/new-password')} />
-        <ListRow title="Export my data" onPress={() => router.push('/export')} />
-        <ListRow title="Delete account" onPress={() => router.push('/delete-account')} />
-        <ListRow title="About and credits" onPress={() => router.push('/about')} />
+        <ListRow
+          icon="key-outline"
+          title="Set a new password"
+          onPress={() => router.push('/new-password')}
+        />
+        <ListRow icon="download" title="Export my data" onPress={() => router.push('/export')} />
+        <ListRow
+          icon="trash-can-outline"
+          title="Delete account"
+          onPress={() => router.push('/delete-account')}
+        />
+        <ListRow
+          icon="information-outline"
+          title="About and credits"
+          onPress={() => router.push('/about')}
+        />
       </Section>
       <Column padding="lg">
         <SignOutButton />

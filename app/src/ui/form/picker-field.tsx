@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../icon';
 import { IconButton } from '../icon-button';
 import { Text } from '../text';
-import { radius, space, TOUCH_TARGET, useColors } from '../theme';
+import { space } from '../theme';
 import { Touchable } from '../touchable';
-import { Field, type FieldProps } from './field';
+import { Field, useInputBoxStyle, type FieldProps } from './field';
 
 interface PickerFieldProps extends FieldProps {
   icon: IconName;
@@ -23,52 +23,32 @@ export function PickerField({
   onClear,
   ...field
 }: PickerFieldProps) {
-  const colors = useColors();
   const text = value ?? placeholder;
-  const isClearable = value !== undefined && onClear !== undefined;
-  const borderColor = field.error === undefined ? colors.controlBorder : colors.alert;
+  const accessory = value !== undefined && onClear && (
+    <IconButton label={`Clear ${value}`} icon="close" color="textMuted" onPress={onClear} />
+  );
+  const boxStyle = useInputBoxStyle({ error: field.error, accessory });
   return (
-    <Field {...field}>
-      <View style={styles.frame}>
-        <Touchable
-          label={`${field.label}: ${text}`}
-          onPress={onPress}
-          style={[
-            styles.value,
-            isClearable && { paddingRight: TOUCH_TARGET },
-            { backgroundColor: colors.surface, borderColor },
-          ]}
+    <Field {...field} accessory={accessory}>
+      <Touchable
+        label={`${field.label}: ${text}`}
+        onPress={onPress}
+        style={[boxStyle, styles.value]}
+      >
+        <Icon name={icon} size={20} />
+        <Text
+          color={value === undefined ? 'textMuted' : 'text'}
+          numberOfLines={2}
+          style={styles.text}
         >
-          <Icon name={icon} size={20} />
-          <Text
-            color={value === undefined ? 'textMuted' : 'text'}
-            numberOfLines={2}
-            style={styles.text}
-          >
-            {text}
-          </Text>
-        </Touchable>
-        {isClearable && (
-          <View style={styles.clear}>
-            <IconButton label={`Clear ${value}`} icon="close" color="textMuted" onPress={onClear} />
-          </View>
-        )}
-      </View>
+          {text}
+        </Text>
+      </Touchable>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { justifyContent: 'center' },
-  value: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: TOUCH_TARGET + space.xs,
-    padding: space.md,
-    borderWidth: 1,
-    borderRadius: radius.control,
-  },
+  value: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   text: { flexShrink: 1 },
-  clear: { position: 'absolute', right: 0 },
 });

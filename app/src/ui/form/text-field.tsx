@@ -1,27 +1,36 @@
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { radius, space, TOUCH_TARGET, typography, useColors } from '../theme';
-import { Field, type FieldProps } from './field';
+import { IconButton } from '../icon-button';
+import { maxFontScales, typography, useColors } from '../theme';
+import { Field, useInputBoxStyle, type FieldProps } from './field';
 
 type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
 
-export function TextField({ label, hint, error, ...input }: TextFieldProps) {
+export function TextField({ label, hint, error, secureTextEntry, ...input }: TextFieldProps) {
   const colors = useColors();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const accessory = secureTextEntry && (
+    <IconButton
+      label={isRevealed ? 'Hide password' : 'Show password'}
+      icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+      color="textMuted"
+      onPress={() => setIsRevealed(!isRevealed)}
+    />
+  );
+  const boxStyle = useInputBoxStyle({ error, accessory });
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} accessory={accessory}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.body}
+        secureTextEntry={secureTextEntry && !isRevealed}
         style={[
+          boxStyle,
           styles.input,
           input.multiline && styles.multiline,
-          {
-            color: colors.text,
-            backgroundColor: colors.surface,
-            borderColor: error === undefined ? colors.controlBorder : colors.alert,
-          },
+          { color: colors.text },
         ]}
         {...input}
       />
@@ -59,13 +68,6 @@ export function FormTextField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   // No lineHeight: iOS misplaces the caret of a single-line input that has one.
-  input: {
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    minHeight: TOUCH_TARGET + space.xs,
-    padding: space.md,
-    borderWidth: 1,
-    borderRadius: radius.control,
-  },
+  input: { fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize },
   multiline: { minHeight: 140, maxHeight: 260, textAlignVertical: 'top' },
 });

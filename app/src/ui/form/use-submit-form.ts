@@ -6,6 +6,7 @@ import {
   type Path,
   type Resolver,
 } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 import type { ObjectSchema } from 'yup';
 import { ApiError } from '../../api/errors';
 import { describeError } from '../../hooks/error-message';
@@ -32,7 +33,7 @@ export function useSubmitForm<Values extends FieldValues>({
 }: SubmitFormOptions<Values>) {
   // yup cannot infer its output type from a generic `Values`.
   const resolver = yupResolver(schema) as unknown as Resolver<Values>;
-  const { control, formState, handleSubmit, setError } = useForm<Values, unknown>({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm<Values, unknown>({
     resolver,
     defaultValues,
   });
@@ -50,11 +51,20 @@ export function useSubmitForm<Values extends FieldValues>({
     if (!isSubmitting) void handleSubmit((values) => onSubmit(values).catch(showSubmitError))();
   }
 
+  /** The input props with which the keyboard's return key moves on to the field `name`. */
+  function getNextFieldProps(name: Path<Values>): TextInputProps {
+    return {
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(name),
+    };
+  }
+
   const status: FormStatus = {
     submitForm,
     isSubmitting,
     hasUnsavedChanges: isDirty && !isSubmitting && !isSubmitSuccessful,
     formError: errors.root?.message,
   };
-  return { control, ...status };
+  return { control, getNextFieldProps, ...status };
 }
