@@ -6,6 +6,9 @@ import { Text } from './text';
 import { space, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './touchable';
 
+/** Most banners do not scroll, and must leave room for the screen below them. */
+const MAX_FONT_SCALE = 1.5;
+
 interface BannerProps {
   icon: IconName;
   title: string;
@@ -27,13 +30,19 @@ export function Banner({ icon, title, message, isAlert, actions, trailing }: Ban
     >
       <Icon name={icon} color={color} size={22} />
       <RowContent trailing={trailing}>
-        <Text variant="strong">{title}</Text>
-        {message !== undefined && <Text variant="caption">{message}</Text>}
+        <Text variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {message}
+          </Text>
+        )}
         {actions && (
           <Row isWrapping style={styles.actions}>
             {actions.map(({ label, onPress }) => (
               <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
-                <Text variant="strong" color={color}>
+                <Text variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE} color={color}>
                   {label}
                 </Text>
               </Touchable>
@@ -53,5 +62,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   actions: { columnGap: space.xl, marginBottom: -space.md },
-  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  action: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+  },
 });

@@ -82,7 +82,7 @@ export function RadioRow(row: RadioRowProps) {
   return <ListRow {...row} leading={<RadioIcon isChecked={row.isChecked} />} trailing={null} />;
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'children'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

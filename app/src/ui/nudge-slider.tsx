@@ -62,6 +62,10 @@ export function NudgeSlider({
         </View>
         <Slider
           accessibilityLabel={`${label}: ${valueText}`}
+          aria-valuemin={0}
+          aria-valuemax={max}
+          aria-valuenow={value}
+          aria-valuetext={valueText}
           value={Math.round(value / stepSize)}
           maximumValue={stepCount}
           lowerLimit={Math.floor(limits.lower / stepSize)}

@@ -5,12 +5,13 @@ import { useAccount, useUser } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-observable';
 import { Icon } from '../../ui/icon';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ListRow, SwitchRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/screen';
 import { Section, SectionBody } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Stepper } from '../../ui/stepper';
+import { space } from '../../ui/theme';
 import { updateSettings } from '../accounts/actions';
 import { SignOutButton } from '../accounts/sign-out-button';
 import { SyncBanner } from '../sync-status/sync-banner';
@@ -42,15 +43,12 @@ export function SettingsScreen() {
         <SwitchRow
           icon="anchor"
           title="Auto-Stop"
-          subtitle="Ends the trip once the boat lies still"
+          subtitle={`Ends the trip once the boat lies still${user.autoStop ? ' for' : ''}`}
           value={user.autoStop}
           onChange={(autoStop) => saveSettings({ autoStop })}
-        />
-        {user.autoStop && (
-          <ListRow
-            icon="timer-outline"
-            title="Wait for"
-            trailing={
+        >
+          {user.autoStop && (
+            <Row style={{ marginTop: space.sm }}>
               <Stepper
                 label="Auto-Stop minutes"
                 value={user.autoStopMinutes}
@@ -60,13 +58,13 @@ export function SettingsScreen() {
                 step={AUTO_STOP_STEP_MINUTES}
                 onChange={(autoStopMinutes) => saveSettings({ autoStopMinutes })}
               />
-            }
-          />
-        )}
+            </Row>
+          )}
+        </SwitchRow>
         <SwitchRow
           icon="radar"
           title="Standby"
-          subtitle={`When a trip ends by itself, watches for ${STANDBY_HOURS} h in case the boat moves on`}
+          subtitle={`When a trip ends by itself, watches for ${STANDBY_HOURS} hours in case the boat moves on`}
           value={user.standby}
           onChange={(standby) => saveSettings({ standby })}
         />
