@@ -45,10 +45,25 @@ test('background access is requested after a disclosure, and ends the warning', 
   await phone.setUpAccount();
   await phone.controls.setPermissions({ location: 'While using' });
 
+  await phone.getButton('Logging stops when the app closes').click();
+  await checkScreen(phone, 'location-offer');
   await phone.getButton('Allow always').click();
   await expect(phone.app.getByRole('dialog')).toContainText('even when the app is closed');
+  await checkScreen(phone, 'location-disclosure');
   await phone.getButton('Continue').click();
   await phone.answerPrompt('Always');
 
+  await expect(phone.getText('Logging stops when the app closes')).toBeHidden();
+});
+
+test('a dismissed "while using" warning does not return with the next trip', async ({ phone }) => {
+  await phone.setUpAccount();
+  await phone.controls.setPermissions({ location: 'While using' });
+  await phone.getButton('Logging stops when the app closes').click();
+  await phone.getButton('Dismiss').click();
+
+  await phone.startTrip();
+
+  await expect(phone.getText('Logging')).toBeVisible();
   await expect(phone.getText('Logging stops when the app closes')).toBeHidden();
 });

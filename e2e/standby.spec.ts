@@ -23,6 +23,9 @@ test('a leg after lunch stays on the phone until one tap adds it', async ({ page
   await phone.getButton('Finish leg').click();
   await expect(phone.getText(/^1\.0 nm at/)).toBeVisible();
   await checkScreen(phone, 'standby-finished-leg');
+  await phone.getButton('Discard').click();
+  await checkScreen(phone, 'standby-discard');
+  await phone.getButton('Cancel').click();
   expect(uploadUrls).toEqual([]);
 
   await phone.getButton('Add to trip').click();

@@ -1,12 +1,16 @@
+import { formatCount } from '@boat-logging/core/format/count';
 import { formatDuration, formatTime } from '@boat-logging/core/format/time';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ConfirmButton } from '../../ui/confirm-button';
+import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { navigateBack } from '../../ui/navigate-back';
 import { Readout, ReadoutRow } from '../../ui/readout';
@@ -42,10 +46,17 @@ function FloatPlanActions({ plan }: { plan: FloatPlan }) {
   if (plan.syncState === 'rejected')
     return <Button label="Remove plan" variant="destructive" onPress={endPlan} />;
   return (
-    <>
+    <Row gap="sm" isWrapping>
+      <Button
+        label="Extend"
+        variant="secondary"
+        style={styles.secondaryButton}
+        onPress={() => router.push(`/float-plans/${plan.id}/extend`)}
+      />
       <ConfirmButton
         label="Check in"
         icon="check"
+        style={styles.primaryButton}
         confirmation={{
           title: 'Back safely?',
           message: 'This closes the float plan and ends its link.',
@@ -55,12 +66,7 @@ function FloatPlanActions({ plan }: { plan: FloatPlan }) {
         }}
         onPress={endPlan}
       />
-      <Button
-        label="Extend"
-        variant="secondary"
-        onPress={() => router.push(`/float-plans/${plan.id}/extend`)}
-      />
-    </>
+    </Row>
   );
 }
 
@@ -92,17 +98,24 @@ function FloatPlanDetail({ plan }: { plan: FloatPlan }) {
         <SyncProblemBanner />
         {isActive && <ReminderWarning />}
         <ListRow
-          title="Contact ashore"
-          subtitle={isActive ? `${contactEmail}, alerted if you are ${grace} late` : contactEmail}
+          title={contactEmail}
+          subtitle={
+            isActive ? `Contact ashore, alerted if you are ${grace} late` : 'Contact ashore'
+          }
+          leading={<Icon name="email-outline" size={22} />}
         />
         {isActive && plan.dueAt !== plan.confirmedDueAt && (
           <ListRow
-            title="Due time waiting to be sent"
-            subtitle={formatDayTime(plan.dueAt, clock)}
+            title={formatDayTime(plan.dueAt, clock)}
+            subtitle="Due time, waiting to be sent"
+            leading={<Icon name="clock-outline" size={22} />}
           />
         )}
-        <ListRow title="People aboard" subtitle={String(peopleAboard)} />
-        {planText !== '' && <ListRow title="Plan" subtitle={planText} />}
+        <ListRow
+          title={`${formatCount(peopleAboard, 'person', 'people')} aboard`}
+          subtitle={planText || undefined}
+          leading={<Icon name="account-multiple-outline" size={22} />}
+        />
       </ScreenScrollView>
       <ScreenFooter>
         <FloatPlanActions plan={plan} />
@@ -114,3 +127,8 @@ function FloatPlanDetail({ plan }: { plan: FloatPlan }) {
 export function FloatPlanScreen() {
   return <FloatPlanLoader render={(plan) => <FloatPlanDetail plan={plan} />} />;
 }
+
+const styles = StyleSheet.create({
+  secondaryButton: { flexGrow: 1 },
+  primaryButton: { flexGrow: 2 },
+});

@@ -47,7 +47,9 @@ function FloatPlanForm({ boatId, previousPlan, ...contents }: FloatPlanFormProps
     onSubmit: async ({ dueAt, ...details }) => {
       const options = { kind: 'floatPlan', ...details, ...contents } as const;
       const link = await startLiveShare(account, { boatId, options, dueAt });
-      router.replace(`/float-plans/${link.id}`);
+      // Back then leads to Track and its Start button, not to Track Me.
+      router.dismissAll();
+      router.push(`/float-plans/${link.id}`);
     },
   });
 
@@ -58,6 +60,7 @@ function FloatPlanForm({ boatId, previousPlan, ...contents }: FloatPlanFormProps
       form={form}
       submitLabel="Arm float plan"
     >
+      <SafetyNote introduction="If you don't check in, we email your last position to someone ashore." />
       <Controller
         control={form.control}
         name="dueAt"
@@ -74,7 +77,7 @@ function FloatPlanForm({ boatId, previousPlan, ...contents }: FloatPlanFormProps
         name="contactEmail"
         {...EMAIL_INPUT_PROPS}
         label="Contact's email"
-        hint="Someone ashore. They get the plan and its link."
+        hint="They get the plan and its link now."
         autoComplete="off"
       />
       <Controller
@@ -117,7 +120,6 @@ function FloatPlanForm({ boatId, previousPlan, ...contents }: FloatPlanFormProps
         hint="Anyone with the link can read this."
         multiline
       />
-      <SafetyNote />
     </FormScreen>
   );
 }

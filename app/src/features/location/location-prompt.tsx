@@ -1,7 +1,7 @@
 import { useAction } from '../../hooks/use-action';
 import { useServices } from '../../hooks/use-runtime';
 import { Banner } from '../../ui/banner';
-import { getLocationProblem, type LocationProblem } from './location-problem';
+import { canPromptForAccess, getLocationProblem, type LocationProblem } from './location-problem';
 import { useLocationAccess } from './use-location-access';
 
 /**
@@ -16,7 +16,7 @@ export function useLocationPrompt(introduction: LocationProblem) {
   const problem = access && getLocationProblem(access);
   if (!problem) return null;
 
-  return access.isEnabled && access.permission === 'undetermined'
+  return canPromptForAccess(access)
     ? { ...introduction, action: { label: 'Allow location', onPress: requestAccess } }
     : { ...problem, action: { label: 'Open settings', onPress: openSettings } };
 }

@@ -4,7 +4,7 @@ import { useObservable } from '../../hooks/use-observable';
 import type { LocationAccess } from '../../services/location';
 import { getLocationProblem } from './location-problem';
 
-export interface LocationAccessState {
+interface LocationAccessState {
   /** Undefined until it has been read. */
   access: LocationAccess | undefined;
   /** Prompts unless location is already permitted. */

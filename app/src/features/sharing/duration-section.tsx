@@ -42,8 +42,8 @@ export function DurationSection({
           onChange={onChange}
         />
         {typeof value === 'number' && (
-          <Row gap="md">
-            <Text color="textMuted" style={{ flex: 1 }}>
+          <Row gap="md" isWrapping style={{ justifyContent: 'space-between' }}>
+            <Text color="textMuted">
               {`Ends ${formatDayTime(clock.now + value * HOUR_MS, clock)}`}
             </Text>
             <Stepper

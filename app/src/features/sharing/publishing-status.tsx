@@ -3,11 +3,11 @@ import { useAccount } from '../../hooks/use-account';
 import { useObservable } from '../../hooks/use-observable';
 import { IconLabel } from '../../ui/icon-label';
 import { Row } from '../../ui/layout';
-import { space, useColors } from '../../ui/theme';
+import { MAX_FIGURE_SCALE, space, useColors } from '../../ui/theme';
 import { describePublishing, type PublishingState } from './share-labels';
 import { useLocalClock } from './use-local-clock';
 
-function StatusLine({ style, ...state }: PublishingState & Pick<ViewProps, 'style'>) {
+export function StatusLine({ style, ...state }: PublishingState & Pick<ViewProps, 'style'>) {
   const colors = useColors();
   const { text, isAlert } = describePublishing(state, useLocalClock().now);
   return (
@@ -16,6 +16,7 @@ function StatusLine({ style, ...state }: PublishingState & Pick<ViewProps, 'styl
         text={text}
         icon={isAlert ? 'access-point-off' : 'access-point'}
         color={isAlert ? 'signal' : 'onPanelAccent'}
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
       />
     </Row>
   );

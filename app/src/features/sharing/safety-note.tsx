@@ -1,9 +1,10 @@
 import { Text } from '../../ui/text';
 
-export function SafetyNote() {
+/** Says what a screen does, followed by the limit of what it can be trusted for. */
+export function SafetyNote({ introduction }: { introduction: string }) {
   return (
-    <Text variant="caption" color="textMuted" isCentered>
-      {'Track Me supports your normal safety routines.\nIt does not replace them.'}
+    <Text variant="caption" color="textMuted">
+      {`${introduction} Track Me supports your normal safety routines. It does not replace them.`}
     </Text>
   );
 }

@@ -24,6 +24,7 @@ test('a duration is given in days from 48 h', () => {
 test.each([
   ['Sharing your position, last sent just now', false, NOW - 59 * SECOND_MS],
   ['No new position, last sent 1 h ago', false, NOW - HOUR_MS],
+  ['Position not sent yet', false, null],
   ['Offline, nothing sent yet', true, null],
   ['Offline, last sent 5 min ago', true, NOW - 350 * SECOND_MS],
 ])('the publishing status reads "%s"', (expected, isOffline, lastSentAt) => {

@@ -44,7 +44,8 @@ export function describePublishing({ isOffline, lastSentAt }: PublishingState, n
   const lastSent = formatLastSent(lastSentAt, now);
   if (isOffline) return { text: `Offline, ${lastSent}`, isAlert: true };
   // Without GPS there is nothing to send, even with a connection.
-  if (lastSentAt !== null && now - lastSentAt > MAX_SENT_AGE_MS) {
+  if (lastSentAt === null) return { text: 'Position not sent yet', isAlert: true };
+  if (now - lastSentAt > MAX_SENT_AGE_MS) {
     return { text: `No new position, ${lastSent}`, isAlert: true };
   }
   return { text: `Sharing your position, ${lastSent}`, isAlert: false };

@@ -4,14 +4,14 @@ import { Button } from '../../ui/button';
 import { LoadingState } from '../../ui/empty-state';
 import { SwitchRow } from '../../ui/list-row';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { Section, SectionBody } from '../../ui/section';
 import { NoBoatsState } from '../boats/no-boats-state';
 import { observeSelectedBoat } from '../boats/queries';
 import { canCheckIn } from '../float-plans/float-plan-status';
 import { OpenFloatPlans } from '../float-plans/open-float-plans';
 import { observeOpenFloatPlans } from '../float-plans/queries';
-import { LocationBanner } from '../location/location-banner';
-import { useLocationAccess } from '../location/use-location-access';
+import { LocationProblemBanner } from '../location/location-problem-banner';
+import { WhileUsingWarning } from '../location/while-using-warning';
 import { SyncProblemBanner } from '../sync-status/sync-banner';
 import { DurationSection } from './duration-section';
 import { PublishingStatus } from './publishing-status';
@@ -21,7 +21,6 @@ import { ShareLinkSection } from './share-link-section';
 import { useNewLink } from './use-new-link';
 
 function TrackMe({ boatId, tripId }: { boatId: string; tripId: string | undefined }) {
-  const locationAccess = useLocationAccess();
   const links = useQuery(observeShareLinks) ?? [];
   const plans = useQuery(observeOpenFloatPlans) ?? [];
   const hasFloatPlan = plans.some(canCheckIn);
@@ -29,7 +28,6 @@ function TrackMe({ boatId, tripId }: { boatId: string; tripId: string | undefine
     boatId,
     tripId,
     hasFloatPlan,
-    locationAccess,
   });
   const liveLinks = links.filter(
     ({ options: { kind } }) => kind === 'timed' || kind === 'untilTripEnd',
@@ -41,7 +39,13 @@ function TrackMe({ boatId, tripId }: { boatId: string; tripId: string | undefine
       <ScreenScrollView key={liveLinks[0]?.id}>
         <OpenFloatPlans />
         <SyncProblemBanner />
-        <LocationBanner {...locationAccess} />
+        <LocationProblemBanner />
+        <WhileUsingWarning />
+        {liveLinks.length === 0 && (
+          <SectionBody>
+            <SafetyNote introduction="Anyone with the link can follow you in a browser." />
+          </SectionBody>
+        )}
         <ShareLinkSection title="Active links" links={liveLinks} />
         <DurationSection
           value={duration}
@@ -73,7 +77,6 @@ function TrackMe({ boatId, tripId }: { boatId: string; tripId: string | undefine
           isBusy={isSubmitting}
           onPress={submitLink}
         />
-        <SafetyNote />
       </ScreenFooter>
     </>
   );

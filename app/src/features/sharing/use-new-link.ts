@@ -4,7 +4,7 @@ import { UserFacingError } from '../../api/errors';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { getLocationProblem } from '../location/location-problem';
-import type { LocationAccessState } from '../location/use-location-access';
+import { useLocationAccess } from '../location/use-location-access';
 import { startLiveShare } from './actions';
 import { DEFAULT_SHARE_HOURS, type ShareDuration } from './duration-section';
 import { sendLink } from './send-link';
@@ -14,12 +14,12 @@ interface NewLinkOptions {
   /** The running trip. */
   tripId: string | undefined;
   hasFloatPlan: boolean;
-  locationAccess: LocationAccessState;
 }
 
 /** The choices for a new live link, and the action that creates and sends it. */
-export function useNewLink({ boatId, tripId, hasFloatPlan, locationAccess }: NewLinkOptions) {
+export function useNewLink({ boatId, tripId, hasFloatPlan }: NewLinkOptions) {
   const account = useAccount();
+  const { requestForegroundAccess } = useLocationAccess();
   const [duration, setDuration] = useState<ShareDuration>(DEFAULT_SHARE_HOURS);
   const [contents, setContents] = useState({ showSpeed: true, showWeather: true });
 
@@ -35,7 +35,7 @@ export function useNewLink({ boatId, tripId, hasFloatPlan, locationAccess }: New
   }
 
   const [submitLink, isSubmitting] = useAction(async () => {
-    const problem = getLocationProblem(await locationAccess.requestForegroundAccess());
+    const problem = getLocationProblem(await requestForegroundAccess());
     if (problem) throw new UserFacingError(problem.title);
     await account.services.notifications.requestPermission();
 

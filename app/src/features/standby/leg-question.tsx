@@ -53,7 +53,7 @@ function LegBanner({ leg, laterLegs }: { leg: Leg; laterLegs: Leg[] }) {
   const hasLaterLegs = laterLegs.length > 0;
   const actions = compact([
     previousTrip && { label: 'Add to trip', onPress: () => answerLegs([leg], 'add') },
-    { label: 'Keep as new trip', onPress: () => answerLegs([leg], 'keep') },
+    { label: 'Keep as new', onPress: () => answerLegs([leg], 'keep') },
     { label: 'Discard', onPress: discardDialog.open },
     previousTrip &&
       hasLaterLegs && { label: 'Add all to trip', onPress: () => answerLegs(legs, 'add') },

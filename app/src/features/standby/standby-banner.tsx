@@ -29,7 +29,7 @@ export function StandbyBanner() {
     <Banner
       icon="radar"
       title={`On standby until ${formatTime(expiresAt, services.clock.getTimeZone())}`}
-      message="If the boat moves on, this phone logs the leg and asks you what to do with it."
+      message="If you move on, logging starts by itself."
       actions={[{ label: 'End standby', onPress: endStandby }]}
     />
   );

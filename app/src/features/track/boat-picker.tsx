@@ -4,7 +4,7 @@ import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { Icon } from '../../ui/icon';
-import { space, TOUCH_TARGET } from '../../ui/theme';
+import { TOUCH_TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { selectBoat } from '../boats/actions';
 import { BoatSheet } from '../boats/boat-sheet';
@@ -43,6 +43,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: TOUCH_TARGET,
-    paddingRight: space.md,
   },
 });

@@ -1,17 +1,17 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { BoatProfile } from '../boats/boat-profile';
+import { PanelText } from './panel-text';
 
 export function BoatTitle({ boat }: { boat: Pick<Boat, 'name' | 'type'> }) {
   return (
     <Row gap="sm" style={styles.title}>
       <BoatProfile type={boat.type} width={40} isOnPanel />
-      <Text variant="heading" color="onPanel" numberOfLines={1} style={styles.name}>
+      <PanelText variant="heading" color="onPanel" numberOfLines={1} style={styles.name}>
         {boat.name}
-      </Text>
+      </PanelText>
     </Row>
   );
 }

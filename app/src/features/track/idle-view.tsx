@@ -1,5 +1,5 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo } from 'react';
 import { EMPTY } from 'rxjs';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
@@ -7,20 +7,16 @@ import { useObservable } from '../../hooks/use-observable';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { getLocationProblem } from '../location/location-problem';
-import { useCanWatchPosition, type LocationAccessState } from '../location/use-location-access';
+import { useCanWatchPosition, useLocationAccess } from '../location/use-location-access';
 import { createBoatMarker, createHomePortMarker } from '../maps/markers';
+import { BoatPicker } from './boat-picker';
 import { PositionLine } from './position-line';
 import { TrackLayout } from './track-layout';
+import { TrackNotices } from './track-notices';
 
-interface IdleViewProps {
-  boat: Boat;
-  locationAccess: LocationAccessState;
-  banners: ReactNode;
-}
-
-export function IdleView({ boat, locationAccess, banners }: IdleViewProps) {
+export function IdleView({ boat }: { boat: Boat }) {
   const { recorder, services } = useAccount();
-  const { requestForegroundAccess } = locationAccess;
+  const { requestForegroundAccess } = useLocationAccess();
   const canWatchPosition = useCanWatchPosition();
   const fix = useObservable(canWatchPosition ? services.location.foregroundFix$ : EMPTY);
 
@@ -30,7 +26,7 @@ export function IdleView({ boat, locationAccess, banners }: IdleViewProps) {
   }, [fix, boat.homePort]);
 
   const [startTrip, isStarting] = useAction(async () => {
-    // `LocationBanner` explains the problem and offers the settings.
+    // `LocationProblemBanner` explains the problem and offers the settings.
     if (getLocationProblem(await requestForegroundAccess())) return;
     await services.notifications.requestPermission();
     await recorder.startTrip(boat.id);
@@ -38,12 +34,13 @@ export function IdleView({ boat, locationAccess, banners }: IdleViewProps) {
 
   return (
     <TrackLayout
+      title={<BoatPicker selectedBoat={boat} />}
+      notices={<TrackNotices trip={null} />}
       segments={[]}
       markers={markers}
-      banners={banners}
-      instruments={<PositionLine position={fix} />}
     >
-      <Column padding="lg">
+      <Column gap="lg" padding="lg">
+        <PositionLine position={fix} />
         <Button
           label="Start"
           icon="play"

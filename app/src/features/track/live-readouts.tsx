@@ -1,38 +1,18 @@
-import type { UserSettings } from '@boat-logging/core/accounts/user';
-import { formatBearing, formatCoordinates } from '@boat-logging/core/format/coordinates';
+import { formatBearing } from '@boat-logging/core/format/coordinates';
 import { formatElapsed } from '@boat-logging/core/format/time';
 import { formatDistance, formatSpeed } from '@boat-logging/core/format/units';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
-import { getRecorderReadout, type RecorderReadout } from '@boat-logging/core/track/recorder';
+import { getRecorderReadout } from '@boat-logging/core/track/recorder';
 import type { Trip } from '@boat-logging/core/trips/trip';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useUser } from '../../hooks/use-account';
 import { useNow } from '../../hooks/use-now';
-import { IconLabel, type IconLabelProps } from '../../ui/icon-label';
-import { Row } from '../../ui/layout';
 import { NO_VALUE, Readout, ReadoutRow } from '../../ui/readout';
-import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
 import type { ActiveTrip } from './active-trip';
+import { RecordingStatus } from './recording-status';
 
-/** On a shorter screen, large figures leave no room for the map. */
-const MIN_HEIGHT_FOR_LARGE_FIGURES = 700;
-
-function describeStatus(
-  { status, stillSince }: RecorderReadout,
-  { autoStop }: UserSettings,
-): IconLabelProps {
-  if (status === 'acquiring')
-    return { icon: 'crosshairs-question', text: 'Finding GPS', color: 'signal' };
-  if (status === 'paused') return { icon: 'pause', text: 'Paused, no GPS', color: 'signal' };
-  if (stillSince === null)
-    return { icon: 'record-circle-outline', text: 'Logging', color: 'onPanelAccent' };
-  return {
-    icon: 'anchor',
-    text: autoStop ? 'Still, Auto-Stop on' : 'Still',
-    color: 'onPanelAccent',
-  };
-}
+/** Below this window height, course and elapsed time shrink to leave room for the map. */
+const TALL_SCREEN_HEIGHT = 700;
 
 interface LiveReadoutsProps {
   trip: ActiveTrip;
@@ -41,43 +21,27 @@ interface LiveReadoutsProps {
 }
 
 export function LiveReadouts({ trip, mergeTarget }: LiveReadoutsProps) {
-  const user = useUser();
+  const { units } = useUser();
   const now = useNow(SECOND_MS);
-  const size =
-    useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_FIGURES ? 'figure' : 'figureLarge';
+  const secondarySize =
+    useWindowDimensions().height < TALL_SCREEN_HEIGHT ? 'figureSmall' : 'figure';
   const readout = getRecorderReadout(trip.state, now);
-  const { sogKn, cogDeg, lastFix } = readout;
+  const { sogKn, cogDeg } = readout;
   const distanceNm = readout.distanceNm + (mergeTarget?.distanceNm ?? 0);
   const { startedAt } = mergeTarget ?? trip;
-  const speed = sogKn === null ? { value: NO_VALUE } : formatSpeed(sogKn, user.units);
+  const speed = sogKn === null ? { value: NO_VALUE } : formatSpeed(sogKn, units);
+  const course = cogDeg === null ? NO_VALUE : formatBearing(cogDeg);
   return (
     <>
-      <Row style={styles.status}>
-        <IconLabel {...describeStatus(readout, user)} />
-        {lastFix && (
-          <Text variant="caption" color="onPanelMuted" style={styles.coordinates}>
-            {formatCoordinates(lastFix)}
-          </Text>
-        )}
-      </Row>
+      <RecordingStatus readout={readout} />
       <ReadoutRow>
-        <Readout label="Speed" size={size} {...speed} />
-        <Readout label="Distance" size={size} {...formatDistance(distanceNm, user.units)} />
+        <Readout label="Speed" size="figureLarge" {...speed} />
+        <Readout label="Distance" size="figureLarge" {...formatDistance(distanceNm, units)} />
       </ReadoutRow>
       <ReadoutRow>
-        <Readout label="Course" value={cogDeg === null ? NO_VALUE : formatBearing(cogDeg)} />
-        <Readout label="Elapsed" value={formatElapsed(now - startedAt)} />
+        <Readout label="Course" size={secondarySize} value={course} />
+        <Readout label="Elapsed" size={secondarySize} value={formatElapsed(now - startedAt)} />
       </ReadoutRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  status: {
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
-  coordinates: { fontVariant: ['tabular-nums'] },
-});

@@ -1,36 +1,23 @@
 import { decodeOutline } from '@boat-logging/core/track/outline';
 import { getRecorderReadout } from '@boat-logging/core/track/recorder';
-import { router } from 'expo-router';
-import { useEffect, useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useMemo } from 'react';
 import { of } from 'rxjs';
-import { useAccount } from '../../hooks/use-account';
-import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-observable';
+import { useServices } from '../../hooks/use-runtime';
 import type { Account } from '../../runtime/account';
-import { Button } from '../../ui/button';
-import { ConfirmButton } from '../../ui/confirm-button';
-import { Row } from '../../ui/layout';
+import { observeBoat } from '../boats/queries';
 import { createBoatMarker, createEndpointMarkers } from '../maps/markers';
-import { AddPhotoButton } from '../photos/add-photo-button';
 import { observeTrip } from '../trips/queries';
 import { CurrentWeather } from '../weather/current-weather';
-import { LiveReadouts } from './live-readouts';
 import type { ActiveTrip } from './active-trip';
+import { BoatTitle } from './boat-title';
+import { LiveReadouts } from './live-readouts';
+import { RecordingButtons } from './recording-buttons';
 import { TrackLayout } from './track-layout';
+import { TrackNotices } from './track-notices';
 
-const TRIP_CONFIRMATION = {
-  title: 'Finish this trip?',
-  message: 'Logging stops and the trip goes into your logbook.',
-  confirmLabel: 'Finish trip',
-  cancelLabel: 'Keep logging',
-};
-const LEG_CONFIRMATION = {
-  title: 'Finish this leg?',
-  message: 'Logging stops. The leg stays on your phone until you choose what to do with it.',
-  confirmLabel: 'Finish leg',
-  cancelLabel: 'Keep logging',
-};
+/** The boat can be deleted on another phone while this one records. */
+const DELETED_BOAT = { name: 'Your trip', type: 'other' } as const;
 
 function observeMergeTarget(account: Account, tripId: string | null) {
   return tripId === null ? of(null) : observeTrip(account, tripId);
@@ -42,9 +29,9 @@ function createMarkers({ state, segments, startedAt }: ActiveTrip) {
   return lastFix ? [...departureMarkers, createBoatMarker(lastFix, cogDeg)] : departureMarkers;
 }
 
-export function RecordingView({ trip, banners }: { trip: ActiveTrip; banners: ReactNode }) {
-  const { recorder, services } = useAccount();
-  const { isUnansweredLeg } = trip;
+export function RecordingView({ trip }: { trip: ActiveTrip }) {
+  const services = useServices();
+  const boat = useQuery(observeBoat, trip.boatId);
   const mergeTarget = useQuery(observeMergeTarget, trip.mergeTargetId);
   const segments = useMemo(
     () => (mergeTarget ? decodeOutline(mergeTarget.outline).concat(trip.segments) : trip.segments),
@@ -53,58 +40,16 @@ export function RecordingView({ trip, banners }: { trip: ActiveTrip; banners: Re
   const markers = useMemo(() => createMarkers({ ...trip, segments }), [trip, segments]);
   useEffect(() => services.acquireWakeLock(), [services]);
 
-  const [stopTrip, isStopping] = useAction(async () => {
-    const finishedTrip = await recorder.stopTrip();
-    if (finishedTrip) router.push(`/trips/${finishedTrip.id}`);
-    else if (!isUnansweredLeg)
-      services.showToast({
-        kind: 'error',
-        message: 'No GPS, so nothing logged. Any photos and notes go into your next trip.',
-      });
-  });
-
   return (
     <TrackLayout
+      title={boat !== undefined && <BoatTitle boat={boat ?? DELETED_BOAT} />}
+      notices={<TrackNotices trip={trip} />}
       segments={segments}
       markers={markers}
-      banners={banners}
-      instruments={
-        <>
-          <LiveReadouts trip={trip} mergeTarget={mergeTarget} />
-          {!isUnansweredLeg && <CurrentWeather />}
-        </>
-      }
     >
-      <Row gap="sm" padding="md" style={styles.buttons}>
-        {!isUnansweredLeg && (
-          <>
-            <AddPhotoButton
-              tripId={trip.tripId}
-              label="Photo"
-              variant="panel"
-              style={styles.button}
-            />
-            <Button
-              label="Note"
-              icon="pencil-outline"
-              variant="panel"
-              style={styles.button}
-              onPress={() => router.push('/note')}
-            />
-          </>
-        )}
-        <ConfirmButton
-          label="Stop"
-          icon="stop"
-          variant="panel"
-          style={styles.button}
-          isBusy={isStopping}
-          confirmation={isUnansweredLeg ? LEG_CONFIRMATION : TRIP_CONFIRMATION}
-          onPress={stopTrip}
-        />
-      </Row>
+      <LiveReadouts trip={trip} mergeTarget={mergeTarget} />
+      {!trip.isUnansweredLeg && <CurrentWeather />}
+      <RecordingButtons trip={trip} />
     </TrackLayout>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' }, button: { flexGrow: 1 } });

@@ -2,34 +2,31 @@ import { router } from 'expo-router';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useObservable } from '../../hooks/use-observable';
-import { Banner } from '../../ui/banner';
+import { NoticeRow } from './notice-row';
 
 const STILLNESS_CONTENT = { icon: 'anchor', title: 'Auto-Stop finished your trip' } as const;
 const NO_FIXES_CONTENT = {
   icon: 'crosshairs-off',
-  title: 'Your trip ended at its last position',
-  message: 'There was no GPS for 3 hours.',
+  title: 'Trip ended: no GPS for 3 hours',
 } as const;
 
 /** Repeats the Auto-Stop notification, which the user may not have permitted. */
-export function AutoStopBanner() {
+export function AutoStopRow() {
   const { recorder } = useAccount();
   const notice = useObservable(recorder.autoStopNotice$);
-  const [dismissBanner] = useAction(() => recorder.dismissAutoStop());
+  const [dismissNotice] = useAction(() => recorder.dismissAutoStop());
   if (!notice) return null;
 
   const openTrip = () => {
-    dismissBanner();
+    dismissNotice();
     router.push(`/trips/${notice.tripId}`);
   };
 
   return (
-    <Banner
+    <NoticeRow
       {...(notice.cause === 'noFixes' ? NO_FIXES_CONTENT : STILLNESS_CONTENT)}
-      actions={[
-        { label: 'View trip', onPress: openTrip },
-        { label: 'Dismiss', onPress: dismissBanner },
-      ]}
+      onPress={openTrip}
+      onDismiss={dismissNotice}
     />
   );
 }
