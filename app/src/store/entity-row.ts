@@ -63,6 +63,10 @@ export function isSuspended(entry: OutboxRow): boolean {
   return entry.status === 'failed' || entry.status === 'rejected';
 }
 
+export function toQueuedEntry(entry: OutboxRow): OutboxRow {
+  return { ...entry, status: 'queued', error: null };
+}
+
 /** Applies a record's outbox `entries` to the server's value. Null if neither has the record. */
 export function buildEntityRow(
   entity: EntityName,

@@ -2,6 +2,7 @@ import type { LogEntry } from '@boat-logging/core/log-entries/log-entry';
 import type { Mutation } from '@boat-logging/core/sync/mutations';
 import type { Chunk, Trip } from '@boat-logging/core/trips/trip';
 import type { Services } from '../services/services';
+import { toQueuedEntry } from './entity-row';
 import { defineLocalValue } from './local-value';
 import { rebuildRecords } from './replica';
 import type { OutboxRow } from './schema';
@@ -60,8 +61,7 @@ export async function finalizeDeletions(transaction: Transaction, deletions: Out
 /** Returns the entries with `status` to the queue, in their original order. */
 export async function requeueEntries(transaction: Transaction, status: OutboxRow['status']) {
   const entries = await transaction.getRowsBy('outbox', 'status', [status]);
-  const queued = entries.map((entry): OutboxRow => ({ ...entry, status: 'queued', error: null }));
-  await putEntries(transaction, queued);
+  await putEntries(transaction, entries.map(toQueuedEntry));
 }
 
 export function createChunkMutation(userId: string, { recordingId, ...fields }: Chunk): Mutation {

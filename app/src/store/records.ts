@@ -1,4 +1,5 @@
 import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
+import type { Trip } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
 import type { Clause } from '@nozbe/watermelondb/QueryDescription';
 import { isEqual } from 'es-toolkit/predicate';
@@ -17,6 +18,17 @@ export async function getRecord<Name extends EntityName>(
 ): Promise<Entities[Name] | null> {
   const [row] = await reader.getRowsBy<EntityName>(entity, 'id', [id]);
   return row && !row.is_deleted ? (parseValue(row) as Entities[Name]) : null;
+}
+
+/** The trips that use, or have used, one of the recordings. */
+export async function getRecordingTrips(
+  reader: RowReader,
+  recordingIds: string[],
+): Promise<Trip[]> {
+  const uses = await reader.getRowsBy('trip_recording', 'recording_id', recordingIds);
+  const tripIds = uses.map((use) => use.trip_id);
+  const rows = await reader.getRowsBy('trip', 'id', tripIds);
+  return rows.filter((row) => !row.is_deleted).map(parseValue) as Trip[];
 }
 
 export function observeRecords<Name extends EntityName>(

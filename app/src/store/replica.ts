@@ -7,6 +7,7 @@ import {
   isSuspended,
   parseServerRecord,
   parseValue,
+  toQueuedEntry,
   type ServerRecord,
 } from './entity-row';
 import { queuePhotoDeletions } from './photo-queues';
@@ -78,7 +79,7 @@ function resolveRejectedEntries(transaction: Transaction, entries: OutboxRow[]):
       transaction.deleteRows('outbox', [entry]);
       return [];
     }
-    const queuedEntry: OutboxRow = { ...entry, status: 'queued', error: null };
+    const queuedEntry = toQueuedEntry(entry);
     transaction.putRows('outbox', [queuedEntry]);
     return queuedEntry;
   });

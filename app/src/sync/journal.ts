@@ -1,6 +1,6 @@
+import { MAX_BACKUP_AGE_MS } from '@boat-logging/core/sync/backup-age';
 import { mutations } from '@boat-logging/core/sync/mutations';
 import { syncRoutes, type Receipt } from '@boat-logging/core/sync/routes';
-import { DAY_MS } from '@boat-logging/core/time/durations';
 import { Q } from '@nozbe/watermelondb';
 import { DOWNLOAD_TIMEOUT_MS } from '../api/send-request';
 import type { AccountContext } from '../runtime/account-context';
@@ -10,8 +10,6 @@ import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { limitBatch, MAX_BATCH_LENGTH, toOutboxEntry } from './push-batch';
 
-/** The age of the oldest backup after whose restore every write is replayed. */
-const RETENTION_MS = 35 * DAY_MS;
 const REPLAY_PAGE_SIZE = 50;
 
 function isReplayable({ name }: OutboxRow): boolean {
@@ -39,7 +37,7 @@ export async function addJournalRows(
   // Age is measured on the server's clock, because the phone's can be wrong.
   const expiredRows = await store.getRows(
     'journal',
-    Q.where('accepted_at', Q.lt(rows[0].accepted_at - RETENTION_MS)),
+    Q.where('accepted_at', Q.lt(rows[0].accepted_at - MAX_BACKUP_AGE_MS)),
   );
   transaction.deleteRows('journal', expiredRows);
   transaction.putRows('journal', rows);

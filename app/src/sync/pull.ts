@@ -13,6 +13,7 @@ import { schema } from '../store/schema';
 import type { Transaction } from '../store/transaction';
 import { hasQueuedReplays, queueDeferredReplays, queueLostReplays } from './journal';
 import { deleteKeptRecords, requeueUnblockedLogEntries, resendMissingRecords } from './recovery';
+import { queueRejectedPartTexts } from './rejected-parts';
 import { detachTripsWithAdditions, resolveForbiddenAdditions } from './unsent-additions';
 
 type Page = RouteResponse<typeof syncRoutes.pull>;
@@ -62,6 +63,7 @@ export async function pullPage(context: AccountContext) {
     if (page.scopes.some(({ changes }) => changes.length > 0)) {
       await queueDeferredReplays(transaction);
     }
+    await queueRejectedPartTexts(transaction, services, page.removedScopeIds);
     await detachTripsWithAdditions(transaction, services, page.removedScopeIds);
     await savePage(transaction, page);
     pullState.setValue(transaction, nextState);
@@ -76,6 +78,7 @@ export async function pullPage(context: AccountContext) {
     await requeueUnblockedLogEntries(transaction);
     await deleteAppliedEntries(transaction, services);
     await resolveForbiddenAdditions(transaction, services);
+    await queueRejectedPartTexts(transaction, services);
     hasPulled.setValue(transaction, true);
   });
   return { hasMore: false };

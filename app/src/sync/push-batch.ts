@@ -16,6 +16,7 @@ import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { getUnusedRecordingIds } from '../store/trip-recordings';
 import { findBlockingEntry, getDependencyIds } from './dependencies';
+import { saveRejectedParts } from './rejected-parts';
 import { getUrgentEntries } from './urgent-entries';
 
 /** A code unit takes at most 3 bytes in UTF-8. A 24 h trip fits in two batches. */
@@ -112,6 +113,7 @@ async function suspendBlockedEntries(
   const revertedEntries = blockedEntries.filter(
     (entry) => entry.status === 'rejected' && hasPrecondition(entry),
   );
+  await saveRejectedParts(transaction, revertedEntries);
   await deleteEntries(transaction, revertedEntries);
   const deletions = blockedEntries.filter((entry) => isDeletion(entry) && !hasPrecondition(entry));
   await finalizeBlockedDeletions(transaction, services, deletions);

@@ -1,5 +1,6 @@
 import { mutations } from '@boat-logging/core/sync/mutations';
 import type { PushOutcome } from '@boat-logging/core/sync/routes';
+import { differenceBy } from 'es-toolkit/array';
 import { getEntityDefinition } from '../store/entity-definitions';
 import { hasPrecondition, isResent } from '../store/entity-row';
 import { rebuildRecords } from '../store/replica';
@@ -7,6 +8,7 @@ import type { OutboxRow } from '../store/schema';
 import type { Transaction } from '../store/transaction';
 import { findBlockingEntry } from './dependencies';
 import { queueCopiedPhotoChecks } from './detached-trips';
+import { saveRejectedParts } from './rejected-parts';
 import { isAddition } from './unsent-additions';
 
 const MAX_FAILURE_COUNT = 5;
@@ -24,7 +26,9 @@ export async function saveOutcomes(
     const remainingEntry = entry && applyOutcome(entry, outcome, remainingEntries);
     if (remainingEntry) remainingEntries.push(remainingEntry);
   }
-  transaction.deleteRows('outbox', entries);
+  const removedEntries = differenceBy(entries, remainingEntries, ({ id }) => id);
+  await saveRejectedParts(transaction, removedEntries);
+  transaction.deleteRows('outbox', removedEntries);
   transaction.putRows('outbox', remainingEntries);
   await rebuildRecords(transaction, entries);
   await queueCopiedPhotoChecks(transaction, remainingEntries);

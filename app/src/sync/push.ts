@@ -1,7 +1,6 @@
 import type { RouteResponse } from '@boat-logging/core/api/route';
 import { syncRoutes, type PushOutcome } from '@boat-logging/core/sync/routes';
 import { firstValueFrom } from 'rxjs';
-import type { ApiClient } from '../api/api-client';
 import { hasStatusCode, type ApiError } from '../api/errors';
 import type { AccountContext } from '../runtime/account-context';
 import type { OutboxRow } from '../store/schema';
@@ -14,7 +13,7 @@ import { saveOutcomes } from './push-outcomes';
 const SMALL_BATCH_LENGTH = 8000;
 
 export function createPusher(context: AccountContext) {
-  const { services, store, api } = context;
+  const { services, store } = context;
   let maxBatchLength = MAX_BATCH_LENGTH;
   const shownMessages = new Set<string>();
 
@@ -28,7 +27,7 @@ export function createPusher(context: AccountContext) {
 
   /** Returns false if the queue is stalled. */
   async function pushBatch(batch: OutboxRow[], epoch: string | null): Promise<boolean> {
-    const { outcomes, receipts } = await sendBatch(api, batch, epoch).catch(
+    const { outcomes, receipts } = await sendBatch(context, batch, epoch).catch(
       async (error: unknown) => {
         const length = getBatchLength(batch);
         // Halving isolates an invalid entry, or finds a size that a slow link sends within the timeout.
@@ -67,13 +66,14 @@ export function createPusher(context: AccountContext) {
 }
 
 async function sendBatch(
-  api: ApiClient,
+  { api, services }: AccountContext,
   batch: OutboxRow[],
   epoch: string | null,
 ): Promise<RouteResponse<typeof syncRoutes.push>> {
   const entries = batch.map(toOutboxEntry);
+  const sentAt = Math.floor(services.clock.now());
   try {
-    return await api.sendRequest(syncRoutes.push, { body: { epoch, entries } });
+    return await api.sendRequest(syncRoutes.push, { body: { epoch, entries, sentAt } });
   } catch (error) {
     // Halving has isolated an entry that invalidates its whole request.
     if (!isInvalidRequest(error) || batch.length > 1) throw error;

@@ -10,6 +10,7 @@ import {
   isResent,
   parseServerRecord,
   parseValue,
+  toQueuedEntry,
   type ServerRecord,
 } from '../store/entity-row';
 import { createChunkMutation, deleteEntries, prependMutations, putEntries } from '../store/outbox';
@@ -109,7 +110,7 @@ export async function requeueUnblockedLogEntries(transaction: Transaction) {
   const tripCreations = entries.filter(({ name }) => name === 'trip.create');
   const queuedEntries = entries
     .filter((entry) => entry.name === 'logEntry.create' && !findBlockingEntry(entry, tripCreations))
-    .map((entry): OutboxRow => ({ ...entry, status: 'queued', error: null }));
+    .map(toQueuedEntry);
   await putEntries(transaction, queuedEntries);
 }
 

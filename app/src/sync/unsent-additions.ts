@@ -4,7 +4,15 @@ import type { Entities } from '@boat-logging/core/sync/entities';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { sortBy } from 'es-toolkit/array';
 import { getRecordingIds } from '../store/chunks';
-import { buildEntityRow, parseFields, parseServerRecord, parseValue } from '../store/entity-row';
+import {
+  buildEntityRow,
+  getExpectedTripIds,
+  isCreation,
+  parseFields,
+  parseServerRecord,
+  parseValue,
+  toQueuedEntry,
+} from '../store/entity-row';
 import {
   createTripMutations,
   deleteEntries,
@@ -94,7 +102,7 @@ function toTombstone(row: EntityRow) {
 
 /** The id is new, because the server repeats its outcome for an id that it has seen. */
 function renewEntry(uuids: UuidSource, entry: OutboxRow, scopeId: string): OutboxRow {
-  return { ...entry, id: uuids.generateUuid(), scope_id: scopeId, status: 'queued', error: null };
+  return { ...toQueuedEntry(entry), id: uuids.generateUuid(), scope_id: scopeId };
 }
 
 /** Omits the `additions` whose trip the server has not accepted. */
@@ -110,14 +118,29 @@ async function groupByTrip(reader: RowReader, additions: OutboxRow[]) {
 }
 
 async function findAcceptedTrip(reader: RowReader, addition: OutboxRow) {
-  const getTrips = async (ids: string[]) =>
-    getAcceptedRecords(reader, 'trip', await reader.getRowsBy('trip', 'id', ids));
-  if (addition.name === 'trip.update') return (await getTrips([addition.entity_id]))[0];
+  if (addition.name === 'trip.update') return findAcceptedSource(reader, addition.entity_id);
 
   const logEntry = parseFields(addition) as Omit<LogEntry, 'id'>;
   const rows = await reader.getRowsBy('trip_recording', 'recording_id', [logEntry.recordingId]);
-  const trips = await getTrips(rows.map((row) => row.trip_id));
+  const tripIds = rows.map((row) => row.trip_id);
+  const trips = await getAcceptedTrips(reader, tripIds);
   return trips.find(({ value }) => isEntryOfTrip(value, logEntry));
+}
+
+/** The trip itself, or for the new part of an unsent split, the trip that it was split from. */
+async function findAcceptedSource(
+  reader: RowReader,
+  tripId: string,
+): Promise<AcceptedRecord<Trip> | undefined> {
+  const [trip] = await getAcceptedTrips(reader, [tripId]);
+  if (trip) return trip;
+  const entries = await reader.getRowsBy('outbox', 'entity_id', [tripId]);
+  const [sourceId] = entries.filter(isCreation).flatMap(getExpectedTripIds);
+  return sourceId === undefined ? undefined : findAcceptedSource(reader, sourceId);
+}
+
+async function getAcceptedTrips(reader: RowReader, ids: string[]) {
+  return getAcceptedRecords(reader, 'trip', await reader.getRowsBy('trip', 'id', ids));
 }
 
 async function getAcceptedRecords<Name extends 'trip' | 'logEntry'>(
