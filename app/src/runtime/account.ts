@@ -23,9 +23,9 @@ import {
 } from '../features/positions/community-publisher';
 import { startPushRegistration } from '../features/push/push-registration';
 import { startRealtime, type Realtime } from '../features/realtime/realtime';
-import { startFloatPlanReminders } from '../features/sharing/float-plan-reminders';
+import { startFloatPlanReminders } from '../features/float-plans/reminders';
 import { getLinkAudiences } from '../features/sharing/local-links';
-import { startLostPlanWarnings } from '../features/sharing/lost-float-plans';
+import { startLostPlanWarnings } from '../features/float-plans/lost-plans';
 import { createLinkRetry, hasUnconfirmedLink } from '../features/sharing/unconfirmed-links';
 import { isRecordingOrOnStandby } from '../features/standby/active-standby';
 import type { Recording } from '../features/track/active-recording';
@@ -78,7 +78,8 @@ export function openAccount(options: AccountOptions): Account {
     distinctUntilChanged(),
   );
   const realtime = startRealtime(context, isSessionExpired$);
-  const queryClient = new QueryClient();
+  // Chats, groups and posts that were loaded stay readable for as long as the phone is offline.
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   const backgroundWork = createBackgroundWork(sync, [startWeatherLogger(context)]);
   const isLocationNeeded = async () =>
     (await isRecordingOrOnStandby(context)) ||
