@@ -3,9 +3,9 @@ import type { CostDetails, Period } from '@boat-logging/core/costs/cost';
 import { getEqualWeights, getHourWeights } from '@boat-logging/core/costs/weights';
 import { DAY_MS } from '@boat-logging/core/time/durations';
 import type { Trip } from '@boat-logging/core/trips/trip';
-import type { MemberKey, Syndicate } from './boats';
-import { DEMO_TIME_ZONE, pushMutations } from './sailors';
-import { getPastDate, SEASON_DAY_COUNT } from './season';
+import { pushMutations } from '../client/push';
+import { DEMO_TIME_ZONE, getPastDate, SEASON_DAY_COUNT } from './season';
+import type { MemberKey, Syndicate } from './syndicate';
 
 type Split = Pick<CostDetails, 'split' | 'period' | 'weights'>;
 

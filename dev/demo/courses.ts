@@ -1,20 +1,9 @@
-import { getBearingDeg, getDistanceNm } from '@boat-logging/core/geo/coordinates';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import type { Fix } from '@boat-logging/core/track/types';
-import { randomLcg, randomNormal } from 'd3-random';
-import { createDistanceLeg } from '../browser/simulator/playback';
-import { generateFixes, type Leg } from '../simulation/fix-generator';
+import { steerCourse, type Course, type Waypoint } from '../simulation/course';
+import { generateFixes } from '../simulation/fix-generator';
 
 export const FIX_INTERVAL_MS = 10 * SECOND_MS;
-const LEG_DISTANCE_NM = 0.04;
-const HEADING_DEVIATION_DEG = 4;
-const GUST_DEVIATION = 0.2;
-/** The part of the difference to its target speed that a boat makes up in one leg. */
-const SPEED_RESPONSE = 0.2;
-
-/** `speedKn` is the speed on the way to the waypoint. */
-type Waypoint = [lat: number, lon: number, speedKn: number];
-type Course = [Waypoint, ...Waypoint[]];
 
 const COWES: Waypoint = [50.7635, -1.2955, 3];
 const COWES_FAIRWAY: Waypoint = [50.77, -1.298, 4];
@@ -39,25 +28,7 @@ const COURSES = {
 
 export type CourseName = keyof typeof COURSES;
 
-/** Steers from waypoint to waypoint, with a heading and a speed that vary by `seed`. */
 export function generateCourseFixes(name: CourseName, seed: number, startedAt: number): Fix[] {
-  const [[originLat, originLon, initialSpeedKn], ...waypoints] = COURSES[name];
-  const getNormalSample = randomNormal.source(randomLcg(seed))();
-  const origin = { lat: originLat, lon: originLon };
-  const legs: Leg[] = [];
-  let position = origin;
-  let speedKn = initialSpeedKn;
-
-  for (const [lat, lon, meanSpeedKn] of waypoints) {
-    while (getDistanceNm(position, { lat, lon }) > LEG_DISTANCE_NM) {
-      const targetSpeedKn = meanSpeedKn * (1 + GUST_DEVIATION * getNormalSample());
-      speedKn += SPEED_RESPONSE * (targetSpeedKn - speedKn);
-      const errorDeg = HEADING_DEVIATION_DEG * getNormalSample();
-      const headingDeg = (getBearingDeg(position, { lat, lon }) + errorDeg + 360) % 360;
-      const leg = createDistanceLeg(LEG_DISTANCE_NM, speedKn, headingDeg);
-      legs.push(leg);
-      position = leg.getMotion(position, leg.durationMs);
-    }
-  }
+  const { origin, legs } = steerCourse(COURSES[name], seed);
   return generateFixes({ seed, origin, startedAt, legs, intervalMs: FIX_INTERVAL_MS });
 }

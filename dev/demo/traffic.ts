@@ -1,9 +1,11 @@
 import { positionRoutes } from '@boat-logging/core/positions/routes';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import { pick } from 'es-toolkit';
+import { callRoute } from '../client/call-route';
+import { refreshSession, signInUser } from '../client/users';
+import { DEMO_CREDENTIALS } from '../server/dev-api';
 import type { DevServer } from '../server/dev-server';
 import { FIX_INTERVAL_MS, generateCourseFixes, type CourseName } from './courses';
-import { signInSailor } from './sailors';
 
 /** In real time. Shorter than a phone's interval, because the simulated clock can run fast. */
 const PUBLISH_INTERVAL_MS = 3 * SECOND_MS;
@@ -22,14 +24,20 @@ async function createPublisher(
   { email, boatId, course }: MovingBoat,
   seed: number,
 ) {
-  const owner = await signInSailor(server.url, email);
+  let owner = await signInUser(server.url, { ...DEMO_CREDENTIALS, email });
   const fixes = generateCourseFixes(course, seed, 0);
   return async () => {
     const updatedAt = server.services.clock.now();
     const fix = fixes[Math.floor(updatedAt / FIX_INTERVAL_MS) % fixes.length];
     if (!fix) throw new Error(`The course "${course}" produced no fixes`);
     const body = { ...pick(fix, ['lat', 'lon', 'sogKn', 'cogDeg']), boatId, updatedAt };
-    await owner.sendRequest(positionRoutes.publishPosition, { body });
+    try {
+      await callRoute(owner, positionRoutes.publishPosition, { body });
+    } catch {
+      // The server runs for longer than an access token lasts.
+      owner = await refreshSession(owner);
+      await callRoute(owner, positionRoutes.publishPosition, { body });
+    }
   };
 }
 

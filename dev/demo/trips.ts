@@ -5,18 +5,19 @@ import { loadGazetteer } from '@boat-logging/core/places/gazetteer';
 import type { Mutation } from '@boat-logging/core/sync/mutations';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { parseLocalTime } from '@boat-logging/core/time/local-time';
-import { CHUNK_MAX_POINTS, encodeChunk } from '@boat-logging/core/track/chunk-codec';
 import type { TrackPoint } from '@boat-logging/core/track/types';
 import { buildTrip } from '@boat-logging/core/trips/build-trip';
 import type { Trip } from '@boat-logging/core/trips/trip';
-import { chunk, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
+import { pushMutations } from '../client/push';
+import { createUploadMutations } from '../client/trips';
+import type { ApiUser } from '../client/users';
 import { replayFixes } from '../simulation/replay';
 import { estimateWeather } from '../weather/estimate-weather';
-import type { Syndicate } from './boats';
 import { generateCourseFixes } from './courses';
 import { uploadSeascape } from './photos';
-import { DEMO_TIME_ZONE, pushMutations, type Sailor } from './sailors';
-import { getPastDate, TRIP_PLANS, type TripPlan } from './season';
+import { DEMO_TIME_ZONE, getPastDate, TRIP_PLANS, type TripPlan } from './season';
+import type { Syndicate } from './syndicate';
 
 type TimedContent = Pick<LogEntry, 't' | 'content'>;
 
@@ -28,7 +29,7 @@ function createObservations({ startedAt }: Trip, points: TrackPoint[]): TimedCon
   }));
 }
 
-async function createNotesWithPhotos(skipper: Sailor, trip: Trip, notes: string[], seed: number) {
+async function createNotesWithPhotos(skipper: ApiUser, trip: Trip, notes: string[], seed: number) {
   const intervalMs = Math.floor((trip.endedAt - trip.startedAt) / (notes.length + 1));
   const entries: TimedContent[] = [];
   for (const [index, text] of notes.entries()) {
@@ -55,19 +56,12 @@ async function seedTrip(syndicate: Syndicate, plan: TripPlan, seed: number, now:
   const trip = buildTrip({ ...ids, timezone: DEMO_TIME_ZONE, points, finish, getPlaceName });
   if (!trip) throw new Error(`The course "${plan.course}" produced no points`);
 
-  const { id: tripId, ...fields } = { ...trip, title: plan.title ?? '' };
   const entries = [
     ...createObservations(trip, points),
     ...(await createNotesWithPhotos(skipper, trip, plan.notes ?? [], seed)),
   ];
   await pushMutations(skipper, [
-    ...chunk(points, CHUNK_MAX_POINTS).map<Mutation>((chunkPoints, index) => ({
-      name: 'recording.appendChunk',
-      scopeId: userId,
-      entityId: recordingId,
-      fields: { index, data: encodeChunk(chunkPoints) },
-    })),
-    { name: 'trip.create', scopeId: boatId, entityId: tripId, fields },
+    ...createUploadMutations({ ...trip, title: plan.title ?? '' }, recordingId, points),
     ...entries.map<Mutation>((entry) => ({
       name: 'logEntry.create',
       scopeId: boatId,

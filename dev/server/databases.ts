@@ -8,12 +8,12 @@ const MAINTENANCE_DATABASE_NAME = 'postgres';
 const LOCAL_HOSTS = ['/var/run/postgresql', '/tmp', 'localhost'];
 const CONNECTION_TIMEOUT_MS = 5000;
 
-/** Its message tells the developer what to do, so an entry point prints it without a stack. */
+/** Its message tells the developer what to do. */
 export class PostgresUnavailableError extends Error {
   override name = 'PostgresUnavailableError';
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop: () => Promise<void>;
 }

@@ -18,7 +18,7 @@ import type { TileSource } from './dev-api';
 import type { WeatherProvider } from './dev-environment';
 import { registerDevRoutes } from './dev-routes';
 import { startLocalPushService } from './local-push-service';
-import { startMailCatcher } from './mail-catcher';
+import { startMailCatcher, type CaughtMail } from './mail-catcher';
 import { loadSimulatedClock } from './simulated-clock';
 import { DEFAULT_WATCH_DIRECTORY } from './watch-bundler';
 
@@ -55,6 +55,10 @@ export interface DevServer {
   /** The base URL, without a trailing slash. */
   url: string;
   services: ServerServices;
+  /** Oldest first. */
+  mails: CaughtMail[];
+  /** Resolves once the periodic tasks that became due have run. */
+  raiseClockOffset: (offsetMs: number) => Promise<void>;
   /** Makes the control panel offer the demo account. */
   markDemoReady: () => void;
   close: () => Promise<void>;
@@ -96,6 +100,13 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     },
   };
 
+  async function raiseClockOffset(offsetMs: number) {
+    await clock.raiseOffset(offsetMs);
+    stateChanged$.next(null);
+    // The job runner keeps real time, so it would notice the jump up to a minute late.
+    await runPeriodicTasks(services);
+  }
+
   const server = await buildServer(services);
   await server.register(fastifyCors, CORS_OPTIONS);
   if (webDirectory) await server.register(fastifyStatic, { root: webDirectory });
@@ -111,12 +122,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
         isDemoReady,
       })),
     ),
-    async raiseClockOffset(offsetMs) {
-      await clock.raiseOffset(offsetMs);
-      stateChanged$.next(null);
-      // The job runner keeps real time, so it would notice the jump up to a minute late.
-      await runPeriodicTasks(services);
-    },
+    raiseClockOffset,
   });
 
   const url = await server.listen({ host, port });
@@ -127,6 +133,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   return {
     url,
     services,
+    mails: mailCatcher.messages,
+    raiseClockOffset,
     markDemoReady() {
       isDemoReady = true;
       stateChanged$.next(null);

@@ -19,7 +19,7 @@ export interface CaughtMail {
   headers: Record<string, string>;
 }
 
-export interface MailCatcher {
+interface MailCatcher {
   /** An `smtp://` URL for `createSmtpMailer`. */
   url: string;
   /** Oldest first. A message is added before its sender is told that it was accepted. */

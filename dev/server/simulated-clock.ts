@@ -3,7 +3,7 @@ import type { Clock } from '@boat-logging/server/services';
 import { sql } from 'kysely';
 
 /** Real time plus an offset that only grows, so the clock runs at real speed between jumps. */
-export interface SimulatedClock extends Clock {
+interface SimulatedClock extends Clock {
   getOffsetMs: () => number;
   /** Ignores an `offsetMs` below the current one, so repeated or reordered calls are harmless. */
   raiseOffset: (offsetMs: number) => Promise<void>;

@@ -1,27 +1,14 @@
-import { getFlags } from '@boat-logging/server/features/flags/flag-variables';
-import { getTileSource } from '@boat-logging/server/features/watch/tile-source';
 import { startDemo } from '../demo/start-demo';
-import { ensureDevDatabase } from './databases';
+import { startConfiguredServer } from './configured-server';
 import { DEV_PATHS } from './dev-api';
-import { getWeatherProvider, LOOPBACK_HOST, readDevEnvironment } from './dev-environment';
-import { startDevServer } from './dev-server';
+import { LOOPBACK_HOST, readDevEnvironment } from './dev-environment';
 import { requireFreePort } from './ports';
 import { runCommand } from './run-command';
-import { buildWatchBundle } from './watch-bundler';
 import { spawnMetro, waitForBundle } from './web-bundler';
 
 await runCommand(async (addCleanup) => {
   const environment = readDevEnvironment(process.env);
-  await buildWatchBundle();
-  const server = await startDevServer({
-    host: LOOPBACK_HOST,
-    port: await requireFreePort(LOOPBACK_HOST, environment.PORT, 'PORT'),
-    databaseUrl: await ensureDevDatabase(),
-    tileSource: getTileSource(environment),
-    flags: getFlags(environment),
-    storageDirectory: environment.STORAGE_DIR,
-    weatherProvider: getWeatherProvider(environment),
-  });
+  const server = await startConfiguredServer({ ...environment, HOST: LOOPBACK_HOST });
   addCleanup(server.close);
 
   const webPort = await requireFreePort(LOOPBACK_HOST, environment.WEB_PORT, 'WEB_PORT');

@@ -1,7 +1,7 @@
 import { getDestination, type Coordinates } from '@boat-logging/core/geo/coordinates';
 import { getTravelDistanceM } from '@boat-logging/core/track/kinematics';
 import type { Fix } from '@boat-logging/core/track/types';
-import { MINUTE_MS, SECOND_MS } from '@boat-logging/core/time/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@boat-logging/core/time/durations';
 import { randomLcg, randomNormal } from 'd3-random';
 
 /** Satellite geometry and the atmosphere change slowly, so consecutive errors are correlated. */
@@ -14,7 +14,7 @@ const ACCURACY_PER_DEVIATION = 1.5;
 type ErrorModel = typeof DEFAULT_ERROR;
 
 /** A boat's true position and velocity. */
-export interface Motion extends Coordinates {
+interface Motion extends Coordinates {
   sogKn: number;
   cogDeg: number;
 }
@@ -73,6 +73,10 @@ export function createStraightLeg(durationMs: number, sogKn: number, cogDeg: num
       cogDeg,
     }),
   };
+}
+
+export function createDistanceLeg(distanceNm: number, sogKn: number, cogDeg: number): Leg {
+  return createStraightLeg(Math.round((distanceNm / sogKn) * HOUR_MS), sogKn, cogDeg);
 }
 
 /** Fixes at `startedAt` and then every `intervalMs`, up to and including the end of the last leg. */

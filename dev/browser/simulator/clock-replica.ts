@@ -1,7 +1,7 @@
 import type { DevServerClient } from './dev-server-client';
 
 /** This page's copy of the dev server's simulated clock. */
-export interface ClockReplica {
+interface ClockReplica {
   now: () => number;
   /**
    * Jumps forward by `durationMs`, or further if another browser has moved the server's clock.

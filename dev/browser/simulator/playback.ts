@@ -1,7 +1,6 @@
 import type { Coordinates } from '@boat-logging/core/geo/coordinates';
-import { HOUR_MS } from '@boat-logging/core/time/durations';
 import type { Fix } from '@boat-logging/core/track/types';
-import { createStraightLeg, generateFixes, type Leg } from '../../simulation/fix-generator';
+import { generateFixes, type Leg } from '../../simulation/fix-generator';
 
 /** Constant, so that the same commands give the same track. */
 export const RECEIVER_SEED = 1;
@@ -15,10 +14,6 @@ export interface Playback {
   durationMs: number;
   /** In delivery order. `t` is milliseconds since the start of the playback. */
   fixes: Fix[];
-}
-
-export function createDistanceLeg(distanceNm: number, speedKn: number, headingDeg: number): Leg {
-  return createStraightLeg(Math.round((distanceNm / speedKn) * HOUR_MS), speedKn, headingDeg);
 }
 
 export function createLegPlayback(

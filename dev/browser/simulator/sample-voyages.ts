@@ -1,6 +1,6 @@
 import type { Coordinates } from '@boat-logging/core/geo/coordinates';
-import type { Leg } from '../../simulation/fix-generator';
-import { createDistanceLeg } from './playback';
+import { steerCourse, type Course } from '../../simulation/course';
+import { createDistanceLeg, type Leg } from '../../simulation/fix-generator';
 
 // Every route in this file was checked against the OpenStreetMap coastline.
 
@@ -9,7 +9,7 @@ export const DEFAULT_POSITION: Coordinates = { lat: 50.775, lon: -1.3 };
 /** From `DEFAULT_POSITION`, this leads through Hurst Narrows and stays afloat for 60 nm. */
 export const DEFAULT_HEADING_DEG = 245;
 
-export interface SampleVoyage {
+interface SampleVoyage {
   name: string;
   description: string;
   origin: Coordinates;
@@ -20,17 +20,16 @@ type LegRow = [distanceNm: number, speedKn: number, headingDeg: number];
 
 const createLegs = (rows: LegRow[]) => rows.map((row) => createDistanceLeg(...row));
 
+const DEMO_COURSE: Course = [
+  [DEFAULT_POSITION.lat, DEFAULT_POSITION.lon, 0],
+  [50.7779, -1.3124, 5.6],
+  [50.7697, -1.3215, 6.4],
+  [50.7739, -1.3358, 7],
+  [50.763, -1.3479, 6.8],
+];
+
 /** Takes under half a minute at the default clock speed. */
-export const DEMO_VOYAGE: Omit<SampleVoyage, 'description'> = {
-  name: 'A short sail from Cowes',
-  origin: DEFAULT_POSITION,
-  legs: createLegs([
-    [0.5, 4.8, 290],
-    [0.6, 5.7, 215],
-    [0.6, 6.4, 295],
-    [0.8, 6.9, 215],
-  ]),
-};
+export const DEMO_VOYAGE = { name: 'A short sail from Cowes', ...steerCourse(DEMO_COURSE, 1) };
 
 export const SAMPLE_VOYAGES: SampleVoyage[] = [
   {
