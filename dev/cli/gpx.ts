@@ -4,8 +4,8 @@ import type { Trip } from '@boat-logging/core/trips/trip';
 import { getTripEndpoints, getTripTitle } from '@boat-logging/core/trips/trip-labels';
 import { round } from 'es-toolkit/math';
 import { randomUUID } from 'node:crypto';
-import { readFile, stat } from 'node:fs/promises';
-import { resolve } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { resolveInputFile, runFileCommand } from './file-command';
 
 function formatTrip(trip: Trip) {
   const { hasTimes = true } = trip;
@@ -25,18 +25,15 @@ function formatTrip(trip: Trip) {
   };
 }
 
-async function printTrips(args: string[]): Promise<void> {
+async function importTrips(args: string[]) {
   const [fileName] = args;
   if (!fileName || args.length > 1)
     throw new Error('Expected one FILE. Usage: npm run -s gpx -- FILE');
-  // npm runs scripts in the project root, and sets INIT_CWD to the caller's directory.
-  const path = resolve(process.env.INIT_CWD ?? '.', fileName);
-  const stats = await stat(path);
-  if (stats.isDirectory()) throw new Error(`${path} is a directory`);
+  const { path, sizeBytes } = await resolveInputFile(fileName);
 
   const gazetteer = await loadGazetteer();
   const { trips, warning } = await importGpx(
-    { sizeBytes: stats.size, readBytes: () => readFile(path) },
+    { sizeBytes, readBytes: () => readFile(path) },
     {
       userId: randomUUID(),
       boatId: randomUUID(),
@@ -45,13 +42,7 @@ async function printTrips(args: string[]): Promise<void> {
     },
   );
   if (warning) console.error(`gpx: ${warning}`);
-  const output = trips.map(({ trip }) => formatTrip(trip));
-  console.log(JSON.stringify(output, null, 2));
+  return trips.map(({ trip }) => formatTrip(trip));
 }
 
-try {
-  await printTrips(process.argv.slice(2));
-} catch (error) {
-  console.error(`gpx: ${error instanceof Error ? error.message : String(error)}`);
-  process.exitCode = 1;
-}
+await runFileCommand('gpx', importTrips);

@@ -5,11 +5,11 @@ import { buildTrip } from '@boat-logging/core/trips/build-trip';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { getTripEndpoints, getTripTitle } from '@boat-logging/core/trips/trip-labels';
 import { randomUUID } from 'node:crypto';
-import { readFile, stat } from 'node:fs/promises';
-import { resolve } from 'node:path';
+import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { parseFixLog } from '../simulation/fix-log';
 import { replayFixes } from '../simulation/replay';
+import { resolveInputFile, runFileCommand } from './file-command';
 
 const USAGE = 'npm run -s replay -- FILE [--type sail] [--auto-stop 15|off]';
 /** About three weeks at one fix a second. */
@@ -24,12 +24,11 @@ function parseOptions(args: string[]) {
       'auto-stop': { type: 'string', default: String(AUTO_STOP_MINUTES.default) },
     },
   });
-  const [file] = positionals;
-  if (!file || positionals.length > 1) throw new Error(`Expected one FILE. Usage: ${USAGE}`);
+  const [fileName] = positionals;
+  if (!fileName || positionals.length > 1) throw new Error(`Expected one FILE. Usage: ${USAGE}`);
 
   return {
-    // npm runs scripts in the project root, and sets INIT_CWD to the caller's directory.
-    path: resolve(process.env.INIT_CWD ?? '.', file),
+    fileName,
     boatType: parseBoatType(values.type),
     autoStopMinutes: parseAutoStop(values['auto-stop']),
   };
@@ -50,10 +49,9 @@ function parseAutoStop(text: string): number | null {
   throw new Error(`--auto-stop must be "off" or an integer from ${min} to ${max}, got "${text}"`);
 }
 
-async function readLogFile(path: string): Promise<string> {
-  const stats = await stat(path);
-  if (stats.isDirectory()) throw new Error(`${path} is a directory`);
-  if (stats.size > MAX_FILE_MB * 1e6) throw new Error(`${path} is larger than ${MAX_FILE_MB} MB`);
+async function readLogFile(fileName: string): Promise<string> {
+  const { path, sizeBytes } = await resolveInputFile(fileName);
+  if (sizeBytes > MAX_FILE_MB * 1e6) throw new Error(`${path} is larger than ${MAX_FILE_MB} MB`);
   return readFile(path, 'utf8');
 }
 
@@ -79,9 +77,9 @@ function formatTrip(trip: Trip) {
   };
 }
 
-async function runReplay(args: string[]): Promise<void> {
-  const { path, boatType, autoStopMinutes } = parseOptions(args);
-  const fixes = parseFixLog(await readLogFile(path));
+async function replayLog(args: string[]) {
+  const { fileName, boatType, autoStopMinutes } = parseOptions(args);
+  const fixes = parseFixLog(await readLogFile(fileName));
   const { points, finish } = replayFixes(fixes, { autoStopMinutes });
 
   const gazetteer = await loadGazetteer();
@@ -97,13 +95,7 @@ async function runReplay(args: string[]): Promise<void> {
   });
   if (!trip) throw new Error(`No trip: the filter rejected all ${fixes.length} fixes`);
 
-  const counts = { fixCount: fixes.length, pointCount: points.length };
-  console.log(JSON.stringify({ ...formatTrip(trip), boatType, ...counts }, null, 2));
+  return { ...formatTrip(trip), boatType, fixCount: fixes.length, pointCount: points.length };
 }
 
-try {
-  await runReplay(process.argv.slice(2));
-} catch (error) {
-  console.error(`replay: ${error instanceof Error ? error.message : String(error)}`);
-  process.exitCode = 1;
-}
+await runFileCommand('replay', replayLog);

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
+import { range } from 'es-toolkit';
 
 const TEST_PATH = 'app/test/simulation/simulation.test.ts';
 
@@ -37,9 +38,9 @@ const { values } = parseArgs({
 });
 const firstSeed = parsePositiveInteger('seed', values.seed);
 const seedCount = parsePositiveInteger('seeds', values.seeds);
-const seeds = Array.from({ length: seedCount }, (_, index) => firstSeed + index);
+const seeds = range(firstSeed, firstSeed + seedCount);
 const shardCount = Math.min(parsePositiveInteger('processes', values.processes), seeds.length);
-const shards = Array.from({ length: shardCount }, (_, shardIndex) =>
+const shards = range(shardCount).map((shardIndex) =>
   seeds.filter((_seed, index) => index % shardCount === shardIndex),
 );
 
