@@ -27,6 +27,7 @@ test('a name and a length past their limits are named, and kept', async ({ phone
   await expect(phone.getText('Name can have at most 40 characters')).toBeVisible();
   await expect(phone.getText('Length must be a number from 1 to 100 m')).toBeVisible();
   await expect(phone.getField('Name')).toHaveValue('x'.repeat(41));
+  await checkScreen(phone, 'add-boat-errors');
 });
 
 test('leaving a form with typed text asks first', async ({ phone }) => {
@@ -48,6 +49,7 @@ test('a renamed boat shows its new name in the list', async ({ phone }) => {
   await phone.getButton(/^Petrel/).click();
   await phone.getButton('Edit boat').click();
   await phone.getField('Name').fill('Storm Petrel');
+  await checkScreen(phone, 'edit-boat');
 
   await phone.getButton('Save boat').click();
 

@@ -23,7 +23,7 @@ test('a trip recorded offline is in the month report', async ({ phone }) => {
   await expect(phone.getReadout('Trips')).toHaveAccessibleName('Trips: 1');
   await expect(phone.getReadout('Distance')).toHaveAccessibleName('Distance: 2.0 nm');
   await expect(
-    phone.getButton(/^Petrel.* 1 trip · 0\.[34] h · 2\.0 nm.*Engine about 0\.3 h/),
+    phone.getButton(/^Petrel.* 1 trip · 0\.[34] h · 2\.0 nm.*Engine estimate 0\.3 h/),
   ).toBeVisible();
   await expect(phone.app.getByRole('img', { name: /hours per day\. .*: \d+ min/ })).toBeVisible();
   await checkScreen(phone, 'month-report');
@@ -40,12 +40,12 @@ test('an earlier month without trips says so', async ({ phone, simulator }) => {
   await checkScreen(phone, 'month-empty');
 });
 
-test('Export CSV shares a UTF-8 file with the trip', async ({ phone, simulator, page }) => {
+test('the export shares a UTF-8 file with the trip', async ({ phone, simulator, page }) => {
   await phone.recordTrip(TWO_MILES);
   await phone.getButton('Back').click();
   await openMonthTab(phone);
 
-  await phone.getButton('Export CSV').click();
+  await phone.getButton('Export trips as CSV').click();
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),

@@ -12,6 +12,8 @@ export function createTrip(departure, legs, overrides = {}) {
   return { ...recordTrip(fixes).trip, id: randomUUID(), boatId: SAIL_BOAT.id, ...overrides };
 }
 
+/** The report of user A. */
 export function buildReport(trips, { month = '2026-10', timeZone = 'UTC', costs = [] } = {}) {
-  return buildMonthReport({ month, timeZone, trips, costs, boats: [SAIL_BOAT, POWER_BOAT] });
+  const boats = [SAIL_BOAT, POWER_BOAT];
+  return buildMonthReport({ readerId: 'A', month, timeZone, trips, costs, boats });
 }

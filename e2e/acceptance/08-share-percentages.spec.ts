@@ -1,4 +1,4 @@
-import { fillShares, getPartRow, openCosts, waitUntilSynced } from '../support/costs';
+import { expectDebts, fillShares, getPartRow, openCosts, waitUntilSynced } from '../support/costs';
 import { expect, test } from '../support/fixtures';
 import { checkScreen } from '../support/check-screen';
 import { setUpSyndicate } from '../support/syndicate';
@@ -33,7 +33,7 @@ test('shares of 50/30/10 are blocked until they total 100%', async ({ simulator 
   await waitUntilSynced(ben, 'Fuel');
 
   await ada.getButton(/^Costs/).click();
-  await expect(ada.getText('Ada owes Ben 100.00 GBP')).toBeVisible();
+  await expectDebts(ada, ['You owe Ben 100.00 GBP', 'Cy owes Ben 40.00 GBP']);
   await ada.getButton('Shares').click();
   await expect(ada.getField("Cy's share")).toHaveValue('20');
 });

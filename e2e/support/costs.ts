@@ -13,6 +13,13 @@ export async function waitUntilSynced(phone: Phone, costTitle: string) {
   await expect(row).not.toContainText('sync');
 }
 
+/** Goes to the Balances view of Costs. Each of `debts` has the form "Ben owes you 33.33 GBP". */
+export async function expectDebts(phone: Phone, debts: string[]) {
+  await phone.getRadio('Balances').click();
+  for (const debt of debts) await expect(phone.getButton(`${debt} Settle up`)).toBeVisible();
+  await expect(phone.getButton(/Settle up$/)).toHaveCount(debts.length);
+}
+
 export function getPartRow(phone: Phone, name: string) {
   return phone.app.getByRole('listitem', { name, exact: true });
 }

@@ -1,7 +1,7 @@
-import { FORMER_MEMBER_NAME } from '../members/member-names';
+import { DateTime } from 'luxon';
 import { formatDate, formatDuration } from '../format/time';
 import { SECOND_MS } from '../time/durations';
-import type { CostDetails } from './cost';
+import type { CostDetails, Period } from './cost';
 import { formatAmount, formatMoney, isNegative, sumDecimals, type Money } from './money';
 import { getDebts } from './parts';
 import { hasPercentages } from './shares';
@@ -20,29 +20,23 @@ export const SPLIT_LABELS: Record<CostDetails['split'], string> = {
   hours: 'By hours',
 };
 
-export interface NamedMember {
-  userId: string;
-  name: string;
-}
-
-export function getMemberName(members: readonly NamedMember[], userId: string): string {
-  return members.find((member) => member.userId === userId)?.name ?? FORMER_MEMBER_NAME;
-}
-
 /** The member who received a repayment. Null for any other cost. */
 export function getRecipientId({ category, weights }: CostDetails): string | null {
   return category === 'repayment' ? (weights[0]?.userId ?? null) : null;
 }
 
-export function getCostTitle(cost: CostDetails, members: readonly NamedMember[]): string {
-  const recipientId = getRecipientId(cost);
-  if (recipientId === null) return cost.note || CATEGORY_LABELS[cost.category];
-  return `${getMemberName(members, cost.payerId)} paid ${getMemberName(members, recipientId)}`;
+/** Formats "2026-10-25" as "25 Oct", for a list that is grouped by month. */
+export function formatCostDate(date: string): string {
+  return DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' }).toFormat('d LLL');
+}
+
+export function describePeriod({ from, to }: Period): string {
+  return `${formatDate(from)} to ${formatDate(to)}`;
 }
 
 export function describeSplit({ split, period }: Pick<CostDetails, 'split' | 'period'>): string {
   const label = SPLIT_LABELS[split];
-  return period ? `${label}, ${formatDate(period.from)} to ${formatDate(period.to)}` : label;
+  return period ? `${label}, ${describePeriod(period)}` : label;
 }
 
 /** "50%" or "6 h logged". Undefined where the members weigh the same. */
@@ -61,11 +55,11 @@ export function getBalanceLabel(balance: Money): string {
   return isNegative(balance) ? 'You owe' : 'You are owed';
 }
 
-/** "You owe 33.33 GBP · You are owed 20.00 EUR". `balances` are the reader's. */
+/** One line for each of the reader's `balances`: "You owe 33.33 GBP". */
 export function describeBalances(balances: readonly Money[]): string {
   return balances
     .map((balance) => `${getBalanceLabel(balance)} ${formatMoney(balance)}`)
-    .join(' · ');
+    .join('\n');
 }
 
 /** What `cost` does to the balance of `userId`, who is the reader. Null if nothing. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getLocalCurrency, searchCurrencies } from './currency-search';
+import { getLocalCurrency, getUsualCurrency, searchCurrencies } from './currency-search';
 
 test.each([
   ['Europe/London', 'GBP'],
@@ -18,4 +18,13 @@ test.each([
   ['norw', 'NOK'],
 ])('with SEK preferred, the first match for "%s" is %s', (query, expected) => {
   expect(searchCurrencies(query, ['SEK'])[0].code).toBe(expected);
+});
+
+test.each([
+  [[], 'GBP'],
+  [['EUR'], 'EUR'],
+  [['EUR', 'GBP'], 'GBP'],
+  [['GBP', 'EUR', 'EUR'], 'EUR'],
+])('after costs in %j, the usual currency in Britain is %s', (usedCodes, expectedCode) => {
+  expect(getUsualCurrency(usedCodes, 'GBP')).toBe(expectedCode);
 });

@@ -1,6 +1,6 @@
 import { getCountryForTimezone } from 'countries-and-timezones';
 import currenciesByCountry from 'country-to-currency';
-import { partition, uniq } from 'es-toolkit/array';
+import { countBy, maxBy, partition, uniq } from 'es-toolkit/array';
 import { CURRENCIES, getCurrency, isCurrencyCode, type Currency } from './currencies';
 
 const DEFAULT_CODE = 'USD';
@@ -12,6 +12,12 @@ export function getLocalCurrency(timeZone: string): string {
   const country = getCountryForTimezone(timeZone);
   const code = country && codesByCountry[country.id];
   return code && isCurrencyCode(code) ? code : DEFAULT_CODE;
+}
+
+/** The most frequent of `usedCodes`, so that one cost abroad changes nothing. `localCode` wins a tie. */
+export function getUsualCurrency(usedCodes: readonly string[], localCode: string): string {
+  const counts = countBy(usedCodes, (code) => code);
+  return maxBy([localCode, ...usedCodes], (code) => counts[code] ?? 0);
 }
 
 /** Matches by code come before matches by name. In each, `preferredCodes` and common codes lead. */

@@ -1,13 +1,8 @@
 import { sortBy } from 'es-toolkit/array';
 import { formatCsv, type CsvColumn } from '../csv/csv';
+import { getMemberName, type NamedMember } from '../members/member-names';
 import type { Cost } from './cost';
-import {
-  CATEGORY_LABELS,
-  describeSplit,
-  getMemberName,
-  getRecipientId,
-  type NamedMember,
-} from './cost-labels';
+import { CATEGORY_LABELS, describeSplit, getRecipientId } from './cost-labels';
 import { getParts } from './parts';
 
 /** Oldest first. Repayments have their own column, so that Spent and the parts sum to spending. */

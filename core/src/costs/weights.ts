@@ -1,8 +1,7 @@
-import { groupBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import { DateTime } from 'luxon';
 import type { BoatType } from '../boats/boat';
 import { groupIntoOutings } from '../reports/outings';
+import { getSkipperUsage } from '../reports/skipper-usage';
 import { getTripShares } from '../reports/trip-shares';
 import type { TimeRange } from '../time/calendar';
 import { SECOND_MS } from '../time/durations';
@@ -36,10 +35,8 @@ export function getHourWeights({ trips, boatType, period, timeZone }: HourWeight
   const shares = groupIntoOutings(trips).flatMap((outing) =>
     getTripShares(outing, boatType, [wholePeriod]),
   );
-  return Object.entries(groupBy(shares, ({ trip }) => trip.userId)).flatMap(
-    ([userId, userShares]) => {
-      const seconds = Math.round(sumBy(userShares, (share) => share.durationMs) / SECOND_MS);
-      return seconds > 0 ? { userId, weight: String(seconds) } : [];
-    },
-  );
+  return getSkipperUsage(shares).flatMap(({ userId, durationMs }) => {
+    const seconds = Math.round(durationMs / SECOND_MS);
+    return seconds > 0 ? { userId, weight: String(seconds) } : [];
+  });
 }

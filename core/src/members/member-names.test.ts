@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { assignMemberNames } from './member-names';
+import { assignMemberNames, getMemberLabel } from './member-names';
 
 function getNames(...displayNames: string[]) {
   const members = displayNames.map((displayName, index) => ({
@@ -24,4 +24,16 @@ test('equal names get a suffix, whatever their case', () => {
 
 test('a chosen name that equals a generated one stays distinct', () => {
   expect(getNames('Member 2', '')).toEqual(['Member 2', 'Member 2 (2)']);
+});
+
+test.each([
+  ['the reader', 'A', 'You'],
+  ['another member', 'B', 'Ben'],
+  ['an unknown user', 'C', 'Former member'],
+])('the label of %s, user %s, is %s', (_description, userId, expectedLabel) => {
+  const members = [
+    { userId: 'A', name: 'Ada', isSelf: true },
+    { userId: 'B', name: 'Ben', isSelf: false },
+  ];
+  expect(getMemberLabel(members, userId)).toBe(expectedLabel);
 });

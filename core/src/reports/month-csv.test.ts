@@ -1,11 +1,13 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { buildReport, createTrip } from '../../test/report-fixtures';
+import { buildReport, createTrip, SAIL_BOAT } from '../../test/report-fixtures';
 import { createMovingLeg } from '../../test/voyages';
 import { formatMonthCsv } from './month-csv';
 
 const LEGS = [createMovingLeg(120, 6)];
+const MEMBERS_BY_BOAT_ID = { [SAIL_BOAT.id]: [{ userId: 'A', name: 'Ada' }] };
 const DETAILS = {
+  userId: 'A',
   startPlace: 'Paimpol',
   endPlace: 'Bréhat',
   notes: 'Dolphins',
@@ -15,7 +17,8 @@ const DETAILS = {
 };
 
 function exportRows(trips, units = 'nautical') {
-  return Papa.parse(formatMonthCsv(buildReport(trips), units), { header: true }).data;
+  const csv = formatMonthCsv(buildReport(trips), units, MEMBERS_BY_BOAT_ID);
+  return Papa.parse(csv, { header: true }).data;
 }
 
 test("a row has the trip's local times, places and figures", () => {
@@ -37,6 +40,7 @@ test("a row has the trip's local times, places and figures", () => {
       'Average speed (kn)': '6',
       'Top speed (kn)': '7.5',
       Notes: 'Dolphins',
+      Skipper: 'Ada',
     },
   ]);
 });

@@ -2,6 +2,7 @@ import { round } from 'es-toolkit/math';
 import type { UnitSystem } from '../accounts/user';
 import { formatCsv, type CsvColumn } from '../csv/csv';
 import { convertFromNautical, UNIT_DEFINITIONS } from '../format/units';
+import { getMemberName, type NamedMember } from '../members/member-names';
 import { HOUR_MS } from '../time/durations';
 import { getZonedDateTime } from '../time/time-zone';
 import type { Trip } from '../trips/trip';
@@ -11,7 +12,11 @@ import type { MonthReport } from './month-report';
 type TripRow = MonthReport['trips'][number];
 
 /** One row for each trip. The columns Hours, Distance and Engine hours sum to the report's totals. */
-export function formatMonthCsv(report: MonthReport, units: UnitSystem): string {
+export function formatMonthCsv(
+  report: MonthReport,
+  units: UnitSystem,
+  membersByBoatId: Record<string, readonly NamedMember[]>,
+): string {
   const { distanceUnit, speedUnit } = UNIT_DEFINITIONS[units];
   const convertUnits = (value: number) => round(convertFromNautical(value, units), 2);
   const columns: CsvColumn<TripRow>[] = [
@@ -43,6 +48,10 @@ export function formatMonthCsv(report: MonthReport, units: UnitSystem): string {
       getValue: requireTimes(({ trip }) => convertUnits(trip.maxSogKn)),
     },
     { header: 'Notes', getValue: ({ trip }) => trip.notes },
+    {
+      header: 'Skipper',
+      getValue: ({ trip }) => getMemberName(membersByBoatId[trip.boatId] ?? [], trip.userId),
+    },
   ];
   return formatCsv(columns, report.trips);
 }

@@ -5,21 +5,17 @@ import type { Cost } from '../costs/cost';
 import { addMonths, getMonthDays, getMonthStart, type TimeRange } from '../time/calendar';
 import type { Trip } from '../trips/trip';
 import { groupIntoOutings } from './outings';
+import { getSkipperUsage, type SkipperUsage } from './skipper-usage';
 import { getSpending, type Spending } from './spending';
 import { getTripShares } from './trip-shares';
-import { sumUsage, type Usage } from './usage';
-
-export interface ReportTotals extends Usage {
-  /** An outing that several phones recorded is one trip. */
-  tripCount: number;
-}
+import { sumUsage, type ReportTotals, type Usage } from './usage';
 
 export interface MonthReport {
   /** "2026-10". */
   month: string;
   totals: ReportTotals;
   /** The boats that were used, most hours first. */
-  boats: (ReportTotals & { boat: Boat })[];
+  boats: (ReportTotals & { boat: Boat; skippers: SkipperUsage[] })[];
   /** Every day of the month. */
   days: (Usage & { date: string })[];
   /** Every trip in order of departure, with what it adds to `totals`. */
@@ -29,6 +25,8 @@ export interface MonthReport {
 }
 
 interface MonthReportSource {
+  /** The user whose part of the costs is reported. */
+  readerId: string;
   month: string;
   timeZone: string;
   /** Trips outside the month, and those of a boat that is not in `boats`, are ignored. */
@@ -44,6 +42,7 @@ export function getMonthRange(month: string, timeZone: string): TimeRange {
 }
 
 export function buildMonthReport({
+  readerId,
   month,
   timeZone,
   trips,
@@ -69,6 +68,7 @@ export function buildMonthReport({
   const boatRows = usedBoats.map(({ boat, tripCount, shares }) => ({
     boat,
     tripCount,
+    skippers: getSkipperUsage(shares),
     ...sumUsage(shares),
   }));
   const tripRows = usedBoats.flatMap(({ boat, boatTrips }) =>
@@ -78,7 +78,7 @@ export function buildMonthReport({
   const spending = boats.flatMap((boat) => {
     const boatCosts = monthCosts.filter((cost) => cost.boatId === boat.id);
     const movingMs = boatRows.find((row) => row.boat === boat)?.movingMs ?? 0;
-    return getSpending(boatCosts, movingMs).map((entry) => ({ boat, ...entry }));
+    return getSpending(boatCosts, { readerId, movingMs }).map((entry) => ({ boat, ...entry }));
   });
   return {
     month,

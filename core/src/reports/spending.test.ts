@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createCost, createRepayment } from '../../test/cost-fixtures';
+import { createCost, createRepayment, toWeights } from '../../test/cost-fixtures';
 import { buildReport, createTrip, POWER_BOAT, SAIL_BOAT } from '../../test/report-fixtures';
 import { createMovingLeg, createStillLeg } from '../../test/voyages';
 import { HOUR_MS } from '../time/durations';
@@ -12,6 +12,21 @@ function getOctoberSpending(costs, trips = []) {
 test('a repayment is not spending', () => {
   const costs = [createCost(), createRepayment('B', 'A', '33.33')];
   expect(getOctoberSpending(costs)).toMatchObject([{ total: '100.00' }]);
+});
+
+test("the reader's part sums their parts, whoever paid", () => {
+  const costs = [createCost(), createCost({ payerId: 'B' })];
+  expect(getOctoberSpending(costs)).toMatchObject([{ total: '200.00', ownPart: '66.67' }]);
+});
+
+test("a repayment does not change the reader's part", () => {
+  const costs = [createCost(), createRepayment('B', 'A', '33.33')];
+  expect(getOctoberSpending(costs)).toMatchObject([{ ownPart: '33.34' }]);
+});
+
+test('spending that nobody shares has no separate part for the reader', () => {
+  const costs = [createCost({ weights: toWeights({ A: '1' }) })];
+  expect(getOctoberSpending(costs)).toMatchObject([{ ownPart: null }]);
 });
 
 test('categories are summed, largest first', () => {

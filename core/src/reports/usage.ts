@@ -11,6 +11,11 @@ export interface Usage {
   isEngineEstimate: boolean;
 }
 
+export interface ReportTotals extends Usage {
+  /** An outing that several phones recorded is one trip. */
+  tripCount: number;
+}
+
 export function sumUsage(parts: readonly Usage[]): Usage {
   return {
     durationMs: sumBy(parts, (part) => part.durationMs),

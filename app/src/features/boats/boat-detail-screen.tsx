@@ -1,17 +1,16 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
 import { describeBoat } from '@boat-logging/core/boats/boat-labels';
+import { formatHours } from '@boat-logging/core/format/time';
 import { formatDistance } from '@boat-logging/core/format/units';
-import { HOUR_MS } from '@boat-logging/core/time/durations';
 import { router } from 'expo-router';
 import { useUser } from '../../hooks/use-account';
 import { useQuery } from '../../hooks/use-observable';
 import { IconButton } from '../../ui/icon-button';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Readout, ReadoutRow } from '../../ui/readout';
 import { ScrollScreen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
 import { CostsRow } from '../costs/costs-row';
+import { SharesRow } from '../costs/shares-row';
 import { CoOwnersSection } from '../members/co-owners-section';
 import { LeaveBoatButton } from '../members/leave-boat-button';
 import { UnsentInvitationBanners } from '../members/unsent-invitation-banners';
@@ -20,9 +19,9 @@ import { BoatLoader } from './boat-loader';
 import { BoatProfile } from './boat-profile';
 import { DeleteBoatButton } from './delete-boat-button';
 import { RecentTrips } from './recent-trips';
+import { TitlePanel } from './title-panel';
 
 function BoatDetail({ boat }: { boat: Boat }) {
-  const colors = useColors();
   const user = useUser();
   const totals = useQuery(observeBoatTotals, boat.id);
   return (
@@ -37,24 +36,21 @@ function BoatDetail({ boat }: { boat: Boat }) {
         />
       }
     >
-      <Row gap="lg" padding="lg" style={{ backgroundColor: colors.panel }}>
-        <Column isFlexible>
-          <Text role="heading" variant="title" color="onPanel">
-            {boat.name}
-          </Text>
-          <Text color="onPanelMuted">{describeBoat(boat)}</Text>
-        </Column>
-        <BoatProfile type={boat.type} width={104} isOnPanel />
-      </Row>
+      <TitlePanel
+        title={boat.name}
+        subtitle={describeBoat(boat)}
+        illustration={<BoatProfile type={boat.type} width={96} isOnPanel />}
+      />
       {totals && (
         <ReadoutRow>
           <Readout label="Trips" value={String(totals.tripCount)} />
-          <Readout label="Hours" value={(totals.durationMs / HOUR_MS).toFixed(1)} unit="h" />
+          <Readout label="Hours" {...formatHours(totals.durationMs)} />
           <Readout label="Distance" {...formatDistance(totals.distanceNm, user.units)} />
         </ReadoutRow>
       )}
       <UnsentInvitationBanners boat={boat} />
       <CostsRow boat={boat} />
+      <SharesRow boatId={boat.id} />
       <RecentTrips boatId={boat.id} />
       <CoOwnersSection boat={boat} />
       <Column padding="lg">

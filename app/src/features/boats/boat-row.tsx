@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../ui/list-row';
 import { BoatProfile } from './boat-profile';
 
+export const BOAT_PROFILE_WIDTH = 64;
+
 interface BoatRowProps {
   boat: Boat;
   trailing?: ReactNode;
@@ -15,7 +17,7 @@ export function BoatRow({ boat, ...row }: BoatRowProps) {
     <ListRow
       title={boat.name}
       subtitle={describeBoat(boat)}
-      leading={<BoatProfile type={boat.type} width={64} />}
+      leading={<BoatProfile type={boat.type} width={BOAT_PROFILE_WIDTH} />}
       {...row}
     />
   );

@@ -4,6 +4,7 @@ import { useQuery } from '../../hooks/use-observable';
 import { LoadingState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
+import { BalanceRow } from '../costs/balance-row';
 import { FormerBalances } from '../costs/former-balances';
 import { ReceivedInvitations } from '../members/received-invitations';
 import { UnsentInvitationBanners } from '../members/unsent-invitation-banners';
@@ -30,6 +31,7 @@ export function BoatsScreen() {
         renderItem={({ item }) => (
           <>
             <BoatRow boat={item} onPress={() => router.push(`/boats/${item.id}`)} />
+            <BalanceRow boatId={item.id} />
             <UnsentInvitationBanners boat={item} />
           </>
         )}

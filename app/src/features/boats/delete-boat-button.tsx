@@ -5,7 +5,7 @@ import { ConfirmActionButton } from '../../ui/confirm-action-button';
 import { Column } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Text } from '../../ui/text';
-import { observeLedgerSummary } from '../costs/queries';
+import { observeLedgerTotals } from '../costs/queries';
 import { observeMembers } from '../members/queries';
 import { observeBoatTotals } from '../trips/queries';
 import { deleteBoat } from './actions';
@@ -14,7 +14,7 @@ import { describeBoatDeletion } from './deletion-message';
 export function DeleteBoatButton({ boat }: { boat: Boat }) {
   const account = useAccount();
   const totals = useQuery(observeBoatTotals, boat.id);
-  const ledger = useQuery(observeLedgerSummary, boat.id);
+  const ledger = useQuery(observeLedgerTotals, boat.id);
   const members = useQuery(observeMembers, boat.id);
   if (!totals || !ledger || !members) return null;
 
@@ -26,7 +26,12 @@ export function DeleteBoatButton({ boat }: { boat: Boat }) {
         variant="destructive"
         confirmation={{
           title: `Delete ${boat.name}?`,
-          message: describeBoatDeletion({ ...ledger, tripCount: totals.tripCount, coOwnerCount }),
+          message: describeBoatDeletion({
+            tripCount: totals.tripCount,
+            costCount: ledger.spendingCount,
+            hasOpenBalances: ledger.balances.length > 0,
+            coOwnerCount,
+          }),
           confirmLabel: 'Delete',
         }}
         runAction={async () => {

@@ -2,7 +2,7 @@ import { firstValueFrom } from 'rxjs';
 import { expect, test } from 'vitest';
 import { setUpSharedBoats } from '../../../test/test-members';
 import { recordTrip } from '../../../test/test-voyages';
-import { createCost, deleteCost, setShares, updateCost } from './actions';
+import { createCost, deleteCost, exportLedgerCsv, setShares, updateCost } from './actions';
 import { createCostFormValues, toCostDetails, toCostFormValues } from './cost-form-values';
 import { createCostFormSchema } from './form-schemas';
 import {
@@ -158,10 +158,24 @@ test("shares typed for one cost do not replace the boat's current shares", async
   expect(getNewBoatShares(values.split, syndicate)).toBeUndefined();
 });
 
-test('the default currency is the one last used on the boat', async () => {
+test("the default currency is that of the boat's recent costs", async () => {
   const { ada, boatId } = await createSharedBoat();
 
   await addCost(ada, boatId);
 
   expect(await firstValueFrom(observeDefaultCurrency(ada.account, boatId))).toBe('EUR');
+});
+
+test("a month's export leaves out the costs of other months", async () => {
+  const { ada, boatId } = await createSharedBoat();
+  const { syndicate, values } = await fillForm(ada, boatId);
+  for (const date of ['2026-09-30', '2026-10-01', '2026-10-31', '2026-11-01']) {
+    const details = await toCostDetails(ada.account, syndicate, { ...values, date });
+    await createCost(ada.account, boatId, details);
+  }
+
+  await exportLedgerCsv(ada.account, boatId, '2026-10');
+
+  const [{ content }] = ada.device.sharedFiles;
+  expect(content.match(/^[\d-]{10}/gm)).toEqual(['2026-10-01', '2026-10-31']);
 });

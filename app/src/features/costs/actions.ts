@@ -9,7 +9,8 @@ import type { Account } from '../../runtime/account';
 import { deleteRecord, updateRecord } from '../../store/edit-record';
 import { queueMutations } from '../../store/outbox';
 import { getRecord, observeRecords } from '../../store/records';
-import type { BoatMember } from '../members/queries';
+import { observeMembers } from '../members/queries';
+import { matchCostMonth } from './queries';
 import { getToday } from './today';
 
 function assertValidCost(details: CostDetails) {
@@ -72,14 +73,18 @@ export function setShares(
   );
 }
 
+/** Exports the whole ledger, unless `month` is given. */
 export async function exportLedgerCsv(
-  { store, services }: Account,
+  account: Account,
   boatId: string,
-  members: BoatMember[],
+  month?: string,
 ): Promise<void> {
-  const costs = await firstValueFrom(observeRecords(store, 'cost', Q.where('scope_id', boatId)));
+  const { store, services } = account;
+  const clauses = [Q.where('scope_id', boatId), ...(month ? [matchCostMonth(month)] : [])];
+  const costs = await firstValueFrom(observeRecords(store, 'cost', ...clauses));
+  const members = await firstValueFrom(observeMembers(account, boatId));
   await services.shareSheet.shareFile({
-    name: `boat-costs-${getToday(services.clock)}.csv`,
+    name: `boat-costs-${month ?? getToday(services.clock)}.csv`,
     mimeType: CSV_MIME_TYPE,
     content: formatLedgerCsv(costs, members),
   });

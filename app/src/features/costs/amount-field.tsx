@@ -1,12 +1,17 @@
 import { formatAmount } from '@boat-logging/core/costs/money';
-import type { Ref } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { Field } from '../../ui/form/field';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { radius, space, typography, useColors } from '../../ui/theme';
+import { maxFontScales, radius, space, typography, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { CurrencySheet } from './currency-sheet';
 
@@ -33,48 +38,41 @@ function CurrencyButton({ value, onChange }: { value: string; onChange: (code: s
   );
 }
 
-interface AmountFieldProps {
-  ref: Ref<TextInput>;
-  value: string;
-  currency: string;
-  error: string | undefined;
-  onChange: (text: string) => void;
-  /** Without it, the currency is fixed. */
-  onCurrencyChange?: (code: string) => void;
+interface AmountFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  currencyName: FieldPathByValue<Values, string>;
 }
 
-export function AmountField({
-  ref,
-  value,
-  currency,
-  error,
-  onChange,
-  onCurrencyChange,
-}: AmountFieldProps) {
+export function AmountField<Values extends FieldValues>({
+  control,
+  name,
+  currencyName,
+}: AmountFieldProps<Values>) {
   const colors = useColors();
-  const borderColor = error === undefined ? colors.controlBorder : colors.alert;
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  // Whether an amount is valid depends on its currency.
+  const { field: currency } = useController({ control, name: currencyName, rules: { deps: name } });
+  const borderColor = error ? colors.alert : colors.controlBorder;
   return (
-    <Field label="Amount" error={error}>
+    <Field label="Amount" error={error?.message}>
       <Row style={[styles.frame, { backgroundColor: colors.surface, borderColor }]}>
         <TextInput
           ref={ref}
           aria-label="Amount"
           inputMode="decimal"
           autoFocus={value === ''}
-          placeholder={formatAmount({ amount: '0', currency })}
+          placeholder={formatAmount({ amount: '0', currency: currency.value })}
           placeholderTextColor={colors.textMuted}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={maxFontScales.figure}
           value={value}
           onChangeText={onChange}
           style={[styles.input, { color: colors.text }]}
         />
-        {onCurrencyChange ? (
-          <CurrencyButton value={currency} onChange={onCurrencyChange} />
-        ) : (
-          <Text variant="heading" color="textMuted" style={styles.currencyText}>
-            {currency}
-          </Text>
-        )}
+        <CurrencyButton value={currency.value} onChange={currency.onChange} />
       </Row>
     </Field>
   );
@@ -97,5 +95,4 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     borderLeftWidth: 1,
   },
-  currencyText: { paddingHorizontal: space.lg },
 });

@@ -1,28 +1,29 @@
 import type { Cost } from '@boat-logging/core/costs/cost';
 import {
   CATEGORY_LABELS,
-  describeSplit,
-  getCostTitle,
-  getMemberName,
+  describePeriod,
+  SPLIT_LABELS,
 } from '@boat-logging/core/costs/cost-labels';
 import { formatAmount, formatMoney } from '@boat-logging/core/costs/money';
 import { formatDate } from '@boat-logging/core/format/time';
+import { getMemberLabel, getMemberName } from '@boat-logging/core/members/member-names';
 import { router } from 'expo-router';
 import { useAccount } from '../../hooks/use-account';
 import { ConfirmActionButton } from '../../ui/confirm-action-button';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { IconLabel } from '../../ui/icon-label';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Readout, ReadoutRow } from '../../ui/readout';
 import { ScrollScreen } from '../../ui/screen';
 import { Section, SectionBody } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { TitlePanel } from '../boats/title-panel';
 import { SyncStateLabel } from '../sync-status/sync-state-label';
 import { deleteCost } from './actions';
 import { CATEGORY_ICONS } from './category-icon';
+import { getCostTitle } from './cost-title';
 import { CostLoader } from './loaders';
 import { PartsList } from './parts-list';
 import type { SyndicateCost } from './queries';
@@ -49,24 +50,19 @@ function DeleteCostButton({ cost }: { cost: Cost }) {
 }
 
 function CostSummary({ cost, syndicate: { members } }: SyndicateCost) {
-  const colors = useColors();
   const title = getCostTitle(cost, members);
   const category = CATEGORY_LABELS[cost.category];
   const date = formatDate(cost.date);
   return (
     <>
-      <Row gap="lg" padding="lg" style={{ backgroundColor: colors.panel }}>
-        <Column isFlexible>
-          <Text role="heading" variant="title" color="onPanel">
-            {title}
-          </Text>
-          <Text color="onPanelMuted">{title === category ? date : `${category} · ${date}`}</Text>
-        </Column>
-        <Icon name={CATEGORY_ICONS[cost.category]} size={44} color="onPanelAccent" />
-      </Row>
+      <TitlePanel
+        title={title}
+        subtitle={title === category ? date : `${category} · ${date}`}
+        illustration={<Icon name={CATEGORY_ICONS[cost.category]} size={44} color="onPanelAccent" />}
+      />
       <ReadoutRow>
         <Readout
-          label={`Paid by ${getMemberName(members, cost.payerId)}`}
+          label={`Paid by ${getMemberLabel(members, cost.payerId, 'you')}`}
           value={formatAmount(cost)}
           unit={cost.currency}
           size="figureLarge"
@@ -101,7 +97,10 @@ function CostDetail({ cost, syndicate }: SyndicateCost) {
         </SectionBody>
       )}
       {!isRepayment && members.length > 1 && (
-        <Section title={`Split ${describeSplit(cost)}`}>
+        <Section
+          title={`Split ${SPLIT_LABELS[cost.split]}`}
+          detail={cost.period ? describePeriod(cost.period) : undefined}
+        >
           <PartsList cost={cost} members={members} />
         </Section>
       )}

@@ -1,17 +1,17 @@
 import type { CostDetails } from '@boat-logging/core/costs/cost';
 import { parseAmount } from '@boat-logging/core/costs/parse-amount';
-import { Controller, useController, useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useAccount } from '../../hooks/use-account';
 import { DateField } from '../../ui/form/date-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { FormTextField } from '../../ui/form/text-field';
 import { useSubmitForm } from '../../ui/form/use-submit-form';
-import { Column, Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { setShares } from './actions';
 import { AmountField } from './amount-field';
 import { CategoryField } from './category-field';
 import { toCostDetails } from './cost-form-values';
+import { FieldCell, FieldRow } from './form-layout';
 import { createCostFormSchema, type CostFormValues } from './form-schemas';
 import { InviteeWarning } from './invitee-warning';
 import { MemberField } from './member-field';
@@ -44,37 +44,25 @@ export function CostForm({ title, syndicate, defaultValues, saveCost }: CostForm
     },
   });
   const { control } = form;
-  const { value: currency, onChange: setCurrency } = useController({
+  const [amountText, currency, payerId] = useWatch({
     control,
-    name: 'currency',
-    rules: { deps: 'amount' },
-  }).field;
-  const [amountText, payerId] = useWatch({ control, name: ['amount', 'payerId'] });
+    name: ['amount', 'currency', 'payerId'],
+  });
   const { amount = '0' } = parseAmount(amountText, currency);
   const isShared = members.length > 1;
+  const payers = members.filter(({ userId, isActive }) => isActive || userId === payerId);
 
   return (
     <FormScreen title={title} parentPath={parentPath} form={form} submitLabel="Save cost">
-      <Controller
-        control={control}
-        name="amount"
-        render={({ field, fieldState }) => (
-          <AmountField
-            {...field}
-            currency={currency}
-            error={fieldState.error?.message}
-            onCurrencyChange={setCurrency}
-          />
-        )}
-      />
+      <AmountField control={control} name="amount" currencyName="currency" />
       <Controller
         control={control}
         name="category"
         render={({ field }) => <CategoryField value={field.value} onChange={field.onChange} />}
       />
       <FormTextField control={control} name="note" label="Note (optional)" />
-      <Row gap="sm" style={{ alignItems: 'flex-start' }}>
-        <Column isFlexible>
+      <FieldRow>
+        <FieldCell>
           <Controller
             control={control}
             name="date"
@@ -82,26 +70,24 @@ export function CostForm({ title, syndicate, defaultValues, saveCost }: CostForm
               <DateField label="Date" value={field.value} onChange={field.onChange} />
             )}
           />
-        </Column>
+        </FieldCell>
         {isShared && (
-          <Column style={{ width: '42%' }}>
+          <FieldCell>
             <Controller
               control={control}
               name="payerId"
               render={({ field }) => (
                 <MemberField
                   label="Paid by"
-                  members={members.filter(
-                    ({ userId, isActive }) => isActive || userId === field.value,
-                  )}
+                  members={payers}
                   value={field.value}
                   onChange={field.onChange}
                 />
               )}
             />
-          </Column>
+          </FieldCell>
         )}
-      </Row>
+      </FieldRow>
       {isShared && (
         <Controller
           control={control}
@@ -117,7 +103,10 @@ export function CostForm({ title, syndicate, defaultValues, saveCost }: CostForm
           )}
         />
       )}
-      <InviteeWarning boatId={boat.id} />
+      <InviteeWarning
+        boatId={boat.id}
+        message="They have no part in this cost. To include them, change its split after they join."
+      />
     </FormScreen>
   );
 }

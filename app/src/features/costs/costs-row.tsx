@@ -1,26 +1,29 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
 import { describeBalances } from '@boat-logging/core/costs/cost-labels';
+import { formatCount } from '@boat-logging/core/format/count';
 import { router } from 'expo-router';
-import { useAccount } from '../../hooks/use-account';
 import { useQuery } from '../../hooks/use-observable';
-import type { LedgerTotals } from '../../store/ledger-totals';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
-import { observeLedgerTotals } from './queries';
+import { observeMembers } from '../members/queries';
+import { observeLedgerTotals, observeOwnBalances } from './queries';
 
-function describeLedger({ entryCount, balances }: LedgerTotals, userId: string): string {
-  if (entryCount === 0) return 'Fuel, mooring and maintenance';
-  const ownBalances = balances.filter((balance) => balance.userId === userId);
-  return ownBalances.length > 0 ? describeBalances(ownBalances) : 'You owe nothing';
+function useLedgerSummary(boatId: string): string {
+  const totals = useQuery(observeLedgerTotals, boatId);
+  const ownBalances = useQuery(observeOwnBalances, boatId);
+  const members = useQuery(observeMembers, boatId);
+  if (!totals || !ownBalances || !members) return 'Adding up…';
+  if (totals.entryCount === 0) return 'Fuel, mooring and maintenance';
+  if (ownBalances.length > 0) return describeBalances(ownBalances);
+  return members.length > 1 ? 'You are settled up' : formatCount(totals.spendingCount, 'cost');
 }
 
 export function CostsRow({ boat }: { boat: Boat }) {
-  const { userId } = useAccount();
-  const totals = useQuery(observeLedgerTotals, boat.id);
+  const summary = useLedgerSummary(boat.id);
   return (
     <ListRow
       title="Costs"
-      subtitle={totals ? describeLedger(totals, userId) : 'Adding up…'}
+      subtitle={summary}
       leading={<Icon name="cash-multiple" color="accent" />}
       onPress={() => router.push(`/boats/${boat.id}/costs`)}
     />

@@ -1,21 +1,26 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useQuery } from '../../hooks/use-observable';
-import { Button } from '../../ui/button';
+import { HeaderButton } from '../../ui/header-button';
+import { HeaderTabs } from '../../ui/header-tabs';
 import { IconButton } from '../../ui/icon-button';
-import { Screen, ScreenFooter } from '../../ui/screen';
-import type { BoatMember } from '../members/queries';
+import { Screen } from '../../ui/screen';
 import { SyncBanner } from '../sync-status/sync-banner';
 import { exportLedgerCsv } from './actions';
-import { LedgerList } from './ledger-list';
+import { BalancesView } from './balances-view';
+import { LedgerView } from './ledger-view';
 import { SyndicateLoader } from './loaders';
-import { observeLedgerTotals, type Syndicate } from './queries';
+import { OwnBalances } from './own-balances';
+import { observeLedgerTotals, observeOwnBalances, type Syndicate } from './queries';
+import { StaleSharesBanner } from './stale-shares-banner';
 
-function ExportButton({ boatId, members }: { boatId: string; members: BoatMember[] }) {
+const VIEWS = ['Ledger', 'Balances'] as const;
+
+function ExportButton({ boatId }: { boatId: string }) {
   const account = useAccount();
-  const [exportCsv, isExporting] = useAction(() => exportLedgerCsv(account, boatId, members));
+  const [exportCsv, isExporting] = useAction(() => exportLedgerCsv(account, boatId));
   return (
     <IconButton
       label="Export CSV"
@@ -28,13 +33,22 @@ function ExportButton({ boatId, members }: { boatId: string; members: BoatMember
 
 function Costs({ syndicate }: { syndicate: Syndicate }) {
   const { boat, members, activeMemberIds } = syndicate;
+  const [view, setView] = useState<(typeof VIEWS)[number]>('Ledger');
   const totals = useQuery(observeLedgerTotals, boat.id);
+  const ownBalances = useQuery(observeOwnBalances, boat.id);
   const boatPath = `/boats/${boat.id}`;
 
   // A co-owner may have just recorded the repayment that the user is about to enter.
   const { sync } = useAccount();
   useFocusEffect(useCallback(() => void sync.requestSync(), [sync]));
 
+  const header = (
+    <>
+      {ownBalances && <OwnBalances balances={ownBalances} />}
+      <SyncBanner />
+      <StaleSharesBanner syndicate={syndicate} />
+    </>
+  );
   return (
     <Screen
       title={`Costs · ${boat.name}`}
@@ -42,21 +56,24 @@ function Costs({ syndicate }: { syndicate: Syndicate }) {
       actions={
         <>
           {activeMemberIds.length > 1 && (
-            <IconButton
+            <HeaderButton
               label="Shares"
-              icon="percent-outline"
+              icon="chart-pie"
               onPress={() => router.push(`${boatPath}/shares`)}
             />
           )}
-          {totals && totals.entryCount > 0 && <ExportButton boatId={boat.id} members={members} />}
+          {totals && totals.entryCount > 0 && <ExportButton boatId={boat.id} />}
         </>
       }
     >
-      <SyncBanner />
-      <LedgerList totals={totals} syndicate={syndicate} />
-      <ScreenFooter>
-        <Button label="Add cost" icon="plus" onPress={() => router.push(`${boatPath}/costs/new`)} />
-      </ScreenFooter>
+      {members.length > 1 && (
+        <HeaderTabs label="Costs view" options={VIEWS} value={view} onChange={setView} />
+      )}
+      {view === 'Balances' && totals ? (
+        <BalancesView syndicate={syndicate} balances={totals.balances} header={header} />
+      ) : (
+        <LedgerView syndicate={syndicate} header={header} />
+      )}
     </Screen>
   );
 }

@@ -2,8 +2,10 @@ import { describeBalances } from '@boat-logging/core/costs/cost-labels';
 import { costRoutes } from '@boat-logging/core/costs/routes';
 import { useServerQuery } from '../../hooks/use-server-query';
 import { Icon } from '../../ui/icon';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
 
 /** The user's open balances on boats that they have left. Renders nothing if there are none. */
 export function FormerBalances() {
@@ -19,6 +21,11 @@ export function FormerBalances() {
           leading={<Icon name="cash-multiple" />}
         />
       ))}
+      <Column padding="lg">
+        <Text variant="caption" color="textMuted">
+          To settle up, ask one of the co-owners to record the repayment.
+        </Text>
+      </Column>
     </Section>
   );
 }

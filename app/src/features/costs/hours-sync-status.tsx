@@ -3,6 +3,7 @@ import { useQuery } from '../../hooks/use-observable';
 import type { Account } from '../../runtime/account';
 import { Banner } from '../../ui/banner';
 import { FieldMessage } from '../../ui/form/field';
+import { FormRows } from './form-layout';
 
 /** Syncs on subscription and on each change of connectivity, and emits whether it succeeded. */
 function observeSyncResult({ services, sync }: Account): Observable<boolean> {
@@ -13,13 +14,15 @@ function observeSyncResult({ services, sync }: Account): Observable<boolean> {
 export function HoursSyncStatus() {
   const isSynced = useQuery(observeSyncResult);
   if (isSynced === undefined) return <FieldMessage hint="Checking for new trips…" />;
-  if (isSynced) return null;
+  if (isSynced) return <FieldMessage hint="Each pays for the hours they logged." />;
   return (
-    <Banner
-      isAlert
-      icon="cloud-off-outline"
-      title="These hours may be incomplete"
-      message="This phone couldn't check for your co-owners' latest trips. If you save now, the cost keeps the hours shown."
-    />
+    <FormRows>
+      <Banner
+        isAlert
+        icon="cloud-off-outline"
+        title="These hours may be incomplete"
+        message="This phone couldn't check for your co-owners' latest trips. If you save now, the cost keeps the hours shown."
+      />
+    </FormRows>
   );
 }

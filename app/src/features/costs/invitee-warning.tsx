@@ -1,9 +1,10 @@
 import { useQuery } from '../../hooks/use-observable';
 import { Banner } from '../../ui/banner';
 import { observeInvitations } from '../members/queries';
-import { FormRows } from './part-row';
+import { FormRows } from './form-layout';
 
-export function InviteeWarning({ boatId }: { boatId: string }) {
+/** Renders nothing if every invitation has been answered. */
+export function InviteeWarning({ boatId, message }: { boatId: string; message: string }) {
   const emails = useQuery(observeInvitations, boatId)?.map(({ email }) => email) ?? [];
   if (emails.length === 0) return null;
   return (
@@ -12,7 +13,7 @@ export function InviteeWarning({ boatId }: { boatId: string }) {
         isAlert
         icon="account-clock-outline"
         title={`${emails.join(', ')} ${emails.length === 1 ? 'has' : 'have'} not joined yet`}
-        message="They have no part in this cost. To include them, change its split after they join."
+        message={message}
       />
     </FormRows>
   );

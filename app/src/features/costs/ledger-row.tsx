@@ -1,5 +1,6 @@
 import type { Cost } from '@boat-logging/core/costs/cost';
-import { describeEffect, getCostTitle, getMemberName } from '@boat-logging/core/costs/cost-labels';
+import { describeEffect, formatCostDate } from '@boat-logging/core/costs/cost-labels';
+import { getMemberLabel } from '@boat-logging/core/members/member-names';
 import { router } from 'expo-router';
 import { useAccount } from '../../hooks/use-account';
 import type { Synced } from '../../store/records';
@@ -9,17 +10,19 @@ import { Text } from '../../ui/text';
 import type { BoatMember } from '../members/queries';
 import { SyncStateLabel } from '../sync-status/sync-state-label';
 import { CategoryIcon } from './category-icon';
+import { getCostTitle } from './cost-title';
 import { MoneyText } from './money-text';
 
 export function LedgerRow({ cost, members }: { cost: Synced<Cost>; members: BoatMember[] }) {
   const { userId } = useAccount();
   const effect = describeEffect(cost, userId);
-  const payerName = cost.payerId === userId ? 'You' : getMemberName(members, cost.payerId);
+  const detail =
+    cost.category === 'repayment' ? 'Repayment' : `${getMemberLabel(members, cost.payerId)} paid`;
   const isSynced = cost.syncState === 'synced';
   return (
     <ListRow
       title={getCostTitle(cost, members)}
-      subtitle={cost.category === 'repayment' ? 'Repayment' : `${payerName} paid`}
+      subtitle={`${formatCostDate(cost.date)} · ${detail}`}
       leading={<CategoryIcon category={cost.category} />}
       trailing={
         <Column style={{ alignItems: 'flex-end' }}>

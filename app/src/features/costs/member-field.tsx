@@ -1,4 +1,4 @@
-import { getMemberName } from '@boat-logging/core/costs/cost-labels';
+import { getMemberLabel } from '@boat-logging/core/members/member-names';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { PickerField } from '../../ui/form/picker-field';
 import { Icon } from '../../ui/icon';
@@ -22,15 +22,15 @@ export function MemberField({ label, members, error, value, onChange }: MemberFi
         label={label}
         error={error}
         icon="account-outline"
-        value={getMemberName(members, value)}
+        value={getMemberLabel(members, value)}
         onPress={sheet.open}
       />
       {sheet.isOpen && (
         <Sheet title={label} onClose={sheet.close}>
-          {members.map(({ userId, name }) => (
+          {members.map(({ userId }) => (
             <ListRow
               key={userId}
-              title={name}
+              title={getMemberLabel(members, userId)}
               isChecked={userId === value}
               trailing={userId === value ? <Icon name="check" color="accent" /> : null}
               onPress={() => {

@@ -1,14 +1,12 @@
 import { formatAmount, type Money } from '@boat-logging/core/costs/money';
 import { Text } from '../../ui/text';
-
-/** Leaves room for the row's title at the largest text sizes. */
-const MAX_FONT_SCALE = 1.3;
+import { maxFontScales } from '../../ui/theme';
 
 export function MoneyText({ money }: { money: Money }) {
   return (
-    <Text variant="figureSmall" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text variant="figureSmall">
       {formatAmount(money)}
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={maxFontScales.figureSmall}>
         {` ${money.currency}`}
       </Text>
     </Text>

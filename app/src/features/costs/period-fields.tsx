@@ -1,27 +1,31 @@
 import type { Period } from '@boat-logging/core/costs/cost';
 import { DateField } from '../../ui/form/date-field';
+import { FieldCell, FieldRow } from './form-layout';
 
-export function PeriodFields({
-  value,
-  onChange,
-}: {
+interface PeriodFieldsProps {
   value: Period;
   onChange: (period: Period) => void;
-}) {
+}
+
+export function PeriodFields({ value, onChange }: PeriodFieldsProps) {
   return (
-    <>
-      <DateField
-        label="Hours logged from"
-        value={value.from}
-        maxDate={value.to}
-        onChange={(from) => onChange({ ...value, from })}
-      />
-      <DateField
-        label="Up to and including"
-        value={value.to}
-        minDate={value.from}
-        onChange={(to) => onChange({ ...value, to })}
-      />
-    </>
+    <FieldRow>
+      <FieldCell>
+        <DateField
+          label="First day"
+          value={value.from}
+          maxDate={value.to}
+          onChange={(from) => onChange({ ...value, from })}
+        />
+      </FieldCell>
+      <FieldCell>
+        <DateField
+          label="Last day"
+          value={value.to}
+          minDate={value.from}
+          onChange={(to) => onChange({ ...value, to })}
+        />
+      </FieldCell>
+    </FieldRow>
   );
 }

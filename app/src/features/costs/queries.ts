@@ -1,9 +1,9 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
+import type { Balance } from '@boat-logging/core/costs/balances';
 import type { Cost, Period, Weights } from '@boat-logging/core/costs/cost';
-import { getLocalCurrency } from '@boat-logging/core/costs/currency-search';
+import { getLocalCurrency, getUsualCurrency } from '@boat-logging/core/costs/currency-search';
 import { getHourWeights, getPeriodRange } from '@boat-logging/core/costs/weights';
 import { Q } from '@nozbe/watermelondb';
-import { maxBy } from 'es-toolkit/array';
 import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
 import type { Account } from '../../runtime/account';
 import { toLedgerTotals, type LedgerTotals } from '../../store/ledger-totals';
@@ -34,16 +34,15 @@ export function observeLedgerTotals({ store }: Account, boatId: string): Observa
   return store.observeRow('ledger_totals', boatId).pipe(map(toLedgerTotals));
 }
 
-export function observeLedgerSummary(
-  account: Account,
-  boatId: string,
-): Observable<{ costCount: number; hasOpenBalances: boolean }> {
+export function observeOwnBalances(account: Account, boatId: string): Observable<Balance[]> {
   return observeLedgerTotals(account, boatId).pipe(
-    map(({ spendingCount, balances }) => ({
-      costCount: spendingCount,
-      hasOpenBalances: balances.length > 0,
-    })),
+    map(({ balances }) => balances.filter(({ userId }) => userId === account.userId)),
   );
+}
+
+/** Selects the costs that are dated in `month`, such as "2026-10". */
+export function matchCostMonth(month: string) {
+  return Q.and(Q.where('date', Q.gte(`${month}-01`)), Q.where('date', Q.lte(`${month}-31`)));
 }
 
 export function observeSyndicate(account: Account, boatId: string): Observable<Syndicate | null> {
@@ -76,19 +75,11 @@ export function observeSyndicateCost(
   );
 }
 
-/** The currency last used on the boat, else that of the country the phone is in. */
-export function observeDefaultCurrency(
-  { store, services }: Account,
-  boatId: string,
-): Observable<string> {
-  const clauses = [
-    Q.where('scope_id', boatId),
-    Q.sortBy('date', Q.desc),
-    Q.take(RECENT_COST_COUNT),
-  ];
-  return observeRecords(store, 'cost', ...clauses).pipe(
-    map((costs) => maxBy(costs, (cost) => cost.createdAt)?.currency),
-    map((currency) => currency ?? getLocalCurrency(services.clock.getTimeZone())),
+export function observeDefaultCurrency(account: Account, boatId: string): Observable<string> {
+  const localCode = getLocalCurrency(account.services.clock.getTimeZone());
+  return observeCosts(account, { boatId, limit: RECENT_COST_COUNT }).pipe(
+    map((costs) => costs.map(({ currency }) => currency)),
+    map((usedCodes) => getUsualCurrency(usedCodes, localCode)),
   );
 }
 

@@ -1,7 +1,7 @@
 import type { CostDetails } from '@boat-logging/core/costs/cost';
 import { buildRepayment } from '@boat-logging/core/costs/settlements';
 import { pick } from 'es-toolkit/object';
-import { Controller, useController } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useServices } from '../../hooks/use-runtime';
 import { DateField } from '../../ui/form/date-field';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -44,11 +44,6 @@ export function RepaymentForm({ title, syndicate, repayment, saveRepayment }: Re
       navigateBack(parentPath);
     },
   });
-  const { field: currency } = useController({
-    control: form.control,
-    name: 'currency',
-    rules: { deps: 'amount' },
-  });
   return (
     <FormScreen title={title} parentPath={parentPath} form={form} submitLabel="Save repayment">
       <Text color="textMuted">
@@ -71,18 +66,7 @@ export function RepaymentForm({ title, syndicate, repayment, saveRepayment }: Re
           )}
         />
       ))}
-      <Controller
-        control={form.control}
-        name="amount"
-        render={({ field, fieldState }) => (
-          <AmountField
-            {...field}
-            currency={currency.value}
-            onCurrencyChange={currency.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <AmountField control={form.control} name="amount" currencyName="currency" />
       <Controller
         control={form.control}
         name="date"

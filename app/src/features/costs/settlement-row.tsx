@@ -1,54 +1,63 @@
-import { getMemberName } from '@boat-logging/core/costs/cost-labels';
-import { formatMoney } from '@boat-logging/core/costs/money';
 import type { Settlement } from '@boat-logging/core/costs/settlements';
-import { router } from 'expo-router';
-import { Column, Row } from '../../ui/layout';
+import { getMemberLabel } from '@boat-logging/core/members/member-names';
+import { StyleSheet } from 'react-native';
+import { Column, Row, RowContent } from '../../ui/layout';
 import { SectionBody } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import type { Syndicate } from './queries';
-
-const NO_BREAK_SPACE = '\u00a0';
+import type { BoatMember } from '../members/queries';
+import { MoneyText } from './money-text';
 
 interface SettlementRowProps {
   settlement: Settlement;
-  syndicate: Syndicate;
+  members: BoatMember[];
+  onPress: () => void;
 }
 
-/** Not a `ListRow`, whose title would truncate the amount after two long names. */
-export function SettlementRow({ settlement, syndicate: { boat, members } }: SettlementRowProps) {
+/** Not a `ListRow`: each name is truncated separately, so that a long one cannot hide the other. */
+export function SettlementRow({ settlement, members, onPress }: SettlementRowProps) {
   const { payerId, recipientId } = settlement;
-  const payerName = getMemberName(members, payerId);
-  const recipientName = getMemberName(members, recipientId);
-  const moneyText = formatMoney(settlement);
+  const isOwnDebt = members.some(({ userId, isSelf }) => isSelf && userId === payerId);
   const formerMembers = members.filter(
     ({ userId, isActive }) => !isActive && [payerId, recipientId].includes(userId),
   );
+  const amount = (
+    <Column style={styles.amount}>
+      <MoneyText money={settlement} />
+      <Text variant="caption" color="accent">
+        Settle up
+      </Text>
+    </Column>
+  );
   return (
-    <Touchable
-      label={`Settle up: ${payerName} owes ${recipientName} ${moneyText}`}
-      onPress={() =>
-        router.push({ pathname: `/boats/${boat.id}/costs/settle`, params: { ...settlement } })
-      }
-    >
+    <Touchable onPress={onPress}>
       <SectionBody>
-        <Row gap="md">
-          <Column isFlexible>
-            <Text>
-              {`${payerName} owes ${recipientName} `}
-              <Text variant="strong">{moneyText.replace(' ', NO_BREAK_SPACE)}</Text>
-            </Text>
+        <Row>
+          <RowContent trailing={amount}>
+            <Row isWrapping style={styles.sentence}>
+              <Text variant="strong" numberOfLines={1} style={styles.phrase}>
+                {getMemberLabel(members, payerId)}
+              </Text>
+              <Text numberOfLines={1} style={styles.phrase}>
+                {isOwnDebt ? 'owe ' : 'owes '}
+                <Text variant="strong">{getMemberLabel(members, recipientId, 'you')}</Text>
+              </Text>
+            </Row>
             {formerMembers.map(({ userId, name }) => (
               <Text key={userId} variant="caption" color="textMuted">
-                {`${name} is no longer a member`}
+                {`${name} has left the boat`}
               </Text>
             ))}
-          </Column>
-          <Text variant="strong" color="accent">
-            Settle up
-          </Text>
+          </RowContent>
         </Row>
       </SectionBody>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  sentence: { columnGap: space.xs },
+  phrase: { flexShrink: 1 },
+  amount: { alignItems: 'flex-end' },
+});

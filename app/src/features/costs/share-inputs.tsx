@@ -1,14 +1,43 @@
-import { getMemberName } from '@boat-logging/core/costs/cost-labels';
+import { formatMoney } from '@boat-logging/core/costs/money';
 import type { Part } from '@boat-logging/core/costs/parts';
 import { parseShares, sumShareTexts, type ShareTexts } from '@boat-logging/core/costs/shares';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { getMemberLabel, getMemberName } from '@boat-logging/core/members/member-names';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Button } from '../../ui/button';
 import { FieldMessage } from '../../ui/form/field';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { radius, space, TOUCH_TARGET, typography, useColors } from '../../ui/theme';
-import { FormRows, PartRow } from './part-row';
+import {
+  MAX_CHROME_FONT_SCALE,
+  radius,
+  space,
+  TOUCH_TARGET,
+  typography,
+  useColors,
+} from '../../ui/theme';
+import { FormRows } from './form-layout';
+import { PartRow } from './part-row';
 import type { Syndicate } from './queries';
+
+function PercentageInput({ hasError, ...input }: TextInputProps & { hasError: boolean }) {
+  const colors = useColors();
+  const borderColor = hasError ? colors.alert : colors.controlBorder;
+  return (
+    <Row gap="xs">
+      <TextInput
+        {...input}
+        inputMode="decimal"
+        selectTextOnFocus
+        placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={[styles.input, { color: colors.text, borderColor }]}
+      />
+      <Text color="textMuted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        %
+      </Text>
+    </Row>
+  );
+}
 
 interface ShareInputsProps {
   syndicate: Syndicate;
@@ -20,41 +49,35 @@ interface ShareInputsProps {
 }
 
 export function ShareInputs({ syndicate, value, parts, hint, error, onChange }: ShareInputsProps) {
-  const colors = useColors();
   const { members, activeMemberIds } = syndicate;
   const isEqual = parseShares(value, activeMemberIds).shares === null;
   const total = sumShareTexts(value, activeMemberIds);
-  const borderColor = error === undefined ? colors.controlBorder : colors.alert;
   return (
     <Column>
       <FormRows>
         <View role="list">
-          {activeMemberIds.map((userId) => (
-            <PartRow
-              key={userId}
-              name={getMemberName(members, userId)}
-              part={parts?.find((part) => part.userId === userId)}
-              input={
-                <Row gap="xs">
-                  <TextInput
+          {activeMemberIds.map((userId) => {
+            const part = parts?.find((entry) => entry.userId === userId);
+            return (
+              <PartRow
+                key={userId}
+                title={getMemberLabel(members, userId)}
+                subtitle={part && formatMoney(part)}
+                trailing={
+                  <PercentageInput
                     aria-label={`${getMemberName(members, userId)}'s share`}
-                    inputMode="decimal"
-                    selectTextOnFocus
                     placeholder={isEqual ? 'Equal' : undefined}
-                    placeholderTextColor={colors.textMuted}
-                    maxFontSizeMultiplier={1.3}
+                    hasError={error !== undefined}
                     value={value[userId] ?? ''}
                     onChangeText={(text) => onChange({ ...value, [userId]: text })}
-                    style={[styles.input, { color: colors.text, borderColor }]}
                   />
-                  <Text color="textMuted">%</Text>
-                </Row>
-              }
-            />
-          ))}
+                }
+              />
+            );
+          })}
         </View>
       </FormRows>
-      <Row gap="md" style={styles.summary}>
+      <Row isWrapping style={styles.summary}>
         <Text variant="strong" color={isEqual || total === '100' ? 'text' : 'alert'}>
           {isEqual ? 'Equal shares' : `Total ${total}%`}
         </Text>
@@ -76,6 +99,7 @@ const styles = StyleSheet.create({
   input: {
     width: 80,
     minHeight: TOUCH_TARGET,
+    marginVertical: -space.xs,
     paddingHorizontal: space.sm,
     textAlign: 'right',
     fontFamily: typography.body.fontFamily,
@@ -83,6 +107,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  summary: { minHeight: TOUCH_TARGET + space.xs, justifyContent: 'space-between' },
-  reset: { flexShrink: 1, paddingHorizontal: 0 },
+  summary: {
+    minHeight: TOUCH_TARGET + space.xs,
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  reset: { paddingHorizontal: 0 },
 });

@@ -7,6 +7,7 @@ import { navigateBack } from '../../ui/navigate-back';
 import { Text } from '../../ui/text';
 import { setShares } from './actions';
 import { createSharesFormSchema } from './form-schemas';
+import { InviteeWarning } from './invitee-warning';
 import { SyndicateLoader } from './loaders';
 import type { Syndicate } from './queries';
 import { ShareInputs } from './share-inputs';
@@ -28,8 +29,8 @@ function SharesForm({ syndicate }: { syndicate: Syndicate }) {
     <FormScreen title="Shares" parentPath={parentPath} form={form} submitLabel="Save shares">
       <Text>
         {areSharesStale(boat.shares, activeMemberIds)
-          ? `The members of ${boat.name} have changed. Enter everyone's share again.`
-          : `How much of ${boat.name} each member pays for when a cost is split by share.`}
+          ? "The members have changed. Enter everyone's share again."
+          : 'How much each member pays of a cost that is split by share.'}
       </Text>
       <Controller
         control={form.control}
@@ -43,6 +44,10 @@ function SharesForm({ syndicate }: { syndicate: Syndicate }) {
             onChange={field.onChange}
           />
         )}
+      />
+      <InviteeWarning
+        boatId={boat.id}
+        message="You will be asked for the shares again when they do."
       />
     </FormScreen>
   );

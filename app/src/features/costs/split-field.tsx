@@ -9,8 +9,8 @@ import { Field, FieldMessage } from '../../ui/form/field';
 import { Column } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
+import { FormRows } from './form-layout';
 import { HoursSyncStatus } from './hours-sync-status';
-import { FormRows } from './part-row';
 import { PartsList } from './parts-list';
 import { PeriodFields } from './period-fields';
 import type { Syndicate } from './queries';
@@ -83,13 +83,13 @@ export function SplitField({ syndicate, payment, value, error, onChange }: Split
       )}
       {value.method === 'hours' && (
         <>
+          <HoursSyncStatus />
           <PeriodFields
             value={value.period}
             onChange={(period) => onChange({ ...value, period })}
           />
           {partsList}
           {weights?.length === 0 && <FieldMessage hint="Nobody logged a trip on these dates." />}
-          <HoursSyncStatus />
         </>
       )}
     </Column>

@@ -45,20 +45,19 @@ function OwnerActions({ boat, member: { userId, name } }: MemberRowProps) {
 
 export function MemberRow({ boat, member }: MemberRowProps) {
   const user = useUser();
-  const row = {
-    title: member.isSelf ? `${member.name} (you)` : member.name,
-    subtitle: member.isOwner ? 'Owner' : 'Co-owner',
-    leading: <MemberBadge name={member.name} />,
-  };
+  const role = member.isOwner ? 'Owner' : 'Co-owner';
+  const row = { title: member.name, subtitle: role, leading: <MemberBadge name={member.name} /> };
   if (member.isSelf && user.displayName === '') {
     return (
       <ListRow
-        {...row}
-        subtitle={`${row.subtitle} · Add your name`}
+        title="You"
+        subtitle={`${role} · Add your name`}
+        leading={<MemberBadge name="You" />}
         onPress={() => router.push('/display-name')}
       />
     );
   }
-  if (member.isSelf || boat.ownerId !== user.id) return <ListRow {...row} />;
+  if (member.isSelf) return <ListRow {...row} subtitle={`${role} · You`} />;
+  if (boat.ownerId !== user.id) return <ListRow {...row} />;
   return <ExpandableRow {...row} actions={<OwnerActions boat={boat} member={member} />} />;
 }

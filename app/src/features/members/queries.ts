@@ -1,5 +1,5 @@
 import type { Invitation } from '@boat-logging/core/members/member';
-import { assignMemberNames } from '@boat-logging/core/members/member-names';
+import { assignMemberNames, type NamedMember } from '@boat-logging/core/members/member-names';
 import { Q } from '@nozbe/watermelondb';
 import { isEqual } from 'es-toolkit/predicate';
 import { combineLatest, distinctUntilChanged, map, type Observable } from 'rxjs';
@@ -8,10 +8,7 @@ import { observeRecords } from '../../store/records';
 import { observeUser } from '../accounts/queries';
 import { observeBoat } from '../boats/queries';
 
-export interface BoatMember {
-  userId: string;
-  /** Distinct within the boat. */
-  name: string;
+export interface BoatMember extends NamedMember {
   /** False for a former member. */
   isActive: boolean;
   isOwner: boolean;

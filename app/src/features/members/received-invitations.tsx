@@ -47,7 +47,7 @@ function InvitationBanner({ invitation, onJoin }: InvitationBannerProps) {
           <Text variant="caption">{`${inviterName || 'Its owner'} invites you to share its logbook and costs as a co-owner.`}</Text>
         </Column>
       </Row>
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <ConfirmActionButton
           label="Decline"
           variant="secondary"
@@ -92,4 +92,7 @@ export function ReceivedInvitations({ onJoin, footer }: ReceivedInvitationsProps
   );
 }
 
-const styles = StyleSheet.create({ banner: { borderBottomWidth: 1 }, button: { flex: 1 } });
+const styles = StyleSheet.create({
+  banner: { borderBottomWidth: 1 },
+  button: { flexGrow: 1, minWidth: '40%' },
+});

@@ -1,3 +1,4 @@
+import { getMemberLabel } from '@boat-logging/core/members/member-names';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { combineLatest, defaultIfEmpty, switchMap, type Observable } from 'rxjs';
 import type { Account } from '../../runtime/account';
@@ -16,7 +17,5 @@ export function observeMembersByBoatId(account: Account): Observable<Record<stri
 
 /** Undefined if the boat has never had another member. */
 export function getSkipperName(trip: Trip, members: BoatMember[] = []): string | undefined {
-  if (members.length < 2) return undefined;
-  const skipper = members.find(({ userId }) => userId === trip.userId);
-  return skipper?.isSelf ? 'You' : skipper?.name;
+  return members.length > 1 ? getMemberLabel(members, trip.userId) : undefined;
 }

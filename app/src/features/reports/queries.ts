@@ -8,6 +8,7 @@ import { combineLatest, map, type Observable } from 'rxjs';
 import type { Account } from '../../runtime/account';
 import { observeRecords } from '../../store/records';
 import { observeBoats } from '../boats/queries';
+import { matchCostMonth } from '../costs/queries';
 
 export function observeMonthReport(
   account: Account,
@@ -20,13 +21,10 @@ export function observeMonthReport(
     Q.where('started_at', Q.lt(to)),
     Q.where('ended_at', Q.gte(from)),
   );
-  const costs$ = observeRecords(
-    account.store,
-    'cost',
-    Q.where('date', Q.gte(`${month}-01`)),
-    Q.where('date', Q.lte(`${month}-31`)),
-  );
+  const costs$ = observeRecords(account.store, 'cost', matchCostMonth(month));
   return combineLatest([trips$, costs$, observeBoats(account)]).pipe(
-    map(([trips, costs, boats]) => buildMonthReport({ month, timeZone, trips, costs, boats })),
+    map(([trips, costs, boats]) =>
+      buildMonthReport({ readerId: account.userId, month, timeZone, trips, costs, boats }),
+    ),
   );
 }

@@ -1,60 +1,38 @@
 import { CATEGORY_LABELS } from '@boat-logging/core/costs/cost-labels';
 import { formatMoney } from '@boat-logging/core/costs/money';
 import type { MonthReport } from '@boat-logging/core/reports/month-report';
+import { getSpendingLines } from '@boat-logging/core/reports/report-labels';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section, SectionBody } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
-import { CATEGORY_ICONS } from '../costs/category-icon';
 import { MoneyText } from '../costs/money-text';
+import { ProportionBar } from './proportion-bar';
 
-function BoatSpending({
-  boat,
-  currency,
-  total,
-  categories,
-  costPerHour,
-}: MonthReport['spending'][number]) {
-  const colors = useColors();
-  const totalMoney = { amount: total, currency };
+function BoatSpending({ spending }: { spending: MonthReport['spending'][number] }) {
+  const { boat, currency, total, categories } = spending;
   return (
     <>
       <ListRow
         title={boat.name}
-        subtitle={
-          costPerHour === null
-            ? 'No time under way'
-            : `${formatMoney({ amount: costPerHour, currency })} per hour under way`
-        }
-        trailing={<MoneyText money={totalMoney} />}
+        trailing={<MoneyText money={{ amount: total, currency }} />}
         onPress={() => router.push(`/boats/${boat.id}/costs`)}
-      />
+      >
+        {getSpendingLines(spending).map((line) => (
+          <Text key={line} variant="caption" color="textMuted">
+            {line}
+          </Text>
+        ))}
+      </ListRow>
       <SectionBody>
         {categories.map(({ category, amount }) => (
-          <Row key={category} gap="md" accessible>
-            <Icon name={CATEGORY_ICONS[category]} />
-            <Column isFlexible gap="xs">
-              <Row gap="md" style={styles.labels}>
-                <Text variant="caption">{CATEGORY_LABELS[category]}</Text>
-                <Text variant="caption">{formatMoney({ amount, currency })}</Text>
-              </Row>
-              <View style={{ backgroundColor: colors.accentSurface }}>
-                <View
-                  style={[
-                    styles.bar,
-                    {
-                      width: `${(100 * Number(amount)) / Number(total)}%`,
-                      backgroundColor: colors.accent,
-                    },
-                  ]}
-                />
-              </View>
-            </Column>
-          </Row>
+          <ProportionBar
+            key={category}
+            label={CATEGORY_LABELS[category]}
+            valueText={formatMoney({ amount, currency })}
+            value={Number(amount)}
+            total={Number(total)}
+          />
         ))}
       </SectionBody>
     </>
@@ -66,13 +44,8 @@ export function SpendingSection({ spending }: Pick<MonthReport, 'spending'>) {
   return (
     <Section title="Spending">
       {spending.map((entry) => (
-        <BoatSpending key={`${entry.boat.id} ${entry.currency}`} {...entry} />
+        <BoatSpending key={`${entry.boat.id} ${entry.currency}`} spending={entry} />
       ))}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  labels: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  bar: { height: 6, minWidth: 2 },
-});

@@ -1,12 +1,8 @@
 import { sortBy } from 'es-toolkit/array';
-import {
-  CATEGORY_LABELS,
-  getMemberName,
-  getRecipientId,
-} from '@boat-logging/core/costs/cost-labels';
+import { CATEGORY_LABELS, getRecipientId } from '@boat-logging/core/costs/cost-labels';
 import { getParts } from '@boat-logging/core/costs/parts';
 import { formatCsv, type CsvColumn } from '@boat-logging/core/csv/csv';
-import { assignMemberNames } from '@boat-logging/core/members/member-names';
+import { assignMemberNames, getMemberName } from '@boat-logging/core/members/member-names';
 import type { Database } from '../../database/connect';
 import { getBoatName } from '../boats/queries';
 import { getBoatCosts } from '../costs/queries';

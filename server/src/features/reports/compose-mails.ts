@@ -1,4 +1,5 @@
 import { getTripEntries } from '@boat-logging/core/log-entries/trip-entries';
+import { assignMemberNames } from '@boat-logging/core/members/member-names';
 import { buildMonthReport, getMonthRange } from '@boat-logging/core/reports/month-report';
 import type { Database } from '../../database/connect';
 import { matchAnyId } from '../../database/match-any-id';
@@ -11,6 +12,7 @@ import { loadBoats, selectMemberBoatIds } from '../boats/queries';
 import { selectCosts } from '../costs/queries';
 import { selectLogEntries } from '../log-entries/queries';
 import type { QueuedMail } from '../mail-queue/queued-mail';
+import { getBoatMembers } from '../members/queries';
 import { selectTrips, toTrip } from '../trips/queries';
 import { getMonthlyDueAt, getNightlyDueAt } from './due-times';
 import { renderMonthlyMail } from './mail/monthly-mail';
@@ -33,6 +35,17 @@ async function loadTripLogs(database: Database, trips: Trip[]) {
     if (!boat) throw new Error(`Boat ${trip.boatId} was deleted while its mail was composed`);
     return { trip, boat, entries: getTripEntries(trip, entries) };
   });
+}
+
+async function loadMembersByBoatId(database: Database, boats: { id: string }[], readerId: string) {
+  const entries = boats.map(async ({ id }) => {
+    const members = assignMemberNames(await getBoatMembers(database, id));
+    return [
+      id,
+      members.map((member) => ({ ...member, isSelf: member.userId === readerId })),
+    ] as const;
+  });
+  return Object.fromEntries(await Promise.all(entries));
 }
 
 export async function composeNightlyMail(
@@ -82,8 +95,16 @@ export async function composeMonthlyMail(
     .where('date', 'like', `${month}-%`)
     .execute();
   const boats = await loadRecordBoats(database, [...trips, ...costs]);
-  const report = buildMonthReport({ month, timeZone, trips: trips.map(toTrip), costs, boats });
+  const report = buildMonthReport({
+    readerId: userId,
+    month,
+    timeZone,
+    trips: trips.map(toTrip),
+    costs,
+    boats,
+  });
+  const membersByBoatId = await loadMembersByBoatId(database, boats, userId);
   const unsubscribeUrl = getUnsubscribeUrl(services, userId);
-  const content = await renderMonthlyMail({ report, units, unsubscribeUrl });
+  const content = await renderMonthlyMail({ report, membersByBoatId, units, unsubscribeUrl });
   return { ...content, to: email, unsubscribeUrl };
 }

@@ -31,11 +31,19 @@ async function createAugustSyndicate() {
   return syndicate;
 }
 
-test("the monthly mail has that month's spending and cost per hour", async () => {
+test("the monthly mail has that month's spending, the reader's part and the cost per hour", async () => {
   const { ada, ben, buildCost } = await createAugustSyndicate();
   await ada.applyEntries(buildCost(ada), buildCost(ada, { date: '2026-07-31' }));
   setTime(server, REPORT_TIME);
-  expect((await getLatestMail(server, ben)).text).toMatch(/Fuel 100\.00 EUR\s+50\.00 EUR per hour/);
+  expect((await getLatestMail(server, ben)).text).toMatch(
+    /Fuel 100\.00 EUR\s+Your part 33\.33 EUR\s+50\.00 EUR per hour/,
+  );
+});
+
+test("a shared boat's monthly mail has each skipper's hours", async () => {
+  const { ben } = await createAugustSyndicate();
+  setTime(server, REPORT_TIME);
+  expect((await getLatestMail(server, ben)).text).toContain('Ada: 1 trip · 2.0 h');
 });
 
 test("a member who joins after the month's last trip gets its report", async () => {

@@ -3,7 +3,13 @@ import type { UnitSystem } from '@boat-logging/core/accounts/user';
 import { formatCount } from '@boat-logging/core/format/count';
 import { formatDuration, formatHours, formatMonth } from '@boat-logging/core/format/time';
 import { formatDistance, joinMeasurement } from '@boat-logging/core/format/units';
-import type { MonthReport, ReportTotals } from '@boat-logging/core/reports/month-report';
+import { getMemberLabel, type NamedMember } from '@boat-logging/core/members/member-names';
+import type { MonthReport } from '@boat-logging/core/reports/month-report';
+import {
+  describeBoatUsage,
+  describeUsage,
+  getReadoutRows,
+} from '@boat-logging/core/reports/report-labels';
 import { formatTripDate, getTripTitle } from '@boat-logging/core/trips/trip-labels';
 import { createFootnote, createHeading, type MailBlock } from '../../../mail/mail-blocks';
 import { renderMail, type MailContent } from '../../../mail/mail-layout';
@@ -21,41 +27,32 @@ const DAY_FORMAT = new Intl.DateTimeFormat('en-GB', {
 
 interface MonthlyMailOptions {
   report: MonthReport;
+  membersByBoatId: Record<string, (NamedMember & { isSelf: boolean })[]>;
   units: UnitSystem;
   unsubscribeUrl: string;
 }
 
-const getEngineLabel = ({ isEngineEstimate }: ReportTotals) =>
-  isEngineEstimate ? 'Engine estimate' : 'Engine';
-
-function createTotals(totals: ReportTotals, units: UnitSystem): MailBlock {
-  return createReadouts([
-    [
-      { label: 'Trips', value: String(totals.tripCount) },
-      { label: 'Distance', ...formatDistance(totals.distanceNm, units) },
-    ],
-    [
-      { label: 'Hours', ...formatHours(totals.durationMs) },
-      { label: getEngineLabel(totals), ...formatHours(totals.engineMs) },
-    ],
-  ]);
-}
-
-function describeTotals(totals: ReportTotals, units: UnitSystem): string {
-  const distance = joinMeasurement(formatDistance(totals.distanceNm, units));
-  const usage = [
-    formatCount(totals.tripCount, 'trip'),
-    distance,
-    joinMeasurement(formatHours(totals.durationMs)),
-  ].join(' · ');
-  if (totals.engineMs === 0) return usage;
-  return `${usage}\n${getEngineLabel(totals)} ${joinMeasurement(formatHours(totals.engineMs))}`;
-}
-
 function createBoatList({ boats }: MonthReport, units: UnitSystem): MailBlock {
   return createList(
-    boats.map((row) => ({ label: row.boat.name, value: describeTotals(row, units) })),
+    boats.map((usage) => ({ label: usage.boat.name, value: describeBoatUsage(usage, units) })),
   );
+}
+
+/** One section for each shared boat that was used. */
+function createSkipperSections({
+  report,
+  membersByBoatId,
+  units,
+}: MonthlyMailOptions): MailBlock[][] {
+  return report.boats.flatMap(({ boat, skippers }) => {
+    const members = membersByBoatId[boat.id] ?? [];
+    if (members.length < 2) return [];
+    const items = skippers.map((usage) => ({
+      label: getMemberLabel(members, usage.userId),
+      value: describeUsage(usage, units),
+    }));
+    return [[createHeading('By skipper', boat.name), createList(items)]];
+  });
 }
 
 function createDayChart({ days }: MonthReport): MailBlock {
@@ -94,14 +91,15 @@ export async function renderMonthlyMail(options: MonthlyMailOptions): Promise<Ma
     subtitle: 'Your month on the water',
     preheader: `${joinMeasurement(formatHours(durationMs))} on the water, by boat and by day.`,
     sections: [
-      [createTotals(report.totals, units)],
-      [createHeading('Boats'), createBoatList(report, units)],
+      [createReadouts(getReadoutRows(report.totals, units))],
+      [createHeading('By boat'), createBoatList(report, units)],
+      ...createSkipperSections(options),
       ...createSpendingSections(report),
       [createHeading('Hours per day'), createDayChart(report)],
       ...(await createLongestTripSections(report, units)),
     ],
     footer: [
-      createFootnote('For a spreadsheet of these trips, open Month in the app’s Logbook.'),
+      createFootnote('For a spreadsheet of this month, open Month in the app’s Logbook.'),
       ...createUnsubscribeFooter(unsubscribeUrl),
     ],
   });

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { buildMonthReport } from '@boat-logging/core/reports/month-report';
+import { DAY_MS } from '@boat-logging/core/time/durations';
 import {
   createMovingLeg,
   getTimeAt,
@@ -8,7 +9,7 @@ import {
 } from '../../../../../core/test/voyages';
 import { renderMonthlyMail } from './monthly-mail';
 import { renderNightlyMail } from './nightly-mail';
-import { renderUnsubscribePage } from './unsubscribe-page';
+import { renderConfirmationPage, renderUnsubscribedPage } from './unsubscribe-page';
 
 const unsubscribeUrl = 'https://boats.example.com/unsubscribe/token';
 const { trip: recordedTrip } = recordTrip(simulateFixes([createMovingLeg(60, 6)]));
@@ -85,6 +86,12 @@ describe('the nightly mail', () => {
     expect(text).toContain('Notes: 10:20 · Reefed');
   });
 
+  test('dates a note on a trip of several days', async () => {
+    const trips = [{ ...TRIP, endedAt: TRIP.endedAt + DAY_MS }];
+    const { text } = await renderTrips({ trips, contents: [{ kind: 'note', text: 'Reefed' }] });
+    expect(text).toMatch(/Notes: Mon.* 10:20 · Reefed/);
+  });
+
   test('counts photos', async () => {
     const { text } = await renderTrips({ contents: [{ kind: 'photo' }, { kind: 'photo' }] });
     expect(text).toContain('2 photos');
@@ -98,13 +105,14 @@ describe('the nightly mail', () => {
 describe('the monthly mail', () => {
   function renderMonth(trips = [TRIP]) {
     const report = buildMonthReport({
+      readerId: TRIP.userId,
       month: '2026-06',
       timeZone: 'UTC',
       trips,
       costs: [],
       boats: [BOAT],
     });
-    return renderMonthlyMail({ report, units: 'nautical', unsubscribeUrl });
+    return renderMonthlyMail({ report, membersByBoatId: {}, units: 'nautical', unsubscribeUrl });
   }
 
   test('has the totals in its subject', async () => {
@@ -113,7 +121,7 @@ describe('the monthly mail', () => {
 
   test('lists each boat with its engine estimate', async () => {
     expect((await renderMonth()).text).toContain(
-      'Tern: 1 trip · 6.0 nm · 1.0 h\n  Engine estimate 0.5 h',
+      'Tern: 1 trip · 1.0 h · 6.0 nm\n  Engine estimate 0.5 h',
     );
   });
 
@@ -133,6 +141,6 @@ describe('the monthly mail', () => {
 });
 
 test('the unsubscribe page has a POST form until it is done', () => {
-  expect(renderUnsubscribePage({ isDone: false })).toContain('<form method="post">');
-  expect(renderUnsubscribePage({ isDone: true })).not.toContain('<form');
+  expect(renderConfirmationPage()).toContain('<form method="post">');
+  expect(renderUnsubscribedPage()).not.toContain('<form');
 });

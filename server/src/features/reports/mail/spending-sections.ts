@@ -1,18 +1,17 @@
 import { CATEGORY_LABELS } from '@boat-logging/core/costs/cost-labels';
 import { formatMoney } from '@boat-logging/core/costs/money';
 import type { MonthReport } from '@boat-logging/core/reports/month-report';
+import { getSpendingLines } from '@boat-logging/core/reports/report-labels';
 import type { Spending } from '@boat-logging/core/reports/spending';
 import { createHeading, type MailBlock } from '../../../mail/mail-blocks';
 import { createList } from '../../../mail/table-blocks';
 
-function describeSpending({ currency, categories, costPerHour }: Spending): string {
-  const lines = categories.map(
+function describeSpending(spending: Spending): string {
+  const { currency, categories } = spending;
+  const categoryLines = categories.map(
     ({ category, amount }) => `${CATEGORY_LABELS[category]} ${formatMoney({ amount, currency })}`,
   );
-  if (costPerHour !== null) {
-    lines.push(`${formatMoney({ amount: costPerHour, currency })} per hour under way`);
-  }
-  return lines.join('\n');
+  return [...categoryLines, ...getSpendingLines(spending)].join('\n');
 }
 
 /** One section, or none for a month without spending. */

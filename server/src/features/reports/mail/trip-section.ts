@@ -2,17 +2,16 @@ import type { UnitSystem } from '@boat-logging/core/accounts/user';
 import type { BoatDetails } from '@boat-logging/core/boats/boat';
 import { BOAT_TYPE_LABELS } from '@boat-logging/core/boats/boat-labels';
 import { formatCount } from '@boat-logging/core/format/count';
-import {
-  formatDate,
-  formatDuration,
-  formatTime,
-  formatZonedTime,
-} from '@boat-logging/core/format/time';
+import { formatDate, formatDuration, formatZonedTime } from '@boat-logging/core/format/time';
 import { formatDistance, formatSpeed } from '@boat-logging/core/format/units';
 import type { LogEntry, WeatherObservation } from '@boat-logging/core/log-entries/log-entry';
 import { getLocalDate } from '@boat-logging/core/time/time-zone';
 import type { Trip } from '@boat-logging/core/trips/trip';
-import { getTripEndpoints, getTripTitle } from '@boat-logging/core/trips/trip-labels';
+import {
+  formatTripTime,
+  getTripEndpoints,
+  getTripTitle,
+} from '@boat-logging/core/trips/trip-labels';
 import { summarizeWeather } from '@boat-logging/core/weather/weather-labels';
 import { createHeading, type MailBlock } from '../../../mail/mail-blocks';
 import { createDetails, createReadouts } from '../../../mail/table-blocks';
@@ -30,7 +29,7 @@ export function getObservations(entries: LogEntry[]): WeatherObservation[] {
 }
 
 /** "14:05 BST", followed by its date unless that is `mailDate`. */
-function formatTripTime(t: number, timeZone: string, mailDate: string): string {
+function formatEndpointTime(t: number, timeZone: string, mailDate: string): string {
   const time = formatZonedTime(t, timeZone);
   const date = getLocalDate(t, timeZone);
   return date === mailDate ? time : `${time}, ${formatDate(date)}`;
@@ -38,7 +37,7 @@ function formatTripTime(t: number, timeZone: string, mailDate: string): string {
 
 function formatNotes({ trip, entries }: TripLog): string {
   const timedNotes = entries.flatMap(({ t, content }) =>
-    content.kind === 'note' ? `${formatTime(t, trip.timezone)} · ${content.text.trim()}` : [],
+    content.kind === 'note' ? `${formatTripTime(t, trip)} · ${content.text.trim()}` : [],
   );
   return [trip.notes.trim(), timedNotes.join('\n')].filter(Boolean).join('\n\n');
 }
@@ -47,7 +46,7 @@ function createTripDetails(log: TripLog, units: UnitSystem, mailDate: string): M
   const { trip, entries } = log;
   const { start, end } = getTripEndpoints(trip);
   const formatEndpoint = (t: number, place: string) =>
-    `${formatTripTime(t, trip.timezone, mailDate)} · ${place}`;
+    `${formatEndpointTime(t, trip.timezone, mailDate)} · ${place}`;
   const photoCount = entries.filter(({ content }) => content.kind === 'photo').length;
   const details = [
     { label: 'Departed', value: formatEndpoint(trip.startedAt, start) },
