@@ -39,6 +39,16 @@ export function createParagraph(text: string): MailBlock {
   return { html: renderTextRow(renderLines(text), 'text', style), text };
 }
 
+export function createSteps(steps: string[]): MailBlock {
+  const list = html`<ol style="margin:0;padding-left:24px">
+    ${steps.map((step) => html`<li style="padding-bottom:8px">${step}</li>`)}
+  </ol>`;
+  return {
+    html: renderTextRow(list, 'text', `padding:0 16px 8px;${getTextStyle(17, 'text')}`),
+    text: steps.map((step, index) => `${index + 1}. ${step}`).join('\n'),
+  };
+}
+
 /** The mail's main action. */
 export function createLink(label: string, url: string): MailBlock {
   const style = `display:block;padding:12px;border-radius:6px;text-align:center;text-decoration:none;background:${COLORS.accent};${getTextStyle(17, 'surface', 600)}`;

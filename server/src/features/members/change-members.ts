@@ -7,7 +7,7 @@ import { getMemberRoles } from '../boats/queries';
 import { endLinks } from '../sharing/mutations';
 import { changeBoat } from './member-locks';
 import { endMembership, setOwner } from './member-rows';
-import { enqueueOwnershipNotice, enqueueRemovalNotice } from './notices';
+import { enqueueDepartureNotices, enqueueOwnershipNotice, enqueueRemovalNotice } from './notices';
 import { findMembership } from './queries';
 
 /** Does nothing if the member has already left. */
@@ -30,7 +30,8 @@ export function removeMember(
 
     await endMembership(transaction, member, now);
     await endLinks(context, { userId: removedUserId, boatId });
-    if (!isLeaving) await enqueueRemovalNotice(context, boatId, removedUserId);
+    if (isLeaving) await enqueueDepartureNotices(context, boatId);
+    else await enqueueRemovalNotice(context, boatId, removedUserId);
   });
 }
 

@@ -20,6 +20,16 @@ test('a removed member is mailed their balance', async () => {
   });
 });
 
+test('the remaining members are mailed the balance of a member who leaves', async () => {
+  const { ada, ben, cy, boat, buildCost } = await createSyndicate(server);
+  await ada.applyEntries(buildCost(ada));
+  await removeMember(ben, boat, ben);
+  expect(await getLatestMail(server, cy)).toMatchObject({
+    subject: 'Ben has left Curlew',
+    text: expect.stringContaining('Ben owes 33.33 EUR'),
+  });
+});
+
 test('a new owner is mailed', async () => {
   const { ada, ben, boat } = await createSyndicate(server);
   await transferOwnership(ada, boat, ben);

@@ -1,5 +1,5 @@
 import { getBalances } from '@boat-logging/core/costs/balances';
-import { assignMemberNames } from '@boat-logging/core/members/member-names';
+import { assignMemberNames, getMemberName } from '@boat-logging/core/members/member-names';
 import type { Mail } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
 import { getUserRow } from '../accounts/users';
@@ -13,20 +13,22 @@ import { renderNoticeMail, type MemberNotice } from './mail/notice-mail';
 import { getBoatMembers } from './queries';
 
 async function enqueueNotice(
-  { transaction, userId: ownerId, now }: MutationContext,
-  boatId: string,
+  { transaction, now }: MutationContext,
   recipientId: string,
-  notice: Pick<MemberNotice, 'event' | 'balances'>,
+  payload: MemberNotice,
 ): Promise<void> {
-  const boatName = await getBoatName(transaction, boatId);
-  const { displayName: ownerName } = await getUserRow(transaction, ownerId);
   await enqueueMail(transaction, {
     userId: recipientId,
     kind: 'memberNotice',
-    payload: { ...notice, boatName, ownerName },
+    payload,
     idempotencyKey: null,
     dueAt: now,
   });
+}
+
+async function getOwnerAndBoatNames({ transaction, userId }: MutationContext, boatId: string) {
+  const { displayName: ownerName } = await getUserRow(transaction, userId);
+  return { ownerName, boatName: await getBoatName(transaction, boatId) };
 }
 
 export async function enqueueRemovalNotice(
@@ -34,18 +36,42 @@ export async function enqueueRemovalNotice(
   boatId: string,
   recipientId: string,
 ): Promise<void> {
+  const names = await getOwnerAndBoatNames(context, boatId);
   const ownBalances = await getUserBalances(context.transaction, boatId, recipientId);
   const balances = ownBalances.map((balance) => ({ ...balance, name: null }));
-  await enqueueNotice(context, boatId, recipientId, { event: 'memberRemoved', balances });
+  await enqueueNotice(context, recipientId, { event: 'memberRemoved', ...names, balances });
 }
 
-export function enqueueOwnershipNotice(
+/** Tells the remaining members that the user has left, and with what balance. */
+export async function enqueueDepartureNotices(
+  context: MutationContext,
+  boatId: string,
+): Promise<void> {
+  const { transaction, userId } = context;
+  const boatName = await getBoatName(transaction, boatId);
+  const members = assignMemberNames(await getBoatMembers(transaction, boatId));
+  const memberName = getMemberName(members, userId);
+  const memberBalances = await getUserBalances(transaction, boatId, userId);
+  const balances = memberBalances.map((balance) => ({ ...balance, name: memberName }));
+  for (const recipient of members.filter(({ leftAt }) => leftAt === null)) {
+    await enqueueNotice(context, recipient.userId, {
+      event: 'memberLeft',
+      memberName,
+      boatName,
+      balances,
+    });
+  }
+}
+
+export async function enqueueOwnershipNotice(
   context: MutationContext,
   boatId: string,
   recipientId: string,
 ): Promise<void> {
-  return enqueueNotice(context, boatId, recipientId, {
+  const names = await getOwnerAndBoatNames(context, boatId);
+  await enqueueNotice(context, recipientId, {
     event: 'ownershipTransferred',
+    ...names,
     balances: [],
   });
 }
@@ -55,6 +81,7 @@ export async function enqueueDeletionNotices(
   context: MutationContext,
   boatId: string,
 ): Promise<void> {
+  const names = await getOwnerAndBoatNames(context, boatId);
   const members = assignMemberNames(await getBoatMembers(context.transaction, boatId));
   const boatBalances = getBalances(await getBoatCosts(context.transaction, boatId));
 
@@ -67,7 +94,7 @@ export async function enqueueDeletionNotices(
         .map(({ amount, currency }) => ({ name, amount, currency }));
     });
     if (isPresent || balances.length > 0) {
-      await enqueueNotice(context, boatId, recipient.userId, { event: 'boatDeleted', balances });
+      await enqueueNotice(context, recipient.userId, { event: 'boatDeleted', ...names, balances });
     }
   }
 }

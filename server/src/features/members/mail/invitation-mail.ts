@@ -1,4 +1,9 @@
-import { createCode, createFootnote, createParagraph } from '../../../mail/mail-blocks';
+import {
+  createCode,
+  createFootnote,
+  createParagraph,
+  createSteps,
+} from '../../../mail/mail-blocks';
 import { renderMail, type MailContent } from '../../../mail/mail-layout';
 
 interface InvitationMailOptions {
@@ -13,10 +18,14 @@ export function renderInvitationMail(options: InvitationMailOptions): MailConten
   const { inviterName, boatName, code, lifetimeDays } = options;
   const summary = `${inviterName || 'The owner'} has invited you to be a co-owner of ${boatName}.`;
   const blocks = [
-    createParagraph(`${summary} Co-owners share the boat’s logbook and split its costs.`),
     createParagraph(
-      'Open Boat Logging, sign in or sign up with this email address, and accept the invitation. If the app asks for a code, type this one:',
+      `${summary} Boat Logging is a phone app in which co-owners keep one logbook and split the boat’s costs.`,
     ),
+    createSteps([
+      'Get the Boat Logging app on your phone.',
+      'Create an account, or sign in, with the address that this email came to.',
+      'Tap Accept on the invitation. If the app asks for a code, type this one:',
+    ]),
     createCode(code),
     createParagraph(
       `The code works for ${lifetimeDays} days. After that, confirm your address in Settings and accept without it.`,

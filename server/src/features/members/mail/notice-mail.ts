@@ -1,3 +1,4 @@
+import { describeBalances } from '@boat-logging/core/costs/cost-labels';
 import { formatMoney, isNegative, type Money } from '@boat-logging/core/costs/money';
 import { createHeading, createParagraph, type MailBlock } from '../../../mail/mail-blocks';
 import { renderMail, type MailContent } from '../../../mail/mail-layout';
@@ -5,18 +6,28 @@ import { renderMail, type MailContent } from '../../../mail/mail-layout';
 /** `name` is null for the recipient's own balance. */
 type NamedBalance = Money & { name: string | null };
 
-/** Holds values instead of ids, because the boat may be deleted before the mail is sent. */
-export interface MemberNotice {
-  event: 'memberRemoved' | 'ownershipTransferred' | 'boatDeleted';
-  boatName: string;
-  /** The owner who made the change. Empty if they have set no name. */
-  ownerName: string;
-  balances: NamedBalance[];
-}
+type MemberChange =
+  | { event: 'memberLeft'; memberName: string }
+  | {
+      event: 'memberRemoved' | 'ownershipTransferred' | 'boatDeleted';
+      /** The owner who made the change. Empty if they have set no name. */
+      ownerName: string;
+    };
 
-function getWording({ event, boatName, ownerName }: MemberNotice) {
-  const owner = ownerName || 'The owner';
-  switch (event) {
+/** Holds values instead of ids, because the boat may be deleted before the mail is sent. */
+export type MemberNotice = MemberChange & { boatName: string; balances: NamedBalance[] };
+
+function getWording(notice: MemberNotice) {
+  const { boatName } = notice;
+  if (notice.event === 'memberLeft') {
+    return {
+      title: `${notice.memberName} has left ${boatName}`,
+      text: `${notice.memberName} is no longer a co-owner of ${boatName}. Their trips stay in its logbook, and any balance of theirs stays under Costs until it is settled.`,
+    };
+  }
+
+  const owner = notice.ownerName || 'The owner';
+  switch (notice.event) {
     case 'memberRemoved':
       return {
         title: `You’re no longer a co-owner of ${boatName}`,
@@ -36,16 +47,15 @@ function getWording({ event, boatName, ownerName }: MemberNotice) {
 }
 
 function describeBalance(balance: NamedBalance): string {
-  const money = formatMoney(balance);
-  if (balance.name === null) return `You ${isNegative(balance) ? 'owe' : 'are owed'} ${money}`;
-  return `${balance.name} ${isNegative(balance) ? 'owes' : 'is owed'} ${money}`;
+  if (balance.name === null) return describeBalances([balance]);
+  return `${balance.name} ${isNegative(balance) ? 'owes' : 'is owed'} ${formatMoney(balance)}`;
 }
 
 function createBalanceSection({ event, balances }: MemberNotice): MailBlock[] {
   const heading =
     event === 'boatDeleted'
       ? createHeading('Final balances', 'Keep this email: the app no longer has them.')
-      : createHeading('Your balance');
+      : createHeading('Still to settle');
   return [heading, createParagraph(balances.map(describeBalance).join('\n'))];
 }
 
