@@ -28,3 +28,23 @@ test('a passage without signal is logged day by day in its own time zone', async
   await expect(phone.getText(/^No weather, /)).toHaveCount(3);
   await checkScreen(phone, 'trip-passage');
 });
+
+test("another phone's trip opens offline, and gets its speed chart with a signal", async ({
+  phone,
+  simulator,
+}) => {
+  const credentials = await phone.setUpAccount();
+  await phone.recordTrip({ distanceNm: 1, speedKn: 6 });
+  const secondPhone = await simulator.addPhone();
+  await secondPhone.signIn(credentials);
+  await secondPhone.openTab('Logbook');
+  await secondPhone.getButton(/1\.0 nm/).waitFor();
+  await secondPhone.controls.setAirplaneMode(true);
+  await secondPhone.getButton(/1\.0 nm/).click();
+  await expect(secondPhone.getText(/needs a signal the first time/)).toBeVisible();
+  await checkScreen(secondPhone, 'trip-without-track');
+
+  await secondPhone.controls.setAirplaneMode(false);
+
+  await expect(secondPhone.app.getByRole('img', { name: /^Speed from/ })).toBeVisible();
+});

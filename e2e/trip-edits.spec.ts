@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/check-screen';
-import { chooseTripAction } from './support/trip-actions';
 
 async function recordMileWithPhoto(phone, headingDeg) {
   await phone.startTrip();
@@ -8,6 +7,11 @@ async function recordMileWithPhoto(phone, headingDeg) {
   await phone.takePhoto();
   await phone.controls.sailLeg({ distanceNm: 0.5, speedKn: 6, headingDeg });
   await phone.stopTrip();
+}
+
+async function chooseTripAction(phone, name) {
+  await phone.getButton('Trip actions').click();
+  await phone.app.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 async function expectDistance(phone, distance) {

@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/check-screen';
-import { chooseTripAction } from './support/trip-actions';
 
 const ONE_MILE = { distanceNm: 1, speedKn: 6 };
 
@@ -82,7 +81,7 @@ test('an edited title and notes show on the trip and in the logbook', async ({ p
 test('a deleted trip leaves the logbook', async ({ phone }) => {
   await phone.recordTrip(ONE_MILE);
 
-  await chooseTripAction(phone, 'Delete trip');
+  await phone.getButton('Delete trip').click();
   await checkScreen(phone, 'delete-trip');
   await phone.getButton('Delete').click();
 

@@ -48,7 +48,7 @@ test('a band starts at the last coordinate of the previous one', () => {
 });
 
 test('a steady speed gives one segment', () => {
-  expect(createBandedTrack([createMovingLeg(60, 6)]).bands).toEqual([3]);
+  expect(createBandedTrack([createMovingLeg(60, 6)]).bands).toEqual([1]);
 });
 
 test('a gap within a band stays a gap', () => {

@@ -11,7 +11,9 @@ const SPANNED_QUANTILES = { low: 0.1, high: 0.95 };
 /** Position error alone gives a moored boat a mean speed of about 0.5 kn. */
 const MIN_SPANNED_SPEED_KN = 1;
 /** As a fraction of the high quantile. Narrower bands would colour a steady speed's noise. */
-const MIN_BAND_WIDTH = 0.06;
+const MIN_BAND_WIDTH = 0.08;
+/** The middle of band 1, in band widths. A steady speed is neither slow nor fast. */
+const STEADY_SPEED_OFFSET = 1.5;
 
 export interface SpeedBandRun {
   speedBand: number;
@@ -34,8 +36,9 @@ function getBandBoundariesKn(speedsKn: number[]): number[] {
   const lowKn = quantile(movingSpeedsKn, SPANNED_QUANTILES.low) ?? MIN_SPANNED_SPEED_KN;
   const highKn = quantile(movingSpeedsKn, SPANNED_QUANTILES.high) ?? MIN_SPANNED_SPEED_KN;
   const bandWidthKn = Math.max((highKn - lowKn) / SPEED_BAND_COUNT, highKn * MIN_BAND_WIDTH);
+  const startKn = Math.min(lowKn, (lowKn + highKn) / 2 - STEADY_SPEED_OFFSET * bandWidthKn);
   return range(1, SPEED_BAND_COUNT).map((band) =>
-    Math.max(MIN_SPANNED_SPEED_KN, highKn - (SPEED_BAND_COUNT - band) * bandWidthKn),
+    Math.max(MIN_SPANNED_SPEED_KN, startKn + band * bandWidthKn),
   );
 }
 

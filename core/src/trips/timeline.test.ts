@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../time/durations';
-import { buildTimeline } from './timeline';
+import { buildTimeline, decimateWeather } from './timeline';
 
 const trip = {
   startedAt: 0,
@@ -66,4 +66,19 @@ test('a note made after the arrival and after midnight is listed', () => {
   const items = buildTimeline({ ...overnightTrip, endedAt: 3.9 * HOUR_MS }, entries);
 
   expect(getTypes(items)).toEqual(['day', 'departure', 'arrival', 'day', 'entry']);
+});
+
+function getDecimatedKeys(...contents) {
+  const items = buildTimeline({ ...trip, endedAt: 30 * HOUR_MS }, createHourlyEntries(...contents));
+  return decimateWeather(items).flatMap(({ type, key }) => (type === 'entry' ? key : []));
+}
+
+test('a day sail lists every observation', () => {
+  expect(getDecimatedKeys(...Array(24).fill(observed))).toHaveLength(24);
+});
+
+test('a passage lists every sixth observation, the last one and every note', () => {
+  const keys = getDecimatedKeys(...Array(27).fill(observed), note);
+
+  expect(keys).toEqual(['0', '6', '12', '18', '24', '26', '27']);
 });

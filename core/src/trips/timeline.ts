@@ -1,7 +1,13 @@
+import { difference } from 'es-toolkit/array';
 import type { LogEntry } from '../log-entries/log-entry';
 import { decodeActivity, getProgressAt } from '../track/activity';
 import type { Trip } from './trip';
 import { getTripDays } from './trip-days';
+
+/** Twelve hours of observations. More would bury the notes and photos between them. */
+const MAX_LISTED_OBSERVATION_COUNT = 24;
+/** One observation in three hours. */
+const OBSERVATION_STRIDE = 6;
 
 interface MissingWeatherRun {
   type: 'missingWeather';
@@ -65,4 +71,14 @@ export function buildTimeline(trip: Trip, entries: readonly LogEntry[]): Timelin
     if (dayItems.length === 0 && distanceNm === 0) return [];
     return [{ type: 'day', key: date, t: from, date, distanceNm }, ...dayItems];
   });
+}
+
+/** Keeps only the last and every `OBSERVATION_STRIDE`th observation of a long trip. */
+export function decimateWeather(items: TimelineItem[]): TimelineItem[] {
+  const observations = items.filter(
+    (item) => item.type === 'entry' && item.entry.content.kind === 'weather',
+  );
+  if (observations.length <= MAX_LISTED_OBSERVATION_COUNT) return items;
+  const omitted = observations.slice(0, -1).filter((_, index) => index % OBSERVATION_STRIDE !== 0);
+  return difference(items, omitted);
 }

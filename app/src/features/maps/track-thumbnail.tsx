@@ -17,7 +17,7 @@ export function TrackThumbnail({ outline }: { outline: string }) {
     [outline, units],
   );
   return (
-    <View style={[styles.frame, { backgroundColor: colors.water }]}>
+    <View style={[styles.frame, { backgroundColor: colors.accentSurface }]}>
       <GridChartDrawing chart={chart} trackWidth={2} {...SIZE} />
       {chart.end && (
         <View

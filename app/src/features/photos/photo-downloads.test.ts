@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { addPhoto, getPhotoUri, getStoredPhotoIds, waitForUploads } from '../../../test/test-log';
 import { setUpTestPhones } from '../../../test/test-phone';
 import { recordTrip } from '../../../test/test-voyages';
-import { observePhotoUri } from './queries';
+import { observeLargestUri, observePhotoUri } from './queries';
 
 const { signUpWithBoat, signInOnNewPhone } = await setUpTestPhones();
 
@@ -53,6 +53,16 @@ test('a photo that is unavailable offline appears on reconnecting', async () => 
   phone.setOnline(true);
 
   expect(await availableUri).toMatch(/^file:/);
+});
+
+test('the thumbnail is shown while the full photo is unavailable', async () => {
+  const { phone, photoId } = await syncPhotoEntries();
+  const thumbnailUri = await getPhotoUri(phone, photoId, 'thumbnail');
+  phone.setOnline(false);
+
+  const uri$ = observeLargestUri(phone.account, photoId);
+
+  expect(await firstValueFrom(uri$.pipe(filter(Boolean)))).toBe(thumbnailUri);
 });
 
 test("a captive portal's page is not kept as a photo", async () => {

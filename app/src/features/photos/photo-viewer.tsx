@@ -5,7 +5,7 @@ import { HeaderBar } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { MAX_CHROME_FONT_SCALE, useColors } from '../../ui/theme';
 import { PhotoImage } from './photo-image';
 
 const MAX_ZOOM_SCALE = 4;
@@ -44,7 +44,8 @@ export function PhotoViewer({ photos, initialPhotoId, onClose }: PhotoViewerProp
           role="heading"
           variant="heading"
           color="onPanel"
-          numberOfLines={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           style={styles.flexible}
         >
           {photos[index]?.caption}
@@ -74,25 +75,27 @@ export function PhotoViewer({ photos, initialPhotoId, onClose }: PhotoViewerProp
         )}
       />
       <View style={{ backgroundColor: colors.panel, paddingBottom: insets.bottom }}>
-        <Row padding="xs">
-          <IconButton
-            label="Previous photo"
-            icon="chevron-left"
-            isDisabled={index <= 0}
-            onPress={() => showPhoto(index - 1)}
-          />
-          <Text
-            color="onPanelMuted"
-            isCentered
-            style={styles.flexible}
-          >{`${index + 1} of ${photos.length}`}</Text>
-          <IconButton
-            label="Next photo"
-            icon="chevron-right"
-            isDisabled={index >= photos.length - 1}
-            onPress={() => showPhoto(index + 1)}
-          />
-        </Row>
+        {photos.length > 1 && (
+          <Row padding="xs">
+            <IconButton
+              label="Previous photo"
+              icon="chevron-left"
+              isDisabled={index <= 0}
+              onPress={() => showPhoto(index - 1)}
+            />
+            <Text
+              color="onPanelMuted"
+              isCentered
+              style={styles.flexible}
+            >{`${index + 1} of ${photos.length}`}</Text>
+            <IconButton
+              label="Next photo"
+              icon="chevron-right"
+              isDisabled={index >= photos.length - 1}
+              onPress={() => showPhoto(index + 1)}
+            />
+          </Row>
+        )}
       </View>
     </Modal>
   );

@@ -1,7 +1,7 @@
-import { formatTime } from '@boat-logging/core/format/time';
 import type { TrackPoint } from '@boat-logging/core/track/types';
 import { findImplausibleTail } from '@boat-logging/core/trips/implausible-tail';
 import type { Trip } from '@boat-logging/core/trips/trip';
+import { formatTripTime } from '@boat-logging/core/trips/trip-labels';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useQuery } from '../../hooks/use-observable';
@@ -31,7 +31,7 @@ export function TailOffer({ trip, points, fallback }: TailOfferProps) {
       fallback={fallback}
       icon="car-outline"
       title="Trim the drive home?"
-      message={`After ${formatTime(tailStartedAt, trip.timezone)} the track is too fast for this boat.`}
+      message={`After ${formatTripTime(tailStartedAt, trip)} the track is too fast for this boat.`}
       acceptLabel="Review trim"
       declineLabel="Keep it all"
       onAccept={() => router.push(`/trips/${trip.id}/trim?suggestedEnd=${tailStartedAt}`)}

@@ -20,7 +20,7 @@ function TrackLoader({ trip, Editor }: { trip: Trip; Editor: TrackEditor }) {
   const track = useMemo(() => createTrackPreview(trip.ranges, points ?? []), [trip.ranges, points]);
   if (!points) {
     return (
-      <LoadingState message="Loading the track. A trip from another phone needs a connection the first time." />
+      <LoadingState message="Loading the track. A trip from another phone needs a signal the first time." />
     );
   }
   if (points.length < MIN_POINT_COUNT) {

@@ -1,32 +1,18 @@
 import { layoutSpeedChart } from '@boat-logging/core/chart/speed-chart';
-import { formatSpeed, joinMeasurement, UNIT_DEFINITIONS } from '@boat-logging/core/format/units';
+import { formatSpeed, joinMeasurement } from '@boat-logging/core/format/units';
 import type { SpeedProfile } from '@boat-logging/core/track/speed-profile';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { formatTripTime, formatTripTimeRange } from '@boat-logging/core/trips/trip-labels';
-import { useMemo, useState, type ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useUser } from '../../hooks/use-account';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { getSpeedBandColor, maxFontScales, space, useColors } from '../../ui/theme';
+import { getSpeedBandColor, useColors } from '../../ui/theme';
 import { ChartText } from '../maps/chart-text';
 import { ScrubArea } from './scrub-area';
+import { SPEED_CHART_HEIGHT, SpeedPanel } from './speed-panel';
 
-const HEIGHT = 76;
 const CURSOR_WIDTH = 3;
-
-/** Scales like the readouts around it, so that a drag never wraps a line and moves the chart. */
-function Caption(props: ComponentProps<typeof Text>) {
-  return (
-    <Text
-      variant="caption"
-      color="onPanelMuted"
-      maxFontSizeMultiplier={maxFontScales.figure}
-      {...props}
-    />
-  );
-}
 
 interface SpeedChartProps {
   trip: Trip;
@@ -40,27 +26,18 @@ export function SpeedChart({ trip, profile, cursorTime, onCursorTimeChange }: Sp
   const { units } = useUser();
   const [width, setWidth] = useState(0);
   const chart = useMemo(
-    () => layoutSpeedChart({ trip, profile, width, height: HEIGHT, units }),
+    () => layoutSpeedChart({ trip, profile, width, height: SPEED_CHART_HEIGHT, units }),
     [trip, profile, width, units],
   );
   const times = formatTripTimeRange(trip);
   const formatSpeedText = (speedKn: number) => joinMeasurement(formatSpeed(speedKn, units));
+  const status =
+    cursorTime === null
+      ? 'Drag to retrace the trip'
+      : `${formatTripTime(cursorTime, trip)} · ${formatSpeedText(profile.getSpeedKn(cursorTime))}`;
 
   return (
-    <Column
-      gap="xs"
-      style={[styles.panel, { backgroundColor: colors.panel, borderColor: colors.panelBorder }]}
-    >
-      <Row style={styles.captions}>
-        <Caption variant="label">{`Speed, ${UNIT_DEFINITIONS[units].speedUnit}`}</Caption>
-        {cursorTime === null ? (
-          <Caption>Drag to retrace the trip</Caption>
-        ) : (
-          <Caption color="onPanel">
-            {`${formatTripTime(cursorTime, trip)} · ${formatSpeedText(profile.getSpeedKn(cursorTime))}`}
-          </Caption>
-        )}
-      </Row>
+    <SpeedPanel trip={trip} status={status}>
       <ScrubArea
         onScrub={(x) => onCursorTimeChange(chart.getTime(x))}
         onCancel={() => onCursorTimeChange(null)}
@@ -71,7 +48,7 @@ export function SpeedChart({ trip, profile, cursorTime, onCursorTimeChange }: Sp
           aria-label={`Speed from ${times.from} to ${times.to}, up to ${formatSpeedText(trip.maxSogKn)}`}
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         >
-          <Svg width={width} height={HEIGHT} fill="none">
+          <Svg width={width} height={SPEED_CHART_HEIGHT} fill="none">
             <Path d={chart.gridPath} stroke={colors.panelBorder} />
             {chart.barPaths.map((path, speedBand) => (
               <Path
@@ -86,7 +63,7 @@ export function SpeedChart({ trip, profile, cursorTime, onCursorTimeChange }: Sp
             ))}
             {cursorTime !== null && (
               <Path
-                d={`M${chart.getX(cursorTime)} 0V${HEIGHT}`}
+                d={`M${chart.getX(cursorTime)} 0V${SPEED_CHART_HEIGHT}`}
                 stroke={colors.signal}
                 strokeWidth={CURSOR_WIDTH}
               />
@@ -94,15 +71,6 @@ export function SpeedChart({ trip, profile, cursorTime, onCursorTimeChange }: Sp
           </Svg>
         </View>
       </ScrubArea>
-      <Row style={styles.captions}>
-        <Caption>{times.from}</Caption>
-        <Caption>{times.to}</Caption>
-      </Row>
-    </Column>
+    </SpeedPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1 },
-  captions: { justifyContent: 'space-between' },
-});

@@ -4,18 +4,15 @@ import { router } from 'expo-router';
 import { ActivityIndicator } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
-import { useDisclosure } from '../../hooks/use-disclosure';
 import type { Synced } from '../../store/records';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Icon, type IconName } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
-import { useColors, type ColorName } from '../../ui/theme';
+import { useColors } from '../../ui/theme';
 import { exportTripGpx } from '../gpx/export-trip';
 import { PrintErrorBanner } from '../ships-log/print-log-button';
 import { usePrintLog } from '../ships-log/use-print-log';
 import { useUndo } from '../trip-edits/use-undo';
-import { useDeleteTrip } from './use-delete-trip';
 
 const EDITS = [
   {
@@ -38,17 +35,16 @@ interface ActionRowProps {
   title: string;
   subtitle?: string;
   icon: IconName;
-  iconColor?: ColorName;
   isBusy?: boolean;
   onPress: () => void;
 }
 
-function ActionRow({ icon, iconColor = 'accent', isBusy, onPress, ...texts }: ActionRowProps) {
+function ActionRow({ icon, isBusy, onPress, ...texts }: ActionRowProps) {
   const colors = useColors();
   return (
     <ListRow
       {...texts}
-      leading={<Icon name={icon} color={iconColor} />}
+      leading={<Icon name={icon} color="accent" />}
       trailing={isBusy ? <ActivityIndicator aria-label="Working" color={colors.accent} /> : null}
       onPress={isBusy ? undefined : onPress}
     />
@@ -106,38 +102,12 @@ function ExportRows({ trip }: { trip: Trip }) {
   );
 }
 
-function DeleteRow({ tripId }: { tripId: string }) {
-  const dialog = useDisclosure();
-  const handleDelete = useDeleteTrip(tripId);
-  return (
-    <>
-      <ActionRow
-        title="Delete trip"
-        icon="trash-can-outline"
-        iconColor="alert"
-        onPress={dialog.open}
-      />
-      {dialog.isOpen && (
-        <ConfirmDialog
-          isDestructive
-          title="Delete this trip?"
-          message="This deletes the trip, its track and its photos from every phone. It cannot be undone."
-          confirmLabel="Delete"
-          onConfirm={handleDelete}
-          onClose={dialog.close}
-        />
-      )}
-    </>
-  );
-}
-
 export function TripActionsSheet({ trip, onClose }: TripActionsSheetProps) {
   const isAuthor = trip.userId === useAccount().userId;
   return (
     <Sheet title="Trip actions" onClose={onClose}>
       {isAuthor && trip.syncState !== 'rejected' && <EditRows trip={trip} onClose={onClose} />}
       <ExportRows trip={trip} />
-      {isAuthor && <DeleteRow tripId={trip.id} />}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { LogEntry } from '@boat-logging/core/log-entries/log-entry';
-import { buildTimeline } from '@boat-logging/core/trips/timeline';
+import { buildTimeline, decimateWeather } from '@boat-logging/core/trips/timeline';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { formatTripTime } from '@boat-logging/core/trips/trip-labels';
 import { router } from 'expo-router';
@@ -11,12 +11,14 @@ import { useDisclosure } from '../../hooks/use-disclosure';
 import { useQuery } from '../../hooks/use-observable';
 import type { Synced } from '../../store/records';
 import { IconButton } from '../../ui/icon-button';
+import { SwitchRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { SectionBody, SectionHeader } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { observeTripEntries } from '../log-entries/queries';
 import { AddPhotoButton } from '../photos/add-photo-button';
 import { PhotoViewer } from '../photos/photo-viewer';
+import { DeleteTripButton } from './delete-trip-button';
 import { RejectedTripBanner } from './rejected-trip-banner';
 import { TimelineItemView } from './timeline-item-view';
 import { TripActionsSheet } from './trip-actions-sheet';
@@ -46,6 +48,8 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
   const points = useTripPoints(trip.id);
   const entries = useQuery(observeTripEntries, trip.id);
   const timeline = useMemo(() => buildTimeline(trip, entries ?? []), [trip, entries]);
+  const shortTimeline = useMemo(() => decimateWeather(timeline), [timeline]);
+  const [showsAllWeather, setShowsAllWeather] = useState(false);
   const photos = useMemo(() => getPhotos(entries ?? [], trip), [entries, trip]);
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const openSharing = () => router.push(`/trips/${trip.id}/share`);
@@ -66,7 +70,7 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
       }
     >
       <FlatList
-        data={timeline}
+        data={showsAllWeather ? timeline : shortTimeline}
         renderItem={({ item }) => (
           <TimelineItemView item={item} trip={trip} onOpenPhoto={setOpenPhotoId} />
         )}
@@ -98,9 +102,17 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
                 </SectionBody>
               </>
             )}
+            {shortTimeline.length < timeline.length && (
+              <SwitchRow
+                title="Show every weather reading"
+                value={showsAllWeather}
+                onChange={setShowsAllWeather}
+              />
+            )}
             {timeline[0]?.type !== 'day' && <SectionHeader title="Log" />}
           </>
         }
+        ListFooterComponent={isAuthor ? <DeleteTripButton tripId={trip.id} /> : null}
       />
       {actionsSheet.isOpen && <TripActionsSheet trip={trip} onClose={actionsSheet.close} />}
       {openPhotoId !== null && (

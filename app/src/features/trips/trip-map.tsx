@@ -9,6 +9,7 @@ import { createCursorMarker, createTripEndMarkers } from '../maps/markers';
 import { TrackMap } from '../maps/track-map';
 import { createPhotoMarker } from '../photos/photo-marker';
 import { SpeedChart } from './speed-chart';
+import { PendingSpeedPanel } from './speed-panel';
 
 const MAX_DRAWN_POINT_COUNT = 2000;
 /** Smaller deviations are receiver error, so a track that must be simplified loses them first. */
@@ -68,6 +69,7 @@ export function TripMap({ trip, points, photos, onOpenPhoto, children }: TripMap
         style={{ aspectRatio: 4 / 3 }}
       />
       {children}
+      {hasSpeeds && !points && <PendingSpeedPanel trip={trip} />}
       {profile && (
         <SpeedChart
           trip={trip}

@@ -3,16 +3,19 @@ import { isEqual } from 'es-toolkit/predicate';
 import { defer, distinctUntilChanged, filter, retry, switchMap } from 'rxjs';
 import { useQuery } from '../../hooks/use-observable';
 import type { Account } from '../../runtime/account';
+import { observeRetryTime } from '../../sync/backoff';
 import { getTripPoints, observeTrip } from './queries';
-
-const DOWNLOAD_RETRY_MS = 15_000;
 
 function observeTripPoints(account: Account, tripId: string) {
   return observeTrip(account, tripId).pipe(
     filter((trip) => trip !== null),
     distinctUntilChanged((previous, current) => isEqual(previous.ranges, current.ranges)),
     switchMap((trip) =>
-      defer(() => getTripPoints(account, trip)).pipe(retry({ delay: DOWNLOAD_RETRY_MS })),
+      defer(() => getTripPoints(account, trip)).pipe(
+        retry({
+          delay: (_error, failureCount) => observeRetryTime(account.services, failureCount),
+        }),
+      ),
     ),
   );
 }
