@@ -2,13 +2,13 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { difference } from 'es-toolkit/array';
 import { firstValueFrom } from 'rxjs';
+import sharp from 'sharp';
 import { vi } from 'vitest';
 import { observeTripEntries } from '../src/features/log-entries/queries';
 import { addPhotos } from '../src/features/photos/actions';
 import { observePhotoUri } from '../src/features/photos/queries';
 import { pendingObservations } from '../src/features/weather/pending-observations';
 import type { TestPhone } from './test-phone';
-import sharp from 'sharp';
 
 const WAIT_OPTIONS = { timeout: 10_000, interval: 10 };
 

@@ -1,12 +1,8 @@
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
-import {
-  createRecorderState,
-  recordFixBatch,
-  stepRecorder,
-} from '@boat-logging/core/track/recorder';
 import type { Fix } from '@boat-logging/core/track/types';
 import { chunk } from 'es-toolkit/array';
 import { createStraightLeg, generateFixes } from '../../dev/simulation/fix-generator';
+import { replayFixes } from '../../dev/simulation/replay';
 import { stopTrip } from './test-log';
 import type { TestPhone } from './test-phone';
 
@@ -23,12 +19,7 @@ export function createFixes(startedAt: number, { movingMinutes = 20, stillMinute
 
 /** The points that core keeps of `fixes` when nothing interrupts the trip. */
 export function getExpectedPoints(fixes: Fix[]) {
-  const settings = { autoStopMinutes: null };
-  const recorded = recordFixBatch(createRecorderState(fixes[0].t), fixes, settings);
-  const stopped = stepRecorder(recorded.state, { type: 'stop', now: fixes.at(-1).t }, settings);
-  return [...recorded.effects, ...stopped.effects].flatMap((effect) =>
-    effect.type === 'keepPoint' ? effect.point : [],
-  );
+  return replayFixes(fixes, { autoStopMinutes: null }).points;
 }
 
 export async function recordTrip(phone: TestPhone, boatId: string, movingMinutes = 20) {

@@ -87,9 +87,9 @@ async function runFinalSteps(world: World) {
   throw new Error(`The phones still write after ${MAX_FINAL_ROUND_COUNT} rounds`);
 }
 
-async function backUpServer({ database, writeLog, logLine }: World) {
+async function backUpServer({ database, fileStorage, writeLog, logLine }: World) {
   logLine('server createBackup');
-  const restoreDatabase = await createBackup(database);
+  const restoreDatabase = await createBackup(database, fileStorage);
   const restoreWriteLog = writeLog.createBackup();
   return async function restoreServer() {
     logLine('server restoreBackup');

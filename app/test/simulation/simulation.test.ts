@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { range } from 'es-toolkit/math';
 import { afterAll, afterEach, test } from 'vitest';
 import { createBackup } from '../../../server/test/backup';
@@ -14,6 +16,8 @@ server.services.logger.level = 'error';
 // An SMTP exchange for each invitation would take most of a seed's time.
 server.services.mailer.sendMail = async () => {};
 afterEach(await createBackup(server.services.database));
+// A restore would otherwise apply the revocations of earlier seeds.
+afterEach(() => rm(join(server.storageDirectory, 'revocations'), { recursive: true, force: true }));
 
 test.each(seeds)('seed %i ends with every phone equal to the server and nothing lost', (seed) =>
   runSeed(server, seed),

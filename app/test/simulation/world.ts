@@ -62,6 +62,7 @@ export async function createWorld(server, seed: number) {
 
   return {
     database: server.services.database,
+    fileStorage: server.services.fileStorage,
     random: createRandom(seed),
     phones,
     writeLog,
