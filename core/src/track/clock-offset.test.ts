@@ -7,7 +7,8 @@ import {
   STARTED_AT,
 } from '../../test/voyages';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
-import { createRecorderState, getRecorderReadout, recordFixBatch, stepRecorder } from './recorder';
+import { recordDelivery } from './backlog';
+import { createRecorderState, getRecorderReadout, stepRecorder } from './recorder';
 
 const SETTINGS = { autoStopMinutes: 15 };
 const FIXES = simulateFixes([createMovingLeg(20, 6)]);
@@ -23,7 +24,8 @@ function recordDeliveries(deliveries, aheadMinutes = 0) {
   const effects = [];
   for (const { fixes, receivedAt } of deliveries) {
     const receiverFixes = fixes.map((fix) => ({ ...fix, t: fix.t - aheadMinutes * MINUTE_MS }));
-    const result = recordFixBatch(state, receiverFixes, SETTINGS, receivedAt);
+    const delivery = { fixes: receiverFixes, receivedAt };
+    const result = recordDelivery({ state, backlog: [] }, delivery, SETTINGS);
     state = JSON.parse(JSON.stringify(result.state));
     effects.push(...result.effects);
   }

@@ -56,7 +56,8 @@ export function decodeRows<DecodedRow>(
   data: string,
   readRow: (readValue: () => number) => DecodedRow,
 ): DecodedRow[] {
-  const maxByteCount = (2 + format.maxRowCount * format.columns.length) * MAX_VARINT_BYTES;
+  const maxByteCount =
+    (HEADER_LENGTH + format.maxRowCount * format.columns.length) * MAX_VARINT_BYTES;
   assertInRange('data length', data.length, 4, Math.ceil(maxByteCount / 3) * 4);
 
   const values = decodeVarints(data);

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../time/durations';
-import { convertToPhoneTime, createClockState, type ClockState } from './clock-offset';
+import { createClockState, type ClockState } from './clock-offset';
 import { foldPoints, getFigures, getStillness, type Figures } from './figures';
 import {
   createFilterState,
@@ -94,22 +94,14 @@ export function stepRecorder(
   }
 }
 
-/**
- * Steps through one delivery of fixes, which can be in any order. `receivedAt` is the phone's time
- * of the delivery. Without it, the fixes are taken to be in the phone's time.
- */
+/** Steps through fixes in the phone's time, which can be in any order. */
 export function recordFixBatch(
   state: RecorderState,
   fixes: readonly Fix[],
   settings: RecorderSettings,
-  receivedAt?: number,
 ): RecorderResult {
-  const converted =
-    receivedAt === undefined
-      ? { state: state.clock, fixes }
-      : convertToPhoneTime(state.clock, fixes, receivedAt, state.filter);
-  const result: RecorderResult = { state: { ...state, clock: converted.state }, effects: [] };
-  for (const fix of [...converted.fixes].sort((a, b) => a.t - b.t)) {
+  const result: RecorderResult = { state, effects: [] };
+  for (const fix of [...fixes].sort((a, b) => a.t - b.t)) {
     const step = stepRecorder(result.state, { type: 'fix', fix }, settings);
     result.state = step.state;
     result.effects.push(...step.effects);

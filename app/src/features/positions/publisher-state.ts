@@ -1,10 +1,10 @@
 import { PUBLISH_INTERVAL_MS, type Position } from '@boat-logging/core/positions/position';
+import { recordDelivery } from '@boat-logging/core/track/backlog';
 import { isGapBetween } from '@boat-logging/core/track/gaps';
 import { STILL_SPEED_KN } from '@boat-logging/core/track/kinematics';
 import {
   createRecorderState,
   getRecorderReadout,
-  recordFixBatch,
   type RecorderState,
 } from '@boat-logging/core/track/recorder';
 import { hasIntervalElapsed } from '@boat-logging/core/track/sampler';
@@ -45,11 +45,10 @@ export function applyFixes(
   fixes: Fix[],
   receivedAt: number,
 ): PublisherState {
-  const recorder = recordFixBatch(
-    state.recorder,
-    fixes,
+  const recorder = recordDelivery(
+    { state: state.recorder, backlog: [] },
+    { fixes, receivedAt },
     { autoStopMinutes: null },
-    receivedAt,
   ).state;
   // Hours without a fix finish a recording, but must not end the publishing.
   return { ...state, recorder: recorder.isFinished ? createRecorderState(receivedAt) : recorder };
