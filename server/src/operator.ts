@@ -2,8 +2,8 @@ import { envSchema } from 'env-schema';
 import { Type, type Static } from 'typebox';
 import { connectDatabase } from './database/connect';
 import { describeError } from './describe-error';
-import { runOperatorCommand } from './features/moderation/operator-command';
 import { createLogger } from './logger';
+import { runOperatorCommand } from './operator-command';
 import { createDiskFileStorage } from './storage/disk-file-storage';
 
 const Environment = Type.Object({

@@ -1,7 +1,7 @@
 import { purgeMails } from '../features/mail-queue/purge-mails';
 import { sendQueuedMails } from '../features/mail-queue/send-queued-mails';
 import { purgePhotos } from '../features/photos/photo-files';
-import { purgePositions } from '../features/positions/trail';
+import { purgePositions } from '../features/positions/purge-positions';
 import { checkPushReceipts } from '../features/push/push-receipts';
 import { sendQueuedPushes } from '../features/push/send-queued-pushes';
 import { enqueueNightlyMails } from '../features/reports/nightly-schedule';

@@ -4,8 +4,8 @@ import { signUp } from '../../../test/api-client';
 import { deleteAccount } from '../../../test/full-account';
 import { createReleasedDatabase } from '../../../test/released-database';
 import { useTestServer } from '../../../test/use-test-server';
+import { runOperatorCommand } from '../../operator-command';
 import { getUserRow } from '../accounts/users';
-import { runOperatorCommand } from '../moderation/operator-command';
 
 const server = await useTestServer();
 

@@ -3,7 +3,7 @@ import { generateEmail, requestSignInCode, sendRequest, signUp } from '../../../
 import { getShare, LIVE_OPTIONS, signUpSharer } from '../../../test/sharing-client';
 import { runTasksAt, setTime, signUpSkipper } from '../../../test/skipper';
 import { useTestServer } from '../../../test/use-test-server';
-import { runOperatorCommand } from '../moderation/operator-command';
+import { runOperatorCommand } from '../../operator-command';
 
 const server = await useTestServer();
 const START_TIME = '2026-06-10T08:00Z';

@@ -5,7 +5,7 @@ import { runConcurrently } from '../../../test/api-client';
 import { signUpRealtimeUser } from '../../../test/realtime-user';
 import { getShare, signUpSharer } from '../../../test/sharing-client';
 import { useTestServer } from '../../../test/use-test-server';
-import { purgePositions } from './trail';
+import { purgePositions } from './purge-positions';
 
 const server = await useTestServer();
 const { clock, database } = server.services;

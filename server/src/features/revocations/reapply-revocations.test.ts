@@ -30,7 +30,7 @@ import {
 } from '../../../test/syndicate';
 import { useTestServer } from '../../../test/use-test-server';
 import { runPeriodicTasks } from '../../jobs/periodic-tasks';
-import { runOperatorCommand } from '../moderation/operator-command';
+import { runOperatorCommand } from '../../operator-command';
 import { accountHandlers } from './account-handlers';
 import { boatHandlers } from './boat-handlers';
 import { communityHandlers } from './community-handlers';

@@ -1,10 +1,8 @@
 import { Value } from 'typebox/value';
 import { Uuid } from '@boat-logging/core/api/primitives';
-import { migrateDatabase } from '../../database/migrate';
-import type { FileStorage } from '../../storage/file-storage';
-import { recoverFromBackup } from '../backups/recover-from-backup';
-import { reapplyRevocations } from '../revocations/reapply-revocations';
-import { COMMAND_PREFIX, describeReport } from './describe-report';
+import { migrateDatabase } from './database/migrate';
+import { recoverFromBackup } from './features/backups/recover-from-backup';
+import { COMMAND_PREFIX, describeReport } from './features/moderation/describe-report';
 import {
   dismissReport,
   reinstateUser,
@@ -12,8 +10,10 @@ import {
   removePost,
   suspendUser,
   type OperatorServices,
-} from './operator-actions';
-import { selectOpenReports } from './queries';
+} from './features/moderation/operator-actions';
+import { selectOpenReports } from './features/moderation/queries';
+import { reapplyRevocations } from './features/revocations/reapply-revocations';
+import type { FileStorage } from './storage/file-storage';
 
 interface CommandServices extends OperatorServices {
   /** Null without STORAGE_DIR, which only recover-from-backup needs. */

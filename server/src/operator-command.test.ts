@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@boat-logging/core/accounts/routes';
 import { CLOSE_CODES } from '@boat-logging/core/realtime/protocol';
-import { PASSWORD, requestSignInCode, sendRequest } from '../../../test/api-client';
-import { signUpAuthor, signUpFollowPair, createGroupOf } from '../../../test/feed-client';
-import { connectSocket } from '../../../test/socket-client';
-import { useTestServer } from '../../../test/use-test-server';
+import { PASSWORD, requestSignInCode, sendRequest } from '../test/api-client';
+import { signUpAuthor, signUpFollowPair, createGroupOf } from '../test/feed-client';
+import { connectSocket } from '../test/socket-client';
+import { useTestServer } from '../test/use-test-server';
 import { runOperatorCommand } from './operator-command';
 
 const server = await useTestServer();
