@@ -8,7 +8,7 @@ import type { Mailer } from './mail/mailer';
 import type { FileStorage } from './storage/file-storage';
 
 export interface Clock {
-  /** Epoch milliseconds. */
+  /** Whole epoch milliseconds. */
   now: () => number;
 }
 

@@ -1,4 +1,5 @@
 import type { DefinedError } from 'ajv';
+import { capitalize } from 'es-toolkit/string';
 import { createFieldError, type RequestError } from './request-error';
 
 /** The name of an unknown field is client input, and is echoed in the error. */
@@ -50,8 +51,7 @@ function getFieldPath({ instancePath, keyword, params }: DefinedError): string {
 /** "homePort.name" becomes "Home port name", and "lengthM" becomes "Length". */
 function getFieldLabel(fieldPath: string): string {
   const words = fieldPath.replace(UNIT_SUFFIX, '').split(/\.|(?=[A-Z])/);
-  const label = words.join(' ').toLowerCase();
-  return label.charAt(0).toUpperCase() + label.slice(1);
+  return capitalize(words.join(' '));
 }
 
 export function createValidationError(error: DefinedError): RequestError {

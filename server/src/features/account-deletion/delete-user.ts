@@ -8,6 +8,7 @@ import type { UserRow } from '../accounts/tables';
 import { deleteInvitationRow } from '../members/answer-invitation';
 import { lockMemberships } from '../members/member-locks';
 import { getMemberships } from '../members/queries';
+import { selectUserPushTokens } from '../push/push-tokens';
 import { lockScope } from '../sync/scopes';
 import { composeFloatPlanNotices, sendFloatPlanNotice } from './float-plan-notices';
 import { insertFormerMember } from './former-member';
@@ -29,11 +30,7 @@ function getInvitations(transaction: DatabaseTransaction, user: VerifiedUser) {
 
 /** Deletes what refers to the user without a foreign key, and so does not cascade. */
 async function purgeQueues(transaction: DatabaseTransaction, user: VerifiedUser): Promise<void> {
-  const pushTokens = transaction
-    .selectFrom('pushTokens')
-    .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
-    .select('token')
-    .where('userId', '=', user.id);
+  const pushTokens = selectUserPushTokens(transaction, user.id);
   await transaction.deleteFrom('pushTickets').where('token', 'in', pushTokens).execute();
   await transaction.deleteFrom('queuedPushes').where('senderId', '=', user.id).execute();
 

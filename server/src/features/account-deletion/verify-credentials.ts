@@ -4,9 +4,8 @@ import { createNotFoundError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
 import { getPasswordLimits } from '../accounts/account-limits';
 import { issueCode, redeemCode } from '../accounts/one-time-codes';
-import { verifyPassword } from '../accounts/passwords';
-import { createWrongPasswordError } from '../accounts/sign-in';
-import { findUserRow } from '../accounts/users';
+import { getUserByPassword } from '../accounts/sign-in';
+import { findUserRowByEmail } from '../accounts/users';
 import { limitFailures } from '../rate-limits/rate-limits';
 import type { VerifiedUser } from './delete-user';
 
@@ -24,14 +23,12 @@ export async function verifyCredentials(
   const email = normalizeEmail(credentials.email);
   if (code !== undefined) {
     await redeemCode(services, { email, purpose: 'deleteAccount' }, code);
-    const user = await findUserRow(services.database, email);
+    const user = await findUserRowByEmail(services.database, email);
     if (!user) throw createNotFoundError('This email has no account');
     return { ...user, isEmailOwner: true };
   }
   return limitFailures(services, getPasswordLimits(email, ipAddress), async () => {
-    const user = await findUserRow(services.database, email);
-    const isCorrect = await verifyPassword(user?.passwordHash ?? null, password);
-    if (!user || !isCorrect) throw createWrongPasswordError();
+    const user = await getUserByPassword(services.database, email, password);
     return { ...user, isEmailOwner: user.emailConfirmedAt !== null };
   });
 }

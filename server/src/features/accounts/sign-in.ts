@@ -1,5 +1,6 @@
 import { normalizeEmail } from '@boat-logging/core/accounts/credentials';
 import type { accountRoutes, Session } from '@boat-logging/core/accounts/routes';
+import type { Database } from '../../database/connect';
 import type { RouteRequest } from '../../http/register-route';
 import { createFieldError, type RequestError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
@@ -8,11 +9,25 @@ import { getPasswordLimits, getSignUpLimits } from './account-limits';
 import { createInvalidCodeError, issueCode, redeemCode } from './one-time-codes';
 import { hashPassword, verifyPassword } from './passwords';
 import { createSession, revokeUserSessions } from './sessions';
-import { createEmailTakenError, findUserRow, insertUser, lockUser, updateUser } from './users';
+import {
+  createEmailTakenError,
+  findUserRowByEmail,
+  insertUser,
+  lockUser,
+  updateUser,
+} from './users';
 
-export function createWrongPasswordError(): RequestError {
+function createWrongPasswordError(): RequestError {
   const message = 'Wrong email or password';
   return createFieldError('password', message, { statusCode: 401, code: 'invalid_credentials' });
+}
+
+/** Throws the same 401 for an unknown `email` as for a wrong `password`. */
+export async function getUserByPassword(database: Database, email: string, password: string) {
+  const user = await findUserRowByEmail(database, email);
+  const isCorrect = await verifyPassword(user?.passwordHash ?? null, password);
+  if (!user || !isCorrect) throw createWrongPasswordError();
+  return user;
 }
 
 export async function signUp(
@@ -40,9 +55,7 @@ export function signInWithPassword(
 ): Promise<Session> {
   const email = normalizeEmail(body.email);
   return limitFailures(services, getPasswordLimits(email, ipAddress), async () => {
-    const user = await findUserRow(services.database, email);
-    const isCorrect = await verifyPassword(user?.passwordHash ?? null, body.password);
-    if (!user || !isCorrect) throw createWrongPasswordError();
+    const user = await getUserByPassword(services.database, email, body.password);
 
     return services.database.transaction().execute(async (transaction) => {
       // A code sign-in may have revoked the password while it was being verified.
@@ -73,7 +86,7 @@ export async function signInWithCode(
 
   return services.database.transaction().execute(async (transaction) => {
     await insertUser(transaction, { email, passwordHash, createdAt: now });
-    const unlockedUser = await findUserRow(transaction, email);
+    const unlockedUser = await findUserRowByEmail(transaction, email);
     let user = unlockedUser && (await lockUser(transaction, unlockedUser.id));
     // An unconfirmed account can move to another address until it is locked.
     if (user?.email !== email) throw createInvalidCodeError();

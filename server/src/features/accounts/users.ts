@@ -47,7 +47,10 @@ export function findUserRowById(database: Database, id: string): Promise<UserRow
   return database.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export function findUserRow(database: Database, email: string): Promise<UserRow | undefined> {
+export function findUserRowByEmail(
+  database: Database,
+  email: string,
+): Promise<UserRow | undefined> {
   return database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 

@@ -1,5 +1,6 @@
 import type { Database } from '../../database/connect';
 import { createForbiddenError, createNotFoundError } from '../../http/request-error';
+import { findUserRowById } from '../accounts/users';
 import { cancelSenderPushes } from '../push/cancel-pushes';
 import { publishEvent } from '../realtime/publish-event';
 
@@ -25,11 +26,9 @@ export async function blockUser(
 ): Promise<void> {
   if (blockerId === blockedId) throw createForbiddenError();
   await database.transaction().execute(async (transaction) => {
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', blockedId)
-      .executeTakeFirstOrThrow(() => createNotFoundError('This account no longer exists'));
+    if (!(await findUserRowById(transaction, blockedId))) {
+      throw createNotFoundError('This account no longer exists');
+    }
     await transaction
       .insertInto('blocks')
       .values({ blockerId, blockedId })

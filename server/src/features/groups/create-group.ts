@@ -18,7 +18,7 @@ export async function createGroup(
 ): Promise<Group> {
   const { requestId, name, description, ...membership } = body;
   const details = { name: name.trim(), description: description.trim() };
-  const now = Math.floor(services.clock.now());
+  const now = services.clock.now();
   await requireOwnBoat(services.database, userId, membership.boatId);
   await countAttempt(services, [
     { key: ['groupCreation', userId], maxAttempts: MAX_GROUPS_PER_DAY, windowMs: DAY_MS },

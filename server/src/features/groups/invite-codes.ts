@@ -34,7 +34,7 @@ export function lockGroupByCode(transaction: DatabaseTransaction, code: string) 
     );
 }
 
-export function getCodeGuessLimits(userId: string, ipAddress: string): RateLimit[] {
+export function getInviteCodeGuessLimits(userId: string, ipAddress: string): RateLimit[] {
   return [
     { key: ['groupCodeByUser', userId], maxAttempts: 10, windowMs: HOUR_MS },
     // A whole flotilla can share one marina's address.

@@ -8,7 +8,7 @@ import { createFieldError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
 import { enqueuePush } from '../push/enqueue-push';
 import { limitFailures } from '../rate-limits/rate-limits';
-import { getCodeGuessLimits, lockGroupByCode } from './invite-codes';
+import { getInviteCodeGuessLimits, lockGroupByCode } from './invite-codes';
 import { saveMembership } from './memberships';
 import { getGroup, getGroupMemberIds, getGroupVessels } from './queries';
 
@@ -28,8 +28,7 @@ function addMemberByCode({ database, clock }: ServerServices, { userId, body }: 
         `This group is full: it has ${MAX_GROUP_MEMBER_COUNT} members`,
       );
     }
-    const joinedAt = Math.floor(clock.now());
-    await saveMembership(transaction, { groupId, userId, joinedAt, ...membership });
+    await saveMembership(transaction, { groupId, userId, joinedAt: clock.now(), ...membership });
     return { group: await getGroup(transaction, userId, groupId), isNewMember };
   });
 }
@@ -53,7 +52,7 @@ export async function joinGroup(services: ServerServices, request: JoinRequest):
   await requireOwnBoat(services.database, userId, body.boatId);
   const { group, isNewMember } = await limitFailures(
     services,
-    getCodeGuessLimits(userId, ipAddress),
+    getInviteCodeGuessLimits(userId, ipAddress),
     () => addMemberByCode(services, request),
   );
   if (isNewMember) await announceMember(services, group, userId);

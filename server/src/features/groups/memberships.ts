@@ -44,7 +44,7 @@ export function updateMembership(
     const updatedGroup = { ...group, ...body };
     await transaction
       .updateTable('groupMembers')
-      .set(getMembershipUpdate(updatedGroup, Math.floor(clock.now())))
+      .set(getMembershipUpdate(updatedGroup, clock.now()))
       .where('groupId', '=', group.id)
       .where('userId', '=', userId)
       .execute();

@@ -7,7 +7,7 @@ import type { Database } from '../../database/connect';
 import type { RouteRequest } from '../../http/register-route';
 import { createFieldError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
-import { findUserRow } from '../accounts/users';
+import { findUserRowByEmail } from '../accounts/users';
 import { getMemberRoles } from '../boats/queries';
 import { countAttempt } from '../rate-limits/rate-limits';
 import { recordChange } from '../sync/scopes';
@@ -22,7 +22,7 @@ async function validateInvitation(
 ): Promise<void> {
   await requireBoatOwner(database, inviterId, boatId);
   const memberRoles = await getMemberRoles(database, boatId);
-  const invitee = await findUserRow(database, email);
+  const invitee = await findUserRowByEmail(database, email);
   if (invitee && memberRoles.has(invitee.id)) {
     throw createFieldError('email', 'This person is already a member of the boat');
   }

@@ -1,7 +1,7 @@
 import type { Database } from '../../database/connect';
 import type { ServerServices } from '../../services';
 import { revokeUserSessions } from '../accounts/sessions';
-import { lockUser, updateUser } from '../accounts/users';
+import { findUserRowById, lockUser, updateUser } from '../accounts/users';
 import { eraseMessage } from '../chat/change-message';
 import { loadMessage } from '../chat/queries';
 import { erasePost, lockPost } from '../feed/post-rows';
@@ -25,11 +25,7 @@ async function closeReports(
 }
 
 async function requireUser(database: Database, id: string): Promise<void> {
-  await database
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => new Error(`No user has the id ${id}`));
+  if (!(await findUserRowById(database, id))) throw new Error(`No user has the id ${id}`);
 }
 
 export async function dismissReport(services: OperatorServices, id: string): Promise<void> {
@@ -63,7 +59,6 @@ export async function suspendUser(services: OperatorServices, id: string): Promi
     await lockUser(transaction, id);
     await updateUser(transaction, id, { suspendedAt: now, visibility: 'hidden' }, now);
     await revokeUserSessions(transaction, id);
-    await publishEvent(transaction, { type: 'accessChanged', userIds: [id] });
   });
 
   // Erased instead of filtered: only a tombstone removes a message from a phone that has it.

@@ -55,7 +55,7 @@ export function findNearbyVessels(
     + cosd(positions.lat) * cosd(${lat}) * sind((positions.lon - ${lon}) / 2) ^ 2
   `;
   return selectPublicVessels(database, viewerId)
-    .where('positions.updatedAt', '>=', Math.floor(clock.now() - NEARBY_MAX_AGE_MS))
+    .where('positions.updatedAt', '>=', clock.now() - NEARBY_MAX_AGE_MS)
     .where('positions.lat', '>=', lat - toDegrees(radiusRad))
     .where('positions.lat', '<=', lat + toDegrees(radiusRad))
     .where(haversine, '<=', Math.sin(radiusRad / 2) ** 2)

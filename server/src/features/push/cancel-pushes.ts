@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connect';
+import { selectUserPushTokens } from './push-tokens';
 
 /** Deletes the queued pushes that announce a message or a post. */
 export async function cancelContentPushes(database: Database, contentId: string): Promise<void> {
@@ -10,14 +11,9 @@ export async function cancelSenderPushes(
   senderId: string,
   recipientId: string,
 ): Promise<void> {
-  const recipientTokens = database
-    .selectFrom('pushTokens')
-    .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
-    .select('token')
-    .where('sessions.userId', '=', recipientId);
   await database
     .deleteFrom('queuedPushes')
     .where('senderId', '=', senderId)
-    .where('token', 'in', recipientTokens)
+    .where('token', 'in', selectUserPushTokens(database, recipientId))
     .execute();
 }

@@ -10,6 +10,7 @@ import { Pool } from 'undici';
 import { ASSIST_CHANNEL_ID, MESSAGE_CHANNEL_ID } from '@boat-logging/core/push/channels';
 import { PUSH_TOKEN_PATTERN } from '@boat-logging/core/push/routes';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
+import { describeError } from '../../describe-error';
 import type { PushFailure, PushMessage, PushReceipt, PushSender, PushTicket } from './push-sender';
 
 const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
@@ -74,12 +75,6 @@ function toReceipt(receipt: ExpoPushReceipt): PushReceipt {
   return receipt.status === 'ok' ? { status: 'accepted' } : toFailure(receipt);
 }
 
-function describeError(error: unknown): string {
-  // A network error's own message is only "fetch failed".
-  const cause = error instanceof Error && error.cause instanceof Error ? error.cause : error;
-  return redactTokens(String(cause));
-}
-
 function isMixedProjectError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'PUSH_TOO_MANY_EXPERIENCE_IDS';
 }
@@ -102,7 +97,8 @@ export function createExpoPushSender({
       return (await expo.sendPushNotificationsAsync(messages.map(toExpoMessage))).map(toTicket);
     } catch (error) {
       if (isMixedProjectError(error) && messages.length > 1) return sendHalves(messages);
-      return messages.map(() => ({ status: 'retryable', reason: describeError(error) }));
+      const reason = redactTokens(describeError(error));
+      return messages.map(() => ({ status: 'retryable', reason }));
     }
   }
 

@@ -23,6 +23,14 @@ export async function registerPushToken(
   });
 }
 
+export function selectUserPushTokens(database: Database, userId: string) {
+  return database
+    .selectFrom('pushTokens')
+    .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
+    .select('token')
+    .where('sessions.userId', '=', userId);
+}
+
 export async function deletePushToken(database: Database, token: string): Promise<void> {
   await database.deleteFrom('pushTokens').where('token', '=', token).execute();
 }

@@ -7,7 +7,7 @@ import { sendEvent, type Subscription } from './subscription';
 
 const FORWARDED_TYPES = ['inboxChanged', 'groupsChanged', 'scopeRemoved'] as const;
 
-function getBoatMembers(database: Database, boatIds: string[]) {
+function getPresentMembers(database: Database, boatIds: string[]) {
   return database
     .selectFrom('boatMembers')
     .select(['boatId', 'userId'])
@@ -38,7 +38,7 @@ export async function deliverUserEvents(
   const scopeEvents = events.filter((event) => event.type === 'scopeChanged');
   if (scopeEvents.length === 0) return;
   const latestEventByScope = new Map(scopeEvents.map((event) => [event.scopeId, event]));
-  const members = await getBoatMembers(database, [...latestEventByScope.keys()]);
+  const members = await getPresentMembers(database, [...latestEventByScope.keys()]);
   const membersByBoat = groupBy(members, ({ boatId }) => boatId);
   for (const [scopeId, event] of latestEventByScope) {
     // A scope's id is that of a boat, or else of a user.

@@ -93,6 +93,7 @@ async function omitExistingBoats(snapshot: Database, scopeIds: string[]): Promis
 
 async function readPage(snapshot: Database, { userId, body }: PullRequest): Promise<PullResponse> {
   const epoch = await getEpoch(snapshot);
+  const isSameEpoch = body.epoch === epoch;
   const cursors = new Map(body.cursors.map(({ scopeId, cursor }) => [scopeId, cursor]));
 
   const scopes: ScopePage[] = [];
@@ -101,7 +102,7 @@ async function readPage(snapshot: Database, { userId, body }: PullRequest): Prom
   for (const scope of await getReadableScopes(snapshot, userId)) {
     const cursor = cursors.get(scope.id) ?? 0;
     // A cursor from another epoch, or past the counter, predates the restore of a backup.
-    const isCursorValid = body.epoch === epoch && cursor <= scope.version;
+    const isCursorValid = isSameEpoch && cursor <= scope.version;
     const page = await readScopePage(snapshot, userId, scope, {
       cursor: isCursorValid ? cursor : 0,
       limit: remainingCount,
@@ -112,12 +113,12 @@ async function readPage(snapshot: Database, { userId, body }: PullRequest): Prom
   }
 
   // Removals wait for the last page, so that a purge spares the records that had moved out.
-  if (hasMore && body.epoch === epoch) return { epoch, scopes, removedScopeIds: [], hasMore };
+  if (hasMore && isSameEpoch) return { epoch, scopes, removedScopeIds: [], hasMore };
 
   const readableScopeIds = new Set(scopes.map(({ scopeId }) => scopeId));
   const otherScopeIds = [...cursors.keys()].filter((scopeId) => !readableScopeIds.has(scopeId));
   const removedScopeIds = await getRemovedScopeIds(snapshot, userId, otherScopeIds);
-  if (body.epoch === epoch) return { epoch, scopes, removedScopeIds, hasMore };
+  if (isSameEpoch) return { epoch, scopes, removedScopeIds, hasMore };
   // The backup can predate the user's return to a boat, whose purge would delete their records.
   return {
     epoch,

@@ -36,29 +36,20 @@ async function incrementVersion(transaction: DatabaseTransaction, scopeId: strin
   return version;
 }
 
-async function stampChange(
-  transaction: DatabaseTransaction,
-  { isDeleted, ...key }: Omit<ChangeRow, 'version'>,
-): Promise<void> {
-  const version = await incrementVersion(transaction, key.scopeId, 1);
-  await transaction
-    .insertInto('changes')
-    .values({ ...key, version, isDeleted })
-    .onConflict((conflict) =>
-      conflict.columns(['scopeId', 'entity', 'entityId']).doUpdateSet({ version, isDeleted }),
-    )
-    .execute();
-  await publishEvent(transaction, { type: 'scopeChanged', scopeId: key.scopeId, version });
-}
-
 /** Makes the next pull of the scope return the record's current value. */
-export function recordChange(transaction: DatabaseTransaction, key: ChangeKey): Promise<void> {
-  return stampChange(transaction, { ...key, isDeleted: false });
+export function recordChange(
+  transaction: DatabaseTransaction,
+  { entityId, ...key }: ChangeKey,
+): Promise<void> {
+  return recordChanges(transaction, { ...key, isDeleted: false }, [{ id: entityId }]);
 }
 
 /** Makes the next pull of the scope return a tombstone for the record. */
-export function recordDeletion(transaction: DatabaseTransaction, key: ChangeKey): Promise<void> {
-  return stampChange(transaction, { ...key, isDeleted: true });
+export function recordDeletion(
+  transaction: DatabaseTransaction,
+  { entityId, ...key }: ChangeKey,
+): Promise<void> {
+  return recordChanges(transaction, { ...key, isDeleted: true }, [{ id: entityId }]);
 }
 
 /** `recordChange` or `recordDeletion` for many `records` of one entity, in one statement. */
