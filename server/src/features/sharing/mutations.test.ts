@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { DAY_MS, HOUR_MS } from '@boat-logging/core/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import { signUpCoowner } from '../../../test/api-client';
 import { buildEntry, buildRecording, buildTripCreate, copyEntry } from '../../../test/entries';
 import {
   buildLinkUpdate,
+  getShare,
   LIVE_OPTIONS,
   signUpSharer,
   TIMED_OPTIONS,
@@ -78,6 +79,15 @@ test('a phone clock in the future does not extend a link', async () => {
   const link = await skipper.createLink(TIMED_OPTIONS, { createdAt: clock.now() + DAY_MS });
   clock.advance(HOUR_MS);
   expect(await isActive(link)).toBe(false);
+});
+
+test('a phone clock in the past does not shorten a link', async () => {
+  const now = server.services.clock.now();
+  const sentAt = now - 2 * HOUR_MS;
+  const link = skipper.buildLink(TIMED_OPTIONS, { createdAt: sentAt - 10 * MINUTE_MS });
+  await skipper.request('/sync/push', { entries: [link], sentAt });
+  const { body } = await getShare(server, link);
+  expect(Math.round((body.expiresAt - now) / MINUTE_MS)).toBe(50);
 });
 
 test("a trip's arrival ends only its until-trip-end link", async () => {

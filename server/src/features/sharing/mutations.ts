@@ -31,12 +31,14 @@ function validateDueTime({ options, dueAt }: Pick<ShareLink, 'options' | 'dueAt'
 }
 
 async function insertLink(
-  { transaction, now }: MutationContext,
+  { transaction, now, clockLagMs = 0 }: MutationContext,
   link: ShareLink,
 ): Promise<ShareLinkRow> {
   const { id, userId, boatId, options } = link;
   // A phone clock that is ahead must not extend the link.
   const createdAt = Math.min(link.createdAt, now);
+  // One that is behind must not shorten it. `createdAt` stays comparable with the phone's fixes.
+  const expiresAt = getExpiryTime({ createdAt: Math.min(createdAt + clockLagMs, now), options });
   const boatSnapshot = await transaction
     .selectFrom('boats')
     .select(['name', 'type', 'lengthM', 'homePort'])
@@ -48,7 +50,7 @@ async function insertLink(
       ...link,
       createdAt,
       endedAt: link.endedAt === null ? null : Math.min(link.endedAt, now),
-      expiresAt: getExpiryTime({ createdAt, options }),
+      expiresAt,
       tripId: 'tripId' in options ? options.tripId : null,
       boatSnapshot,
     })

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { BoatDetails } from '@boat-logging/core/boats/boat';
-import { isLinkActive } from '@boat-logging/core/sharing/link-status';
 import { ShareToken, type ShareLink } from '@boat-logging/core/sharing/share-link';
 import type { Database } from '../../database/connect';
 import { compileJsonValidator } from '../../http/validation';
@@ -26,6 +25,11 @@ export const matchOwnTrip = sql<boolean>`(
   link.trip_id is null
   or (select user_id = link.user_id from trips where trips.id = link.trip_id) is not false
 )`;
+
+/** An SQL predicate that holds for a link that has neither ended nor expired at `now`. */
+function matchActiveLink(now: number) {
+  return sql<boolean>`ended_at is null and (expires_at is null or expires_at > ${now})`;
+}
 
 /** Selects the columns of a `ShareLink`. */
 function selectLinks(database: Database) {
@@ -70,8 +74,9 @@ export async function findActiveLink(
   const link = await selectLinks(database)
     .where('token', '=', token)
     .where(matchOwnTrip)
+    .where(matchActiveLink(clock.now()))
     .executeTakeFirst();
-  return link && isLinkActive(link, clock.now()) ? link : null;
+  return link ?? null;
 }
 
 /** The links that show their user's position at `now`. */
@@ -79,7 +84,6 @@ export function selectLiveLinks(database: Database, now: number) {
   return database
     .selectFrom('shareLinks')
     .select(['userId', 'boatId', 'createdAt'])
-    .where('endedAt', 'is', null)
-    .where((eb) => eb('expiresAt', 'is', null).or('expiresAt', '>', now))
+    .where(matchActiveLink(now))
     .where(sql`options->>'kind'`, '!=', 'trip');
 }
