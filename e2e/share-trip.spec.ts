@@ -5,6 +5,7 @@ test('a trip is shared as an image, then as a link that works until it is revoke
   phone,
   simulator,
   request,
+  watcher,
 }) => {
   await phone.setUpAccount();
   await phone.recordTrip({ distanceNm: 1.5, speedKn: 15 });
@@ -22,6 +23,9 @@ test('a trip is shared as an image, then as a link that works until it is revoke
   const getStatus = async () => (await request.get(url)).status();
   await expect.poll(getStatus).toBe(200);
   await checkScreen(phone, 'share-trip-link');
+  await watcher.page.goto(url);
+  await expect(watcher.getMarker('End of the track')).toBeInViewport();
+  await watcher.checkScreen('watch-trip');
 
   await phone.getButton('Revoke').click();
   await expect.poll(getStatus).toBe(410);

@@ -62,3 +62,42 @@ test('a watcher on a poor connection follows a boat until the share ends', async
     await watcher.checkScreen('watch-ended');
   });
 });
+
+test('an open page tells waiting, moving, stopped and no signal apart', async ({
+  phone,
+  simulator,
+  watcher,
+}) => {
+  async function expectStatus(heading: string) {
+    await expect(async () => {
+      await watcher.page.clock.fastForward('00:20');
+      await expect(watcher.getHeading(heading)).toBeVisible({ timeout: 1000 });
+    }).toPass();
+    await watcher.checkScreen(`watch-${heading.toLowerCase().replaceAll(' ', '-')}`);
+  }
+
+  await phone.setUpAccount();
+  await phone.controls.setGpsSignal(false);
+  await phone.getButton('Track Me').click();
+  await phone.getButton('Share link').click();
+  await expect(phone.getHeading('Active links')).toBeVisible();
+  await expect(phone.getText(/^Not live yet/)).toBeHidden();
+  await watcher.page.clock.install();
+  await watcher.page.goto(await phone.controls.getLatestSharedUrl());
+  await expectStatus('Waiting for a position');
+  await expect(watcher.map).toBeHidden();
+
+  await phone.controls.setGpsSignal(true);
+  await phone.controls.startLeg({ minutes: 10, speedKn: 6 });
+  await simulator.skipTime('5 min');
+  await expectStatus('Moving');
+  await expect(watcher.getMarker(/^Boat, heading/)).toBeInViewport();
+
+  await simulator.skipTime('15 min');
+  await expectStatus('Stopped');
+
+  await phone.controls.setAirplaneMode(true);
+  await simulator.skipTime('5 min');
+  await expectStatus('No signal from the boat');
+  await expect(watcher.getValue('Speed')).toBeHidden();
+});

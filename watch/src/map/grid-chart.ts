@@ -38,11 +38,7 @@ function layoutView(map: Leaflet.Map, scene: MapScene) {
   const marks = scene.markers.map(({ position }) => createSquare(project(position), MARKER_RADIUS));
   const controls = { ...viewport, left: size.x - CONTROLS_SIZE.x, top: size.y - CONTROLS_SIZE.y };
   const scaleBar = layoutScaleBar(projection, viewport, scene.units);
-  const graticule = layoutGraticule(projection, {
-    canvas: viewport,
-    viewport,
-    obstacles: [scaleBar.bounds, ...marks],
-  });
+  const graticule = layoutGraticule(projection, viewport, [scaleBar.bounds, ...marks]);
   const places = layoutPlaceLabels(projection, scene.places, {
     viewport,
     marks,

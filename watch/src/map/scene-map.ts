@@ -27,14 +27,18 @@ export function createSceneMap(container: HTMLElement) {
   let currentScene: MapScene | undefined;
 
   map.on('move resize', () => {
-    // The container is removed when the share ends, and then has no size.
-    if (currentScene && container.isConnected) gridChart.drawScene(currentScene);
+    // The container has no size while it is hidden, or once the share has ended.
+    if (currentScene && container.clientWidth > 0) gridChart.drawScene(currentScene);
   });
 
   return {
     showScene(scene: MapScene): void {
       const { lines, markers, tileSource } = scene;
+      container.hidden = markers.length === 0;
+      if (container.hidden) return;
       currentScene = scene;
+      // Leaflet has measured no size if the container was hidden until now.
+      map.invalidateSize({ pan: false });
       camera.followPositions([
         ...lines.flatMap(({ positions }) => positions),
         ...markers.map(({ position }) => position),

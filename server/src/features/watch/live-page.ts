@@ -69,7 +69,7 @@ function renderFloatPlan(view: ShareView): SafeHtml | null {
   const { dueAt, peopleAboard, plan } = view.floatPlan;
   return renderRow(
     'Float plan',
-    html`<strong>Due at ${formatShareTime(dueAt, view)}</strong>
+    html`<strong>Due back at ${formatShareTime(dueAt, view)}</strong>
       <p>${formatCount(peopleAboard, 'person', 'people')} aboard</p>
       <p class="multiline">${plan}</p>`,
   );

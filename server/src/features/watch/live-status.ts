@@ -2,6 +2,7 @@ import { formatDate, formatDuration, formatZonedTime } from '@boat-logging/core/
 import type { ShareView } from '@boat-logging/core/sharing/share-view';
 import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import { getLocalDate } from '@boat-logging/core/time/time-zone';
+import { EMERGENCY_ADVICE } from '../float-plans/emergency-advice';
 import type { Status } from './page-parts';
 
 const BOAT_STATUSES: Record<ShareView['status'], Status> = {
@@ -9,14 +10,14 @@ const BOAT_STATUSES: Record<ShareView['status'], Status> = {
     tone: 'neutral',
     icon: 'clock',
     heading: 'Waiting for a position',
-    text: 'The skipper’s phone has not sent one yet. This page updates by itself.',
+    text: "The skipper's phone has not sent one yet. This page updates by itself.",
   },
   moving: { tone: 'normal', icon: 'arrow', heading: 'Moving', text: 'The boat is under way.' },
   stopped: {
     tone: 'normal',
     icon: 'dot',
     heading: 'Stopped',
-    text: 'The phone is still reporting. The boat may be anchored or moored.',
+    text: 'The phone is still reporting. The boat may be anchored, moored or ashore.',
   },
   noSignal: {
     tone: 'warning',
@@ -43,7 +44,7 @@ export function formatAge(t: number, { now }: ShareView): string {
 export function getOverdueStatus(view: ShareView): Status | null {
   if (!view.floatPlan || view.now < view.floatPlan.dueAt) return null;
   const { dueAt, alertAt } = view.floatPlan;
-  const missedCheckIn = `The skipper was due to check in at ${formatShareTime(dueAt, view)}.`;
+  const missedCheckIn = `${view.skipperName || 'The skipper'} was due to check in at ${formatShareTime(dueAt, view)}.`;
   if (view.now < alertAt) {
     return {
       tone: 'warning',
@@ -56,7 +57,7 @@ export function getOverdueStatus(view: ShareView): Status | null {
     tone: 'alarm',
     icon: 'warning',
     heading: 'Overdue',
-    text: `${missedCheckIn} Call them. If you can’t reach them, call the coastguard and read out this page.`,
+    text: `${missedCheckIn} Call them. ${EMERGENCY_ADVICE} Read out this page.`,
   };
 }
 

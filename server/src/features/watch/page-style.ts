@@ -26,7 +26,7 @@ body {
   font: 1rem/1.4 Barlow, -apple-system, "Segoe UI", Roboto, Arial, sans-serif;
   font-variant-numeric: tabular-nums;
 }
-h1, h2 { font-size: 1.5rem; line-height: 1.2; font-weight: 600 }
+h1, h2 { font-size: min(1.5rem, 10vw); line-height: 1.2; font-weight: 600 }
 a { color: var(--accent) }
 dt { font-size: .75rem; font-weight: 600; letter-spacing: .9px; text-transform: uppercase }
 dt, small { color: var(--muted) }
@@ -35,11 +35,13 @@ strong { display: block; font-size: 1.25rem; font-weight: 600 }
 header, .status, dl > div, footer { padding: 12px 16px }
 header, .readouts { background: var(--panel); color: var(--on-panel); --muted: var(--on-panel-muted) }
 .readouts { display: grid; grid-template-columns: 1fr 1fr }
+.readouts > :last-child:nth-child(odd) { grid-column: span 2 }
 .readouts > div { border: solid var(--panel-border); border-width: 1px 0 0 }
 .readouts > :nth-child(even) { border-left-width: 1px }
-.readouts dd { font-size: 1.75rem; line-height: 1.2; font-weight: 600 }
+.readouts dd { font-size: min(1.75rem, 10vw); line-height: 1.2; font-weight: 600 }
 .readouts small { display: inline }
 .status, .rows > div { background: var(--surface); border-bottom: 1px solid var(--border) }
+footer { display: grid; gap: 8px }
 .multiline { white-space: pre-line }
 .status h2 { display: flex; align-items: center; gap: 8px; margin-bottom: 4px }
 .status svg { flex: none; width: 1em; fill: var(--icon, var(--accent)) }
@@ -53,7 +55,7 @@ header, .readouts { background: var(--panel); color: var(--on-panel); --muted: v
   content: "Loading the map. Reload if it does not appear.";
   display: block; padding: 16px; color: var(--muted);
 }
-main:not(:has(#map)) { max-width: 480px; margin: auto }
+main:not(:has(#map:not([hidden]))) { max-width: 480px; margin: auto }
 @media (min-width: 720px) {
   main { width: 380px }
   #map { position: fixed; inset: 0 0 0 380px; height: auto }

@@ -26,13 +26,14 @@ export const ENDED_PAGE: WatchPage = {
     tone: 'neutral',
     icon: 'blocked',
     heading: 'This share has ended',
-    text: 'A link ends when its time is up, the trip is over, or the skipper checks in or turns it off. If you have only just been sent this one, the skipper’s phone may be offline: try it again later.',
+    text: "A link ends when its time is up, the trip is over, or the skipper checks in or turns it off. If you have only just been sent this one, the skipper's phone may be offline: try it again later.",
   }),
 };
 
 /** The page's script updates each of these elements, except the map, by its id. */
 function renderSections({ heading, status, summary, details, scene }: WatchPage): SafeHtml {
-  const map = scene && html`<div id="map" role="region" aria-label="Map"></div>`;
+  const hidden = scene?.markers.length === 0 ? 'hidden' : null;
+  const map = scene && html`<div id="map" role="region" aria-label="Map" ${hidden}></div>`;
   // Without "<", no text can close the script element.
   const sceneJson = JSON.stringify(scene ?? null).replaceAll('<', '\\u003c');
   return html`<header id="heading">${heading}</header>

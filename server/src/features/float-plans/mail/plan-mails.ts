@@ -1,6 +1,7 @@
 import { createHeading, createLink, createParagraph } from '../../../mail/mail-blocks';
 import { renderMail, type MailContent } from '../../../mail/mail-layout';
 import type { LinkDetails } from '../../sharing/queries';
+import { EMERGENCY_ADVICE } from '../emergency-advice';
 import { getFloatPlan } from '../float-plan';
 import {
   createLastFixSection,
@@ -13,7 +14,7 @@ import {
 const WATCH_LINK_LABEL = 'See where the boat is';
 const OVERDUE_STEPS = [
   '1. Call the skipper and anyone else aboard. They may only be out of signal or battery.',
-  "2. If you can't reach them, call the emergency number (112 in Europe, 999 in the UK, 911 in North America) and ask for the coastguard.",
+  `2. ${EMERGENCY_ADVICE}`,
   '3. Say that a boat is overdue. Read out its last position, the time of that position, and the plan.',
 ].join('\n\n');
 
@@ -28,7 +29,7 @@ export function renderDepartureMail(link: LinkDetails, watchUrl: string): MailCo
     sections: [
       [
         createParagraph(
-          `${skipper} has named you as their shore contact. If they have not checked in by ${formatPlanTime(alertAt, link)}, we will email you their last position.\n\nThe link always shows the current due time, and ends when they check in.`,
+          `${skipper} has named you as their shore contact. If they have not checked in by ${formatPlanTime(alertAt, link)}, we will email you their last position.\n\nIf they check in before then, the link ends and you get no more email. They can also move the due time: the link always shows the current one.`,
         ),
         createLink(WATCH_LINK_LABEL, watchUrl),
       ],

@@ -1,5 +1,6 @@
 import { describeBoat } from '@boat-logging/core/boats/boat-labels';
 import { formatBearing, formatCoordinates } from '@boat-logging/core/format/coordinates';
+import { formatCount } from '@boat-logging/core/format/count';
 import { formatDate, formatZonedTime } from '@boat-logging/core/format/time';
 import { formatSpeed, joinMeasurement } from '@boat-logging/core/format/units';
 import { getLocalDate } from '@boat-logging/core/time/time-zone';
@@ -36,7 +37,7 @@ export function createPlanSection(link: LinkDetails): MailBlock[] {
     createDetailsWithValues({
       Boat: `${link.boat.name}\n${describeBoat(link.boat)}`,
       Skipper: `${link.skipperName}\n${link.skipperEmail}`.trim(),
-      Aboard: peopleAboard === 1 ? '1 person' : `${peopleAboard} people`,
+      Aboard: formatCount(peopleAboard, 'person', 'people'),
       Started: formatPlanTime(link.createdAt, link),
       'Due back': formatPlanTime(dueAt, link),
       Plan: plan.trim(),
