@@ -11,10 +11,17 @@ export function isPositionStale({ updatedAt }: Position, now: number): boolean {
   return now - updatedAt > NEARBY_MAX_AGE_MS;
 }
 
+/** The nearest comes first, and those without a position come last. */
+export function sortByDistance(vessels: Vessel[], centre: Coordinates): Vessel[] {
+  const entries = vessels.map((vessel) => ({
+    vessel,
+    distanceNm: vessel.position ? getDistanceNm(centre, vessel.position) : Infinity,
+  }));
+  return sortBy(entries, ['distanceNm']).map(({ vessel }) => vessel);
+}
+
 /** Sorts by distance, and drops the vessels that went stale since the server sent them. */
 export function getCurrentVessels(vessels: Vessel[], centre: Coordinates, now: number): Vessel[] {
-  const currentVessels = vessels.flatMap(({ position, ...profile }) =>
-    position && !isPositionStale(position, now) ? [{ ...profile, position }] : [],
-  );
-  return sortBy(currentVessels, [({ position }) => getDistanceNm(centre, position)]);
+  const isCurrent = ({ position }: Vessel) => position && !isPositionStale(position, now);
+  return sortByDistance(vessels.filter(isCurrent), centre);
 }

@@ -1,9 +1,10 @@
 import type { Coordinates } from '@boat-logging/core/geo/coordinates';
 import type { Vessel } from '@boat-logging/core/positions/vessel';
 import type { Channel, ChannelEvent } from '@boat-logging/core/realtime/events';
-import { filter, map, Observable, scan, type Subscriber } from 'rxjs';
+import { Observable, type Subscriber } from 'rxjs';
 import type { AccountContext } from '../../runtime/account-context';
 import { startConnection } from './connection';
+import { observeVesselLists } from './vessel-lists';
 
 interface ChannelRequest {
   channel: Channel;
@@ -25,18 +26,6 @@ export interface Realtime {
   /** The live list, from the first snapshot on. It is empty while the channel is denied. */
   observeVessels: (request: ChannelRequest) => Observable<Vessel[]>;
   stopRealtime: () => void;
-}
-
-type VesselsById = ReadonlyMap<string, Vessel>;
-
-/** Returns null until the first snapshot. */
-function applyVesselEvent(previous: VesselsById | null, event: ChannelEvent): VesselsById | null {
-  if (event.type === 'denied') return new Map();
-  if (event.type !== 'vesselsChanged' || (!previous && !event.isSnapshot)) return previous;
-  const vesselsById = new Map(event.isSnapshot ? null : previous);
-  for (const id of event.removedIds) vesselsById.delete(id);
-  for (const vessel of event.vessels) vesselsById.set(vessel.id, vessel);
-  return vesselsById;
 }
 
 /** Multiplexes channels over one socket, with one server subscription for each channel. */
@@ -96,11 +85,7 @@ export function startRealtime(
     isConnected$: connection.isConnected$,
     observeChannel: (channel) => observeEvents({ channel }),
     observeVessels: (request) =>
-      observeEvents(request, { needsSnapshot: true }).pipe(
-        scan(applyVesselEvent, null),
-        filter((vesselsById) => vesselsById !== null),
-        map((vesselsById) => [...vesselsById.values()]),
-      ),
+      observeVesselLists(observeEvents(request, { needsSnapshot: true })),
     stopRealtime: connection.stopConnection,
   };
 }
