@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { feedRoutes } from '@boat-logging/core/feed/routes';
+import { groupRoutes } from '@boat-logging/core/groups/routes';
+import { callRoute } from '@boat-logging/dev/client/call-route.ts';
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/check-screen';
+import { createPublicBoat } from './support/public-boat';
 
 const POST_TEXT = 'Dolphins off the Needles, then a flat calm night in Newtown Creek.';
 
@@ -13,7 +18,7 @@ test('a post written offline reaches a follower, who shares and reports it, then
   simulator,
   phone: author,
 }) => {
-  await author.setUpAccount('Shearwater');
+  await author.setUpAccount('Gannet II');
   await author.openTab('Settings');
   await author.app.getByRole('switch', { name: 'Public profile' }).click();
   await openFeed(author);
@@ -32,19 +37,20 @@ test('a post written offline reaches a follower, who shares and reports it, then
   await author.getButton('Back').click();
 
   await author.controls.setAirplaneMode(false);
+  await checkScreen(author, 'feed-draft');
   await author.getButton('Finish your draft').click();
   await author.getButton('Post').click();
   await author.getButton('More actions').click();
   await author.getButton('Edit').click();
   await author.getField('Your post').fill(POST_TEXT);
+  await checkScreen(author, 'post-edit');
   await author.getButton('Save post').click();
   await expect(author.getText(/Edited$/)).toBeVisible();
-  await checkScreen(author, 'feed-own');
 
   const reader = await simulator.addPhone();
   await reader.setUpAccount('Curlew');
   await openFeed(reader);
-  const suggestion = reader.app.getByRole('listitem', { name: 'Skipper of Shearwater' });
+  const suggestion = reader.app.getByRole('listitem', { name: 'Skipper of Gannet II' });
   await expect(suggestion).toBeVisible();
   await checkScreen(reader, 'feed-empty');
   await suggestion.getByRole('button', { name: 'Follow' }).click();
@@ -52,7 +58,7 @@ test('a post written offline reaches a follower, who shares and reports it, then
   await expect(reader.getButton('Photo 2 of 2').locator('img')).toBeAttached();
   await checkScreen(reader, 'feed');
 
-  await reader.getButton('Share post').click();
+  await reader.getButton('Share').click();
   await checkScreen(reader, 'post-share');
   await reader.getButton('The text').click();
   await expect(page.getByText(POST_TEXT)).toBeVisible();
@@ -67,24 +73,61 @@ test('a post written offline reaches a follower, who shares and reports it, then
   await reader.getButton('People').click();
   await expect(reader.getButton('Unfollow')).toBeVisible();
   await checkScreen(reader, 'people');
-  await reader.getButton('Skipper of Shearwater').click();
+  await reader.getButton('Skipper of Gannet II').click();
   await expect(reader.getReadout('Followers')).toHaveAccessibleName('Followers: 1');
   await checkScreen(reader, 'profile');
   await reader.getButton('Report or block').click();
   await reader.getButton('Block').click();
-  await reader.getButton('Block Skipper of Shearwater').click();
+  await reader.getButton('Block them').click();
   await expect(reader.getButton('Unblock')).toBeVisible();
   await expect(reader.getText(POST_TEXT)).toBeHidden();
   await checkScreen(reader, 'profile-blocked');
 
+  await reader.getButton('Back').click();
+  await reader.getButton('Back').click();
+  await reader.openTab('Settings');
+  await reader.getButton(/^Blocked/).click();
+  await expect(reader.getText('Skipper of Gannet II')).toBeVisible();
+  await checkScreen(reader, 'blocked');
+  await reader.getButton('Unblock').click();
+  await reader.getButton('Unblock them').click();
+  await expect(reader.getHeading('No one is blocked')).toBeVisible();
+  await checkScreen(reader, 'blocked-empty');
+
+  await author.getButton('More actions').click();
+  await checkScreen(author, 'post-actions');
   await author.getButton('Delete').click();
   await author.getButton('Delete post').click();
   await expect(author.getHeading('No posts yet')).toBeVisible();
 });
 
+test("a group post's notification opens the post", async ({ server, phone }) => {
+  const author = await createPublicBoat(server, 'Fulmar', { lat: 57, lon: -6 });
+  const details = { name: 'Hebrides Cruise', description: '' };
+  const group = await callRoute(author, groupRoutes.createGroup, {
+    body: { requestId: randomUUID(), ...details, boatId: null, isPositionShared: false },
+  });
+  await phone.setUpAccount();
+  await phone.openTab('Community');
+  await phone.getRadio('Groups').click();
+  await phone.getButton('Join with code').click();
+  await phone.getField('Invite code').fill(group.inviteCode);
+  await phone.getButton('Join group').click();
+  await expect(phone.getHeading(group.name)).toBeVisible();
+
+  await callRoute(author, feedRoutes.savePost, {
+    params: { id: randomUUID() },
+    body: { body: POST_TEXT, groupId: group.id, photos: [] },
+  });
+  await (await phone.controls.getNotifications()).first().click();
+
+  await expect(phone.getText(POST_TEXT)).toBeVisible();
+  await checkScreen(phone, 'post');
+});
+
 test('Community has no Feed while feedEnabled is off', async ({ context, phone }) => {
   await context.route('/config', (route) => route.fulfill({ json: { feedEnabled: false } }));
-  await phone.setUpAccount('Shearwater');
+  await phone.setUpAccount('Gannet II');
 
   await phone.openTab('Community');
 

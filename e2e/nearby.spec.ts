@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/check-screen';
+import { createPublicBoat } from './support/public-boat';
 
 test('a boat across the antimeridian is seen from going public until its hiding syncs', async ({
   simulator,
@@ -28,8 +29,11 @@ test('a boat across the antimeridian is seen from going public until its hiding 
   await checkScreen(skipper, 'nearby-public');
 
   await viewer.getButton('Find a boat').click();
+  await viewer.getField('Boat name').fill('etoille');
+  await expect(viewer.getHeading('No boat found')).toBeVisible();
+  await checkScreen(viewer, 'find-boat-empty');
   await viewer.getField('Boat name').fill('etoile');
-  await expect(viewer.getButton('Étoile du Sud, Sail')).toBeVisible();
+  await expect(viewer.getButton('Étoile du Sud Sail')).toBeVisible();
   await checkScreen(viewer, 'find-boat');
   await viewer.getButton('Back').click();
 
@@ -41,4 +45,23 @@ test('a boat across the antimeridian is seen from going public until its hiding 
   await skipper.controls.setAirplaneMode(false);
   await expect(skipper.getText('You are hidden')).toBeVisible();
   await expect(row).toBeHidden();
+});
+
+test('in a large fleet the map marks only the nearest 20 boats', async ({ server, phone }) => {
+  const centre = { lat: 43.2, lon: 5.3 };
+  const positions = Array.from({ length: 21 }, (_, index) => ({
+    lat: centre.lat + 0.002 * (index + 3) * Math.cos(2.4 * index),
+    lon: centre.lon + 0.003 * (index + 3) * Math.sin(2.4 * index),
+  }));
+  await Promise.all(positions.map((position) => createPublicBoat(server, 'Curlew', position)));
+  await createPublicBoat(server, 'Fulmar', { ...centre, lat: 43 });
+  await phone.setUpAccount();
+  await phone.controls.moveBoat(centre);
+
+  await phone.openTab('Community');
+
+  await expect(phone.getText('22 boats, nearest 20 on the map')).toBeVisible();
+  await expect(phone.getButton('Position of Curlew')).toHaveCount(20);
+  await expect(phone.getButton('Position of Fulmar')).toBeHidden();
+  await checkScreen(phone, 'nearby-fleet');
 });

@@ -41,6 +41,7 @@ test('a message to a public boat nearby is pushed, and appears live in the open 
   await recipient.getField('Your message').fill('Plenty, in 4 m');
   await recipient.getButton('Save message').click();
   await recipient.getButton('Invite aboard').click();
+  await checkScreen(recipient, 'chat-invite');
   await recipient.getButton('Send invitation').click();
   await expect(sender.getButton(/Gannet.* 2 unread/)).toBeVisible();
   await checkScreen(sender, 'inbox');
@@ -53,9 +54,13 @@ test('a message to a public boat nearby is pushed, and appears live in the open 
 
   await test.step('a user who is blocked can still report the blocker', async () => {
     await sender.getButton(/Gannet.*Invitation aboard/).click();
-    await recipient.getButton('More').click();
+    await recipient.getButton('More actions').click();
+    await checkScreen(recipient, 'chat-menu');
     await recipient.getButton('Block').click();
-    await recipient.getButton(/^Block ./).click();
+    await checkScreen(recipient, 'block-dialog');
+    await recipient.getButton('Block them').click();
+    await expect(recipient.getHeading('You blocked this boater')).toBeVisible();
+    await checkScreen(recipient, 'chat-blocked');
     await expect(sender.getHeading("This chat isn't available")).toBeVisible();
     await expect(sender.getButton('Block')).toBeVisible();
     await checkScreen(sender, 'chat-unavailable');
@@ -70,11 +75,11 @@ test('a request for assistance made offline goes out only when it is sent again'
   simulator,
   phone: sender,
 }) => {
-  await setPublicVisibility(sender, 'Puffin', -1.3);
+  await setPublicVisibility(sender, 'Petrel II', -1.3);
   const recipient = await simulator.addPhone();
-  await setPublicVisibility(recipient, 'Skua', -1.36);
-  await recipient.getButton(/^Puffin/).click();
-  await sender.getButton(/^Skua/).click();
+  await setPublicVisibility(recipient, 'Curlew II', -1.36);
+  await recipient.getButton(/^Petrel II/).click();
+  await sender.getButton(/^Curlew II/).click();
   await sendText(sender, 'Our engine is running hot');
   await expect(sender.getButton(/^You: Our engine/)).toBeVisible();
 
@@ -99,6 +104,6 @@ test('a request for assistance made offline goes out only when it is sent again'
   await expect(recipient.getText(/^50°46\.\d+'N 001°1[78]\.\d+'W$/)).toBeVisible();
   await checkScreen(recipient, 'assist-received');
   await recipient.getButton('Show on chart').click();
-  await expect(recipient.getReadout('From you')).toContainText('2.3 nm');
+  await expect(recipient.getReadout('From you')).toHaveAccessibleName('From you: 2.3 nm');
   await checkScreen(recipient, 'assist-chart');
 });

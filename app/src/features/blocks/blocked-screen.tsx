@@ -33,7 +33,7 @@ function BlockedList({ profiles }: { profiles: Profile[] }) {
 export function BlockedScreen() {
   const query = useServerQuery(blockRoutes.getBlockedUsers, {});
   return (
-    <ScrollScreen title="Blocked people" parentPath="/settings">
+    <ScrollScreen title="Blocked boaters" parentPath="/settings">
       <QueryState query={query}>{({ profiles }) => <BlockedList profiles={profiles} />}</QueryState>
     </ScrollScreen>
   );

@@ -11,7 +11,7 @@ import {
 } from '../../../test/test-phone';
 import { NetworkError } from '../../api/errors';
 import { sendMessage } from './actions';
-import { observeUnsentMessages } from './local-messages';
+import { observeDraft, observeUnsentMessages, saveDraft } from './local-messages';
 
 const { server, signUp } = await setUpTestPhones();
 
@@ -28,23 +28,23 @@ async function setUpChat(kind) {
 test('resending after a lost response makes no duplicate', async () => {
   const { phone, ben, threadId, message, path } = await setUpChat('text');
   const restoreNetwork = phone.interceptRequests(path, loseResponse);
-  await expect(sendMessage(phone.account, threadId, message)).rejects.toThrow(NetworkError);
+  await expect(sendMessage(phone.account, { threadId }, message)).rejects.toThrow(NetworkError);
   restoreNetwork();
-  await sendMessage(phone.account, threadId, message);
+  await sendMessage(phone.account, { threadId }, message);
 
   expect(await ben.getBodies(threadId)).toEqual(['Engine out']);
-  expect(await firstValueFrom(observeUnsentMessages(phone.account, threadId))).toEqual([]);
+  expect(await firstValueFrom(observeUnsentMessages(phone.account, { threadId }))).toEqual([]);
 });
 
 test('a failed request for assistance is kept after a relaunch, and is not sent by a sync', async () => {
   const { phone, ben, threadId, message, path } = await setUpChat('assist');
   phone.interceptRequests(path, failRequest);
-  await expect(sendMessage(phone.account, threadId, message)).rejects.toThrow(NetworkError);
+  await expect(sendMessage(phone.account, { threadId }, message)).rejects.toThrow(NetworkError);
   const relaunched = phone.relaunchApp();
   await relaunched.waitUntilLoaded();
   await relaunched.runSync();
 
-  expect(await firstValueFrom(observeUnsentMessages(relaunched.account, threadId))).toEqual([
+  expect(await firstValueFrom(observeUnsentMessages(relaunched.account, { threadId }))).toEqual([
     message,
   ]);
   expect(await ben.getBodies(threadId)).toEqual([]);
@@ -54,6 +54,30 @@ test('a full disk does not stop a message', async () => {
   silenceWarnings();
   const { phone, ben, threadId, message } = await setUpChat('assist');
   phone.failWrites('local_value');
-  await sendMessage(phone.account, threadId, message);
+  await sendMessage(phone.account, { threadId }, message);
   expect(await ben.getBodies(threadId)).toEqual(['Engine out']);
+});
+
+test('a message addressed only to its peer opens their thread', async () => {
+  const { phone, ben, threadId, message } = await setUpChat('assist');
+  await sendMessage(phone.account, { peerId: ben.userId }, message);
+  expect(await ben.getBodies(threadId)).toEqual(['Engine out']);
+});
+
+test('a message that failed before its thread was known is listed in that thread', async () => {
+  const { phone, ben, threadId, message } = await setUpChat('assist');
+  const peerId = ben.userId;
+  phone.interceptRequests(`/users/${peerId}/thread`, failRequest);
+  await expect(sendMessage(phone.account, { peerId }, message)).rejects.toThrow(NetworkError);
+
+  const unsentMessages$ = observeUnsentMessages(phone.account, { threadId, peerId });
+  expect(await firstValueFrom(unsentMessages$)).toEqual([message]);
+});
+
+test('a draft begun before its thread was known is replaced by its continuation', async () => {
+  const { phone, ben, threadId } = await setUpChat('text');
+  const address = { threadId, peerId: ben.userId };
+  await saveDraft(phone.account, { peerId: ben.userId }, 'Engine');
+  await saveDraft(phone.account, address, 'Engine out');
+  expect(await firstValueFrom(observeDraft(phone.account, address))).toBe('Engine out');
 });

@@ -1,5 +1,11 @@
+import { formatNameAndBoat } from '@boat-logging/core/chat/message-labels';
+import type { Thread } from '@boat-logging/core/chat/routes';
 import { formatDate, formatTime } from '@boat-logging/core/format/time';
 import { getLocalDate } from '@boat-logging/core/time/time-zone';
+
+export function getThreadTitle({ title, peer }: Thread): string {
+  return peer ? formatNameAndBoat(peer) : title;
+}
 
 export function isSameDay(t: number, otherT: number, timeZone: string): boolean {
   return getLocalDate(t, timeZone) === getLocalDate(otherT, timeZone);

@@ -1,62 +1,54 @@
 import { MESSAGE_MAX_LENGTH } from '@boat-logging/core/chat/message';
 import { formatCount } from '@boat-logging/core/format/count';
-import { debounce } from 'es-toolkit/function';
-import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAccount } from '../../hooks/use-account';
-import { useQuery } from '../../hooks/use-observable';
-import { logFailure } from '../../runtime/log-failure';
 import { Icon } from '../../ui/icon';
-import { IconLabel, type IconLabelProps } from '../../ui/icon-label';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { radius, space, TOUCH_TARGET, typography, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { observeDraft, saveDraft } from './local-messages';
+import type { ChatAddress } from './chat-address';
+import { useDraft } from './use-draft';
 
-const DRAFT_SAVE_DELAY_MS = 400;
+/** Keeps both buttons on one line of a small phone. */
+const MAX_TEMPLATE_FONT_SCALE = 1.25;
+const TEMPLATE_BUTTONS = {
+  assist: { label: 'Request assistance', icon: 'lifebuoy', color: 'alert', fill: 'alertSurface' },
+  invite: {
+    label: 'Invite aboard',
+    icon: 'hand-wave-outline',
+    color: 'accent',
+    fill: 'accentSurface',
+  },
+} as const;
 
-/** The typed text, which outlasts leaving the chat or the app. */
-function useDraft(threadId: string) {
-  const account = useAccount();
-  const savedText = useQuery(observeDraft, threadId);
-  const [typedText, setTypedText] = useState<string>();
-  const saveText = useMemo(
-    () =>
-      debounce((text: string) => {
-        saveDraft(account, threadId, text).catch(logFailure('saveDraft'));
-      }, DRAFT_SAVE_DELAY_MS),
-    [account, threadId],
-  );
-  useEffect(() => saveText.flush, [saveText]);
+type TemplateKind = keyof typeof TEMPLATE_BUTTONS;
 
-  function setText(text: string) {
-    setTypedText(text);
-    saveText(text);
-  }
-
-  return [typedText ?? savedText ?? '', setText] as const;
-}
-
-function TemplateButton({ onPress, ...label }: IconLabelProps & { onPress: () => void }) {
+function TemplateButton({ kind, onPress }: { kind: TemplateKind; onPress: () => void }) {
+  const colors = useColors();
+  const { label, icon, color, fill } = TEMPLATE_BUTTONS[kind];
   return (
-    <Touchable label={label.text} onPress={onPress} style={styles.template}>
-      <IconLabel {...label} />
+    <Touchable onPress={onPress} style={styles.template}>
+      <Row gap="xs" style={[styles.chip, { backgroundColor: colors[fill] }]}>
+        <Icon name={icon} color={color} size={18} />
+        <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_TEMPLATE_FONT_SCALE}>
+          {label}
+        </Text>
+      </Row>
     </Touchable>
   );
 }
 
 interface ComposerProps {
-  threadId: string;
+  address: ChatAddress;
   onSendText: (body: string) => void;
-  onOpenTemplate: (kind: 'assist' | 'invite') => void;
+  onOpenTemplate: (kind: TemplateKind) => void;
 }
 
-export function Composer({ threadId, onSendText, onOpenTemplate }: ComposerProps) {
+export function Composer({ address, onSendText, onOpenTemplate }: ComposerProps) {
   const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + space.sm;
-  const [text, setText] = useDraft(threadId);
+  const [text, setText] = useDraft(address);
   const body = text.trim();
   const excessLength = body.length - MESSAGE_MAX_LENGTH;
 
@@ -72,21 +64,11 @@ export function Composer({ threadId, onSendText, onOpenTemplate }: ComposerProps
         { paddingBottom, backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
-      <Row style={styles.templates}>
-        <TemplateButton
-          text="Request assistance"
-          icon="lifebuoy"
-          color="alert"
-          onPress={() => onOpenTemplate('assist')}
-        />
-        <TemplateButton
-          text="Invite aboard"
-          icon="hand-wave-outline"
-          color="accent"
-          onPress={() => onOpenTemplate('invite')}
-        />
+      <Row isWrapping style={styles.row}>
+        <TemplateButton kind="assist" onPress={() => onOpenTemplate('assist')} />
+        <TemplateButton kind="invite" onPress={() => onOpenTemplate('invite')} />
       </Row>
-      <Row gap="sm" style={styles.inputRow}>
+      <Row style={styles.row}>
         <TextInput
           aria-label="Message"
           placeholder="Message"
@@ -117,9 +99,9 @@ export function Composer({ threadId, onSendText, onOpenTemplate }: ComposerProps
 
 const styles = StyleSheet.create({
   composer: { paddingHorizontal: space.md, borderTopWidth: 1 },
-  templates: { flexWrap: 'wrap', columnGap: space.xl },
+  row: { alignItems: 'flex-end', columnGap: space.sm },
   template: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  inputRow: { alignItems: 'flex-end' },
+  chip: { minHeight: space.xxl, paddingHorizontal: space.sm, borderRadius: radius.control },
   input: {
     flex: 1,
     fontFamily: typography.body.fontFamily,

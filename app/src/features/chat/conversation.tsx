@@ -1,34 +1,39 @@
 import type { Message } from '@boat-logging/core/chat/message';
 import type { NewMessage, Thread } from '@boat-logging/core/chat/routes';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
-import { useAction } from '../../hooks/use-action';
-import { useIsDisconnected } from '../community/connection-banner';
+import { logFailure } from '../../runtime/log-failure';
+import { QueryState } from '../../ui/query-state';
+import { OfflineState } from '../community/offline-state';
 import { AssistSheet } from './assist-sheet';
+import type { ChatAddress } from './chat-address';
 import { Composer } from './composer';
 import { deleteUnsentMessage } from './local-messages';
 import { MessageFormSheet } from './message-form-sheet';
 import { MessageList } from './message-list';
-import { OfflineBanner } from './offline-banner';
-import { UnsentMessageRow } from './unsent-message-row';
-import { useMessages } from './use-messages';
-import { useUnsentMessages } from './use-unsent-messages';
+import { ThreadMessages } from './thread-messages';
+import { useSendMessage } from './use-send-message';
 
 const TEMPLATES = {
   assist: 'We need assistance. Can you help?',
   invite: 'You are welcome aboard. Come and join us!',
 };
 
-export function Conversation({ thread }: { thread: Thread }) {
+export interface ConversationProps {
+  address: ChatAddress;
+  thread: Thread | undefined;
+  /** The request that `thread` waits for. */
+  threadQuery: UseQueryResult;
+}
+
+/** The composer does not wait for the thread, so that assistance can always be requested. */
+export function Conversation({ address, thread, threadQuery }: ConversationProps) {
   const account = useAccount();
-  const isDisconnected = useIsDisconnected();
   const listRef = useRef<FlatList<Message>>(null);
-  const query = useMessages(thread.id);
-  const { unsentMessages, submitMessage } = useUnsentMessages(thread.id, query.data);
-  const [discardMessage] = useAction((id: string) => deleteUnsentMessage(account, thread.id, id));
+  const submitMessage = useSendMessage(address);
   const [sheetMessage, setSheetMessage] = useState<NewMessage | null>(null);
-  const lastOwnMessage = query.data?.find(({ sender }) => sender.id === account.userId);
   const closeSheet = () => setSheetMessage(null);
 
   function createMessage(kind: Message['kind'], body: string): NewMessage {
@@ -43,8 +48,7 @@ export function Conversation({ thread }: { thread: Thread }) {
   /** An earlier attempt may be stored with its old position, so each one takes a new id. */
   function handleSendAssist(message: NewMessage) {
     handleSend({ ...message, id: account.services.generateUuid() });
-    if (unsentMessages.some((unsent) => unsent.message.id === message.id))
-      discardMessage(message.id);
+    deleteUnsentMessage(account, address, message.id).catch(logFailure('deleteUnsentMessage'));
   }
 
   function handleResend(message: NewMessage) {
@@ -55,19 +59,19 @@ export function Conversation({ thread }: { thread: Thread }) {
 
   return (
     <>
-      {isDisconnected && <OfflineBanner lastSentAt={lastOwnMessage?.sentAt ?? null} />}
-      <MessageList ref={listRef} thread={thread} query={query}>
-        {unsentMessages.map((unsent) => (
-          <UnsentMessageRow
-            key={unsent.message.id}
-            {...unsent}
-            onResend={() => handleResend(unsent.message)}
-            onDiscard={() => discardMessage(unsent.message.id)}
-          />
-        ))}
-      </MessageList>
+      {thread ? (
+        <ThreadMessages ref={listRef} address={address} thread={thread} onResend={handleResend} />
+      ) : (
+        <MessageList ref={listRef} address={address} renderItem={null} onResend={handleResend}>
+          {threadQuery.isPaused ? (
+            <OfflineState subject="Messages" />
+          ) : (
+            <QueryState query={threadQuery}>{() => null}</QueryState>
+          )}
+        </MessageList>
+      )}
       <Composer
-        threadId={thread.id}
+        address={address}
         onSendText={(body) => handleSend(createMessage('text', body))}
         onOpenTemplate={(kind) => setSheetMessage(createMessage(kind, TEMPLATES[kind]))}
       />

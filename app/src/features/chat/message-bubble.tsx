@@ -73,14 +73,15 @@ export const messageLayout = StyleSheet.create({
     alignItems: 'flex-end',
     marginLeft: TOUCH_TARGET,
     marginRight: space.md,
-    marginTop: space.sm,
+    marginTop: space.md,
   },
   other: {
     alignItems: 'flex-start',
     marginLeft: space.md,
     marginRight: TOUCH_TARGET,
-    marginTop: space.sm,
+    marginTop: space.md,
   },
+  followUp: { marginTop: space.xs },
 });
 
 const styles = StyleSheet.create({

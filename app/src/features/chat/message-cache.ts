@@ -5,6 +5,7 @@ import { chatRoutes } from '@boat-logging/core/chat/routes';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { filter, merge, type Subscription } from 'rxjs';
 import type { Account } from '../../runtime/account';
+import { invalidateRoutes } from '../realtime/invalidate-routes';
 
 type MessagePage = RouteResponse<typeof chatRoutes.getMessages>;
 
@@ -51,7 +52,7 @@ export function subscribeToThread(
     if (event.type === 'messageChanged') {
       cacheMessage(queryClient, event.message);
     } else {
-      void queryClient.invalidateQueries({ queryKey: [chatRoutes.getThread.url] });
+      void invalidateRoutes(queryClient, [chatRoutes.getThread]);
       void refetchMessages(queryClient, threadId);
     }
   });

@@ -2,53 +2,70 @@ import type { Message } from '@boat-logging/core/chat/message';
 import { formatMessagePreview, formatNameAndBoat } from '@boat-logging/core/chat/message-labels';
 import { formatTime } from '@boat-logging/core/format/time';
 import { getProfileName } from '@boat-logging/core/profiles/profile';
+import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useDisclosure } from '../../hooks/use-disclosure';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import { OwnMessageActions, ReceivedMessageActions } from './message-actions';
+import { SafetyActions } from '../moderation/safety-actions';
 import { MessageBubble, messageLayout } from './message-bubble';
+import { OwnMessageActions } from './own-message-actions';
 import { PositionSheet } from './position-sheet';
 
 interface MessageRowProps {
   message: Message;
-  showsSender: boolean;
+  isInGroup: boolean;
+  /** Whether the message above has the same sender. */
+  isFollowUp: boolean;
   isExpanded: boolean;
-  onPress: () => void;
+  onToggle: () => void;
 }
 
-export function MessageRow({ message, showsSender, isExpanded, onPress }: MessageRowProps) {
+export function MessageRow({
+  message,
+  isInGroup,
+  isFollowUp,
+  isExpanded,
+  onToggle,
+}: MessageRowProps) {
   const { userId, services } = useAccount();
   const positionSheet = useDisclosure();
   const { sender, kind, position, isDeleted } = message;
   const isOwn = sender.id === userId;
-  const preview = formatMessagePreview(message);
+  const senderName = isOwn ? 'You' : getProfileName(sender);
   const time = formatTime(message.sentAt, services.clock.getTimeZone());
   const detail = message.editedAt === null ? time : `Edited · ${time}`;
-  const Actions = isOwn ? OwnMessageActions : ReceivedMessageActions;
+  const actions = isOwn ? (
+    <OwnMessageActions message={message} onEdited={onToggle} />
+  ) : (
+    <SafetyActions profile={sender} reportTarget={{ kind: 'message', id: message.id }} />
+  );
 
   return (
-    <Column gap="xs" style={isOwn ? messageLayout.own : messageLayout.other}>
-      {showsSender && !isOwn && (
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+    <Column
+      gap="xs"
+      style={[
+        isOwn ? messageLayout.own : messageLayout.other,
+        isFollowUp && messageLayout.followUp,
+      ]}
+    >
+      {isInGroup && !isFollowUp && !isOwn && (
+        <Text variant="caption" color="accent" numberOfLines={1}>
           {formatNameAndBoat(sender)}
         </Text>
       )}
       {isDeleted ? (
         <MessageBubble
-          message={{ kind: 'text', body: preview, position: null }}
+          message={{ kind: 'text', body: formatMessagePreview(message), position: null }}
           tone="deleted"
           detail={time}
         />
       ) : (
-        <Touchable
-          label={`${isOwn ? 'You' : getProfileName(sender)}: ${preview}, ${detail}`}
-          aria-expanded={isExpanded}
-          onPress={onPress}
-          style={{ maxWidth: '100%' }}
-        >
+        <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.bubble}>
+          {/* A screen reader cannot tell the sender from the bubble's side. */}
+          <View role="img" aria-label={`${senderName}:`} style={styles.senderLabel} />
           <MessageBubble
             message={message}
             tone={isOwn && kind === 'text' ? 'own' : 'plain'}
@@ -64,7 +81,7 @@ export function MessageRow({ message, showsSender, isExpanded, onPress }: Messag
           onPress={positionSheet.open}
         />
       )}
-      {isExpanded && !isDeleted && <Actions message={message} />}
+      {isExpanded && !isDeleted && actions}
       {position && positionSheet.isOpen && (
         <PositionSheet
           title={formatNameAndBoat(sender)}
@@ -75,3 +92,8 @@ export function MessageRow({ message, showsSender, isExpanded, onPress }: Messag
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  bubble: { maxWidth: '100%' },
+  senderLabel: { position: 'absolute', width: 1, height: 1 },
+});

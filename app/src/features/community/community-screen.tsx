@@ -3,23 +3,21 @@ import { useState } from 'react';
 import { HeaderTabs } from '../../ui/header-tabs';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { space } from '../../ui/theme';
 import { InboxView } from '../chat/inbox-view';
 import { useUnreadCount } from '../chat/use-unread-count';
+import { FeedHeaderActions } from '../feed/feed-header-actions';
 import { FeedView } from '../feed/feed-view';
 import { useFlags } from '../flags/use-flags';
 import { GroupsView } from '../groups/groups-view';
 import { NearbyView } from '../nearby/nearby-view';
 import { usePushPermission } from '../push/use-push-permission';
-import { PublishingStatus } from '../sharing/publishing-status';
-import { usePublishWhileFocused } from './use-publish-while-focused';
+import { PositionPublishing } from './position-publishing';
 
 const VIEW_NAMES = ['Nearby', 'Inbox', 'Groups', 'Feed'] as const;
 const VIEWS = { Nearby: NearbyView, Inbox: InboxView, Groups: GroupsView, Feed: FeedView };
 
 export function CommunityScreen() {
   usePushPermission();
-  usePublishWhileFocused();
   const { feedEnabled } = useFlags();
   const unreadCount = useUnreadCount();
   const [selectedName, setSelectedName] = useState<keyof typeof VIEWS>('Nearby');
@@ -31,7 +29,15 @@ export function CommunityScreen() {
     <Screen
       title="Community"
       actions={
-        <IconButton label="Find a boat" icon="magnify" onPress={() => router.push('/find-boat')} />
+        viewName === 'Feed' ? (
+          <FeedHeaderActions />
+        ) : (
+          <IconButton
+            label="Find a boat"
+            icon="magnify"
+            onPress={() => router.push('/find-boat')}
+          />
+        )
       }
     >
       <HeaderTabs
@@ -41,7 +47,7 @@ export function CommunityScreen() {
         unreadCounts={{ Inbox: unreadCount }}
         onChange={setSelectedName}
       />
-      <PublishingStatus style={{ paddingTop: space.sm }} />
+      <PositionPublishing />
       <SelectedView />
     </Screen>
   );

@@ -1,33 +1,8 @@
-import { SECOND_MS } from '@boat-logging/core/time/durations';
-import { combineLatest, distinctUntilChanged, map, of, switchMap, timer } from 'rxjs';
-import { useQuery } from '../../hooks/use-observable';
-import type { Account } from '../../runtime/account';
 import { Banner } from '../../ui/banner';
+import { useIsDisconnected } from '../realtime/use-is-disconnected';
 
-/** A socket that is still connecting is not reported. */
-const CONNECT_GRACE_MS = 4 * SECOND_MS;
-
-function observeIsDisconnected({ realtime, services }: Account) {
-  return combineLatest([services.network.isOnline$, realtime.isConnected$]).pipe(
-    switchMap(([isOnline, isConnected]) =>
-      isOnline && !isConnected ? timer(CONNECT_GRACE_MS).pipe(map(() => true)) : of(!isOnline),
-    ),
-    distinctUntilChanged(),
-  );
-}
-
-export function useIsDisconnected(): boolean {
-  return useQuery(observeIsDisconnected) ?? false;
-}
-
-export function ConnectionBanner() {
+/** Says that what was loaded earlier is no longer being updated. */
+export function ConnectionBanner({ subject }: { subject: 'positions' | 'messages' | 'posts' }) {
   if (!useIsDisconnected()) return null;
-  return (
-    <Banner
-      isAlert
-      icon="access-point-off"
-      title="Offline, positions are not live"
-      message="They update as soon as you have a signal."
-    />
-  );
+  return <Banner isAlert icon="access-point-off" title={`Offline, ${subject} are not live`} />;
 }

@@ -6,15 +6,15 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import type { MapMarker } from '../../services/tile-map';
+import { openDirectChat } from '../chat/open-chat';
 import { createBoatMarker } from '../maps/markers';
 import { TrackMap } from '../maps/track-map';
 import { createVesselMarker } from '../maps/vessel-marker';
-import { openDirectChat } from './open-direct-chat';
 import { getVesselName } from './vessel-labels';
 
 const NO_SEGMENTS: TrackSegment[] = [];
 /** Leaves the first rows of the list in view on a small phone. */
-const WINDOW_HEIGHT_FRACTION = 0.34;
+const WINDOW_HEIGHT_FRACTION = 0.4;
 
 function createMarkers(vessel: Vessel, userId: string, now: number): MapMarker[] {
   const { id, position } = vessel;
@@ -22,7 +22,7 @@ function createMarkers(vessel: Vessel, userId: string, now: number): MapMarker[]
   const marker = { id, position, name: getVesselName(vessel) };
   if (id === userId) return [createVesselMarker({ ...marker, kind: 'own' })];
   const kind = isPositionStale(position, now) ? 'stale' : 'live';
-  return [createVesselMarker({ ...marker, kind, onPress: () => openDirectChat(id) })];
+  return [createVesselMarker({ ...marker, kind, onPress: () => openDirectChat(vessel) })];
 }
 
 interface VesselMapProps {

@@ -1,46 +1,13 @@
-import { BOAT_TYPE_LABELS } from '@boat-logging/core/boats/boat-labels';
 import { formatBearing } from '@boat-logging/core/format/coordinates';
 import { formatDistance } from '@boat-logging/core/format/units';
 import { getBearingDeg, getDistanceNm, type Coordinates } from '@boat-logging/core/geo/coordinates';
 import type { Vessel } from '@boat-logging/core/positions/vessel';
-import type { Profile } from '@boat-logging/core/profiles/profile';
 import { StyleSheet } from 'react-native';
 import { useUser } from '../../hooks/use-account';
-import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
-import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { BoatProfile } from '../boats/boat-profile';
-import { describeLastSeen, getVesselName } from './vessel-labels';
-
-const PICTURE_WIDTH = 48;
-
-interface BoaterRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'leading'> {
-  profile: Profile;
-  /** Follow the boater's name, as "Owner" does. */
-  tags?: string[];
-}
-
-export function BoaterRow({ profile, tags = [], ...row }: BoaterRowProps) {
-  const { boat, displayName } = profile;
-  const details = boat ? [displayName || BOAT_TYPE_LABELS[boat.type], ...tags] : tags;
-  return (
-    <ListRow
-      title={getVesselName(profile)}
-      subtitle={details.join(' · ') || undefined}
-      leading={
-        <Column style={styles.picture}>
-          {boat ? (
-            <BoatProfile type={boat.type} width={PICTURE_WIDTH} />
-          ) : (
-            <Icon name="account-outline" size={32} />
-          )}
-        </Column>
-      }
-      {...row}
-    />
-  );
-}
+import { BoaterRow, type BoaterRowProps } from './boater-row';
+import { describeLastSeen } from './vessel-labels';
 
 interface VesselRowProps extends Pick<BoaterRowProps, 'tags' | 'isExpanded' | 'onPress'> {
   vessel: Vessel;
@@ -84,6 +51,5 @@ export function VesselRow({ vessel, origin, now, ...row }: VesselRowProps) {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: PICTURE_WIDTH, alignItems: 'center' },
   range: { alignItems: 'flex-end' },
 });

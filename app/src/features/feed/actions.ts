@@ -7,13 +7,13 @@ import { DOWNLOAD_TIMEOUT_MS } from '../../api/send-request';
 import type { Account } from '../../runtime/account';
 import { getPhotoPath } from '../photos/photo-files';
 import { uploadPhoto } from '../photos/photo-uploads';
+import { invalidateRoutes } from '../realtime/invalidate-routes';
 import { deleteDraft, observeDraft, updateDraft, type PostDraft } from './drafts';
 
 /** Does not wait for the refetches, which can be slow. */
 export function invalidatePosts({ queryClient }: Account): void {
-  for (const { url } of [feedRoutes.getFeed, feedRoutes.getAuthorPosts, feedRoutes.getPost]) {
-    void queryClient.invalidateQueries({ queryKey: [url] });
-  }
+  const { getFeed, getAuthorPosts, getPost } = feedRoutes;
+  void invalidateRoutes(queryClient, [getFeed, getAuthorPosts, getPost]);
 }
 
 /** Uploads the photos first, so that no reader sees the post without them. */

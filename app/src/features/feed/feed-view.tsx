@@ -1,12 +1,32 @@
+import { isPostEmpty } from '@boat-logging/core/feed/post';
 import { profileRoutes } from '@boat-logging/core/profiles/routes';
+import { router } from 'expo-router';
+import { useQuery } from '../../hooks/use-observable';
 import { useServerQuery } from '../../hooks/use-server-query';
 import { EmptyState } from '../../ui/empty-state';
+import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
 import { BoatProfile } from '../boats/boat-profile';
+import { ConnectionBanner } from '../community/connection-banner';
 import { PeopleSection } from '../profiles/people-section';
-import { FeedToolbar } from './feed-toolbar';
+import { observeDraft } from './drafts';
 import { PostList } from './post-list';
 import { useFeed } from './use-posts';
+
+const openPostForm = () => router.push('/posts/new');
+
+function DraftRow() {
+  const draft = useQuery(observeDraft);
+  if (!draft || isPostEmpty(draft)) return null;
+  return (
+    <ListRow
+      title="Finish your draft"
+      leading={<Icon name="pencil-outline" color="accent" />}
+      onPress={openPostForm}
+    />
+  );
+}
 
 function EmptyFeed() {
   const suggested = useServerQuery(profileRoutes.getFollows, {}).data?.suggested ?? [];
@@ -22,6 +42,7 @@ function EmptyFeed() {
         }
         title="No posts yet"
         message="Follow other boaters or join a group, and their news and photos appear here."
+        action={{ label: 'Write a post', onPress: openPostForm }}
       />
       <PeopleSection title="People to follow" profiles={suggested} isFollowed={false} />
     </Column>
@@ -31,9 +52,15 @@ function EmptyFeed() {
 export function FeedView() {
   const query = useFeed();
   return (
-    <>
-      <FeedToolbar />
-      <PostList query={query} ListEmptyComponent={EmptyFeed} />
-    </>
+    <PostList
+      query={query}
+      ListHeaderComponent={
+        <>
+          <ConnectionBanner subject="posts" />
+          <DraftRow />
+        </>
+      }
+      ListEmptyComponent={EmptyFeed}
+    />
   );
 }

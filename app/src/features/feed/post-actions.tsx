@@ -5,27 +5,30 @@ import { useAccount } from '../../hooks/use-account';
 import { Button } from '../../ui/button';
 import { ConfirmActionButton } from '../../ui/confirm-action-button';
 import { Row } from '../../ui/layout';
-import { ReportButton } from '../moderation/report-button';
-import { MessageButton } from '../profiles/message-button';
+import { SafetyActions } from '../moderation/safety-actions';
 import { deletePost } from './actions';
 
-export function PostActions({ post: { id, author } }: { post: Post }) {
+export function PostActions({
+  post: { id, author },
+  onClose,
+}: {
+  post: Post;
+  onClose: () => void;
+}) {
   const account = useAccount();
   if (author.id !== account.userId) {
-    return (
-      <Row gap="sm">
-        <MessageButton userId={author.id} style={styles.button} />
-        <ReportButton target={{ kind: 'post', id }} style={styles.button} />
-      </Row>
-    );
+    return <SafetyActions profile={author} reportTarget={{ kind: 'post', id }} />;
   }
   return (
-    <Row gap="sm">
+    <Row isWrapping gap="sm">
       <Button
         label="Edit"
         icon="pencil-outline"
         variant="secondary"
-        onPress={() => router.push(`/posts/${id}/edit`)}
+        onPress={() => {
+          onClose();
+          router.push(`/posts/${id}/edit`);
+        }}
         style={styles.button}
       />
       <ConfirmActionButton
@@ -45,4 +48,4 @@ export function PostActions({ post: { id, author } }: { post: Post }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -76,15 +76,15 @@ export function PostForm({ draft }: { draft: PostDraft }) {
         />
       }
     >
-      {form.formError !== undefined && (
-        <Banner
-          isAlert
-          icon="content-save-outline"
-          title="Not posted yet"
-          message="Your draft is saved on this phone."
-        />
-      )}
       <ScreenScrollView>
+        {form.formError !== undefined && (
+          <Banner
+            isAlert
+            icon="content-save-outline"
+            title="Not posted yet"
+            message="Your draft is saved on this phone."
+          />
+        )}
         <Column
           gap="lg"
           padding="lg"

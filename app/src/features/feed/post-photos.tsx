@@ -3,32 +3,36 @@ import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../ui/layout';
-import { radius, useColors } from '../../ui/theme';
+import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PhotoImage } from '../photos/photo-image';
 import { PhotoViewer } from '../photos/photo-viewer';
 
 const GUTTER = 2;
+/** The index of each row's first photo, by the number of photos. The largest tiles are on top. */
+const ROW_START_INDEXES: Record<number, number[]> = {
+  3: [0, 1],
+  4: [0, 1],
+  5: [0, 2],
+  6: [0, 1, 3],
+};
 
-/** Up to three photos fill one row. More fill two, with the larger tiles on top. */
 function splitIntoRows(photos: PhotoReference[]): PhotoReference[][] {
-  if (photos.length <= 3) return [photos];
-  const topCount = Math.floor(photos.length / 2);
-  return [photos.slice(0, topCount), photos.slice(topCount)];
+  const startIndexes = ROW_START_INDEXES[photos.length] ?? [0];
+  return startIndexes.map((start, rowIndex) => photos.slice(start, startIndexes[rowIndex + 1]));
 }
 
-function getAspectRatio({ width, height }: PhotoReference, columnCount: number): number {
-  if (columnCount === 1) return clamp(width / height, 1, 2);
-  return columnCount === 2 ? 4 / 3 : 1;
+function getTopAspectRatio({ width, height }: PhotoReference, columnCount: number): number {
+  return columnCount === 1 ? clamp(width / height, 1, 2) : 1;
 }
 
 export function PostPhotos({ photos, caption }: { photos: PhotoReference[]; caption: string }) {
   const colors = useColors();
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   return (
-    <Column style={styles.grid}>
+    <Column style={styles.tiles}>
       {splitIntoRows(photos).map((row, rowIndex) => (
-        <Row key={rowIndex} style={styles.row}>
+        <Row key={rowIndex} style={styles.tiles}>
           {row.map((photo) => (
             <Touchable
               key={photo.id}
@@ -38,9 +42,11 @@ export function PostPhotos({ photos, caption }: { photos: PhotoReference[]; capt
             >
               <PhotoImage
                 photoId={photo.id}
-                size="thumbnail"
+                // A thumbnail has too few pixels for a tile of the top row.
+                size={rowIndex === 0 ? 'full' : 'thumbnail'}
+                isCropped
                 style={{
-                  aspectRatio: getAspectRatio(photo, row.length),
+                  aspectRatio: rowIndex === 0 ? getTopAspectRatio(photo, row.length) : 4 / 3,
                   backgroundColor: colors.water,
                 }}
               />
@@ -59,8 +65,4 @@ export function PostPhotos({ photos, caption }: { photos: PhotoReference[]; capt
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { gap: GUTTER, borderRadius: radius.control, overflow: 'hidden' },
-  row: { gap: GUTTER },
-  tile: { flex: 1 },
-});
+const styles = StyleSheet.create({ tiles: { gap: GUTTER }, tile: { flex: 1 } });

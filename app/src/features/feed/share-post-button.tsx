@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useDisclosure } from '../../hooks/use-disclosure';
+import { Button } from '../../ui/button';
 import { LoadingState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
-import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { radius } from '../../ui/theme';
@@ -47,14 +47,14 @@ export function SharePostButton({ post }: { post: Post }) {
 
   return (
     <>
-      <IconButton
-        label="Share post"
+      <Button
+        label="Share"
         icon="share-variant-outline"
-        color="accent"
+        variant="plain"
         onPress={post.photos.length === 0 ? shareText : sheet.open}
       />
       {sheet.isOpen && (
-        <Sheet title="Share" onClose={sheet.close}>
+        <Sheet title="What to share" onClose={sheet.close}>
           {isSharingPhoto ? <LoadingState message="Preparing the photo" /> : options}
         </Sheet>
       )}

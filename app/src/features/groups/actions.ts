@@ -4,14 +4,12 @@ import { formatInviteCode } from '@boat-logging/core/groups/invite-code';
 import { groupRoutes } from '@boat-logging/core/groups/routes';
 import { SECOND_MS } from '@boat-logging/core/time/durations';
 import type { Account } from '../../runtime/account';
+import { invalidateRoutes } from '../realtime/invalidate-routes';
 
 const BOAT_SYNC_TIMEOUT_MS = 5 * SECOND_MS;
 
-export async function refreshGroups({ queryClient }: Account): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: [groupRoutes.getGroups.url] }),
-    queryClient.invalidateQueries({ queryKey: [groupRoutes.getGroup.url] }),
-  ]);
+function refreshGroups({ queryClient }: Account): Promise<void> {
+  return invalidateRoutes(queryClient, [groupRoutes.getGroups, groupRoutes.getGroup]);
 }
 
 async function saveMembership(

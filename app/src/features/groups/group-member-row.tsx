@@ -2,17 +2,16 @@ import type { Coordinates } from '@boat-logging/core/geo/coordinates';
 import type { Group } from '@boat-logging/core/groups/group';
 import type { Vessel } from '@boat-logging/core/positions/vessel';
 import { compact } from 'es-toolkit/array';
-import { router } from 'expo-router';
 import { useAccount } from '../../hooks/use-account';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { Button } from '../../ui/button';
 import { ConfirmActionButton } from '../../ui/confirm-action-button';
 import { ExpandableRow } from '../../ui/expandable-row';
 import { Row } from '../../ui/layout';
 import { SectionBody } from '../../ui/section';
-import { openDirectChat } from '../community/open-direct-chat';
 import { getVesselName } from '../community/vessel-labels';
 import { VesselRow } from '../community/vessel-row';
+import { MessageButton } from '../profiles/message-button';
+import { ViewProfileButton } from '../profiles/view-profile-button';
 import { removeGroupMember } from './actions';
 
 interface MemberProps {
@@ -43,14 +42,9 @@ function MemberActions({ group, vessel }: MemberProps) {
   const account = useAccount();
   return (
     <SectionBody>
-      <Row gap="md">
-        <Button label="Message" onPress={() => openDirectChat(vessel.id)} style={{ flex: 1 }} />
-        <Button
-          label="View profile"
-          variant="secondary"
-          onPress={() => router.push(`/profiles/${vessel.id}`)}
-          style={{ flex: 1 }}
-        />
+      <Row isWrapping gap="md">
+        <MessageButton peer={vessel} style={{ flexGrow: 1 }} />
+        <ViewProfileButton userId={vessel.id} style={{ flexGrow: 1 }} />
       </Row>
       {group.ownerId === account.userId && <RemoveMemberButton group={group} vessel={vessel} />}
     </SectionBody>

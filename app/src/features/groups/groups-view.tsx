@@ -2,7 +2,7 @@ import { formatCount } from '@boat-logging/core/format/count';
 import type { Group } from '@boat-logging/core/groups/group';
 import { groupRoutes } from '@boat-logging/core/groups/routes';
 import { router } from 'expo-router';
-import { FlatList, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useServerQuery } from '../../hooks/use-server-query';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -11,7 +11,6 @@ import { ListRow } from '../../ui/list-row';
 import { QueryState } from '../../ui/query-state';
 import { BoatProfile } from '../boats/boat-profile';
 import { MemberBadge } from '../members/member-badge';
-import { useGroupUpdates } from './use-group-updates';
 
 function GroupRow({ group }: { group: Group }) {
   const sharing = group.isPositionShared && group.boatId ? 'Sees your position' : 'Position off';
@@ -42,21 +41,19 @@ function NoGroupsState() {
 }
 
 export function GroupsView() {
-  useGroupUpdates();
   const query = useServerQuery(groupRoutes.getGroups, {});
   return (
-    <>
+    <ScrollView contentContainerStyle={styles.content}>
       <QueryState query={query}>
-        {({ groups }) => (
-          <FlatList
-            data={groups}
-            renderItem={({ item }) => <GroupRow group={item} />}
-            contentContainerStyle={styles.list}
-            ListEmptyComponent={NoGroupsState}
-          />
-        )}
+        {({ groups }) =>
+          groups.length === 0 ? (
+            <NoGroupsState />
+          ) : (
+            groups.map((group) => <GroupRow key={group.id} group={group} />)
+          )
+        }
       </QueryState>
-      <Row gap="md" padding="lg">
+      <Row isWrapping gap="md" padding="lg" style={styles.actions}>
         <Button
           label="Join with code"
           variant="secondary"
@@ -70,12 +67,13 @@ export function GroupsView() {
           style={styles.button}
         />
       </Row>
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1 },
+  content: { flexGrow: 1 },
   flotilla: { alignItems: 'flex-end' },
-  button: { flex: 1 },
+  actions: { marginTop: 'auto' },
+  button: { flexGrow: 1 },
 });

@@ -15,14 +15,14 @@ export function InviteSection({ group }: { group: Group }) {
   return (
     <Section title="Invite code">
       <SectionBody>
-        <Row gap="md" style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
+        <Row isWrapping gap="md" style={{ justifyContent: 'space-between' }}>
           <Text variant="figure" selectable style={{ letterSpacing: 1.5 }}>
             {formatInviteCode(group.inviteCode)}
           </Text>
           <Button label="Share" icon="share-variant" onPress={shareCode} />
         </Row>
-        <Row gap="md">
-          <Text variant="caption" color="textMuted" style={{ flex: 1 }}>
+        <Row isWrapping gap="sm">
+          <Text variant="caption" color="textMuted" style={{ flexGrow: 1, flexBasis: 180 }}>
             Anyone with this code can join and see the map.
           </Text>
           {group.ownerId === account.userId && (

@@ -23,7 +23,7 @@ export function NewGroupScreen() {
   });
 
   return (
-    <FormScreen title="New group" parentPath="/community" form={form} submitLabel="Create group">
+    <FormScreen title="New Group" parentPath="/community" form={form} submitLabel="Create group">
       <FormTextField control={form.control} name="name" label="Name" autoFocus />
       <FormTextField
         control={form.control}

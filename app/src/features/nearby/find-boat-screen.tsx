@@ -7,10 +7,10 @@ import { EmptyState } from '../../ui/empty-state';
 import { TextField } from '../../ui/form/text-field';
 import { Icon } from '../../ui/icon';
 import { QueryState } from '../../ui/query-state';
-import { Screen, ScreenScrollView } from '../../ui/screen';
+import { ScrollScreen } from '../../ui/screen';
 import { SectionBody } from '../../ui/section';
-import { openDirectChat } from '../community/open-direct-chat';
-import { BoaterRow } from '../community/vessel-row';
+import { openDirectChat } from '../chat/open-chat';
+import { BoaterRow } from '../community/boater-row';
 
 const SEARCH_DEBOUNCE_MS = 300;
 
@@ -28,7 +28,7 @@ function SearchResults({ name }: { name: string }) {
         ) : (
           profiles.map((profile, index) => (
             // A user appears once for each matching boat, so the id is not unique.
-            <BoaterRow key={index} profile={profile} onPress={() => openDirectChat(profile.id)} />
+            <BoaterRow key={index} profile={profile} onPress={() => openDirectChat(profile)} />
           ))
         )
       }
@@ -43,7 +43,7 @@ export function FindBoatScreen() {
     [],
   );
   return (
-    <Screen title="Find a boat" parentPath="/community">
+    <ScrollScreen title="Find a boat" parentPath="/community">
       <SectionBody>
         <TextField
           label="Boat name"
@@ -55,7 +55,7 @@ export function FindBoatScreen() {
           onChangeText={handleChangeText}
         />
       </SectionBody>
-      <ScreenScrollView>{name !== '' && <SearchResults name={name} />}</ScreenScrollView>
-    </Screen>
+      {name !== '' && <SearchResults name={name} />}
+    </ScrollScreen>
   );
 }

@@ -4,32 +4,41 @@ import { getCurrentVessels } from '@boat-logging/core/nearby/nearby';
 import { round } from 'es-toolkit/math';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useUser } from '../../hooks/use-account';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section';
-import { ConnectionBanner, useIsDisconnected } from '../community/connection-banner';
-import { openDirectChat } from '../community/open-direct-chat';
+import { openDirectChat } from '../chat/open-chat';
+import { ConnectionBanner } from '../community/connection-banner';
+import { OfflineState } from '../community/offline-state';
 import { useOwnPosition } from '../community/use-own-position';
 import { useVesselClock } from '../community/use-vessel-clock';
+import { VesselList } from '../community/vessel-list';
 import { VesselMap } from '../community/vessel-map';
 import { VesselRow } from '../community/vessel-row';
 import { useFlags } from '../flags/use-flags';
 import { LocationPrompt, useLocationPrompt } from '../location/location-prompt';
+import { useIsDisconnected } from '../realtime/use-is-disconnected';
 import { useNearbyVessels } from './use-nearby-vessels';
 import { VisibilityBanner } from './visibility-banner';
+
+/** More markers would cover each other and the chart. The list has every boat. */
+const MAX_MARKER_COUNT = 20;
 
 const openSearch = () => router.push('/find-boat');
 
 function RadiusHeader({ vesselCount }: { vesselCount: number }) {
   const { units } = useUser();
   const radius = round(convertFromNautical(useFlags().nearbyRadiusNm, units), 1);
+  const count = formatCount(vesselCount, 'boat');
   return (
     <SectionHeader
       title={`Within ${radius} ${UNIT_DEFINITIONS[units].distanceUnit}`}
-      detail={formatCount(vesselCount, 'boat')}
+      detail={
+        vesselCount > MAX_MARKER_COUNT ? `${count}, nearest ${MAX_MARKER_COUNT} on the map` : count
+      }
     />
   );
 }
@@ -51,15 +60,6 @@ function PendingState({ hasPosition }: { hasPosition: boolean }) {
     title: 'See who is on the water',
     message: 'With your location, public boats appear here with their distance and bearing.',
   });
-  if (useIsDisconnected()) {
-    return (
-      <EmptyState
-        illustration={<Icon name="access-point-off" size={56} />}
-        title="You are offline"
-        message="Nearby boats appear as soon as you have a signal. To raise one now, use VHF."
-      />
-    );
-  }
   if (locationPrompt) {
     return (
       <EmptyState
@@ -74,32 +74,42 @@ function PendingState({ hasPosition }: { hasPosition: boolean }) {
 export function NearbyView() {
   const now = useVesselClock();
   const ownPosition = useOwnPosition();
+  const isDisconnected = useIsDisconnected();
   const receivedVessels = useNearbyVessels();
   const vessels = useMemo(
     () => receivedVessels && ownPosition && getCurrentVessels(receivedVessels, ownPosition, now),
     [receivedVessels, ownPosition, now],
   );
+  const nearestVessels = useMemo(() => vessels?.slice(0, MAX_MARKER_COUNT) ?? [], [vessels]);
 
+  // An empty list that is not live would wrongly say that no one is in range.
+  if (isDisconnected && !vessels?.length) {
+    return (
+      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+        <VisibilityBanner />
+        <OfflineState subject="Nearby boats" />
+      </ScrollView>
+    );
+  }
   return (
-    <FlatList
+    <VesselList
       data={vessels}
       renderItem={({ item }) => (
         <VesselRow
           vessel={item}
           origin={ownPosition}
           now={now}
-          onPress={() => openDirectChat(item.id)}
+          onPress={() => openDirectChat(item)}
         />
       )}
-      contentContainerStyle={{ flexGrow: 1 }}
       ListHeaderComponent={
         <>
           <VisibilityBanner />
           {vessels && (
             <>
-              <ConnectionBanner />
+              <ConnectionBanner subject="positions" />
               <LocationPrompt reason="Nearby uses it to find the boats around you." />
-              <VesselMap vessels={vessels} ownPosition={ownPosition} now={now} />
+              <VesselMap vessels={nearestVessels} ownPosition={ownPosition} now={now} />
               <RadiusHeader vesselCount={vessels.length} />
             </>
           )}

@@ -1,26 +1,27 @@
 import type { Vessel } from '@boat-logging/core/positions/vessel';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useAccount } from '../../hooks/use-account';
 import { useOwnPosition } from '../community/use-own-position';
 
 /** Each new centre costs the server a query. */
 const RECENTRE_DISTANCE_M = 400;
+const QUERY_KEY = ['nearbyVessels'];
 
-/** Undefined until the first snapshot. The list is kept while a new subscription starts. */
+/** Undefined until the first snapshot. The last list is cached, so it outlasts the signal. */
 export function useNearbyVessels(): Vessel[] | undefined {
-  const { realtime } = useAccount();
+  const { realtime, queryClient } = useAccount();
   const isFocused = useIsFocused();
   const centre = useOwnPosition(RECENTRE_DISTANCE_M);
-  const [vessels, setVessels] = useState<Vessel[]>();
 
   useEffect(() => {
     if (!isFocused || !centre) return;
     const subscription = realtime
       .observeVessels({ channel: 'nearby', centre })
-      .subscribe(setVessels);
+      .subscribe((vessels) => queryClient.setQueryData(QUERY_KEY, vessels));
     return () => subscription.unsubscribe();
-  }, [realtime, isFocused, centre]);
+  }, [realtime, queryClient, isFocused, centre]);
 
-  return vessels;
+  return useQuery<Vessel[]>({ queryKey: QUERY_KEY, queryFn: skipToken }).data;
 }

@@ -36,7 +36,7 @@ export function VisibilityBanner() {
           label={isConfirmed ? toggleLabel : 'Undo'}
           variant={isPublic || !isConfirmed ? 'secondary' : 'primary'}
           onPress={toggleVisibility}
-          style={{ alignSelf: 'center', minWidth: 100, maxWidth: '40%' }}
+          style={{ minWidth: 100 }}
         />
       }
     />

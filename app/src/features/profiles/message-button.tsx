@@ -1,13 +1,18 @@
+import type { Profile } from '@boat-logging/core/profiles/profile';
 import { Button, type ButtonProps } from '../../ui/button';
-import { openDirectChat } from '../community/open-direct-chat';
+import { openDirectChat } from '../chat/open-chat';
 
-export function MessageButton({ userId, style }: Pick<ButtonProps, 'style'> & { userId: string }) {
+interface MessageButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+  peer: Profile;
+}
+
+export function MessageButton({ peer, variant = 'secondary', style }: MessageButtonProps) {
   return (
     <Button
       label="Message"
       icon="message-outline"
-      variant="secondary"
-      onPress={() => openDirectChat(userId)}
+      variant={variant}
+      onPress={() => openDirectChat(peer)}
       style={style}
     />
   );

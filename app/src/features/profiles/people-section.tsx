@@ -1,5 +1,5 @@
 import { getProfileName, type Profile } from '@boat-logging/core/profiles/profile';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { space, TOUCH_TARGET, useColors } from '../../ui/theme';
@@ -17,31 +17,36 @@ export function PeopleSection({ title, profiles, isFollowed }: PeopleSectionProp
   if (profiles.length === 0) return null;
   return (
     <Section title={title}>
-      {profiles.map((profile) => (
-        <Row
-          key={profile.id}
-          role="listitem"
-          aria-label={getProfileName(profile)}
-          gap="md"
-          style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}
-        >
-          <ProfileLink
-            profile={profile}
-            caption={profile.displayName === '' ? undefined : profile.boat?.name}
-          />
-          <FollowButton
-            userId={profile.id}
-            isFollowed={isFollowed}
-            variant="secondary"
-            style={styles.button}
-          />
-        </Row>
-      ))}
+      <View role="list">
+        {profiles.map((profile) => (
+          <Row
+            key={profile.id}
+            role="listitem"
+            aria-label={getProfileName(profile)}
+            isWrapping
+            gap="sm"
+            style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}
+          >
+            <ProfileLink profile={profile} />
+            <FollowButton
+              userId={profile.id}
+              isFollowed={isFollowed}
+              variant="secondary"
+              style={styles.button}
+            />
+          </Row>
+        ))}
+      </View>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderBottomWidth: 1 },
+  row: {
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+  },
   button: { minWidth: 96, minHeight: TOUCH_TARGET },
 });

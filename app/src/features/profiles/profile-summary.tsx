@@ -3,16 +3,15 @@ import type { ProfileDetail } from '@boat-logging/core/profiles/routes';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Readout, ReadoutRow } from '../../ui/readout';
 import { SectionBody } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { BlockButton } from '../blocks/block-button';
 import { BoatProfile } from '../boats/boat-profile';
+import { MoreButton } from '../community/more-button';
 import { useFlags } from '../flags/use-flags';
-import { ReportButton } from '../moderation/report-button';
+import { SafetyActions } from '../moderation/safety-actions';
 import { FollowButton } from './follow-button';
 import { MessageButton } from './message-button';
 
@@ -22,7 +21,7 @@ function ProfileActions({ profile, canFollow, isFollowed, isBlocked }: ProfileDe
   return (
     <SectionBody>
       {!isBlocked && (
-        <Row gap="sm">
+        <Row isWrapping gap="sm">
           {feedEnabled && canFollow && (
             <FollowButton
               userId={profile.id}
@@ -31,24 +30,12 @@ function ProfileActions({ profile, canFollow, isFollowed, isBlocked }: ProfileDe
               style={styles.button}
             />
           )}
-          <MessageButton userId={profile.id} style={styles.button} />
-          <IconButton
-            label="Report or block"
-            icon={safetyActions.isOpen ? 'chevron-up' : 'dots-horizontal'}
-            color="accent"
-            onPress={safetyActions.isOpen ? safetyActions.close : safetyActions.open}
-          />
+          <MessageButton peer={profile} style={styles.button} />
+          <MoreButton label="Report or block" disclosure={safetyActions} />
         </Row>
       )}
       {(isBlocked || safetyActions.isOpen) && (
-        <Row gap="sm">
-          <Column isFlexible>
-            <ReportButton target={{ kind: 'user', id: profile.id }} />
-          </Column>
-          <Column isFlexible>
-            <BlockButton profile={profile} isBlocked={isBlocked} />
-          </Column>
-        </Row>
+        <SafetyActions profile={profile} isBlocked={isBlocked} />
       )}
     </SectionBody>
   );
@@ -63,7 +50,7 @@ export function ProfileSummary({ detail }: { detail: ProfileDetail }) {
     <Column>
       <Row gap="lg" padding="lg" style={{ backgroundColor: colors.panel }}>
         <Column isFlexible>
-          <Text role="heading" variant="title" color="onPanel">
+          <Text role="heading" variant="title" color="onPanel" numberOfLines={4}>
             {getProfileName(profile)}
           </Text>
           {profile.boat && profile.displayName !== '' && (
@@ -83,4 +70,4 @@ export function ProfileSummary({ detail }: { detail: ProfileDetail }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -6,24 +6,27 @@ import { Button } from '../../ui/button';
 import { ConfirmActionButton } from '../../ui/confirm-action-button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { BlockButton } from '../blocks/block-button';
-import { ReportButton } from '../moderation/report-button';
 import { useLocalClock } from '../sharing/use-local-clock';
 import { deleteMessage, editMessage } from './actions';
 import { MessageFormSheet } from './message-form-sheet';
 
-export function OwnMessageActions({ message }: { message: Message }) {
+interface OwnMessageActionsProps {
+  message: Message;
+  onEdited: () => void;
+}
+
+export function OwnMessageActions({ message, onEdited }: OwnMessageActionsProps) {
   const account = useAccount();
   const editSheet = useDisclosure();
   const { now } = useLocalClock();
   return (
     <>
       {isEditable(message, now) ? (
-        <Row gap="sm">
+        <Row isWrapping gap="sm">
           <Button label="Edit" icon="pencil-outline" variant="secondary" onPress={editSheet.open} />
           <ConfirmActionButton
             label="Delete"
-            icon="delete-outline"
+            icon="trash-can-outline"
             variant="destructive"
             confirmation={{
               title: 'Delete this message?',
@@ -44,19 +47,10 @@ export function OwnMessageActions({ message }: { message: Message }) {
           title="Edit message"
           initialBody={message.body}
           submitLabel="Save message"
-          onSubmit={(body) => editMessage(account, message.id, body)}
+          onSubmit={(body) => editMessage(account, message.id, body).then(onEdited)}
           onClose={editSheet.close}
         />
       )}
     </>
-  );
-}
-
-export function ReceivedMessageActions({ message: { id, sender } }: { message: Message }) {
-  return (
-    <Row gap="sm">
-      <ReportButton target={{ kind: 'message', id }} />
-      <BlockButton profile={sender} isBlocked={false} />
-    </Row>
   );
 }
