@@ -1,5 +1,5 @@
 import type { Entities, EntityName } from '@boat-logging/core/sync/entities';
-import { updateBoatTotals } from './boat-totals';
+import { deleteOutdatedCheckpoints } from './boat-totals';
 import { getRecordingIds } from './chunks';
 import { updateLedgerTotals } from './ledger-totals';
 import { getEntryPhotoIds } from './log-entries';
@@ -55,7 +55,7 @@ const entityDefinitions: { [Name in EntityName]: EntityDefinition<Entities[Name]
     isKeptWhenRejected: true,
     async onVisibleChange(transaction, removed, added) {
       retainRecordings(transaction, added);
-      await updateBoatTotals(transaction, removed, added);
+      await deleteOutdatedCheckpoints(transaction, [...removed, ...added]);
     },
     onRemove: releaseRecordings,
   },

@@ -63,14 +63,6 @@ interface ClippedChunkRow extends ChunkRow {
   ranges: string;
 }
 
-/** Sums over the trips of the boat `id`. They are integers, so updates accumulate no error. */
-export interface BoatTotalsRow {
-  id: string;
-  trip_count: number;
-  distance_mm: number;
-  duration_ms: number;
-}
-
 /** Sums over the costs of the boat `id`. */
 export interface LedgerTotalsRow {
   id: string;
@@ -110,7 +102,6 @@ export interface Rows extends Record<EntityName, EntityRow> {
   chunk: ChunkRow;
   clipped_chunk: ClippedChunkRow;
   trip_recording: { id: string; trip_id: string; recording_id: string };
-  boat_totals: BoatTotalsRow;
   ledger_totals: LedgerTotalsRow;
   draft_entry: DraftEntryRow;
   photo_upload: PhotoUploadRow;
@@ -198,14 +189,6 @@ export const schema = appSchema({
       columns: [
         { name: 'trip_id', type: 'string', isIndexed: true },
         { name: 'recording_id', type: 'string', isIndexed: true },
-      ],
-    }),
-    tableSchema({
-      name: 'boat_totals',
-      columns: [
-        { name: 'trip_count', type: 'number' },
-        { name: 'distance_mm', type: 'number' },
-        { name: 'duration_ms', type: 'number' },
       ],
     }),
     tableSchema({

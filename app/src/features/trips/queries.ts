@@ -3,10 +3,10 @@ import { decodeRanges } from '@boat-logging/core/trips/decode-ranges';
 import { tripRoutes } from '@boat-logging/core/trips/routes';
 import type { Chunk, Trip } from '@boat-logging/core/trips/trip';
 import { Q } from '@nozbe/watermelondb';
-import { map, type Observable } from 'rxjs';
+import type { Observable } from 'rxjs';
 import { DOWNLOAD_TIMEOUT_MS } from '../../api/send-request';
 import type { Account } from '../../runtime/account';
-import { toBoatTotals, type BoatTotals } from '../../store/boat-totals';
+import { getBoatTotals, type BoatTotals } from '../../store/boat-totals';
 import { getTripChunks, putChunks } from '../../store/chunks';
 import { getClippedChunks, replaceClippedChunks } from '../../store/clipped-chunks';
 import { getRecord, observeRecord, observeRecords, type Synced } from '../../store/records';
@@ -25,7 +25,7 @@ export function observeTrip({ store }: Account, id: string): Observable<Synced<T
 }
 
 export function observeBoatTotals({ store }: Account, boatId: string): Observable<BoatTotals> {
-  return store.observeRow('boat_totals', boatId).pipe(map((row) => toBoatTotals(row)));
+  return store.observeTables(['trip'], () => getBoatTotals(store, boatId));
 }
 
 /** Needs a connection the first time for a trip that another phone recorded. */
