@@ -68,6 +68,22 @@ test('a new sign-in without a connection says that sign-in cannot be reached', a
   await checkScreen(phone, 'sign-in-offline');
 });
 
+test('a slow first sync can be skipped', async ({ page, simulator, phone }) => {
+  const { email, password } = await phone.signUp();
+  const secondPhone = await simulator.addPhone();
+  // The request is never answered.
+  await page.route('**/sync/pull', () => undefined);
+  await secondPhone.getField('Email').fill(email);
+  await secondPhone.getField('Password').fill(password);
+  await secondPhone.getButton('Sign in').click();
+  await expect(secondPhone.getText('Fetching your boats and trips')).toBeVisible();
+  await checkScreen(secondPhone, 'first-sync');
+
+  await secondPhone.getButton('Continue without waiting').click();
+
+  await expect(secondPhone.getHeading('Boats')).toBeVisible();
+});
+
 test('a session opens after a relaunch without a connection', async ({ phone }) => {
   await phone.setUpAccount();
   await phone.controls.setAirplaneMode(true);

@@ -19,6 +19,17 @@ test('leaving a form with a typed name asks first, and keeps the text', async ({
   await expect(phone.getField('Name')).toHaveValue('Ada');
 });
 
+test('cancelling Sign out stays signed in', async ({ phone }) => {
+  await phone.getButton('Sign out').click();
+  await expect(phone.getHeading('Sign out?')).toBeVisible();
+  await checkScreen(phone, 'sign-out');
+
+  await phone.getButton('Cancel').click();
+
+  await expect(phone.getHeading('Sign out?')).toBeHidden();
+  await expect(phone.getHeading('Settings')).toBeVisible();
+});
+
 test('Settings leads to the safety notice and the credits', async ({ phone }) => {
   await expect(phone.getHeading('Settings')).toBeVisible();
   await checkScreen(phone, 'settings-defaults');

@@ -6,7 +6,7 @@ export const CHECKED_PATH_ANNOTATION = 'checkedPath';
 
 const ROUTES_DIRECTORY = resolve(import.meta.dirname, '../../app/src/routes');
 /** Layouts and redirects, which have no screen of their own. */
-const NON_SCREEN_PATTERN = /(_layout|\+not-found|signed-in)\.tsx$/;
+const NON_SCREEN_PATTERN = /(_layout|\+not-found)\.tsx$/;
 
 function listFiles(directory: string, suffix: string) {
   const paths = readdirSync(directory, { recursive: true, encoding: 'utf8' });

@@ -1,4 +1,3 @@
-import { formatUnreadCount } from '@boat-logging/core/chat/message-labels';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import type { IconName } from '../ui/icon';
 import { fonts, useColors } from '../ui/theme';
 
 const TAB_BAR_HEIGHT = 58;
+const DOT_SIZE = 10;
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Track', icon: 'compass-outline' },
@@ -36,8 +36,9 @@ export function TabLayout() {
           lineHeight: 16,
         },
         tabBarBadgeStyle: {
-          fontFamily: fonts.bold,
-          color: colors.onSignal,
+          top: 0,
+          minWidth: DOT_SIZE,
+          height: DOT_SIZE,
           backgroundColor: colors.signal,
         },
         tabBarStyle: {
@@ -60,7 +61,7 @@ export function TabLayout() {
             ),
             ...(name === 'community' &&
               unreadCount > 0 && {
-                tabBarBadge: formatUnreadCount(unreadCount),
+                tabBarBadge: '',
                 tabBarAccessibilityLabel: `${title}, ${unreadCount} unread`,
               }),
           }}

@@ -19,10 +19,10 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
       contentContainerStyle={styles.container}
     >
       {illustration}
-      <Text role="heading" variant="heading" isCentered>
+      <Text role="heading" variant="heading" isCentered style={styles.text}>
         {title}
       </Text>
-      <Text color="textMuted" isCentered>
+      <Text color="textMuted" isCentered style={styles.text}>
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
@@ -36,7 +36,7 @@ export function LoadingState({ message }: { message?: string }) {
     <View style={[styles.container, { backgroundColor: colors.background }]}>
       <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
       {message !== undefined && (
-        <Text color="textMuted" isCentered>
+        <Text color="textMuted" isCentered style={styles.text}>
           {message}
         </Text>
       )}
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  text: { alignSelf: 'stretch' },
   action: { marginTop: space.sm, minWidth: 200 },
 });

@@ -54,5 +54,5 @@ export function Header({ title, parentPath, actions }: HeaderProps) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56, paddingHorizontal: space.xs },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: space.md },
 });

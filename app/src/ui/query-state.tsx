@@ -19,14 +19,12 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
   const isRefused = hasStatusCode(query.error, 403, 404);
   if (query.data !== undefined && !isRefused) return children(query.data);
 
-  const action = { label: 'Try again', onPress: () => void query.refetch() };
   if (query.isPaused) {
     return (
       <EmptyState
         illustration={<Icon name="access-point-off" size={56} />}
         title="You are offline"
         message="This needs a connection. It will load as soon as you have a signal."
-        action={{ ...action, variant: 'secondary' }}
       />
     );
   }
@@ -36,7 +34,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
       illustration={<Icon name="compass-off-outline" size={56} />}
       title={isRefused ? 'Not available' : "Couldn't load this"}
       message={describeError(query.error)}
-      action={{ ...action, variant: isRefused ? 'secondary' : 'primary' }}
+      action={isRefused ? undefined : { label: 'Try again', onPress: () => void query.refetch() }}
     />
   );
 }

@@ -22,6 +22,8 @@ export function ScreenScrollView({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      // A hardware keyboard must be able to scroll a screen that has no control.
+      focusable
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + space.lg }}
     >

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   header: { padding: space.xs, paddingLeft: space.lg, borderBottomWidth: 1 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
