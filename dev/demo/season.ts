@@ -39,7 +39,7 @@ export const TRIP_PLANS: TripPlan[] = [
   { daysAgo: 6, time: '09:50', skipper: 'alex', course: 'toYarmouth', notes: ['Long tacks on the ebb.'] },
   { daysAgo: 5, time: '12:15', skipper: 'maya', course: 'fromYarmouth' },
   { daysAgo: 3, time: '08:30', skipper: 'alex', course: 'gurnardBay', boat: 'kayak', title: 'Morning paddle', notes: ['A seal followed me along the beach.'] },
-  { daysAgo: 1, time: '10:30', skipper: 'alex', course: 'race', title: 'Round the cans', notes: ['Third at the windward mark.', 'Kite down just in time. Up to second!'] },
+  { daysAgo: 1, time: '10:30', skipper: 'alex', course: 'race', title: 'Round the cans', notes: ['Kite up, and lying third.', 'A good shift on the beat home. Up to second!'] },
 ];
 
 export function getPastDate(now: number, daysAgo: number): string {

@@ -2,3 +2,8 @@
 div:has(+ input[role='switch']:checked) {
   background-color: #fff !important;
 }
+
+/* A phone's multiline TextInput starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}

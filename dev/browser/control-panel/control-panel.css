@@ -17,10 +17,18 @@
   padding: 8px 8px 8px 16px;
 }
 
-.panel-title h1 {
+.panel-title hgroup {
   flex: 1;
+}
+
+.panel-title p {
+  color: var(--color-on-panel-muted);
+  font-size: 14px;
+}
+
+.panel-title h1 {
   font:
-    26px/32px var(--font-display),
+    24px/26px var(--font-display),
     sans-serif;
 }
 
@@ -45,8 +53,8 @@
 .badge {
   padding: 0 6px;
   border-radius: 10px;
-  background: var(--color-signal);
-  color: var(--color-on-signal);
+  background: var(--color-on-panel-accent);
+  color: var(--color-panel);
 }
 
 .panel-readouts {
@@ -73,9 +81,13 @@
   text-align: center;
 }
 
+/* The only control in the signal colour, until the app's Start takes over. */
 .demo-offer .button {
-  min-height: 56px;
-  font-size: 20px;
+  gap: 10px;
+  min-height: 76px;
+  background: var(--color-signal);
+  color: var(--color-on-signal);
+  font-size: 26px;
 }
 
 .run-status {
@@ -149,8 +161,4 @@
 .mail-dialog pre {
   margin: 16px;
   white-space: pre-wrap;
-}
-
-.shared-text {
-  overflow-wrap: anywhere;
 }

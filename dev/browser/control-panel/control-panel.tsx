@@ -4,14 +4,12 @@ import { ClockSection } from './clock-section';
 import { DemoOffer } from './demo-offer';
 import { MailSection } from './mail-section';
 import { NotificationSection } from './notification-section';
+import { OutputSections } from './output-sections';
 import { PanelHeader } from './panel-header';
 import { PhoneSection } from './phone-section';
 import { PositionSection } from './position-section';
-import { PrintJobSection } from './print-job-section';
 import { RunStatus } from './run-status';
 import { SailSection } from './sail-section';
-import { SharedFileSection } from './shared-file-section';
-import { SharedTextSection } from './shared-text-section';
 import { VoyageSection } from './voyage-section';
 
 /** Users know it as the Helm. It controls the selected phone and the shared clock. */
@@ -27,9 +25,7 @@ export function ControlPanel(props: PhoneProps) {
         <PhoneSection {...props} />
         <NotificationSection {...props} />
         <MailSection {...props} />
-        <SharedTextSection {...props} />
-        <SharedFileSection {...props} />
-        <PrintJobSection {...props} />
+        <OutputSections {...props} />
         <ClockSection {...props} />
         <PositionSection {...props} />
       </div>

@@ -1,4 +1,5 @@
 import { loadSession } from '@boat-logging/app/src/runtime/session-storage';
+import { Icon } from '@boat-logging/app/src/ui/icon';
 import { useStore } from 'zustand';
 import { createFakeSecureStore } from '../app-frame/fake-storage';
 import { createLegPlayback } from '../simulator/playback';
@@ -31,12 +32,8 @@ export function DemoOffer({ simulator, phone }: PhoneProps) {
   const isSigningIn = demoStatus === 'signingIn';
   return (
     <section className="demo-offer" aria-label="Demo">
-      <Button
-        isPrimary
-        icon="sail-boat"
-        disabled={isSigningIn}
-        onClick={() => void openDemo({ simulator, phone })}
-      >
+      <Button disabled={isSigningIn} onClick={() => void openDemo({ simulator, phone })}>
+        <Icon name="sail-boat" color="onSignal" />
         {isSigningIn ? 'Opening the demo…' : 'Open the demo'}
       </Button>
       <p className="hint">A season of trips, a shared boat and a flotilla. No sign-up.</p>

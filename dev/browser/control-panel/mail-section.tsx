@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import type { CaughtMail } from '../../server/mail-catcher';
-import { Button, ListButton, Section } from '../ui/controls';
+import { Button, ListButton, ListSection } from '../ui/controls';
 import type { PhoneProps } from '../ui/phone-props';
 
 export const MAIL_SECTION_ID = 'mail';
@@ -25,14 +25,16 @@ export function MailSection({ simulator }: PhoneProps) {
   ));
 
   return (
-    <Section title="Mail" id={MAIL_SECTION_ID}>
-      {rows.length === 0 ? (
-        <p className="hint">Every email that the server sends arrives here.</p>
-      ) : (
-        <div className="list">{rows.toReversed()}</div>
-      )}
+    <>
+      <ListSection
+        title="Mail"
+        id={MAIL_SECTION_ID}
+        emptyText="Every email that the server sends arrives here."
+      >
+        {rows.toReversed()}
+      </ListSection>
       {openedMail && <MailDialog mail={openedMail} onClose={() => setOpenedMail(null)} />}
-    </Section>
+    </>
   );
 }
 

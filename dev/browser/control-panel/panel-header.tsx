@@ -12,7 +12,10 @@ export function PanelHeader({ simulator, phone }: PhoneProps) {
   return (
     <header className="panel-header">
       <div className="panel-title">
-        <h1>Helm</h1>
+        <hgroup>
+          <h1>Helm</h1>
+          <p>Simulates the boat</p>
+        </hgroup>
         <select
           aria-label="Controlled phone"
           value={phone.id}

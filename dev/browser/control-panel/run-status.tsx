@@ -1,4 +1,5 @@
 import { formatDuration } from '@boat-logging/core/format/time';
+import { MINUTE_MS, SECOND_MS } from '@boat-logging/core/time/durations';
 import { clamp } from 'es-toolkit';
 import { useStore } from 'zustand';
 import type { Playback } from '../simulator/playback';
@@ -21,15 +22,15 @@ export function RunStatus({ simulator, phone }: PhoneProps) {
         {!run && (
           <p className="hint">
             {isRecording
-              ? 'A trip is recording. Press Sail, or choose a voyage.'
-              : 'Tap Start in the app, then sail the boat from here.'}
+              ? 'Tap Stop on the phone to see the trip, or press Sail to go on.'
+              : 'Once a trip is started on the phone, sail the boat from here.'}
           </p>
         )}
         {run?.startedAt === null && (
           <p className="hint">
             {isRecording
               ? 'This trip began elsewhere. Tap Stop, then Start, and it plays.'
-              : 'Plays when you tap Start.'}
+              : 'Plays when you tap Start on the phone.'}
           </p>
         )}
         {run && run.startedAt !== null && (
@@ -38,9 +39,7 @@ export function RunStatus({ simulator, phone }: PhoneProps) {
         {!isConnected && <ErrorMessage message="The dev server is not answering." />}
       </div>
       {run?.startedAt === null && (
-        <Button isPrimary onClick={() => boat.startPlayback(run.playback)}>
-          Play now
-        </Button>
+        <Button onClick={() => boat.startPlayback(run.playback)}>Play now</Button>
       )}
       {run && <Button onClick={boat.cancelPlayback}>Cancel</Button>}
     </section>
@@ -55,10 +54,17 @@ interface RunProgressProps {
 
 function RunProgress({ simulator, playback: { label, durationMs }, startedAt }: RunProgressProps) {
   const elapsedMs = clamp(useSimulatedTime(simulator) - startedAt, 0, durationMs);
+  const playbackRate = useStore(simulator.store, (state) => state.playbackRate);
   return (
     <p className="run-progress hint">
       <progress aria-label={label} value={elapsedMs} max={durationMs} />
-      <span>{formatDuration(durationMs - elapsedMs)} left</span>
+      <span>{formatRealDuration((durationMs - elapsedMs) / playbackRate)} left</span>
     </p>
   );
+}
+
+function formatRealDuration(durationMs: number): string {
+  return durationMs < MINUTE_MS
+    ? `${Math.ceil(durationMs / SECOND_MS)} s`
+    : formatDuration(durationMs);
 }

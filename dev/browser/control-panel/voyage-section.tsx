@@ -1,9 +1,8 @@
-import { Icon } from '@boat-logging/app/src/ui/icon';
 import { useState, type ChangeEvent } from 'react';
 import { FixLogError, parseFixLog } from '../../simulation/fix-log';
 import { createLegPlayback, createLogPlayback } from '../simulator/playback';
 import { SAMPLE_VOYAGES } from '../simulator/sample-voyages';
-import { ErrorMessage, ListButton, Section } from '../ui/controls';
+import { ErrorMessage, ListButton, RowContent, Section } from '../ui/controls';
 import type { PhoneProps } from '../ui/phone-props';
 
 const MAX_LOG_SIZE_MB = 20;
@@ -44,11 +43,11 @@ export function VoyageSection({ phone }: PhoneProps) {
         ))}
         <label className="list-button has-covering-input">
           <input type="file" accept=".csv,text/csv" onChange={handleFileChange} />
-          <Icon name="file-upload-outline" color="accent" />
-          <span>
-            <strong>Load a fix log</strong>
-            <span className="hint">A CSV file of t, lat, lon, sogKn, cogDeg, accuracyM</span>
-          </span>
+          <RowContent
+            icon="file-upload-outline"
+            title="Load a fix log"
+            detail="A CSV file of t, lat, lon, sogKn, cogDeg, accuracyM"
+          />
         </label>
       </div>
       <ErrorMessage message={error} />

@@ -29,21 +29,47 @@ export function Button({ icon, isPrimary, children, ...props }: ButtonProps) {
   );
 }
 
-interface ListButtonProps {
+interface ListSectionProps {
+  title: string;
+  id?: string;
+  emptyText: string;
+  children: ReactNode[];
+}
+
+export function ListSection({ emptyText, children, ...props }: ListSectionProps) {
+  return (
+    <Section {...props}>
+      {children.length === 0 ? (
+        <p className="hint">{emptyText}</p>
+      ) : (
+        <div className="list">{children}</div>
+      )}
+    </Section>
+  );
+}
+
+export interface RowContentProps {
   icon: IconName;
   title: string;
   detail: string;
-  onClick: () => void;
 }
 
-export function ListButton({ icon, title, detail, onClick }: ListButtonProps) {
+export function RowContent({ icon, title, detail }: RowContentProps) {
   return (
-    <button type="button" className="list-button" onClick={onClick}>
+    <>
       <Icon name={icon} color="accent" />
       <span>
         <strong>{title}</strong>
         <span className="hint">{detail}</span>
       </span>
+    </>
+  );
+}
+
+export function ListButton({ onClick, ...content }: RowContentProps & { onClick: () => void }) {
+  return (
+    <button type="button" className="list-button" onClick={onClick}>
+      <RowContent {...content} />
     </button>
   );
 }
