@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { createGpx, createSegment } from '../core/test/gpx-files';
 import { createMovingLeg, createSilentLeg, simulateFixes } from '../core/test/voyages';
 import { expect, test } from './support/fixtures';
@@ -56,14 +55,11 @@ test('GPX files are imported, and an export of one adds nothing', async ({
   await phone.getButton(/3\.0 nm/).click();
   await phone.getButton('Trip actions').click();
   await phone.getButton('Export GPX').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    simulator.panel.getByRole('link', { name: /2026-06-01-.*\.gpx/ }).click(),
-  ]);
+  const gpx = await simulator.readSharedFile(/2026-06-01-.*\.gpx/);
   await phone.getButton('Close').click();
   await phone.getButton('Back').click();
 
-  await chooseFiles(phone, page, { 'export.gpx': await readFile(await download.path(), 'utf8') });
+  await chooseFiles(phone, page, { 'export.gpx': gpx });
   await expect(phone.getText('You already have this trip')).toBeVisible();
   await expect(phone.getButton(/^Import \d/)).toBeHidden();
   await checkScreen(phone, 'gpx-duplicate');

@@ -5,7 +5,7 @@ import { estimateTextWidth } from './label';
 export const CHART_MARK_RADIUS = 10;
 
 /** `offset` is the distance from the centre of a mark to the near edge of its tag. */
-export const NAME_TAG = { height: 19, maxWidth: 76, padding: 4, offset: 15 };
+export const NAME_TAG = { height: 19, maxWidth: 76, padding: 4, offset: 11 };
 
 const SIDES = ['below', 'above'] as const;
 

@@ -15,7 +15,8 @@ const AXIS_WIDTH = 22;
 /** Above the bars, for the weekdays. */
 const TOP_MARGIN = LABEL_HEIGHT + 2;
 const BAR_WIDTH_FRACTION = 0.66;
-const SPEED_TICK_COUNT = 3;
+/** A hint to `ticks`, which gives two to five labels for any speed. */
+const SPEED_TICK_COUNT = 3.2;
 /** Keeps the position noise of a boat that never moved from filling the chart. */
 const MIN_AXIS_SPEED = 1;
 /** Narrower days are not marked. */

@@ -7,7 +7,6 @@ import { useQuery } from '../../hooks/use-observable';
 import { Button } from '../../ui/button';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
 import { PickerField } from '../../ui/form/picker-field';
-import { Icon } from '../../ui/icon';
 import { Screen, ScreenFooter } from '../../ui/screen';
 import { SectionBody } from '../../ui/section';
 import { BoatSheet } from '../boats/boat-sheet';
@@ -45,7 +44,7 @@ function ImportSteps({ defaultBoat }: { defaultBoat: Boat }) {
   if (!preview) {
     return (
       <EmptyState
-        illustration={<Icon name="map-marker-path" size={72} color="accent" />}
+        icon="map-marker-path"
         title="Bring in your old trips"
         message={`Choose GPX files from another app or a chartplotter, each under ${GPX_SIZE_LIMIT_MB} MB. You see their trips before anything is added.`}
         action={{ label: 'Choose files', icon: 'folder-open-outline', ...chooseAction }}

@@ -1,13 +1,14 @@
 import type { Point } from '@boat-logging/core/chart/geometry';
 import { layoutGridChart } from '@boat-logging/core/chart/grid-chart';
+import { NAME_TAG, type NameTag } from '@boat-logging/core/chart/name-tags';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Pressable, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useUser } from '../../hooks/use-account';
 import type { MapMarker, MapProps } from '../../services/tile-map';
 import { Touchable } from '../../ui/touchable';
 import { useGazetteer } from '../places/use-gazetteer';
 import { GridChartDrawing } from './grid-chart-drawing';
-import { addNameTags } from './name-tags';
+import { NameTagView } from './name-tags';
 
 function ChartMarker({ marker, point }: { marker: MapMarker; point: Point }) {
   const { accessibilityLabel, icon, size, onPress } = marker;
@@ -24,6 +25,24 @@ function ChartMarker({ marker, point }: { marker: MapMarker; point: Point }) {
     <View accessible role="img" aria-label={accessibilityLabel} style={style}>
       {icon}
     </View>
+  );
+}
+
+/** Hidden from screen readers, since its marker has the same name and action. */
+function ChartNameTag({ marker, tag }: { marker: MapMarker; tag?: NameTag | null }) {
+  if (!tag) return null;
+  const { left, right, top } = tag.bounds;
+  const { maxWidth: width, height } = NAME_TAG;
+  const frame = { left: (left + right - width) / 2, top, width, height };
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={marker.onPress}
+      style={{ position: 'absolute', alignItems: 'center', ...frame }}
+    >
+      <NameTagView name={marker.name} />
+    </Pressable>
   );
 }
 
@@ -45,8 +64,11 @@ function SizedChart({
   return (
     <>
       <GridChartDrawing chart={chart} width={width} height={height} />
-      {addNameTags(markers, chart.nameTags).map((marker) => (
+      {markers.map((marker) => (
         <ChartMarker key={marker.id} marker={marker} point={chart.project(marker.position)} />
+      ))}
+      {markers.map((marker, index) => (
+        <ChartNameTag key={marker.id} marker={marker} tag={chart.nameTags[index]} />
       ))}
       {cursor && <ChartMarker marker={cursor} point={chart.project(cursor.position)} />}
     </>

@@ -1,6 +1,6 @@
 import { layoutNameTags, NAME_TAG, type NameTag } from '@boat-logging/core/chart/name-tags';
 import { createProjection, unwrapCoordinates } from '@boat-logging/core/chart/projection';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { MapMarker } from '../../services/tile-map';
 import { Text } from '../../ui/text';
 import { fonts, radius, useColors } from '../../ui/theme';
@@ -9,41 +9,39 @@ import { fonts, radius, useColors } from '../../ui/theme';
 const TAGGED_MARKER_SIZE = NAME_TAG.maxWidth;
 const TAG_INSET = TAGGED_MARKER_SIZE / 2 + NAME_TAG.offset;
 
-function TaggedIcon({ marker, side }: { marker: MapMarker; side: NameTag['side'] }) {
+export function NameTagView({ name, style }: { name?: string; style?: ViewStyle }) {
   const colors = useColors();
   return (
-    <View style={styles.marker}>
-      {marker.icon}
-      <View style={[styles.tag, styles[side], { backgroundColor: colors.text }]}>
-        <Text color="surface" numberOfLines={1} allowFontScaling={false} style={styles.name}>
-          {marker.name}
-        </Text>
-      </View>
+    <View style={[styles.tag, { backgroundColor: colors.text }, style]}>
+      <Text color="surface" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+        {name}
+      </Text>
     </View>
   );
 }
 
-/** Draws each marker's name into its icon, on the side that `tags` gives at the same index. */
-export function addNameTags(markers: MapMarker[], tags: (NameTag | null)[]): MapMarker[] {
-  return markers.map((marker, index) => {
-    const side = tags[index]?.side;
-    if (!side) return marker;
-    return {
-      ...marker,
-      icon: <TaggedIcon marker={marker} side={side} />,
-      size: TAGGED_MARKER_SIZE,
-    };
-  });
+function addNameTag(marker: MapMarker, { side }: NameTag): MapMarker {
+  const icon = (
+    <View style={styles.marker}>
+      {marker.icon}
+      <NameTagView name={marker.name} style={styles[side]} />
+    </View>
+  );
+  return { ...marker, icon, size: TAGGED_MARKER_SIZE };
 }
 
-/** Returns `markers` itself if none has a name, so that a zoom does not redraw them. */
-export function addNameTagsAtScale(markers: MapMarker[], pointsPerDegree: number): MapMarker[] {
+/**
+ * Draws the names into the icons, for a tile map. Returns `markers` itself if none has a name, so
+ * that a zoom does not redraw them.
+ */
+export function addNameTags(markers: MapMarker[], pointsPerDegree: number): MapMarker[] {
   const centre = markers.find(({ name }) => name !== undefined)?.position;
   if (!centre) return markers;
   const { project } = createProjection(centre, pointsPerDegree);
   const points = markers.map(({ position }) => project(unwrapCoordinates(position, centre.lon)));
   const names = markers.map(({ name }) => name);
-  return addNameTags(markers, layoutNameTags(points, names));
+  const tags = layoutNameTags(points, names);
+  return markers.map((marker, index) => (tags[index] ? addNameTag(marker, tags[index]) : marker));
 }
 
 const styles = StyleSheet.create({

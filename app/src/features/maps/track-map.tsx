@@ -7,7 +7,7 @@ import type { MapProps } from '../../services/tile-map';
 import { IconButton } from '../../ui/icon-button';
 import { radius, space, useColors } from '../../ui/theme';
 import { GridChartMap } from './grid-chart-map';
-import { addNameTagsAtScale } from './name-tags';
+import { addNameTags } from './name-tags';
 import { createTrackLines } from './track-lines';
 
 /** New name tags refit the camera, which reports its scale again. Rounding ends that cycle. */
@@ -40,7 +40,7 @@ export function TrackMap({ style, ...content }: TrackMapProps) {
   );
   const [tileScale, setTileScale] = useState(0);
   const tileMarkers = useMemo(
-    () => addNameTagsAtScale(content.markers, tileScale),
+    () => addNameTags(content.markers, tileScale),
     [content.markers, tileScale],
   );
 

@@ -4,7 +4,6 @@ import { useServices } from '../../hooks/use-runtime';
 import type { PhotoSource } from '../../services/photo-picker';
 import { Banner } from '../../ui/banner';
 import { LoadingState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 
@@ -50,12 +49,12 @@ export function PhotoSourceSheet({ pickPhotos, onClose }: PhotoSourceSheetProps)
         <>
           <ListRow
             title="Take a photo"
-            leading={<Icon name="camera-outline" color="accent" />}
+            icon="camera-outline"
             onPress={() => selectSource('camera')}
           />
           <ListRow
             title="Choose from library"
-            leading={<Icon name="image-multiple-outline" color="accent" />}
+            icon="image-multiple-outline"
             onPress={() => selectSource('library')}
           />
         </>

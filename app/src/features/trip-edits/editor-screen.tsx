@@ -1,7 +1,7 @@
 import type { Trip } from '@boat-logging/core/trips/trip';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/empty-state';
-import { Icon, type IconName } from '../../ui/icon';
+import type { IconName } from '../../ui/icon';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { OwnTripLoader } from '../trips/trip-loader';
@@ -36,7 +36,7 @@ export function NoEditState({ tripId, icon, ...texts }: NoEditStateProps) {
   return (
     <EmptyState
       {...texts}
-      illustration={<Icon name={icon} size={56} />}
+      icon={icon}
       action={{ label: 'Go back', onPress: () => navigateBack(`/trips/${tripId}`) }}
     />
   );

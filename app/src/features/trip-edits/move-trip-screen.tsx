@@ -3,7 +3,6 @@ import type { Trip } from '@boat-logging/core/trips/trip';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useQuery } from '../../hooks/use-observable';
-import { Icon } from '../../ui/icon';
 import { ListRow, RadioIcon } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { BoatProfile } from '../boats/boat-profile';
@@ -39,11 +38,7 @@ function MoveEditor({ trip }: { trip: Trip }) {
             onPress={() => setBoatId(boat.id)}
           />
         ))}
-        <ListRow
-          title="Add a boat"
-          leading={<Icon name="plus" color="accent" />}
-          onPress={() => router.push('/boats/new')}
-        />
+        <ListRow title="Add a boat" icon="plus" onPress={() => router.push('/boats/new')} />
       </Section>
     </EditorLayout>
   );

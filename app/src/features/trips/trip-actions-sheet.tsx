@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import type { Synced } from '../../store/records';
-import { Icon, type IconName } from '../../ui/icon';
+import type { IconName } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { useColors } from '../../ui/theme';
@@ -44,7 +44,7 @@ function ActionRow({ icon, isBusy, onPress, ...texts }: ActionRowProps) {
   return (
     <ListRow
       {...texts}
-      leading={<Icon name={icon} color="accent" />}
+      icon={icon}
       trailing={isBusy ? <ActivityIndicator aria-label="Working" color={colors.accent} /> : null}
       onPress={isBusy ? undefined : onPress}
     />

@@ -4,7 +4,6 @@ import { SectionList } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useObservable, useQuery } from '../../hooks/use-observable';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { SectionHeader } from '../../ui/section';
 import { observeBoats } from '../boats/queries';
 import { observeMembersByBoatId } from '../members/skipper-names';
@@ -25,7 +24,7 @@ function NoTripsState() {
   const activeTrip = useObservable(useAccount().recorder.activeTrip$);
   return (
     <EmptyState
-      illustration={<Icon name="book-open-variant-outline" size={72} color="accent" />}
+      icon="book-open-variant-outline"
       {...(activeTrip ? FIRST_TRIP_TEXTS : NO_TRIPS_TEXTS)}
       action={{ label: 'Go to Track', onPress: () => router.navigate('/') }}
     />

@@ -2,11 +2,11 @@ import { formatDuration, formatTime } from '@boat-logging/core/format/time';
 import { formatDistance } from '@boat-logging/core/format/units';
 import type { Trip } from '@boat-logging/core/trips/trip';
 import { getTripTitle } from '@boat-logging/core/trips/trip-labels';
-import { compact } from 'es-toolkit/array';
 import { useUser } from '../../hooks/use-account';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { TrackThumbnail } from '../maps/track-thumbnail';
 
 export interface TripSummaryRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'trailing'> {
@@ -15,19 +15,18 @@ export interface TripSummaryRowProps extends Omit<ListRowProps, 'title' | 'subti
   context?: string;
 }
 
-function describeTimes({ hasTimes, startedAt, endedAt, timezone }: Trip): string[] {
-  if (hasTimes === false) return ['No times'];
-  return [formatTime(startedAt, timezone), formatDuration(endedAt - startedAt)];
+function describeTimes({ hasTimes, startedAt, endedAt, timezone }: Trip): string {
+  if (hasTimes === false) return 'No times';
+  return `${formatTime(startedAt, timezone)} · ${formatDuration(endedAt - startedAt)}`;
 }
 
 /** A trip's outline, title and figures. The trip need not be saved. */
-export function TripSummaryRow({ trip, context, leading, ...row }: TripSummaryRowProps) {
+export function TripSummaryRow({ trip, context, leading, children, ...row }: TripSummaryRowProps) {
   const distance = formatDistance(trip.distanceNm, useUser().units);
   return (
     <ListRow
       {...row}
       title={getTripTitle(trip)}
-      subtitle={compact([context, ...describeTimes(trip)]).join(' · ')}
       leading={
         <>
           {leading}
@@ -42,6 +41,18 @@ export function TripSummaryRow({ trip, context, leading, ...row }: TripSummaryRo
           </Text>
         </Column>
       }
-    />
+    >
+      <Row isWrapping style={{ columnGap: space.sm }}>
+        {context !== undefined && (
+          <Text variant="caption" numberOfLines={1} style={{ flexShrink: 1 }}>
+            {context}
+          </Text>
+        )}
+        <Text variant="caption" color="textMuted" style={{ flexShrink: 1 }}>
+          {describeTimes(trip)}
+        </Text>
+      </Row>
+      {children}
+    </ListRow>
   );
 }
