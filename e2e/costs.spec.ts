@@ -1,16 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { expectDebts, fillShares, getPartRow, openCosts, waitUntilSynced } from './support/costs';
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/check-screen';
+import { createCredentials } from './support/phone';
 import { setUpSyndicate } from './support/syndicate';
-
-async function readSharedFile({ page, panel }, name: RegExp) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    panel.getByRole('link', { name }).click(),
-  ]);
-  return readFile(await download.path(), 'utf8');
-}
 
 test('co-owners who keep costs offline end with the same ledger', async ({ simulator }) => {
   const { ada, ben } = await setUpSyndicate(simulator);
@@ -101,6 +93,7 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
     await ben.getButton('Paid to: Ada').click();
     await ben.getRadio('You').click();
     await ben.getButton('Save repayment').click();
+    await ben.getRadio('Ledger').click();
     await waitUntilSynced(ben, 'Ada paid you');
     await ben.getButton(/^Ada paid you/).click();
     await expect(ben.getButton('Delete repayment')).toBeVisible();
@@ -110,7 +103,7 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
   const fuelCsvRow = 'Fuel,,Cy,GBP,90.00,Equally,30.00,30.00,30.00,,,Ben';
   await test.step("the ledger's export has the costs", async () => {
     await ada.getButton('Export CSV').click();
-    expect(await readSharedFile(simulator, /boat-costs-.*\.csv/)).toContain(fuelCsvRow);
+    expect(await simulator.readSharedFile(/boat-costs-.*\.csv/)).toContain(fuelCsvRow);
   });
 
   await test.step('Boats shows the balances', async () => {
@@ -126,7 +119,7 @@ test('co-owners who keep costs offline end with the same ledger', async ({ simul
     await expect(ada.getButton('Petrel Your part 411.50 EUR 1,234.50 EUR')).toBeVisible();
     await checkScreen(ada, 'month-spending');
     await ada.getButton('Export costs as CSV').click();
-    expect(await readSharedFile(simulator, /boat-costs-\d{4}-\d{2}\.csv/)).toContain(fuelCsvRow);
+    expect(await simulator.readSharedFile(/boat-costs-\d{4}-\d{2}\.csv/)).toContain(fuelCsvRow);
   });
 });
 
@@ -180,4 +173,17 @@ test('a cost is deleted after confirmation', async ({ phone }) => {
   await phone.getButton('Delete').click();
 
   await expect(phone.getHeading('No costs yet')).toBeVisible();
+});
+
+test('the cost form warns of an invitee who has not joined', async ({ phone }) => {
+  const { email } = createCredentials();
+  await phone.signUp();
+  await phone.getField(/^Co-owner's email/).fill(email);
+  await phone.saveBoat('Petrel');
+  await openCosts(phone);
+
+  await phone.getButton('Add cost').click();
+
+  await expect(phone.getText(`${email} has not joined yet`)).toBeVisible();
+  await checkScreen(phone, 'cost-invitee-warning');
 });

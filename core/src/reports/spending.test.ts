@@ -50,6 +50,11 @@ test('each currency has its own total', () => {
   ]);
 });
 
+test('the currency of most costs is first', () => {
+  const costs = [createCost({ currency: 'EUR' }), createCost(), createCost()];
+  expect(getOctoberSpending(costs).map(({ currency }) => currency)).toEqual(['USD', 'EUR']);
+});
+
 test("another month's costs are ignored", () => {
   expect(getOctoberSpending([createCost({ date: '2026-11-01' })])).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { groupBy, orderBy } from 'es-toolkit/array';
 import { SPENDING_CATEGORIES, type CostDetails, type SpendingCategory } from '../costs/cost';
 import { sumDecimals, toAmount } from '../costs/money';
 import { getParts } from '../costs/parts';
@@ -22,13 +22,15 @@ interface SpendingContext {
   movingMs: number;
 }
 
-/** `costs` belong to one boat. Repayments are not spending. */
+/** `costs` belong to one boat. Repayments are not spending. The most used currency is first. */
 export function getSpending(costs: readonly CostDetails[], context: SpendingContext): Spending[] {
   const expenses = costs.filter((cost) => cost.category !== 'repayment');
-  const spending = Object.entries(groupBy(expenses, (cost) => cost.currency)).map(
-    ([currency, currencyCosts]) => getCurrencySpending(currency, currencyCosts, context),
+  const groups = Object.entries(groupBy(expenses, (cost) => cost.currency)).map(
+    ([currency, currencyCosts]) => ({ currency, currencyCosts, costCount: currencyCosts.length }),
   );
-  return sortBy(spending, ['currency']);
+  return orderBy(groups, ['costCount', 'currency'], ['desc', 'asc']).map(
+    ({ currency, currencyCosts }) => getCurrencySpending(currency, currencyCosts, context),
+  );
 }
 
 function getCurrencySpending(

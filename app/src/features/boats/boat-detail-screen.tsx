@@ -19,7 +19,7 @@ import { BoatLoader } from './boat-loader';
 import { BoatProfile } from './boat-profile';
 import { DeleteBoatButton } from './delete-boat-button';
 import { RecentTrips } from './recent-trips';
-import { TitlePanel } from './title-panel';
+import { TitlePanel } from '../../ui/title-panel';
 
 function BoatDetail({ boat }: { boat: Boat }) {
   const user = useUser();

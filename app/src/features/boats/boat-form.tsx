@@ -55,6 +55,7 @@ export function BoatForm({ title, initialDetails, banner, canInvite, saveBoat }:
         control={form.control}
         name="name"
         label="Name"
+        placeholder="Your boat's name"
         autoCapitalize="words"
         autoCorrect={false}
       />

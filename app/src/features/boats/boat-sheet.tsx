@@ -37,11 +37,7 @@ export function BoatSheet({ title, selectedBoatId, onSelect, onClose }: BoatShee
           onPress={() => handleSelect(boat.id)}
         />
       ))}
-      <ListRow
-        title="Add a boat"
-        leading={<Icon name="plus" color="accent" />}
-        onPress={openAddBoat}
-      />
+      <ListRow title="Add a boat" icon="plus" onPress={openAddBoat} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { BOAT_TYPES, type BoatType } from '@boat-logging/core/boats/boat';
 import { BOAT_TYPE_LABELS } from '@boat-logging/core/boats/boat-labels';
 import { BoatProfile } from './boat-profile';
-import { TileField } from './tile-field';
+import { TileField } from '../../ui/form/tile-field';
 
 export function BoatTypeField(props: { value: BoatType; onChange: (type: BoatType) => void }) {
   return (

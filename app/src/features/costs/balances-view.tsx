@@ -7,7 +7,6 @@ import { useAccount } from '../../hooks/use-account';
 import { useQuery } from '../../hooks/use-observable';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { ScreenFooter, ScreenScrollView } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { observeDefaultCurrency, type Syndicate } from './queries';
@@ -86,7 +85,7 @@ export function BalancesView({ syndicate, balances, header }: BalancesViewProps)
         />
         {settlements.length === 0 && (
           <EmptyState
-            illustration={<Icon name="check-circle-outline" size={72} color="accent" />}
+            icon="check-circle-outline"
             title="All settled up"
             message="Nobody owes anything."
           />

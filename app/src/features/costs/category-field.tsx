@@ -1,7 +1,7 @@
 import { SPENDING_CATEGORIES, type SpendingCategory } from '@boat-logging/core/costs/cost';
 import { CATEGORY_LABELS } from '@boat-logging/core/costs/cost-labels';
 import { Icon } from '../../ui/icon';
-import { TileField } from '../boats/tile-field';
+import { TileField } from '../../ui/form/tile-field';
 import { CATEGORY_ICONS } from './category-icon';
 
 interface CategoryFieldProps {

@@ -19,7 +19,7 @@ import { Readout, ReadoutRow } from '../../ui/readout';
 import { ScrollScreen } from '../../ui/screen';
 import { Section, SectionBody } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { TitlePanel } from '../boats/title-panel';
+import { TitlePanel } from '../../ui/title-panel';
 import { SyncStateLabel } from '../sync-status/sync-state-label';
 import { deleteCost } from './actions';
 import { CATEGORY_ICONS } from './category-icon';

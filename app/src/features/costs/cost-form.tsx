@@ -11,7 +11,7 @@ import { setShares } from './actions';
 import { AmountField } from './amount-field';
 import { CategoryField } from './category-field';
 import { toCostDetails } from './cost-form-values';
-import { FieldCell, FieldRow } from './form-layout';
+import { FieldCell, FieldRow } from '../../ui/form/form-layout';
 import { createCostFormSchema, type CostFormValues } from './form-schemas';
 import { InviteeWarning } from './invitee-warning';
 import { MemberField } from './member-field';

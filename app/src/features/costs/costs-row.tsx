@@ -3,7 +3,6 @@ import { describeBalances } from '@boat-logging/core/costs/cost-labels';
 import { formatCount } from '@boat-logging/core/format/count';
 import { router } from 'expo-router';
 import { useQuery } from '../../hooks/use-observable';
-import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { observeMembers } from '../members/queries';
 import { observeLedgerTotals, observeOwnBalances } from './queries';
@@ -24,7 +23,7 @@ export function CostsRow({ boat }: { boat: Boat }) {
     <ListRow
       title="Costs"
       subtitle={summary}
-      leading={<Icon name="cash-multiple" color="accent" />}
+      icon="cash-multiple"
       onPress={() => router.push(`/boats/${boat.id}/costs`)}
     />
   );

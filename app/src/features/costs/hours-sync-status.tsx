@@ -3,7 +3,7 @@ import { useQuery } from '../../hooks/use-observable';
 import type { Account } from '../../runtime/account';
 import { Banner } from '../../ui/banner';
 import { FieldMessage } from '../../ui/form/field';
-import { FormRows } from './form-layout';
+import { FormRows } from '../../ui/form/form-layout';
 
 /** Syncs on subscription and on each change of connectivity, and emits whether it succeeded. */
 function observeSyncResult({ services, sync }: Account): Observable<boolean> {

@@ -1,7 +1,7 @@
 import { useQuery } from '../../hooks/use-observable';
 import { Banner } from '../../ui/banner';
 import { observeInvitations } from '../members/queries';
-import { FormRows } from './form-layout';
+import { FormRows } from '../../ui/form/form-layout';
 
 /** Renders nothing if every invitation has been answered. */
 export function InviteeWarning({ boatId, message }: { boatId: string; message: string }) {

@@ -22,7 +22,6 @@ export function LedgerRow({ cost, members }: { cost: Synced<Cost>; members: Boat
   return (
     <ListRow
       title={getCostTitle(cost, members)}
-      subtitle={`${formatCostDate(cost.date)} · ${detail}`}
       leading={<CategoryIcon category={cost.category} />}
       trailing={
         <Column style={{ alignItems: 'flex-end' }}>
@@ -36,6 +35,11 @@ export function LedgerRow({ cost, members }: { cost: Synced<Cost>; members: Boat
       }
       onPress={() => router.push(`/costs/${cost.id}`)}
     >
+      <Text
+        variant="caption"
+        color="textMuted"
+        numberOfLines={2}
+      >{`${formatCostDate(cost.date)} · ${detail}`}</Text>
       {!isSynced && <SyncStateLabel syncState={cost.syncState} />}
     </ListRow>
   );

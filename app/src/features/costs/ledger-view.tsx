@@ -7,7 +7,6 @@ import { useGrowingQuery } from '../../hooks/use-growing-query';
 import type { Account } from '../../runtime/account';
 import { Button } from '../../ui/button';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { ScreenFooter } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section';
 import { usePullToSync } from '../sync-status/use-pull-to-sync';
@@ -19,7 +18,7 @@ const PAGE_SIZE = 40;
 function NoCostsState() {
   return (
     <EmptyState
-      illustration={<Icon name="cash-multiple" size={72} color="accent" />}
+      icon="cash-multiple"
       title="No costs yet"
       message="Add fuel, mooring and repairs as you pay for them. On a shared boat, everyone sees who owes whom."
     />

@@ -1,22 +1,17 @@
 import { getBalanceLabel } from '@boat-logging/core/costs/cost-labels';
 import { formatAmount, type Money } from '@boat-logging/core/costs/money';
-import { chunk } from 'es-toolkit/array';
 import { Readout, ReadoutRow } from '../../ui/readout';
 
-const READOUTS_PER_ROW = 2;
-
+/** One row for each currency: half a row is too narrow for a large amount. */
 export function OwnBalances({ balances }: { balances: Money[] }) {
-  return chunk(balances, READOUTS_PER_ROW).map((row, index) => (
-    <ReadoutRow key={index}>
-      {row.map((balance) => (
-        <Readout
-          key={balance.currency}
-          label={getBalanceLabel(balance)}
-          value={formatAmount(balance)}
-          unit={balance.currency}
-          size={balances.length === 1 ? 'figureLarge' : 'figure'}
-        />
-      ))}
+  return balances.map((balance) => (
+    <ReadoutRow key={balance.currency}>
+      <Readout
+        label={getBalanceLabel(balance)}
+        value={formatAmount(balance)}
+        unit={balance.currency}
+        size={balances.length === 1 ? 'figureLarge' : 'figure'}
+      />
     </ReadoutRow>
   ));
 }

@@ -1,6 +1,6 @@
 import type { Period } from '@boat-logging/core/costs/cost';
 import { DateField } from '../../ui/form/date-field';
-import { FieldCell, FieldRow } from './form-layout';
+import { FieldCell, FieldRow } from '../../ui/form/form-layout';
 
 interface PeriodFieldsProps {
   value: Period;

@@ -36,12 +36,12 @@ export function SettlementRow({ settlement, members, onPress }: SettlementRowPro
         <Row>
           <RowContent trailing={amount}>
             <Row isWrapping style={styles.sentence}>
-              <Text variant="strong" numberOfLines={1} style={styles.phrase}>
+              <Text variant="strong" numberOfLines={1} style={styles.name}>
                 {getMemberLabel(members, payerId)}
               </Text>
-              <Text numberOfLines={1} style={styles.phrase}>
-                {isOwnDebt ? 'owe ' : 'owes '}
-                <Text variant="strong">{getMemberLabel(members, recipientId, 'you')}</Text>
+              <Text>{isOwnDebt ? 'owe' : 'owes'}</Text>
+              <Text variant="strong" numberOfLines={1} style={styles.name}>
+                {getMemberLabel(members, recipientId, 'you')}
               </Text>
             </Row>
             {formerMembers.map(({ userId, name }) => (
@@ -58,6 +58,6 @@ export function SettlementRow({ settlement, members, onPress }: SettlementRowPro
 
 const styles = StyleSheet.create({
   sentence: { columnGap: space.xs },
-  phrase: { flexShrink: 1 },
+  name: { flexShrink: 1 },
   amount: { alignItems: 'flex-end' },
 });

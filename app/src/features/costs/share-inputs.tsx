@@ -15,7 +15,7 @@ import {
   typography,
   useColors,
 } from '../../ui/theme';
-import { FormRows } from './form-layout';
+import { FormRows } from '../../ui/form/form-layout';
 import { PartRow } from './part-row';
 import type { Syndicate } from './queries';
 
@@ -78,7 +78,11 @@ export function ShareInputs({ syndicate, value, parts, hint, error, onChange }: 
         </View>
       </FormRows>
       <Row isWrapping style={styles.summary}>
-        <Text variant="strong" color={isEqual || total === '100' ? 'text' : 'alert'}>
+        <Text
+          variant="strong"
+          color={isEqual || total === '100' ? 'text' : 'alert'}
+          style={styles.total}
+        >
           {isEqual ? 'Equal shares' : `Total ${total}%`}
         </Text>
         {!isEqual && (
@@ -107,11 +111,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  summary: {
-    minHeight: TOUCH_TARGET + space.xs,
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
+  summary: { justifyContent: 'space-between', columnGap: space.md },
+  total: { paddingVertical: space.lg },
   reset: { paddingHorizontal: 0 },
 });

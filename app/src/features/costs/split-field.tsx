@@ -9,7 +9,7 @@ import { Field, FieldMessage } from '../../ui/form/field';
 import { Column } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
-import { FormRows } from './form-layout';
+import { FormRows } from '../../ui/form/form-layout';
 import { HoursSyncStatus } from './hours-sync-status';
 import { PartsList } from './parts-list';
 import { PeriodFields } from './period-fields';

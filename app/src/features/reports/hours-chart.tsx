@@ -3,7 +3,7 @@ import type { MonthReport } from '@boat-logging/core/reports/month-report';
 import { HOUR_MS } from '@boat-logging/core/time/durations';
 import { range } from 'es-toolkit/math';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { Text } from '../../ui/text';
 import { typography, useColors } from '../../ui/theme';
@@ -45,7 +45,6 @@ function DayLabel({ dayOfMonth }: { dayOfMonth: number }) {
 
 function SizedChart({ days, width }: { days: Days; width: number }) {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
   const dayHours = days.map((day) => day.durationMs / HOUR_MS);
   const stepHours = Math.ceil(Math.max(1, ...dayHours) / SECTION_COUNT);
   const maxHours = stepHours * SECTION_COUNT;
@@ -54,8 +53,7 @@ function SizedChart({ days, width }: { days: Days; width: number }) {
     value: hours > 0 ? Math.max(hours, minVisibleHours) : 0,
     labelComponent: () => <DayLabel dayOfMonth={index + 1} />,
   }));
-  const yLabelWidth = Y_LABEL_WIDTH * fontScale;
-  const plotWidth = width - yLabelWidth;
+  const plotWidth = width - Y_LABEL_WIDTH;
   // The extra slot is the margin for the first and last day labels.
   const slotWidth = plotWidth / (days.length + 1);
   return (
@@ -74,9 +72,10 @@ function SizedChart({ days, width }: { days: Days; width: number }) {
       rulesColor={colors.border}
       xAxisColor={colors.controlBorder}
       yAxisThickness={0}
-      yAxisLabelWidth={yLabelWidth}
+      yAxisLabelWidth={Y_LABEL_WIDTH}
       yAxisLabelTexts={range(SECTION_COUNT + 1).map((index) => `${index * stepHours} h`)}
       yAxisTextStyle={{ ...typography.caption, color: colors.textMuted }}
+      allowFontScaling={false}
       disableScroll
       disablePress
     />

@@ -7,7 +7,6 @@ import { useUser } from '../../hooks/use-account';
 import { useNow } from '../../hooks/use-now';
 import { useQuery } from '../../hooks/use-observable';
 import { EmptyState, LoadingState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ScreenScrollView } from '../../ui/screen';
 import { BoatsSection } from './boats-section';
@@ -22,7 +21,7 @@ function ReportContent({ report }: { report: MonthReport }) {
   if (report.trips.length === 0 && report.spending.length === 0) {
     return (
       <EmptyState
-        illustration={<Icon name="calendar-blank-outline" size={72} color="accent" />}
+        icon="calendar-blank-outline"
         title={`No trips in ${formatMonth(report.month)}`}
         message="Hours, distance, engine time and costs add up here. Use the arrows to see another month."
       />
