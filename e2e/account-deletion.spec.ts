@@ -1,19 +1,15 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/check-screen';
 
-test('a user exports their data and deletes their account', async ({ phone, simulator, page }) => {
+test('a user exports their data and deletes their account', async ({ phone, simulator }) => {
   const credentials = await phone.setUpAccount();
   await phone.openTab('Settings');
   await phone.getButton('Delete account').click();
   await phone.getButton('Export my data first').click();
   await phone.getButton('Export').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    simulator.panel.getByRole('link', { name: /boat-logging-export\.zip/ }).click(),
-  ]);
+  const archive = await simulator.readSharedFile(/boat-logging-export\.zip/);
   // The archive is not compressed.
-  expect(await readFile(await download.path(), 'latin1')).toMatch(/^PK.*"name": "Petrel"/s);
+  expect(archive).toMatch(/^PK.*"name": "Petrel"/s);
   await checkScreen(phone, 'account-export');
   await phone.getButton('Back').click();
 

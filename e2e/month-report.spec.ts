@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { formatMonth } from '@boat-logging/core/format/time';
 import { addMonths, getLocalMonth } from '@boat-logging/core/time/calendar';
 import { expect, test } from './support/fixtures';
@@ -40,17 +39,13 @@ test('an earlier month without trips says so', async ({ phone, simulator }) => {
   await checkScreen(phone, 'month-empty');
 });
 
-test('the export shares a UTF-8 file with the trip', async ({ phone, simulator, page }) => {
+test('the export shares a UTF-8 file with the trip', async ({ phone, simulator }) => {
   await phone.recordTrip(TWO_MILES);
   await phone.getButton('Back').click();
   await openMonthTab(phone);
 
   await phone.getButton('Export trips as CSV').click();
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    simulator.panel.getByRole('link', { name: /boat-log-\d{4}-\d{2}\.csv/ }).click(),
-  ]);
-  const csv = await readFile(await download.path(), 'utf8');
+  const csv = await simulator.readSharedFile(/boat-log-\d{4}-\d{2}\.csv/);
   expect(csv).toMatch(/^\uFEFFDeparture,.*,Distance \(nm\),.*\r\n.*,Petrel,.*$/);
 });

@@ -39,6 +39,9 @@ test('a message to a public boat nearby is pushed, and appears live in the open 
   await checkScreen(recipient, 'chat-actions');
   await recipient.getButton('Edit').click();
   await recipient.getField('Your message').fill('Plenty, in 4 m');
+  await recipient.getButton('Close').click();
+  await checkScreen(recipient, 'chat-discard');
+  await recipient.getButton('Keep editing').click();
   await recipient.getButton('Save message').click();
   await recipient.getButton('Invite aboard').click();
   await checkScreen(recipient, 'chat-invite');

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { DEV_PATHS } from '@boat-logging/dev/server/dev-api.ts';
@@ -47,6 +48,15 @@ export class SimulatorPage {
     const clockResponse = this.page.waitForResponse(`**${DEV_PATHS.clock}`);
     await this.panel.getByRole('button', { name: `Skip to ${target}` }).click();
     await clockResponse;
+  }
+
+  /** Downloads a file that the app sent to the share sheet, and returns it as text. */
+  async readSharedFile(name: RegExp) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.panel.getByRole('link', { name }).click(),
+    ]);
+    return readFile(await download.path(), 'utf8');
   }
 
   /** The messages that the SMTP server accepted for `email`, oldest first. */

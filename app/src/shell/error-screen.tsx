@@ -1,12 +1,11 @@
 import { EmptyState } from '../ui/empty-state';
-import { Icon } from '../ui/icon';
 import { Screen } from '../ui/screen';
 
 export function ErrorScreen({ retry }: { retry: () => unknown }) {
   return (
     <Screen title="Boat Logging">
       <EmptyState
-        illustration={<Icon name="lifebuoy" size={56} color="alert" />}
+        icon="lifebuoy"
         title="This screen could not open"
         message="Your log is still saved on this phone."
         action={{ label: 'Try again', onPress: () => void retry() }}

@@ -1,17 +1,27 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
+import { CompassIcon } from './compass-icon';
+import type { IconName } from './icon';
 import { Text } from './text';
 import { space, useColors } from './theme';
 
 interface EmptyStateProps {
-  illustration: ReactNode;
+  icon?: IconName;
+  /** Replaces the icon. */
+  illustration?: ReactNode;
   title: string;
   message: string;
   action?: ButtonProps;
 }
 
-export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  illustration = icon && <CompassIcon name={icon} />,
+  title,
+  message,
+  action,
+}: EmptyStateProps) {
   return (
     <ScrollView
       alwaysBounceVertical={false}

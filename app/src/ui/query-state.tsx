@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { hasStatusCode } from '../api/errors';
 import { describeError } from '../hooks/error-message';
 import { EmptyState, LoadingState } from './empty-state';
-import { Icon } from './icon';
 
 interface QueryStateProps<Data> {
   query: Pick<UseQueryResult, 'error' | 'isPaused'> & {
@@ -22,7 +21,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
   if (query.isPaused) {
     return (
       <EmptyState
-        illustration={<Icon name="access-point-off" size={56} />}
+        icon="access-point-off"
         title="You are offline"
         message="This needs a connection. It will load as soon as you have a signal."
       />
@@ -31,7 +30,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
   if (!query.error) return <LoadingState />;
   return (
     <EmptyState
-      illustration={<Icon name="compass-off-outline" size={56} />}
+      icon="compass-off-outline"
       title={isRefused ? 'Not available' : "Couldn't load this"}
       message={describeError(query.error)}
       action={isRefused ? undefined : { label: 'Try again', onPress: () => void query.refetch() }}

@@ -4,7 +4,6 @@ import type { Observable } from 'rxjs';
 import { useQuery } from '../hooks/use-observable';
 import type { Account } from '../runtime/account';
 import { EmptyState, LoadingState } from './empty-state';
-import { Icon } from './icon';
 import { navigateBack } from './navigate-back';
 import { Screen } from './screen';
 
@@ -33,7 +32,7 @@ export function RecordLoader<Value>({
         <LoadingState />
       ) : (
         <EmptyState
-          illustration={<Icon name="compass-off-outline" size={56} />}
+          icon="compass-off-outline"
           title={`${title} not found`}
           message="It may have been deleted, or it has not reached this phone yet."
           action={{ label: 'Go back', onPress: () => navigateBack(parentPath) }}

@@ -3,7 +3,6 @@ import { formatNameAndBoat } from '@boat-logging/core/chat/message-labels';
 import type { Profile } from '@boat-logging/core/profiles/profile';
 import { useServerQuery } from '../../hooks/use-server-query';
 import { EmptyState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { QueryState } from '../../ui/query-state';
 import { ScrollScreen } from '../../ui/screen';
@@ -14,7 +13,7 @@ function BlockedList({ profiles }: { profiles: Profile[] }) {
   if (profiles.length === 0) {
     return (
       <EmptyState
-        illustration={<Icon name="account-cancel-outline" size={56} />}
+        icon="account-cancel-outline"
         title="No one is blocked"
         message="You can block anyone from their chat or their profile."
       />

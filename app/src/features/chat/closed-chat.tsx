@@ -3,7 +3,6 @@ import { chatRoutes } from '@boat-logging/core/chat/routes';
 import type { Profile } from '@boat-logging/core/profiles/profile';
 import { useServerQuery } from '../../hooks/use-server-query';
 import { EmptyState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { ScreenFooter } from '../../ui/screen';
 import { SafetyActions } from '../moderation/safety-actions';
 
@@ -23,7 +22,7 @@ export function UnavailableChat({ threadId }: { threadId: string | undefined }) 
   return (
     <>
       <EmptyState
-        illustration={<Icon name="message-off-outline" size={56} />}
+        icon="message-off-outline"
         title="This chat isn't available"
         message={`This person can't be messaged, or you are no longer in this group.\n\n${EMERGENCY_ADVICE}`}
       />
@@ -36,7 +35,7 @@ export function BlockedChat({ peer }: { peer: Profile }) {
   return (
     <>
       <EmptyState
-        illustration={<Icon name="account-cancel-outline" size={56} />}
+        icon="account-cancel-outline"
         title="You blocked this boater"
         message="Unblock them to see this chat and write again."
       />

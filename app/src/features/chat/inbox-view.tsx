@@ -5,7 +5,6 @@ import { useAccount } from '../../hooks/use-account';
 import { useNow } from '../../hooks/use-now';
 import { usePagedQuery } from '../../hooks/use-paged-query';
 import { EmptyState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { PagedList } from '../../ui/paged-list';
 import { ConnectionBanner } from '../community/connection-banner';
 import { InboxRow } from './inbox-row';
@@ -24,7 +23,7 @@ export function InboxView() {
       ListHeaderComponent={<ConnectionBanner subject="messages" />}
       ListEmptyComponent={
         <EmptyState
-          illustration={<Icon name="message-text-outline" size={56} />}
+          icon="message-text-outline"
           title="No messages yet"
           message="Tap a boat in Nearby to say hello, or find one by its name."
           action={{ label: 'Find a boat', onPress: () => router.push('/find-boat') }}

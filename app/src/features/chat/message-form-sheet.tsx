@@ -2,7 +2,7 @@ import { MESSAGE_MAX_LENGTH } from '@boat-logging/core/chat/message';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { DiscardDialog } from '../../ui/form/discard-dialog';
 import { SubmitButton } from '../../ui/form/submit-button';
 import { FormTextField } from '../../ui/form/text-field';
 import { createTextSchema } from '../../ui/form/text-schema';
@@ -49,17 +49,7 @@ export function MessageFormSheet({
         <FormTextField control={form.control} name="body" label="Your message" multiline />
         <SubmitButton label={submitLabel} form={form} />
       </Column>
-      {discardDialog.isOpen && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="What you typed here has not been sent."
-          confirmLabel="Discard changes"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onClose={discardDialog.close}
-        />
-      )}
+      {discardDialog.isOpen && <DiscardDialog onConfirm={onClose} onClose={discardDialog.close} />}
     </Sheet>
   );
 }

@@ -6,7 +6,6 @@ import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useNow } from '../../hooks/use-now';
 import { EmptyState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { loadNextPage, NextPageButton } from '../../ui/paged-list';
 import { QueryState } from '../../ui/query-state';
@@ -36,13 +35,8 @@ function DayDivider({ label }: { label: string }) {
 function EmptyThread({ thread: { peer } }: { thread: Thread }) {
   return (
     <EmptyState
-      illustration={
-        peer?.boat ? (
-          <BoatProfile type={peer.boat.type} width={112} />
-        ) : (
-          <Icon name="forum-outline" size={56} />
-        )
-      }
+      icon="forum-outline"
+      illustration={peer?.boat ? <BoatProfile type={peer.boat.type} width={112} /> : undefined}
       title="Say hello"
       message={
         peer ? 'This chat is between the two of you.' : 'Everyone in the group can read this chat.'

@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import { useQuery } from '../../hooks/use-observable';
 import { useServerQuery } from '../../hooks/use-server-query';
 import { EmptyState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { BoatProfile } from '../boats/boat-profile';
@@ -19,13 +18,7 @@ const openPostForm = () => router.push('/posts/new');
 function DraftRow() {
   const draft = useQuery(observeDraft);
   if (!draft || isPostEmpty(draft)) return null;
-  return (
-    <ListRow
-      title="Finish your draft"
-      leading={<Icon name="pencil-outline" color="accent" />}
-      onPress={openPostForm}
-    />
-  );
+  return <ListRow title="Finish your draft" icon="pencil-outline" onPress={openPostForm} />;
 }
 
 function EmptyFeed() {

@@ -5,7 +5,6 @@ import { useMemo, useState } from 'react';
 import { useServerQuery } from '../../hooks/use-server-query';
 import { EmptyState } from '../../ui/empty-state';
 import { TextField } from '../../ui/form/text-field';
-import { Icon } from '../../ui/icon';
 import { QueryState } from '../../ui/query-state';
 import { ScrollScreen } from '../../ui/screen';
 import { SectionBody } from '../../ui/section';
@@ -21,7 +20,7 @@ function SearchResults({ name }: { name: string }) {
       {({ profiles }) =>
         profiles.length === 0 ? (
           <EmptyState
-            illustration={<Icon name="magnify" size={56} />}
+            icon="magnify"
             title="No boat found"
             message="Check the spelling, or try part of the name. Hidden boats cannot be found."
           />

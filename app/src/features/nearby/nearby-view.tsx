@@ -61,12 +61,7 @@ function PendingState({ hasPosition }: { hasPosition: boolean }) {
     message: 'With your location, public boats appear here with their distance and bearing.',
   });
   if (locationPrompt) {
-    return (
-      <EmptyState
-        illustration={<Icon name="radar" color="accent" size={56} />}
-        {...locationPrompt}
-      />
-    );
+    return <EmptyState icon="radar" {...locationPrompt} />;
   }
   return <LoadingState message={hasPosition ? 'Looking for boats' : 'Waiting for a GPS fix'} />;
 }
@@ -94,6 +89,8 @@ export function NearbyView() {
   return (
     <VesselList
       data={vessels}
+      // Boats overtake each other. Keyed by id, their rows would be moved and measured each time.
+      keyExtractor={(_vessel, index) => String(index)}
       renderItem={({ item }) => (
         <VesselRow
           vessel={item}

@@ -2,7 +2,6 @@ import type { Profile } from '@boat-logging/core/profiles/profile';
 import { profileRoutes } from '@boat-logging/core/profiles/routes';
 import { useServerQuery } from '../../hooks/use-server-query';
 import { EmptyState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { QueryState } from '../../ui/query-state';
 import { ScrollScreen } from '../../ui/screen';
 import { PeopleSection } from './people-section';
@@ -11,7 +10,7 @@ function PeopleList({ followed, suggested }: Record<'followed' | 'suggested', Pr
   if (followed.length === 0 && suggested.length === 0) {
     return (
       <EmptyState
-        illustration={<Icon name="binoculars" size={56} />}
+        icon="binoculars"
         title="No one to follow yet"
         message="Join a group or look in Nearby. You can follow any public boat."
       />

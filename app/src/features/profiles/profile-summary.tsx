@@ -6,8 +6,7 @@ import { useDisclosure } from '../../hooks/use-disclosure';
 import { Column, Row } from '../../ui/layout';
 import { Readout, ReadoutRow } from '../../ui/readout';
 import { SectionBody } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { TitlePanel } from '../../ui/title-panel';
 import { BoatProfile } from '../boats/boat-profile';
 import { MoreButton } from '../community/more-button';
 import { useFlags } from '../flags/use-flags';
@@ -42,23 +41,16 @@ function ProfileActions({ profile, canFollow, isFollowed, isBlocked }: ProfileDe
 }
 
 export function ProfileSummary({ detail }: { detail: ProfileDetail }) {
-  const colors = useColors();
   const { userId } = useAccount();
   const { feedEnabled } = useFlags();
   const { profile, followerCount, followingCount } = detail;
   return (
     <Column>
-      <Row gap="lg" padding="lg" style={{ backgroundColor: colors.panel }}>
-        <Column isFlexible>
-          <Text role="heading" variant="title" color="onPanel" numberOfLines={4}>
-            {getProfileName(profile)}
-          </Text>
-          {profile.boat && profile.displayName !== '' && (
-            <Text color="onPanelMuted">{profile.boat.name}</Text>
-          )}
-        </Column>
-        {profile.boat && <BoatProfile type={profile.boat.type} width={96} isOnPanel />}
-      </Row>
+      <TitlePanel
+        title={getProfileName(profile)}
+        subtitle={profile.displayName === '' ? undefined : profile.boat?.name}
+        illustration={profile.boat && <BoatProfile type={profile.boat.type} width={96} isOnPanel />}
+      />
       {feedEnabled && (
         <ReadoutRow>
           <Readout label="Followers" value={String(followerCount)} />

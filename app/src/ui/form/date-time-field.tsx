@@ -1,11 +1,11 @@
 import { formatTime } from '@boat-logging/core/format/time';
 import { parseLocalTime } from '@boat-logging/core/time/local-time';
 import { getLocalDate } from '@boat-logging/core/time/time-zone';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/use-runtime';
-import { Column, Row } from '../layout';
+import { Column } from '../layout';
 import { DateField } from './date-field';
 import { FieldMessage, type FieldProps } from './field';
+import { FieldCell, FieldRow } from './form-layout';
 import { TimeField } from './time-field';
 
 interface DateTimeFieldProps extends FieldProps {
@@ -30,8 +30,8 @@ export function DateTimeField({
   const time = formatTime(value, timeZone);
   return (
     <Column gap="xs">
-      <Row gap="sm" isWrapping>
-        <Column style={styles.part}>
+      <FieldRow>
+        <FieldCell>
           <DateField
             label={`${label} date`}
             value={date}
@@ -39,18 +39,16 @@ export function DateTimeField({
             maxDate={getLocalDate(max, timeZone)}
             onChange={(newDate) => onChange(parseLocalTime(newDate, time, timeZone))}
           />
-        </Column>
-        <Column style={styles.part}>
+        </FieldCell>
+        <FieldCell>
           <TimeField
             label={`${label} time`}
             value={time}
             onChange={(newTime) => onChange(parseLocalTime(date, newTime, timeZone))}
           />
-        </Column>
-      </Row>
+        </FieldCell>
+      </FieldRow>
       <FieldMessage {...message} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ part: { flexGrow: 1, flexShrink: 1 } });

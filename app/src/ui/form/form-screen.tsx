@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
-import { ConfirmDialog } from '../confirm-dialog';
 import { Column } from '../layout';
 import { ScrollScreen, type ScreenProps } from '../screen';
+import { DiscardDialog } from './discard-dialog';
 import { SubmitButton } from './submit-button';
 import type { FormStatus } from './use-submit-form';
 
@@ -28,12 +28,7 @@ export function FormScreen({ form, submitLabel, banner, children, ...header }: F
         <SubmitButton label={submitLabel} form={form} />
       </Column>
       {blockedAction && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="What you entered here has not been saved."
-          confirmLabel="Discard changes"
-          cancelLabel="Keep editing"
-          isDestructive
+        <DiscardDialog
           onConfirm={() => navigation.dispatch(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />
