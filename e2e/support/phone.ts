@@ -56,7 +56,7 @@ export class Phone {
   }
 
   getTimelineRows(kind: 'Weather' | 'Photo' | 'Note') {
-    return this.app.getByRole('listitem', { name: new RegExp(`^${kind} at `) });
+    return this.app.getByRole('group', { name: new RegExp(`^${kind} at `) });
   }
 
   async openTab(name: 'Track' | 'Logbook' | 'Boats' | 'Community' | 'Settings') {
@@ -71,7 +71,7 @@ export class Phone {
   /** Goes from Sign in to Add Boat. */
   async signUp(credentials = createCredentials()) {
     await this.getButton('Create an account').click();
-    await expect(this.getHeading('Create an account')).toBeVisible();
+    await expect(this.getButton('Sign up')).toBeVisible();
     await this.fillCredentials(credentials);
     await this.getButton('Sign up').click();
     await expect(this.getHeading('Add Boat')).toBeVisible();

@@ -30,7 +30,7 @@ export function DeleteAccountScreen() {
   });
 
   return (
-    <ScrollScreen title="Delete account" parentPath="/settings">
+    <ScrollScreen title="Delete Account" parentPath="/settings">
       {floatPlans.length > 0 && (
         <Banner
           isAlert

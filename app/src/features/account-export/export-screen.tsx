@@ -17,7 +17,7 @@ export function ExportScreen() {
   });
 
   return (
-    <ScrollScreen title="Export my data" parentPath="/settings">
+    <ScrollScreen title="Export My Data" parentPath="/settings">
       <SyncBanner />
       <Section title="One ZIP file with">
         <ListRow

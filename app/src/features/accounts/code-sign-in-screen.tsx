@@ -11,7 +11,7 @@ export function CodeSignInScreen() {
 
   return (
     <ScrollScreen
-      title={setsPassword ? 'Forgot password' : 'Sign in with a code'}
+      title={setsPassword ? 'Forgot Password' : 'Sign In with a Code'}
       parentPath="/sign-in"
     >
       <OneTimeCodeFlow

@@ -9,7 +9,7 @@ export function ConfirmEmailScreen() {
   const user = useUser();
 
   return (
-    <ScrollScreen title="Confirm your email" parentPath="/settings">
+    <ScrollScreen title="Confirm Your Email" parentPath="/settings">
       <OneTimeCodeFlow
         introduction="We'll send a code to this address. If it has a mistake, correct it here."
         email={user.email}

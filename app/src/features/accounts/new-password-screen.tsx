@@ -9,7 +9,7 @@ export function NewPasswordScreen() {
   const { email } = useUser();
 
   return (
-    <ScrollScreen title="Set a new password" parentPath="/settings">
+    <ScrollScreen title="Set a New Password" parentPath="/settings">
       <OneTimeCodeFlow
         introduction="We'll email you a code to check that it's you. Your other phones will need to sign in again."
         email={email}

@@ -22,7 +22,7 @@ export function SignUpScreen() {
   });
 
   return (
-    <FormScreen title="Create an account" parentPath="/sign-in" form={form} submitLabel="Sign up">
+    <FormScreen title="Create an Account" parentPath="/sign-in" form={form} submitLabel="Sign up">
       <Text>An account backs up your logbook, and lets you share a boat and its costs.</Text>
       <FormTextField
         control={form.control}

@@ -14,7 +14,7 @@ export function SignedInScreen() {
   if (boats?.length) return <Redirect href="/boats" />;
   if (boats && status?.hasPulled) return <Redirect href="/boats/new" />;
   return (
-    <ScrollScreen title="Welcome aboard">
+    <ScrollScreen title="Welcome Aboard">
       <LoadingState message="Fetching your boats and trips" />
       <Button
         label="Continue without waiting"

@@ -32,7 +32,7 @@ function BlockedList({ profiles }: { profiles: Profile[] }) {
 export function BlockedScreen() {
   const query = useServerQuery(blockRoutes.getBlockedUsers, {});
   return (
-    <ScrollScreen title="Blocked boaters" parentPath="/settings">
+    <ScrollScreen title="Blocked Boaters" parentPath="/settings">
       <QueryState query={query}>{({ profiles }) => <BlockedList profiles={profiles} />}</QueryState>
     </ScrollScreen>
   );

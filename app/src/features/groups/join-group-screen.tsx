@@ -20,7 +20,7 @@ export function JoinGroupScreen() {
   });
 
   return (
-    <FormScreen title="Join a group" parentPath="/community" form={form} submitLabel="Join group">
+    <FormScreen title="Join a Group" parentPath="/community" form={form} submitLabel="Join group">
       <FormTextField
         control={form.control}
         name="code"

@@ -26,7 +26,7 @@ function InviteForm({ boat }: { boat: Boat }) {
 
   return (
     <FormScreen
-      title="Invite a co-owner"
+      title="Invite a Co-owner"
       parentPath={boatPath}
       form={form}
       submitLabel="Send invitation"

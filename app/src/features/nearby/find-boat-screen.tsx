@@ -42,7 +42,7 @@ export function FindBoatScreen() {
     [],
   );
   return (
-    <ScrollScreen title="Find a boat" parentPath="/community">
+    <ScrollScreen title="Find a Boat" parentPath="/community">
       <SectionBody>
         <TextField
           label="Boat name"

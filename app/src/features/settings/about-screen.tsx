@@ -9,7 +9,7 @@ import { Section } from '../../ui/section';
 export function AboutScreen() {
   const [openUrl] = useAction((url: string) => Linking.openURL(url));
   return (
-    <ScrollScreen title="About and credits" parentPath="/settings">
+    <ScrollScreen title="About and Credits" parentPath="/settings">
       <Section title="Safety">
         <ListRow
           icon="map-outline"

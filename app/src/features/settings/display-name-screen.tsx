@@ -20,7 +20,7 @@ export function DisplayNameScreen() {
   });
 
   return (
-    <FormScreen title="Your name" parentPath="/settings" form={form} submitLabel="Save name">
+    <FormScreen title="Your Name" parentPath="/settings" form={form} submitLabel="Save name">
       <FormTextField
         control={form.control}
         name="displayName"

@@ -50,5 +50,5 @@ export function PickerField({
 
 const styles = StyleSheet.create({
   value: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });
