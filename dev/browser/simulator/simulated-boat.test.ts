@@ -3,7 +3,8 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '@boat-logging/core/time/durations'
 import { isGapBetween } from '@boat-logging/core/track/gaps';
 import { beforeEach, expect, test } from 'vitest';
 import { stubLocalStorage } from '../../test/stub-local-storage';
-import { createDistanceLeg, createLegPlayback, createLogPlayback } from './playback';
+import { createDistanceLeg } from '../../simulation/fix-generator';
+import { createLegPlayback, createLogPlayback } from './playback';
 import { DEFAULT_POSITION } from './sample-voyages';
 import { createSimulatedBoat } from './simulated-boat';
 

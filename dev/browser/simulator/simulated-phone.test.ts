@@ -3,7 +3,8 @@ import { MINUTE_MS, SECOND_MS } from '@boat-logging/core/time/durations';
 import { createRecorderState, recordFixBatch } from '@boat-logging/core/track/recorder';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { stubLocalStorage } from '../../test/stub-local-storage';
-import { createDistanceLeg, createLegPlayback } from './playback';
+import { createDistanceLeg } from '../../simulation/fix-generator';
+import { createLegPlayback } from './playback';
 import { createSimulatedPhone } from './simulated-phone';
 
 const START_TIME = Date.UTC(2026, 5, 1);
