@@ -151,7 +151,7 @@ test('a member who leaves still owes their part, until it is repaid', async ({ s
   await expect(ada.getText('The members have changed')).toBeVisible();
   await ada.getRadio('Balances').click();
   await checkScreen(ada, 'costs-former-member');
-  await ada.getButton(/^Ben owes you Ben has left the boat/).click();
+  await ada.getButton('Ben owes you 40.00 GBP Settle up Ben has left the boat').click();
   await ada.getButton('Save repayment').click();
   await expect(ada.getHeading('All settled up')).toBeVisible();
   await checkScreen(ada, 'costs-settled');

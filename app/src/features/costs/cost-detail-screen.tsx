@@ -53,16 +53,17 @@ function CostSummary({ cost, syndicate: { members } }: SyndicateCost) {
   const title = getCostTitle(cost, members);
   const category = CATEGORY_LABELS[cost.category];
   const date = formatDate(cost.date);
+  const isRepayment = cost.category === 'repayment';
   return (
     <>
       <TitlePanel
         title={title}
-        subtitle={title === category ? date : `${category} · ${date}`}
+        subtitle={isRepayment || title === category ? date : `${category} · ${date}`}
         illustration={<Icon name={CATEGORY_ICONS[cost.category]} size={44} color="onPanelAccent" />}
       />
       <ReadoutRow>
         <Readout
-          label={`Paid by ${getMemberLabel(members, cost.payerId, 'you')}`}
+          label={isRepayment ? 'Amount' : `Paid by ${getMemberLabel(members, cost.payerId, 'you')}`}
           value={formatAmount(cost)}
           unit={cost.currency}
           size="figureLarge"

@@ -78,8 +78,11 @@ export function observeSyndicateCost(
 export function observeDefaultCurrency(account: Account, boatId: string): Observable<string> {
   const localCode = getLocalCurrency(account.services.clock.getTimeZone());
   return observeCosts(account, { boatId, limit: RECENT_COST_COUNT }).pipe(
-    map((costs) => costs.map(({ currency }) => currency)),
-    map((usedCodes) => getUsualCurrency(usedCodes, localCode)),
+    map((costs) => {
+      const expenses = costs.filter(({ category }) => category !== 'repayment');
+      const usedCodes = expenses.map(({ currency }) => currency);
+      return getUsualCurrency(usedCodes, localCode);
+    }),
   );
 }
 

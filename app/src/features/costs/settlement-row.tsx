@@ -1,13 +1,15 @@
 import type { Settlement } from '@boat-logging/core/costs/settlements';
 import { getMemberLabel } from '@boat-logging/core/members/member-names';
 import { StyleSheet } from 'react-native';
+import { IconLabel } from '../../ui/icon-label';
 import { Column, Row, RowContent } from '../../ui/layout';
 import { SectionBody } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { BoatMember } from '../members/queries';
 import { MoneyText } from './money-text';
+
+const WORD_GAP = 6;
 
 interface SettlementRowProps {
   settlement: Settlement;
@@ -44,20 +46,18 @@ export function SettlementRow({ settlement, members, onPress }: SettlementRowPro
                 {getMemberLabel(members, recipientId, 'you')}
               </Text>
             </Row>
-            {formerMembers.map(({ userId, name }) => (
-              <Text key={userId} variant="caption" color="textMuted">
-                {`${name} has left the boat`}
-              </Text>
-            ))}
           </RowContent>
         </Row>
+        {formerMembers.map(({ userId, name }) => (
+          <IconLabel key={userId} icon="account-off-outline" text={`${name} has left the boat`} />
+        ))}
       </SectionBody>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  sentence: { columnGap: space.xs },
+  sentence: { columnGap: WORD_GAP },
   name: { flexShrink: 1 },
   amount: { alignItems: 'flex-end' },
 });
