@@ -1,4 +1,5 @@
 import { difference } from 'es-toolkit/array';
+import { firstValueFrom } from 'rxjs';
 import { describe, expect, test } from 'vitest';
 import { createMovingLeg, createStillLeg } from '../../../../core/test/voyages';
 import { getEntries, stopTrip } from '../../../test/test-log';
@@ -170,6 +171,16 @@ test('a leg added under way is merged at its Auto-Stop, after a relaunch too', a
   await relaunched.deliverFixes(getFixes(35));
 
   expect(await getTripDistances(relaunched)).toEqual(['2.0']);
+});
+
+test('the Auto-Stop notice of a leg added under way opens the merged trip', async () => {
+  const { phone, recorder, tripId, getFixes } = await startStandby(TRIP_AND_STOP);
+  await phone.deliverFixes(getFixes(28, 35));
+  await answerOldestLeg(phone, 'add');
+
+  await phone.deliverFixes(getFixes(35));
+
+  expect(await firstValueFrom(recorder.autoStopNotice$)).toMatchObject({ tripId });
 });
 
 test('a leg added under way gives the merged trip its arrival weather', async () => {

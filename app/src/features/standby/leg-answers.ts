@@ -11,6 +11,7 @@ import {
   saveRecording,
   type Recording,
 } from '../track/active-recording';
+import { autoStopNotice } from '../track/auto-stop-notice';
 import { queueTrip } from '../track/finish-recording';
 import { setLastStartedTrip } from '../track/start-recording';
 import { moveObservations } from '../weather/pending-observations';
@@ -71,6 +72,10 @@ export async function mergeLeg(
     await moveObservations(transaction, legTripId, mergedId);
     if ((await lastStartedTripId.getValue(transaction)) === legTripId) {
       lastStartedTripId.setValue(transaction, mergedId);
+    }
+    const notice = await autoStopNotice.getValue(transaction);
+    if (notice?.tripId === legTripId) {
+      autoStopNotice.setValue(transaction, { ...notice, tripId: mergedId });
     }
     return getRecord(transaction, 'trip', mergedId);
   });

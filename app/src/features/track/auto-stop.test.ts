@@ -4,6 +4,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { setUpTestPhones, silenceWarnings } from '../../../test/test-phone';
 import { createFixes } from '../../../test/test-voyages';
 import { updateSettings } from '../accounts/actions';
+import { deleteTrip } from '../trips/actions';
 
 const { signUpWithBoat } = await setUpTestPhones();
 
@@ -62,6 +63,14 @@ describe('Auto-Stop', () => {
     expect(await firstValueFrom(recorder.autoStopNotice$)).toMatchObject({ tripId: trip.id });
     await recorder.dismissAutoStop();
     expect(await firstValueFrom(recorder.autoStopNotice$)).toBeNull();
+  });
+
+  test('its notice ends when the trip is deleted', async () => {
+    const { phone, trip } = await recordAutoStoppedTrip();
+
+    await deleteTrip(phone.account, trip.id);
+
+    expect(await firstValueFrom(phone.account.recorder.autoStopNotice$)).toBeNull();
   });
 
   test('a shorter wait chosen under way applies to the running trip', async () => {

@@ -12,7 +12,7 @@ import {
 } from '../standby/leg-answers';
 import type { Recording } from './active-recording';
 import { observeActiveTrip, type ActiveTrip, type Progress } from './active-trip';
-import { autoStopNotice, type AutoStopNotice } from './auto-stop-notice';
+import { autoStopNotice, observeAutoStopNotice, type AutoStopNotice } from './auto-stop-notice';
 import type { BackgroundWork } from './background-work';
 import { createRecorderLoop } from './recorder-loop';
 import { startRecording } from './start-recording';
@@ -83,7 +83,7 @@ export function createRecorder(
 
   return {
     activeTrip$: observeActiveTrip(store, progress$),
-    autoStopNotice$: autoStopNotice.observeValue(store),
+    autoStopNotice$: observeAutoStopNotice(store),
 
     startTrip: (boatId) => mutex.runExclusive(() => startTrip(boatId)),
 
