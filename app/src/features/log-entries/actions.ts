@@ -3,7 +3,7 @@ import { isEntryOfTrip } from '@boat-logging/core/log-entries/trip-entries';
 import { UserFacingError } from '../../api/errors';
 import type { Account } from '../../runtime/account';
 import { deleteRecord } from '../../store/edit-record';
-import { getRecord } from '../../store/records';
+import { getRecord, getRecordingTrips } from '../../store/records';
 import type { RowReader } from '../../store/transaction';
 import { lastStartedTripId } from '../track/active-recording';
 import { deleteDraft, saveLogEntries } from './drafts';
@@ -41,7 +41,6 @@ export function deleteLogEntry({ store, services }: Account, id: string): Promis
 }
 
 async function findEntryTrip(reader: RowReader, entry: LogEntry) {
-  const rows = await reader.getRowsBy('trip_recording', 'recording_id', [entry.recordingId]);
-  const trips = await Promise.all(rows.map((row) => getRecord(reader, 'trip', row.trip_id)));
-  return trips.find((trip) => trip && isEntryOfTrip(trip, entry));
+  const trips = await getRecordingTrips(reader, [entry.recordingId]);
+  return trips.find((trip) => isEntryOfTrip(trip, entry));
 }

@@ -1,5 +1,4 @@
 import type { PhotoSize } from '@boat-logging/core/photos/photo';
-import { useMemo } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useQuery } from '../../hooks/use-observable';
 import { Icon } from '../../ui/icon';
