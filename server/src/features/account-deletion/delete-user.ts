@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit/function';
 import { sql } from 'kysely';
+import { FORMER_MEMBER_NAME } from '@boat-logging/core/members/member-names';
 import type { DatabaseTransaction } from '../../database/connect';
 import type { Mail } from '../../mail/mailer';
 import type { ServerServices } from '../../services';
@@ -45,6 +46,14 @@ async function purgeQueues(transaction: DatabaseTransaction, user: VerifiedUser)
   await sql`
     update queued_mails set payload = payload || '{"ownerName": ""}'
     where kind = 'memberNotice' and payload->>'ownerName' = ${user.displayName}
+  `.execute(transaction);
+  // `assignMemberNames` appends a number such as " (2)" to a repeated name.
+  await sql`
+    update queued_mails set payload = payload || ${{ memberName: FORMER_MEMBER_NAME, balances: [] }}
+    where kind = 'memberNotice'
+      and ${user.displayName.trim()} in (
+        payload->>'memberName', regexp_replace(payload->>'memberName', ' [(][0-9]+[)]$', '')
+      )
   `.execute(transaction);
 }
 
