@@ -14,6 +14,7 @@ for (const { title, permissions } of ACCESS_PROBLEMS) {
 
     await phone.getButton('Start').click();
 
+    await expect(phone.getText('Your location is needed')).toBeVisible();
     await expect(phone.getText(title)).toBeVisible();
     await expect(phone.getButton('Start')).toBeEnabled();
     await checkScreen(phone, 'location-problem');

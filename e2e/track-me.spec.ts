@@ -7,6 +7,7 @@ test('a link revoked offline shows as not revoked until the phone reconnects', a
 }) => {
   await phone.setUpAccount();
   await phone.getButton('Track Me').click();
+  await phone.getRadio('48 h').click();
   await checkScreen(phone, 'track-me');
   await phone.getButton('Share link').click();
   await expect(phone.getText('Sharing your position, last sent just now')).toBeVisible();

@@ -41,6 +41,13 @@ test('a watcher on a poor connection follows a boat until the share ends', async
     await expect(watcher.getHeading(BOAT_NAME)).toBeVisible();
   });
 
+  await test.step('on a desktop, the text and the boat are in view together', async () => {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await expect(watcher.getValue('Shared until')).toBeInViewport();
+    await expect(watcher.getMarker('Boat')).toBeInViewport();
+    await watcher.checkScreen('watch-desktop');
+  });
+
   await test.step('without a connection, the position stays and the speed goes', async () => {
     await page.context().setOffline(true);
     await expect(watcher.getHeading('This page is offline')).toBeVisible();

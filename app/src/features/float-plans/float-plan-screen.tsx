@@ -98,10 +98,8 @@ function FloatPlanDetail({ plan }: { plan: FloatPlan }) {
         <SyncProblemBanner />
         {isActive && <ReminderWarning />}
         <ListRow
-          title={contactEmail}
-          subtitle={
-            isActive ? `Contact ashore, alerted if you are ${grace} late` : 'Contact ashore'
-          }
+          title={isActive ? `Alerted if you are ${grace} late` : 'Contact ashore'}
+          subtitle={contactEmail}
           leading={<Icon name="email-outline" size={22} />}
         />
         {isActive && plan.dueAt !== plan.confirmedDueAt && (

@@ -37,7 +37,7 @@ export function describeFloatPlan(plan: FloatPlan, clock: LocalClock): FloatPlan
     return syncState === 'synced'
       ? {
           title: 'Checked in',
-          message: 'The plan is closed and its link has ended.',
+          message: 'The link has ended. Your contact gets an all-clear only if they were alerted.',
           isAlert: false,
         }
       : createAlert('Not checked in yet', `${consequence} Find signal, or tell them another way.`);

@@ -1,4 +1,6 @@
+import { formatDuration } from '@boat-logging/core/format/time';
 import type { ShareLink } from '@boat-logging/core/sharing/share-link';
+import { MINUTE_MS } from '@boat-logging/core/time/durations';
 import {
   combineLatest,
   concatMap,
@@ -51,11 +53,12 @@ function createReminder({
 }: Synced<ShareLink>): ScheduledNotification | null {
   if (options.kind !== 'floatPlan' || dueAt === null || endedAt !== null) return null;
   if (syncState === 'rejected') return null;
+  const grace = formatDuration(options.graceMinutes * MINUTE_MS);
   return {
     id: `float-plan-${id}-${dueAt}`,
     showAt: dueAt,
     title: 'Time to check in',
-    body: `Check in or extend your float plan, or your shore contact is alerted ${options.graceMinutes} min after it was due.`,
+    body: `Check in or extend your float plan. Your contact is alerted once you are ${grace} late.`,
     path: `/float-plans/${id}`,
   };
 }

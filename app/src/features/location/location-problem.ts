@@ -33,8 +33,3 @@ export function getLocationProblem({
   }
   return null;
 }
-
-/** True until the system's first prompt. After it, only the settings can change `access`. */
-export function canPromptForAccess({ isEnabled, permission }: LocationAccess): boolean {
-  return isEnabled && permission === 'undetermined';
-}

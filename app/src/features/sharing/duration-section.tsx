@@ -1,6 +1,6 @@
 import { SHARE_HOURS } from '@boat-logging/core/sharing/share-link';
 import { HOUR_MS } from '@boat-logging/core/time/durations';
-import { Row } from '../../ui/layout';
+import { Row, RowContent } from '../../ui/layout';
 import { RadioRow } from '../../ui/list-row';
 import { Section, SectionBody } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -42,18 +42,23 @@ export function DurationSection({
           onChange={onChange}
         />
         {typeof value === 'number' && (
-          <Row gap="md" isWrapping style={{ justifyContent: 'space-between' }}>
-            <Text color="textMuted">
-              {`Ends ${formatDayTime(clock.now + value * HOUR_MS, clock)}`}
-            </Text>
-            <Stepper
-              label="hours"
-              value={value}
-              unit="h"
-              step={1}
-              {...SHARE_HOURS}
-              onChange={onChange}
-            />
+          <Row>
+            <RowContent
+              trailing={
+                <Stepper
+                  label="hours"
+                  value={value}
+                  unit="h"
+                  step={1}
+                  {...SHARE_HOURS}
+                  onChange={onChange}
+                />
+              }
+            >
+              <Text color="textMuted">
+                {`Ends at ${formatDayTime(clock.now + value * HOUR_MS, clock)}`}
+              </Text>
+            </RowContent>
           </Row>
         )}
       </SectionBody>

@@ -9,11 +9,15 @@ import {
 
 const NOW = Date.parse('2026-06-06T12:00Z');
 
-test('a time names its day only after local midnight', () => {
+test.each([
+  [1, '23:00'],
+  [2, '00:00 tomorrow'],
+  [26, '00:00 on Mon 8 Jun'],
+  [-23, '23:00 on Fri 5 Jun'],
+])('%i h from 22:00 local time reads "%s"', (hourCount, expected) => {
   const clock = { now: NOW, timeZone: 'Australia/Brisbane' };
 
-  expect(formatDayTime(NOW + HOUR_MS, clock)).toBe('23:00');
-  expect(formatDayTime(NOW + 2 * HOUR_MS, clock)).toBe('Sun 7 Jun 00:00');
+  expect(formatDayTime(NOW + hourCount * HOUR_MS, clock)).toBe(expected);
 });
 
 test('a duration is given in days from 48 h', () => {

@@ -3,7 +3,7 @@ import { PUBLISH_INTERVAL_MS } from '@boat-logging/core/positions/position';
 import { getExpiryTime } from '@boat-logging/core/sharing/link-status';
 import type { ShareLink } from '@boat-logging/core/sharing/share-link';
 import { DAY_MS, MINUTE_MS } from '@boat-logging/core/time/durations';
-import { getLocalDate, getZonedDateTime } from '@boat-logging/core/time/time-zone';
+import { getZonedDateTime } from '@boat-logging/core/time/time-zone';
 import type { Synced } from '../../store/records';
 
 const MAX_SENT_AGE_MS = 3 * PUBLISH_INTERVAL_MS;
@@ -13,11 +13,14 @@ export interface LocalClock {
   timeZone: string;
 }
 
-/** "16:00" today, and "Sun 25 Oct 16:00" on any other day. */
+/** "16:00" today, "16:00 tomorrow", and "16:00 on Sun 25 Oct" on any other day. */
 export function formatDayTime(t: number, { now, timeZone }: LocalClock): string {
   const time = formatTime(t, timeZone);
-  if (getLocalDate(t, timeZone) === getLocalDate(now, timeZone)) return time;
-  return `${getZonedDateTime(t, timeZone).toFormat('ccc d LLL')} ${time}`;
+  const dateTime = getZonedDateTime(t, timeZone);
+  const today = getZonedDateTime(now, timeZone);
+  if (dateTime.hasSame(today, 'day')) return time;
+  if (dateTime.hasSame(today.plus({ days: 1 }), 'day')) return `${time} tomorrow`;
+  return `${time} on ${dateTime.toFormat('ccc d LLL')}`;
 }
 
 /** Like `formatDuration`, but rounds to days from two days up. */
@@ -59,7 +62,7 @@ export function describeLink(
   if (options.kind === 'trip') {
     return {
       title: options.isWholeTrack ? 'Trip, whole track' : 'Trip, ends hidden',
-      subtitle: `Shared ${formatDayTime(link.createdAt, clock)}`,
+      subtitle: `Shared at ${formatDayTime(link.createdAt, clock)}`,
     };
   }
   const expiresAt = getExpiryTime(link);

@@ -10,7 +10,7 @@ import { observeSelectedBoat } from '../boats/queries';
 import { canCheckIn } from '../float-plans/float-plan-status';
 import { OpenFloatPlans } from '../float-plans/open-float-plans';
 import { observeOpenFloatPlans } from '../float-plans/queries';
-import { LocationProblemBanner } from '../location/location-problem-banner';
+import { LocationPrompt } from '../location/location-prompt';
 import { WhileUsingWarning } from '../location/while-using-warning';
 import { SyncProblemBanner } from '../sync-status/sync-banner';
 import { DurationSection } from './duration-section';
@@ -39,7 +39,7 @@ function TrackMe({ boatId, tripId }: { boatId: string; tripId: string | undefine
       <ScreenScrollView key={liveLinks[0]?.id}>
         <OpenFloatPlans />
         <SyncProblemBanner />
-        <LocationProblemBanner />
+        <LocationPrompt />
         <WhileUsingWarning />
         {liveLinks.length === 0 && (
           <SectionBody>

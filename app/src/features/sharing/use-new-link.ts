@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { UserFacingError } from '../../api/errors';
 import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
-import { getLocationProblem } from '../location/location-problem';
-import { useLocationAccess } from '../location/use-location-access';
+import { useTrackingPermissions } from '../location/use-tracking-permissions';
 import { startLiveShare } from './actions';
 import { DEFAULT_SHARE_HOURS, type ShareDuration } from './duration-section';
 import { sendLink } from './send-link';
@@ -19,7 +18,7 @@ interface NewLinkOptions {
 /** The choices for a new live link, and the action that creates and sends it. */
 export function useNewLink({ boatId, tripId, hasFloatPlan }: NewLinkOptions) {
   const account = useAccount();
-  const { requestForegroundAccess } = useLocationAccess();
+  const requestPermissions = useTrackingPermissions();
   const [duration, setDuration] = useState<ShareDuration>(DEFAULT_SHARE_HOURS);
   const [contents, setContents] = useState({ showSpeed: true, showWeather: true });
 
@@ -35,10 +34,7 @@ export function useNewLink({ boatId, tripId, hasFloatPlan }: NewLinkOptions) {
   }
 
   const [submitLink, isSubmitting] = useAction(async () => {
-    const problem = getLocationProblem(await requestForegroundAccess());
-    if (problem) throw new UserFacingError(problem.title);
-    await account.services.notifications.requestPermission();
-
+    await requestPermissions();
     if (duration === 'floatPlan') {
       const params = {
         boatId,

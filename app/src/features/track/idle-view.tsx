@@ -6,8 +6,8 @@ import { useAction } from '../../hooks/use-action';
 import { useObservable } from '../../hooks/use-observable';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
-import { getLocationProblem } from '../location/location-problem';
-import { useCanWatchPosition, useLocationAccess } from '../location/use-location-access';
+import { useCanWatchPosition } from '../location/use-location-access';
+import { useTrackingPermissions } from '../location/use-tracking-permissions';
 import { createBoatMarker, createHomePortMarker } from '../maps/markers';
 import { BoatPicker } from './boat-picker';
 import { PositionLine } from './position-line';
@@ -16,7 +16,7 @@ import { TrackNotices } from './track-notices';
 
 export function IdleView({ boat }: { boat: Boat }) {
   const { recorder, services } = useAccount();
-  const { requestForegroundAccess } = useLocationAccess();
+  const requestPermissions = useTrackingPermissions();
   const canWatchPosition = useCanWatchPosition();
   const fix = useObservable(canWatchPosition ? services.location.foregroundFix$ : EMPTY);
 
@@ -26,9 +26,7 @@ export function IdleView({ boat }: { boat: Boat }) {
   }, [fix, boat.homePort]);
 
   const [startTrip, isStarting] = useAction(async () => {
-    // `LocationProblemBanner` explains the problem and offers the settings.
-    if (getLocationProblem(await requestForegroundAccess())) return;
-    await services.notifications.requestPermission();
+    await requestPermissions();
     await recorder.startTrip(boat.id);
   });
 

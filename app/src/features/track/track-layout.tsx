@@ -1,14 +1,15 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { MapProps } from '../../services/tile-map';
 import { HeaderBar } from '../../ui/header';
+import { HeaderButton } from '../../ui/header-button';
 import { ScreenFrame } from '../../ui/screen';
 import { useColors } from '../../ui/theme';
 import { TrackMap } from '../maps/track-map';
 import { PublishingStatus } from '../sharing/publishing-status';
-import { TrackMeButton } from '../sharing/track-me-button';
 
-const MIN_MAP_HEIGHT = 80;
+const MIN_MAP_HEIGHT = 56;
 
 interface TrackLayoutProps extends MapProps {
   title: ReactNode;
@@ -23,7 +24,11 @@ export function TrackLayout({ title, notices, children, ...map }: TrackLayoutPro
     <ScreenFrame>
       <HeaderBar>
         {title}
-        <TrackMeButton />
+        <HeaderButton
+          label="Track Me"
+          icon="access-point"
+          onPress={() => router.push('/track-me')}
+        />
       </HeaderBar>
       <PublishingStatus />
       <ScrollView bounces={false} persistentScrollbar contentContainerStyle={styles.content}>

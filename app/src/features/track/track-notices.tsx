@@ -1,6 +1,6 @@
 import { Banner } from '../../ui/banner';
 import { OpenFloatPlans } from '../float-plans/open-float-plans';
-import { LocationProblemBanner } from '../location/location-problem-banner';
+import { LocationPrompt } from '../location/location-prompt';
 import { WhileUsingWarning } from '../location/while-using-warning';
 import { LegQuestion } from '../standby/leg-question';
 import { StandbyBanner } from '../standby/standby-banner';
@@ -20,7 +20,7 @@ export function TrackNotices({ trip }: { trip: ActiveTrip | null }) {
         />
       )}
       <OpenFloatPlans />
-      <LocationProblemBanner />
+      <LocationPrompt />
       <LegQuestion />
       {!trip && <AutoStopRow />}
       <StandbyBanner />

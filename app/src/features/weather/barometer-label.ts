@@ -4,5 +4,5 @@ import { uniq } from 'es-toolkit/array';
 export function formatBarometer(readingsHpa: (number | null)[]): string | null {
   const values = readingsHpa.filter((hpa) => hpa !== null).map((hpa) => hpa.toFixed(1));
   if (values.length === 0) return null;
-  return `Barometer\u00a0${uniq([values[0], values.at(-1)]).join(' to ')} hPa`;
+  return `Barometer ${uniq([values[0], values.at(-1)]).join(' to ')} hPa`;
 }

@@ -1,6 +1,5 @@
 import type { Weather } from '@boat-logging/core/weather/weather';
 import { describeWeather, formatWind } from '@boat-logging/core/weather/weather-labels';
-import { compact } from 'es-toolkit/array';
 import { useUser } from '../../hooks/use-account';
 import { Text } from '../../ui/text';
 import { formatBarometer } from './barometer-label';
@@ -15,15 +14,19 @@ interface WeatherTextProps {
 
 export function WeatherText({ weather, barometerReadingsHpa, missingText }: WeatherTextProps) {
   const { units } = useUser();
-  const conditions = weather ? describeWeather(weather) : [];
-  const details = compact([...conditions, formatBarometer(barometerReadingsHpa)]);
+  const barometer = formatBarometer(barometerReadingsHpa);
   return (
     <>
       <Text variant="strong">{weather ? formatWind(weather, units) : missingText}</Text>
-      {(weather !== null || details.length > 0) && (
+      {weather && (
         <Text variant="caption" color="textMuted">
-          {(weather ? [...details, ''] : details).join(' · ')}
-          {weather && <WeatherCredit source={weather.source} color="textMuted" />}
+          {describeWeather(weather).map((condition) => `${condition} · `)}
+          <WeatherCredit source={weather.source} color="textMuted" />
+        </Text>
+      )}
+      {barometer !== null && (
+        <Text variant="caption" color="textMuted">
+          {barometer}
         </Text>
       )}
     </>

@@ -55,9 +55,9 @@ footer { display: grid; gap: 8px }
   content: "Loading the map. Reload if it does not appear.";
   display: block; padding: 16px; color: var(--muted);
 }
-main:not(:has(#map:not([hidden]))) { max-width: 480px; margin: auto }
 @media (min-width: 720px) {
   main { width: 380px }
+  main:not(:has(#map:not([hidden]))) { width: 480px; margin: 15vh auto }
   #map { position: fixed; inset: 0 0 0 380px; height: auto }
 }
 `;
