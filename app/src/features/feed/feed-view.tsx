@@ -4,10 +4,10 @@ import { router } from 'expo-router';
 import { useQuery } from '../../hooks/use-observable';
 import { useServerQuery } from '../../hooks/use-server-query';
 import { EmptyState } from '../../ui/empty-state';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { BoatProfile } from '../boats/boat-profile';
 import { ConnectionBanner } from '../community/connection-banner';
+import { FlotillaPicture } from '../community/flotilla-picture';
 import { PeopleSection } from '../profiles/people-section';
 import { observeDraft } from './drafts';
 import { PostList } from './post-list';
@@ -26,13 +26,7 @@ function EmptyFeed() {
   return (
     <Column style={{ flexGrow: 1 }}>
       <EmptyState
-        illustration={
-          <Row style={{ alignItems: 'flex-end' }}>
-            <BoatProfile type="kayak" width={64} />
-            <BoatProfile type="sail" width={96} />
-            <BoatProfile type="power" width={64} />
-          </Row>
-        }
+        illustration={<FlotillaPicture />}
         title="No posts yet"
         message="Follow other boaters or join a group, and their news and photos appear here."
         action={{ label: 'Write a post', onPress: openPostForm }}

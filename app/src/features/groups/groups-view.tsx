@@ -9,7 +9,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { QueryState } from '../../ui/query-state';
-import { BoatProfile } from '../boats/boat-profile';
+import { FlotillaPicture } from '../community/flotilla-picture';
 import { MemberBadge } from '../members/member-badge';
 
 function GroupRow({ group }: { group: Group }) {
@@ -27,13 +27,7 @@ function GroupRow({ group }: { group: Group }) {
 function NoGroupsState() {
   return (
     <EmptyState
-      illustration={
-        <Row style={styles.flotilla}>
-          <BoatProfile type="power" width={72} />
-          <BoatProfile type="sail" width={112} />
-          <BoatProfile type="sail" width={72} />
-        </Row>
-      }
+      illustration={<FlotillaPicture />}
       title="Sail in company"
       message="A group puts a flotilla, a club or a few friends on one map, with a chat of their own."
     />
@@ -73,7 +67,6 @@ export function GroupsView() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  flotilla: { alignItems: 'flex-end' },
   actions: { marginTop: 'auto' },
   button: { flexGrow: 1 },
 });
