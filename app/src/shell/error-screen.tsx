@@ -1,6 +1,7 @@
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
 
+/** The error boundary of the root, and of each tab, so that the other tabs stay usable. */
 export function ErrorScreen({ retry }: { retry: () => unknown }) {
   return (
     <Screen title="Boat Logging">

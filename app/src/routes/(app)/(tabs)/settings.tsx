@@ -1,1 +1,2 @@
 export { SettingsScreen as default } from '../../../features/settings/settings-screen';
+export { ErrorScreen as ErrorBoundary } from '../../../shell/error-screen';
