@@ -30,6 +30,9 @@ test('a post written offline reaches a follower, who shares and reports it, then
     await author.device.getByRole('button', { name: `Sample photo ${sampleNumber}` }).click();
     await expect(author.getButton(`Remove photo ${sampleNumber}`)).toBeVisible();
   }
+  await author.getButton(/My followers/).click();
+  await checkScreen(author, 'post-audience');
+  await author.getRadio(/^My followers/).click();
   await author.controls.setAirplaneMode(true);
   await author.getButton('Post').click();
   await expect(author.getText(/^Not posted yet/)).toBeVisible();

@@ -44,7 +44,7 @@ test('a second user joins with the invite code, and both vessels are on the grou
     await owner.getButton('Chat').click();
     await expect(owner.getButton(/^Skipper of Curlew: Leaving Cowes/)).toBeVisible();
     await checkScreen(owner, 'group-chat');
-    for (const phone of [owner, guest]) await phone.getButton('Back').click();
+    for (const phone of [owner, guest]) await phone.getButton('Map').click();
   });
 
   await guest.getRadio('Details').click();

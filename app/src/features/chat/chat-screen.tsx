@@ -22,7 +22,8 @@ function OpenChat({ title, ...conversation }: ConversationProps & { title: strin
     <HeaderButton
       label="Map"
       icon="map-outline"
-      onPress={() => router.navigate(`/groups/${thread.id}`)}
+      // Going back and forth between a group and its chat must not grow the history.
+      onPress={() => router.dismissTo(`/groups/${thread.id}`)}
     />
   );
   return (
