@@ -19,7 +19,12 @@ test('a note made under way is in the timeline', async ({ phone }) => {
   await expect(phone.getTimelineRows('Note')).toContainText('Dolphins');
 });
 
-test('the weather missed while offline is one line with the barometer', async ({ phone }) => {
+test('the weather missed while offline is one line with the barometer', async ({
+  phone,
+  simulator,
+}) => {
+  // A trip over midnight would have one line for each day.
+  await simulator.skipTo('21:00');
   await phone.controls.setAirplaneMode(true);
 
   await phone.recordTrip({ minutes: 65, speedKn: 5 });

@@ -31,6 +31,9 @@ function getViewerImage(phone) {
   return phone.app.getByLabel('Photo viewer').locator('img');
 }
 
+// A trip over midnight would add the day to the pin's name.
+test.beforeEach(({ simulator }) => simulator.skipTo('21:00'));
+
 test('a photo taken under way is pinned where it was taken', async ({ phone }) => {
   await phone.setUpAccount();
 

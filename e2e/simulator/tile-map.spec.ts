@@ -95,7 +95,13 @@ test('the track is coloured by speed on the map and on the grid chart', async ({
   await expectSpeedBandsFromWestToEast(phone.app.getByRole('group', { name: 'Grid chart' }));
 });
 
-test('touching and dragging on the speed chart moves the marker', async ({ page, phone }) => {
+test('touching and dragging on the speed chart moves the marker', async ({
+  page,
+  phone,
+  simulator,
+}) => {
+  // A trip over midnight would add the day to the selected time.
+  await simulator.skipTo('21:00');
   await recordAcceleratingTrip(phone);
   const chart = phone.app.getByRole('img', { name: /^Speed from/ });
   const marker = phone.app.getByRole('img', { name: 'Selected position' });
