@@ -70,6 +70,7 @@ function TripDetail({ trip }: { trip: Synced<Trip> }) {
       }
     >
       <FlatList
+        focusable
         data={showsAllWeather ? timeline : shortTimeline}
         renderItem={({ item }) => (
           <TimelineItemView item={item} trip={trip} onOpenPhoto={setOpenPhotoId} />
