@@ -19,6 +19,8 @@ test('a post written offline reaches a follower, who shares and reports it, then
   phone: author,
 }) => {
   await author.setUpAccount('Gannet II');
+  // Out of the Nearby range of the other tests, which share the server.
+  await author.controls.moveBoat({ lat: 58, lon: -6 });
   await author.openTab('Settings');
   await author.app.getByRole('switch', { name: 'Public profile' }).click();
   await openFeed(author);
