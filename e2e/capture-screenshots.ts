@@ -69,6 +69,9 @@ try {
     watchDirectory: getWatchDirectory(),
   });
   cleanups.push(server.close);
+  // The demo's season ends at the clock's time, which can only go forward.
+  const summerMorning = Date.UTC(new Date().getUTCFullYear() + 1, 7, 25, 9, 30);
+  await server.raiseClockOffset(summerMorning - Date.now());
   cleanups.push(await startDemo(server));
   const browser = await chromium.launch(launchOptions);
   cleanups.push(() => browser.close());
