@@ -12,14 +12,16 @@ import {
 } from '../../../test/full-account';
 import { generateEmail, signUp } from '../../../test/api-client';
 import { setUpDirectChat, setUpGroupChat } from '../../../test/chat-client';
-import { buildLogEntryCreate } from '../../../test/entries';
+import { buildLogEntryCreate, buildUserUpdate } from '../../../test/entries';
 import { signUpSharer } from '../../../test/sharing-client';
 import { connectSocket } from '../../../test/socket-client';
 import {
   createSyndicate,
   getLatestMail,
   pullRecords,
+  removeMember,
   sendInvitation,
+  transferOwnership,
 } from '../../../test/syndicate';
 import { countBlockedQueries, lockTable } from '../../../test/table-lock';
 import { useTestServer } from '../../../test/use-test-server';
@@ -137,6 +139,44 @@ describe('a shared boat', () => {
     await sendInvitation(owner, owner.boat, email);
     await deleteAccount(server, await signUp(server, email));
     expect(await pullRecords(owner, 'invitation')).toMatchObject([{ email }]);
+  });
+});
+
+describe('an unsent member notice', () => {
+  async function deleteNamesake(displayName) {
+    const user = await signUp(server);
+    await user.applyEntries(buildUserUpdate(user.userId, { displayName }));
+    await deleteAccount(server, user);
+  }
+
+  test('loses the name under which the deleted user left', async () => {
+    const { ben, cy, boat } = await createSyndicate(server);
+    await removeMember(ben, boat, ben);
+    await ben.applyEntries(buildUserUpdate(ben.userId, { displayName: 'Benjamin' }));
+    await deleteAccount(server, ben);
+    expect((await getLatestMail(server, cy)).subject).toBe('Former member has left Curlew');
+  });
+
+  test('keeps the name of a namesake who left', async () => {
+    const { ben, cy, boat } = await createSyndicate(server);
+    await removeMember(ben, boat, ben);
+    await deleteNamesake('Ben');
+    expect((await getLatestMail(server, cy)).subject).toBe('Ben has left Curlew');
+  });
+
+  test('keeps the name of a namesake who was the owner', async () => {
+    const { ada, ben, boat } = await createSyndicate(server);
+    await transferOwnership(ada, boat, ben);
+    await deleteNamesake('Ada');
+    expect((await getLatestMail(server, ben)).text).toContain('Ada has handed Curlew over');
+  });
+
+  test("without an actorId loses the deleted owner's name", async () => {
+    const { ada, ben, boat } = await createSyndicate(server);
+    await transferOwnership(ada, boat, ben);
+    await sql`update queued_mails set payload = payload - 'actorId'`.execute(database);
+    await deleteAccount(server, ada);
+    expect((await getLatestMail(server, ben)).text).toContain('The owner has handed Curlew over');
   });
 });
 

@@ -35,7 +35,7 @@ async function purgeQueues(transaction: DatabaseTransaction, user: VerifiedUser)
   await transaction.deleteFrom('pushTickets').where('token', 'in', pushTokens).execute();
   await transaction.deleteFrom('queuedPushes').where('senderId', '=', user.id).execute();
 
-  // A member notice holds names instead of ids, past names too. A finished one is never read.
+  // A member notice holds names, past names too. A finished one is never read.
   await sql`
     delete from queued_mails
     where (kind = 'memberNotice' and status != 'pending')
@@ -44,16 +44,15 @@ async function purgeQueues(transaction: DatabaseTransaction, user: VerifiedUser)
       ))
   `.execute(transaction);
   await sql`
-    update queued_mails set payload = payload || '{"ownerName": ""}'
-    where kind = 'memberNotice' and payload->>'ownerName' = ${user.displayName}
+    update queued_mails
+    set payload = (payload - 'actorId') || ${{ memberName: FORMER_MEMBER_NAME, balances: [] }}
+    where kind = 'memberNotice' and payload->>'event' = 'memberLeft'
+      and payload->>'actorId' = ${user.id}
   `.execute(transaction);
-  // `assignMemberNames` appends a number such as " (2)" to a repeated name.
   await sql`
-    update queued_mails set payload = payload || ${{ memberName: FORMER_MEMBER_NAME, balances: [] }}
+    update queued_mails set payload = (payload - 'actorId') || '{"ownerName": ""}'
     where kind = 'memberNotice'
-      and ${user.displayName.trim()} in (
-        payload->>'memberName', regexp_replace(payload->>'memberName', ' [(][0-9]+[)]$', '')
-      )
+      and coalesce(payload->>'actorId' = ${user.id}, payload->>'ownerName' = ${user.displayName})
   `.execute(transaction);
 }
 

@@ -8,7 +8,8 @@ interface MailPayloads extends Record<FloatPlanMailKind, { linkId: string; dueAt
   floatPlanCancellation: { linkId: string; recipient: 'skipper' | 'contact' };
   nightlyReport: { date: string };
   monthlyReport: { month: string };
-  memberNotice: MemberNotice;
+  /** `actorId` is the user who made the change. A stored notice may lack it. */
+  memberNotice: MemberNotice & { actorId?: string };
   abuseReport: { reportId: string };
 }
 

@@ -13,14 +13,14 @@ import { renderNoticeMail, type MemberNotice } from './mail/notice-mail';
 import { getBoatMembers } from './queries';
 
 async function enqueueNotice(
-  { transaction, now }: MutationContext,
+  { transaction, userId: actorId, now }: MutationContext,
   recipientId: string,
-  payload: MemberNotice,
+  notice: MemberNotice,
 ): Promise<void> {
   await enqueueMail(transaction, {
     userId: recipientId,
     kind: 'memberNotice',
-    payload,
+    payload: { ...notice, actorId },
     idempotencyKey: null,
     dueAt: now,
   });
