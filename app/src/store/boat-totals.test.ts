@@ -33,7 +33,7 @@ function createTrip(startedAt) {
 function saveTrips(store, trips, { isDeleted = false } = {}) {
   const records = trips.map((trip) => ({
     id: trip.id,
-    scopeId: 'boat',
+    scopeId: trip.boatId,
     value: isDeleted ? null : trip,
     epoch: null,
   }));
@@ -84,6 +84,22 @@ test('an old trip that is deleted leaves the totals', async () => {
   await saveTrips(store, [trips[0]], { isDeleted: true });
 
   expect(await getBoatTotals(store, 'boat')).toEqual(getExpectedTotals(29));
+});
+
+test('an old trip that moves to another boat leaves the totals', async () => {
+  const { store, trips } = await openStoreWithSeason();
+
+  await saveTrips(store, [{ ...trips[0], boatId: 'other-boat' }]);
+
+  expect(await getBoatTotals(store, 'boat')).toEqual(getExpectedTotals(29));
+});
+
+test('a trip from before the season joins the totals', async () => {
+  const { store } = await openStoreWithSeason();
+
+  await saveTrips(store, [createTrip(SEASON_START - DAY_MS)]);
+
+  expect(await getBoatTotals(store, 'boat')).toEqual(getExpectedTotals(31));
 });
 
 test('after a new trip, only the recent trips are read', async () => {
