@@ -1,5 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
-import { Fragment, useEffect, useMemo, useRef, type ComponentRef } from 'react';
+import { Fragment, useEffect, useMemo, useRef, useState, type ComponentRef } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import { Marker, Polyline } from 'react-native-maps';
 import type { MapMarker, TileMapProps } from '../services/tile-map';
@@ -23,13 +22,12 @@ export function TileMapOverlays({ segments, markers, cursor, createLines }: Tile
     [segments, createLines],
   );
 
-  // A change of order alone must not change `childListKey`.
-  const sortedMarkers = sortBy(markers, ['id']);
   // On Android, inserting a child overwrites the map's reference to the child at that index
   // (`safeAddFeature` in MapView.java). Remounting all children makes every insertion an append.
+  // Fabric orders the native children by `zIndex`, so that is each child's index when it mounts.
   const childListKey = [
     ...polylines.map(({ isGap }) => isGap),
-    ...sortedMarkers.map(({ id }) => id),
+    ...markers.map(({ id }) => id).sort(),
   ].join();
 
   return (
@@ -45,12 +43,21 @@ export function TileMapOverlays({ segments, markers, cursor, createLines }: Tile
           lineDashPattern={isGap ? GAP_DASH_PATTERN : undefined}
         />
       ))}
-      {sortedMarkers.map((marker) => (
-        <IconMarker key={marker.id} {...marker} zIndex={markers.indexOf(marker)} />
+      {markers.map((marker, index) => (
+        <IconMarker
+          key={getMarkerKey(marker)}
+          {...marker}
+          initialZIndex={polylines.length + index}
+        />
       ))}
-      {cursor && <IconMarker {...cursor} zIndex={markers.length} />}
+      {cursor && <IconMarker {...cursor} initialZIndex={polylines.length + markers.length} />}
     </Fragment>
   );
+}
+
+/** On iOS a marker's frame never shrinks (`layoutSubviews` in AIRMapMarker.m), so it is remounted. */
+function getMarkerKey({ id, size }: MapMarker): string {
+  return Platform.OS === 'ios' ? `${id}:${size}` : id;
 }
 
 function IconMarker({
@@ -60,8 +67,10 @@ function IconMarker({
   icon,
   size,
   onPress,
-  zIndex,
-}: MapMarker & { zIndex: number }) {
+  initialZIndex,
+}: MapMarker & { initialZIndex: number }) {
+  // A new `zIndex` would remove the marker and insert it between the other children.
+  const [zIndex] = useState(initialZIndex);
   const markerRef = useRef<ComponentRef<typeof Marker>>(null);
   // Android shows a bitmap of the children, which goes stale when only their content changes. It
   // is not told when a nested image loads, which can be minutes later, so the redraw repeats.

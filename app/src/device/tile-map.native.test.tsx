@@ -34,6 +34,7 @@ function createSegment(longitudes, isGap = false) {
 const emitMapEvent = (name, nativeEvent = {}) => fireEvent(screen.root, name, { nativeEvent });
 const updateMap = (props) => screen.rerender(<TileMap {...DEFAULT_PROPS} {...props} />);
 const getPolylineProps = () => screen.UNSAFE_getAllByType(Polyline).map(({ props }) => props);
+const getMarkerZIndex = (label) => screen.getByLabelText(label).props.zIndex;
 
 function renderMap(props = {}) {
   render(<TileMap {...DEFAULT_PROPS} {...props} />);
@@ -113,6 +114,33 @@ describe('overlays', () => {
     updateMap({ segments: [createSegment([1, 2])] });
 
     expect(screen.UNSAFE_getByType(Marker).instance === instance).toBe(false);
+  });
+
+  testOnIos('a marker is remounted when its size changes', () => {
+    renderReadyMap();
+    const { instance } = screen.UNSAFE_getByType(Marker);
+
+    updateMap({ markers: [{ ...BOAT_MARKER, size: 76 }] });
+
+    expect(screen.UNSAFE_getByType(Marker).instance === instance).toBe(false);
+  });
+
+  test('markers are stacked after every line, and the cursor last', () => {
+    renderReadyMap({
+      segments: [createSegment([1, 2]), createSegment([2, 3])],
+      cursor: { ...BOAT_MARKER, id: 'cursor', accessibilityLabel: 'Cursor' },
+    });
+
+    expect(['Your boat', 'Cursor'].map(getMarkerZIndex)).toEqual([2, 3]);
+  });
+
+  test('markers keep their zIndex when their order changes', () => {
+    const otherMarker = { ...BOAT_MARKER, id: 'other', accessibilityLabel: 'Curlew' };
+    renderReadyMap({ markers: [BOAT_MARKER, otherMarker] });
+
+    updateMap({ markers: [otherMarker, BOAT_MARKER] });
+
+    expect(['Your boat', 'Curlew'].map(getMarkerZIndex)).toEqual([0, 1]);
   });
 });
 
