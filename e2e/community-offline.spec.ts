@@ -68,6 +68,50 @@ test('a chat that the server failed to load recovers when a message gets through
   await expect(phone.getButton(/^You: Which mark is next/)).toBeVisible();
 });
 
+test('a blocked boat leaves the list that Nearby keeps offline', async ({ server, phone }) => {
+  await openNearbyWithGannet(server, phone, 54);
+  await phone.getButton(/^Gannet/).click();
+  await phone.getButton('More actions').click();
+  await phone.getButton('Block').click();
+  await phone.getButton('Block them').click();
+  await expect(phone.getHeading('You blocked this boater')).toBeVisible();
+
+  await phone.controls.setAirplaneMode(true);
+  await phone.getButton('Back').click();
+
+  await expect(phone.getHeading('You are offline')).toBeVisible();
+  await expect(phone.getButton(/^Gannet/)).toBeHidden();
+});
+
+test('text typed before the thread has loaded does not overwrite its draft', async ({
+  server,
+  phone,
+}) => {
+  await openNearbyWithGannet(server, phone, 53);
+  await phone.getButton(/^Gannet/).click();
+  await expect(phone.getHeading('Say hello')).toBeVisible();
+  await phone.getField('Message').fill('Anchored');
+  await phone.getButton('Back').click();
+  await phone.getButton(/^Gannet/).click();
+  await expect(phone.getField('Message')).toHaveValue('Anchored');
+  // A relaunch clears the cached thread id.
+  await phone.controls.killApp();
+  await phone.controls.openApp();
+  await phone.openTab('Community');
+  await expect(phone.getButton(/^Gannet/)).toBeVisible();
+
+  await phone.controls.setAirplaneMode(true);
+  await phone.getButton(/^Gannet/).click();
+  await phone.getField('Message').fill('Tea');
+  await phone.controls.setAirplaneMode(false);
+  await expect(phone.getHeading('Say hello')).toBeVisible();
+  await phone.getField('Message').fill('Tea at four?');
+  await phone.getButton('Back').click();
+  await phone.getButton(/^Gannet/).click();
+
+  await expect(phone.getField('Message')).toHaveValue('Anchored\nTea at four?');
+});
+
 test('each view of Community says that it is offline when it has nothing loaded', async ({
   phone,
 }) => {

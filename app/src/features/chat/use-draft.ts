@@ -12,20 +12,22 @@ const SAVE_DELAY_MS = 400;
 export function useDraft(address: ChatAddress) {
   const account = useAccount();
   const savedText = useQuery(observeDraft, address);
-  const [typedText, setTypedText] = useState<string>();
+  const [edit, setEdit] = useState<{ text: string; address: ChatAddress }>();
+  // An id that arrives after the first keystroke may hold a draft that the user has not seen.
+  const draftAddress = edit?.address ?? address;
   const saveText = useMemo(
     () =>
       debounce((text: string) => {
-        saveDraft(account, address, text).catch(logFailure('saveDraft'));
+        saveDraft(account, draftAddress, text).catch(logFailure('saveDraft'));
       }, SAVE_DELAY_MS),
-    [account, address],
+    [account, draftAddress],
   );
   useEffect(() => saveText.flush, [saveText]);
 
   function setText(text: string) {
-    setTypedText(text);
+    setEdit({ text, address: draftAddress });
     saveText(text);
   }
 
-  return [typedText ?? savedText ?? '', setText] as const;
+  return [edit?.text ?? savedText ?? '', setText] as const;
 }

@@ -4,10 +4,10 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccount } from '../../hooks/use-account';
 import { useOwnPosition } from '../community/use-own-position';
+import { NEARBY_QUERY_KEY } from './nearby-cache';
 
 /** Each new centre costs the server a query. */
 const RECENTRE_DISTANCE_M = 400;
-const QUERY_KEY = ['nearbyVessels'];
 
 /** Undefined until the first snapshot. The last list is cached, so it outlasts the signal. */
 export function useNearbyVessels(): Vessel[] | undefined {
@@ -19,9 +19,9 @@ export function useNearbyVessels(): Vessel[] | undefined {
     if (!isFocused || !centre) return;
     const subscription = realtime
       .observeVessels({ channel: 'nearby', centre })
-      .subscribe((vessels) => queryClient.setQueryData(QUERY_KEY, vessels));
+      .subscribe((vessels) => queryClient.setQueryData(NEARBY_QUERY_KEY, vessels));
     return () => subscription.unsubscribe();
   }, [realtime, queryClient, isFocused, centre]);
 
-  return useQuery<Vessel[]>({ queryKey: QUERY_KEY, queryFn: skipToken }).data;
+  return useQuery<Vessel[]>({ queryKey: NEARBY_QUERY_KEY, queryFn: skipToken }).data;
 }
