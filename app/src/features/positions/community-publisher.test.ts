@@ -103,6 +103,24 @@ test("publishWhileActive publishes a public user's foreground fixes until it is 
   await expect.poll(() => isPublishing(phone), POLL_OPTIONS).toBe(false);
 });
 
+test('the time of the last sent position survives a pause in the publishing', async () => {
+  const { phone } = await signUpWithBoat();
+  const { publisher } = phone.account;
+  const getStatus = () => firstValueFrom(publisher.status$);
+  await setVisibility(phone, 'public');
+  const sentStatus = { isPublishing: true, lastSentAt: phone.device.now };
+  const stopPublishing = publisher.publishWhileActive();
+  await deliverForegroundFix(phone);
+  await expect.poll(getStatus, POLL_OPTIONS).toMatchObject(sentStatus);
+  stopPublishing();
+  await expect.poll(() => isPublishing(phone), POLL_OPTIONS).toBe(false);
+
+  publisher.publishWhileActive();
+  await publisher.updatePosition();
+
+  expect(await getStatus()).toMatchObject(sentStatus);
+});
+
 test('publishWhileActive publishes nothing for a hidden user without a group', async () => {
   const { phone } = await signUpWithBoat();
 

@@ -35,9 +35,12 @@ export interface Publication {
   audiences: Audience[];
 }
 
-export function createPublisherState(audiences: Audience[]): PublisherState {
+export function createPublisherState(
+  audiences: Audience[],
+  lastSentAt: number | null,
+): PublisherState {
   const recorder = createRecorderState(Math.min(...audiences.map(({ createdAt }) => createdAt)));
-  return { recorder, lastAttempt: null, lastSentAt: null, hasFailed: false };
+  return { recorder, lastAttempt: null, lastSentAt, hasFailed: false };
 }
 
 export function applyFixes(

@@ -47,12 +47,15 @@ export function startPublisher(
   let audiences: Audience[] = [];
   /** Undefined until it is loaded, and null without an audience. */
   let state: PublisherState | null | undefined;
+  /** Outlives `state`, so that the status is still true when the publishing resumes. */
+  let lastSentAt: number | null = null;
 
   /** A failed write is only logged: a full disk must not stop the publishing. */
   async function setState(nextState: PublisherState | null) {
     const hasChanged = !isEqual(state, nextState);
     state = nextState;
-    const { lastSentAt = null, hasFailed = false } = nextState ?? {};
+    if (nextState) lastSentAt = nextState.lastSentAt;
+    const hasFailed = nextState?.hasFailed ?? false;
     status$.next({ isPublishing: nextState !== null, lastSentAt, hasFailed });
     if (!hasChanged) return;
     await store
@@ -67,8 +70,9 @@ export function startPublisher(
   async function advanceState(fixes: Fix[], receivedAt: number) {
     if (state === undefined) state = await storedState.getValue(store);
     audiences = await getAudiences();
-    if (audiences.length === 0) await setState(null);
-    else await setState(applyFixes(state ?? createPublisherState(audiences), fixes, receivedAt));
+    if (audiences.length === 0) return setState(null);
+    const currentState = state ?? createPublisherState(audiences, lastSentAt);
+    return setState(applyFixes(currentState, fixes, receivedAt));
   }
 
   async function sendPublication({ position, audiences: recipients }: Publication) {
