@@ -16,7 +16,7 @@ test('a user exports their data and deletes their account', async ({ phone, simu
   await phone.getField('Password').fill('not my password');
   await phone.getButton('Delete my account').click();
   await phone.getButton('Delete for good').click();
-  await expect(phone.getText('Wrong email or password')).toBeVisible();
+  await expect(phone.getText('Wrong password')).toBeVisible();
   await checkScreen(phone, 'account-deletion');
   await phone.getButton('Email me a code instead').click();
   await phone.getField('Code').fill(await simulator.getLatestCode(credentials.email));

@@ -4,7 +4,7 @@ import { createNotFoundError } from '../../http/request-error';
 import type { ServerServices } from '../../services';
 import { getPasswordLimits } from '../accounts/account-limits';
 import { issueCode, redeemCode } from '../accounts/one-time-codes';
-import { getUserByPassword } from '../accounts/sign-in';
+import { createWrongPasswordError, findUserByPassword } from '../accounts/sign-in';
 import { findUserRowByEmail } from '../accounts/users';
 import { limitFailures } from '../rate-limits/rate-limits';
 import type { VerifiedUser } from './delete-user';
@@ -28,7 +28,9 @@ export async function verifyCredentials(
     return { ...user, isEmailOwner: true };
   }
   return limitFailures(services, getPasswordLimits(email, ipAddress), async () => {
-    const user = await getUserByPassword(services.database, email, password);
+    const user = await findUserByPassword(services.database, email, password);
+    // The form has no email field, so the message names only the password.
+    if (!user) throw createWrongPasswordError('Wrong password');
     return { ...user, isEmailOwner: user.emailConfirmedAt !== null };
   });
 }

@@ -17,17 +17,15 @@ import {
   updateUser,
 } from './users';
 
-function createWrongPasswordError(): RequestError {
-  const message = 'Wrong email or password';
+export function createWrongPasswordError(message = 'Wrong email or password'): RequestError {
   return createFieldError('password', message, { statusCode: 401, code: 'invalid_credentials' });
 }
 
-/** Throws the same 401 for an unknown `email` as for a wrong `password`. */
-export async function getUserByPassword(database: Database, email: string, password: string) {
+/** Returns null for an unknown `email` as for a wrong `password`, and takes as long. */
+export async function findUserByPassword(database: Database, email: string, password: string) {
   const user = await findUserRowByEmail(database, email);
   const isCorrect = await verifyPassword(user?.passwordHash ?? null, password);
-  if (!user || !isCorrect) throw createWrongPasswordError();
-  return user;
+  return user && isCorrect ? user : null;
 }
 
 export async function signUp(
@@ -55,7 +53,8 @@ export function signInWithPassword(
 ): Promise<Session> {
   const email = normalizeEmail(body.email);
   return limitFailures(services, getPasswordLimits(email, ipAddress), async () => {
-    const user = await getUserByPassword(services.database, email, body.password);
+    const user = await findUserByPassword(services.database, email, body.password);
+    if (!user) throw createWrongPasswordError();
 
     return services.database.transaction().execute(async (transaction) => {
       // A code sign-in may have revoked the password while it was being verified.
