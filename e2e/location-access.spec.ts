@@ -57,14 +57,14 @@ test('background access is requested after a disclosure, and ends the warning', 
   await expect(phone.getText('Logging stops when the app closes')).toBeHidden();
 });
 
-test('a dismissed "while using" warning does not return with the next trip', async ({ phone }) => {
+test('a dismissed "while using" warning returns with the next trip', async ({ phone }) => {
   await phone.setUpAccount();
   await phone.controls.setPermissions({ location: 'While using' });
   await phone.getButton('Logging stops when the app closes').click();
-  await phone.getButton('Dismiss').click();
+  await phone.getButton('Not now').click();
+  await expect(phone.getText('Logging stops when the app closes')).toBeHidden();
 
   await phone.startTrip();
 
-  await expect(phone.getText('Logging')).toBeVisible();
-  await expect(phone.getText('Logging stops when the app closes')).toBeHidden();
+  await expect(phone.getText('Logging stops when the app closes')).toBeVisible();
 });

@@ -1,29 +1,25 @@
 import { useState } from 'react';
-import { useAccount } from '../../hooks/use-account';
 import { useAction } from '../../hooks/use-action';
 import { useDisclosure } from '../../hooks/use-disclosure';
-import { useQuery } from '../../hooks/use-observable';
+import { useServices } from '../../hooks/use-runtime';
 import { Banner } from '../../ui/banner';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
-import { dismissOffer, observeIsOfferDismissed } from '../offers/dismissed-offers';
 import { NoticeRow } from '../track/notice-row';
 import { getLocationProblem } from './location-problem';
 import { useLocationAccess } from './use-location-access';
 
-const OFFER_ID = 'backgroundLocation';
 const WARNING = {
   isAlert: true,
   icon: 'alert-outline',
   title: 'Logging stops when the app closes',
 } as const;
 
-function BackgroundAccessOffer() {
-  const account = useAccount();
+function BackgroundAccessOffer({ onDecline }: { onDecline: () => void }) {
+  const { location } = useServices();
   const { requestBackgroundAccess } = useLocationAccess();
   const dialog = useDisclosure();
   const [hasRequested, setHasRequested] = useState(false);
-  const [openSettings] = useAction(() => account.services.location.openSettings());
-  const [declineOffer] = useAction(() => dismissOffer(account, OFFER_ID));
+  const [openSettings] = useAction(() => location.openSettings());
   const [requestAccess] = useAction(async () => {
     await requestBackgroundAccess();
     setHasRequested(true);
@@ -38,7 +34,7 @@ function BackgroundAccessOffer() {
       <Banner
         {...WARNING}
         message="Location is allowed only while you use the app."
-        actions={[grantAction, { label: 'Dismiss', onPress: declineOffer }]}
+        actions={[grantAction, { label: 'Not now', onPress: onDecline }]}
       />
       {dialog.isOpen && (
         <ConfirmDialog
@@ -53,12 +49,13 @@ function BackgroundAccessOffer() {
   );
 }
 
-/** One line that opens in place. Once dismissed, it stays hidden on every screen. */
+/** One line that opens in place. A dismissal is not stored, because every trip is at risk. */
 export function WhileUsingWarning() {
   const { access } = useLocationAccess();
-  const isDismissed = useQuery(observeIsOfferDismissed, OFFER_ID);
+  const [isDismissed, setIsDismissed] = useState(false);
   const offer = useDisclosure();
   const isWhileUsing = access?.permission === 'whileUsing' && !getLocationProblem(access);
-  if (!isWhileUsing || isDismissed !== false) return null;
-  return offer.isOpen ? <BackgroundAccessOffer /> : <NoticeRow {...WARNING} onPress={offer.open} />;
+  if (!isWhileUsing || isDismissed) return null;
+  if (offer.isOpen) return <BackgroundAccessOffer onDecline={() => setIsDismissed(true)} />;
+  return <NoticeRow {...WARNING} onPress={offer.open} />;
 }
