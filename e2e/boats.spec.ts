@@ -65,8 +65,9 @@ test('a trip is logged to the boat chosen in the picker', async ({ phone }) => {
   await phone.getField('Name').fill('The Unsinkable Molly Brown of Lymington');
   await phone.getButton('Save boat').click();
   await phone.getButton(/Change boat$/).click();
+  await expect(phone.getRadio(/^The Unsinkable/)).toBeChecked();
   await checkScreen(phone, 'boat-picker');
-  await phone.getButton(/^Petrel/).click();
+  await phone.getRadio(/^Petrel/).click();
 
   await phone.recordTrip({ distanceNm: 0.5, speedKn: 6 });
 

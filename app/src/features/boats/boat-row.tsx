@@ -1,14 +1,12 @@
 import type { Boat } from '@boat-logging/core/boats/boat';
 import { describeBoat } from '@boat-logging/core/boats/boat-labels';
-import type { ReactNode } from 'react';
-import { ListRow } from '../../ui/list-row';
+import { ListRow, type ListRowProps } from '../../ui/list-row';
 import { BoatProfile } from './boat-profile';
 
 export const BOAT_PROFILE_WIDTH = 64;
 
-interface BoatRowProps {
+interface BoatRowProps extends Pick<ListRowProps, 'trailing' | 'isChecked'> {
   boat: Boat;
-  trailing?: ReactNode;
   onPress: () => void;
 }
 

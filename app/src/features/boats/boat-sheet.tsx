@@ -33,6 +33,7 @@ export function BoatSheet({ title, selectedBoatId, onSelect, onClose }: BoatShee
         <BoatRow
           key={boat.id}
           boat={boat}
+          isChecked={selectedBoatId === undefined ? undefined : boat.id === selectedBoatId}
           trailing={boat.id === selectedBoatId && <Icon name="check" color="accent" />}
           onPress={() => handleSelect(boat.id)}
         />
