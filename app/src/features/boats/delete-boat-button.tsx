@@ -7,16 +7,16 @@ import { navigateBack } from '../../ui/navigate-back';
 import { Text } from '../../ui/text';
 import { observeLedgerTotals } from '../costs/queries';
 import { observeMembers } from '../members/queries';
-import { observeBoatTotals } from '../trips/queries';
 import { deleteBoat } from './actions';
 import { describeBoatDeletion } from './deletion-message';
+import { observeBoatTripCount } from './queries';
 
 export function DeleteBoatButton({ boat }: { boat: Boat }) {
   const account = useAccount();
-  const totals = useQuery(observeBoatTotals, boat.id);
+  const tripCount = useQuery(observeBoatTripCount, boat.id);
   const ledger = useQuery(observeLedgerTotals, boat.id);
   const members = useQuery(observeMembers, boat.id);
-  if (!totals || !ledger || !members) return null;
+  if (tripCount === undefined || !ledger || !members) return null;
 
   const coOwnerCount = members.filter(({ isActive, isSelf }) => isActive && !isSelf).length;
   return (
@@ -27,7 +27,7 @@ export function DeleteBoatButton({ boat }: { boat: Boat }) {
         confirmation={{
           title: `Delete ${boat.name}?`,
           message: describeBoatDeletion({
-            tripCount: totals.tripCount,
+            tripCount,
             costCount: ledger.spendingCount,
             hasOpenBalances: ledger.balances.length > 0,
             coOwnerCount,
