@@ -33,7 +33,14 @@ test('a newcomer who was invited offline joins by code, reads a trip and leaves'
   await newcomer.getField('Code').fill(await simulator.getLatestCode(credentials.email));
   await checkScreen(newcomer, 'invitation-code');
   await newcomer.getButton('Join boat').click();
+  await expect(newcomer.getButton(/^Petrel/)).toBeVisible();
 
+  await newcomer.openTab('Logbook');
+  await newcomer.getRadio('Month').click();
+  await expect(newcomer.getText(/^Member 1$/)).toBeVisible();
+  await checkScreen(newcomer, 'month-skippers');
+
+  await newcomer.openTab('Boats');
   await newcomer.getButton(/^Petrel/).click();
   await newcomer.getButton(/Member 1.*\d nm/).click();
   await expect(newcomer.getText('Skipper: Member 1')).toBeVisible();
