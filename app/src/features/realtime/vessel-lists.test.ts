@@ -1,4 +1,4 @@
-import { Subject } from 'rxjs';
+import { of, Subject } from 'rxjs';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { observeVesselLists } from './vessel-lists';
 
@@ -25,4 +25,17 @@ test('every move of a few boats is shown', () => {
 
 test('400 boats are shown at once, then every 4 s up to their last move', () => {
   expect(getEmittedLatitudes(400)).toEqual([0, 3, 7, 9]);
+});
+
+test.each([
+  ['a removal', { type: 'vesselsChanged', isSnapshot: false, vessels: [], removedIds: [7] }, 399],
+  ['a denial', { type: 'denied' }, 0],
+])('%s among 400 boats is not throttled', (_name, event, expectedCount) => {
+  const vessels = Array.from({ length: 400 }, (_, id) => ({ id }));
+  const snapshot = { type: 'vesselsChanged', isSnapshot: true, vessels, removedIds: [] };
+  const vesselCounts = [];
+
+  observeVesselLists(of(snapshot, event)).subscribe(({ length }) => vesselCounts.push(length));
+
+  expect(vesselCounts).toEqual([400, expectedCount]);
 });
