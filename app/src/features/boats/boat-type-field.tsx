@@ -12,7 +12,7 @@ export function BoatTypeField(props: { value: BoatType; onChange: (type: BoatTyp
       optionLabels={BOAT_TYPE_LABELS}
       columnCount={3}
       renderIcon={(type, isSelected) => (
-        <BoatProfile type={type} width={56} isOnPanel={isSelected} />
+        <BoatProfile type={type} width={72} isOnPanel={isSelected} />
       )}
     />
   );
