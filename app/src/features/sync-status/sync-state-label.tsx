@@ -1,7 +1,7 @@
 import type { SyncState } from '../../store/schema';
 import { IconLabel, type IconLabelProps } from '../../ui/icon-label';
 
-export const SYNC_STATE_LABELS: Record<SyncState, IconLabelProps> = {
+const SYNC_STATE_LABELS: Record<SyncState, IconLabelProps> = {
   synced: { text: 'Synced', icon: 'cloud-check-outline' },
   pending: { text: 'Waiting to sync', icon: 'cloud-upload-outline' },
   failed: { text: 'Could not sync', icon: 'cloud-alert-outline', color: 'alert' },
