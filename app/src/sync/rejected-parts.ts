@@ -53,7 +53,7 @@ export async function queueRejectedPartTexts(
   );
   if (dueParts.length === 0) return;
   rejectedParts.setValue(transaction, otherParts);
-  for (const part of dueParts) {
+  for (const part of sortBy(dueParts, ['startedAt'])) {
     const trips = await getRecordingTrips(transaction, getRecordingIds(part));
     const trip = maxBy(trips, (candidate) => getOverlapMs(candidate, part));
     if (trip) await queueMutations(transaction, uuids, createTextMutations(uuids, trip, part));
