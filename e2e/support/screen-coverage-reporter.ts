@@ -30,7 +30,7 @@ export default class ScreenCoverageReporter implements Reporter {
   }
 
   async onEnd({ status }: FullResult) {
-    const tests = this.suite.allTests();
+    const tests = this.suite.allTests().filter(({ results }) => results.length > 0);
     const isFullRun = new Set(tests.map((test) => test.location.file)).size === this.specFileCount;
     if (status !== 'passed' || !isFullRun) return;
 
