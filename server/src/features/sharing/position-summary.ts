@@ -13,7 +13,6 @@ import { findNearestPlace } from './nearest-place';
 const MIN_MOVING_DISTANCE_M = 50;
 
 interface PositionSummary extends Pick<ShareView, 'trail' | 'nearestPlace'> {
-  updatedAt: number;
   isMoving: boolean;
 }
 
@@ -27,7 +26,6 @@ async function summarizePosition(
   const displacementM = getDistanceM(earlierPoints.at(-1) ?? fix, fix);
   const points = [...earlierPoints, fix];
   return {
-    updatedAt,
     isMoving: sogKn === null ? displacementM >= MIN_MOVING_DISTANCE_M : sogKn >= STILL_SPEED_KN,
     trail: encodeOutline(
       points.map((point) => ({ ...point, sogKn: null, cogDeg: null, accuracyM: null })),
@@ -36,21 +34,29 @@ async function summarizePosition(
   };
 }
 
-const latestSummaries = new LRUCache<string, PositionSummary>({
+interface CacheEntry {
+  updatedAt: number;
+  /** A promise, so that concurrent watchers share one query. */
+  summary: Promise<PositionSummary>;
+}
+
+const entriesByToken = new LRUCache<string, CacheEntry>({
   max: 10_000,
   ttl: 5 * MINUTE_MS,
   ttlAutopurge: true,
 });
 
 /** Computed once per link and position. The caller checks that the link is active. */
-export async function getPositionSummary(
+export function getPositionSummary(
   database: Database,
   token: string,
   position: Position,
 ): Promise<PositionSummary> {
-  const latestSummary = latestSummaries.get(token);
-  if (latestSummary?.updatedAt === position.updatedAt) return latestSummary;
-  const summary = await summarizePosition(database, token, position);
-  latestSummaries.set(token, summary);
+  const { updatedAt } = position;
+  const entry = entriesByToken.get(token);
+  if (entry?.updatedAt === updatedAt) return entry.summary;
+  const summary = summarizePosition(database, token, position);
+  entriesByToken.set(token, { updatedAt, summary });
+  summary.catch(() => entriesByToken.delete(token));
   return summary;
 }
