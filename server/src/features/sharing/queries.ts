@@ -43,7 +43,6 @@ function selectLinkDetails(database: Database) {
   return selectLinks(database)
     .innerJoin('users', 'users.id', 'link.userId')
     .leftJoin('boats', 'boats.id', 'link.boatId')
-    .select(['expiresAt', 'alertedDueAt'])
     .select(['displayName as skipperName', 'email as skipperEmail', 'units', 'users.timezone'])
     .select((eb) => [
       sql<BoatDetails>`coalesce(to_jsonb(boats), boat_snapshot)`.as('boat'),
